@@ -1,0 +1,37 @@
+import type { TextStyle } from 'react-native';
+
+export const space = { hair: 4, small: 8, medium: 16, large: 24, wide: 40 } as const;
+
+export const radius = { block: 6, key: 18, pill: 999 } as const;
+
+export const size = {
+  target: 48,
+  field: 56,
+  header: 68,
+  toolWidth: 88,
+  toolHeight: 76,
+  badge: 36,
+  swatch: 30,
+  outline: 2,
+  ring: 4,
+  column: 760,
+  dialog: 520,
+  tile: 240,
+  savedThumbnail: 200,
+} as const;
+
+export const iconSize = { small: 20, medium: 26, large: 34, huge: 72 } as const;
+
+export const opacity = { pressed: 0.65, disabled: 0.4 } as const;
+
+export const type = {
+  title: { fontSize: 26, fontWeight: '800' },
+  heading: { fontSize: 20, fontWeight: '800' },
+  label: { fontSize: 17, fontWeight: '700' },
+  body: { fontSize: 17, lineHeight: 24 },
+  caption: { fontSize: 14, fontWeight: '700' },
+  field: { fontSize: 20, fontWeight: '600' },
+} satisfies Record<string, TextStyle>;
+
+/** Strips cannot scroll, so their words grow only this far with the system's text size. */
+export const STRIP_TEXT_SCALE = 1.25;
