@@ -1,0 +1,57 @@
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface Rect extends Point, Size {}
+
+export type Segment = readonly [Point, Point];
+
+export const clamp = (value: number, low: number, high: number) =>
+  Math.min(Math.max(value, low), high);
+
+export const distance = (a: Point, b: Point) => Math.hypot(a.x - b.x, a.y - b.y);
+
+export const midpoint = (a: Point, b: Point): Point => ({ x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 });
+
+/** From 0–1 on a picture to the units of `size`. */
+export const scalePoint = (point: Point, size: Size): Point => ({
+  x: point.x * size.width,
+  y: point.y * size.height,
+});
+
+export const contains = (rect: Rect, { x, y }: Point, margin = 0) =>
+  x >= rect.x - margin &&
+  x <= rect.x + rect.width + margin &&
+  y >= rect.y - margin &&
+  y <= rect.y + rect.height + margin;
+
+function distanceToSegment(point: Point, [a, b]: Segment): number {
+  const dx = b.x - a.x;
+  const dy = b.y - a.y;
+  const along = ((point.x - a.x) * dx + (point.y - a.y) * dy) / (dx * dx + dy * dy || 1);
+  const t = clamp(along, 0, 1);
+  return distance(point, { x: a.x + t * dx, y: a.y + t * dy });
+}
+
+const side = ([a, b]: Segment, point: Point) =>
+  (b.x - a.x) * (point.y - a.y) - (b.y - a.y) * (point.x - a.x);
+
+const straddles = (line: Segment, [a, b]: Segment) => side(line, a) * side(line, b) < 0;
+
+export function gapBetween(first: Segment, second: Segment): number {
+  if (straddles(first, second) && straddles(second, first)) {
+    return 0;
+  }
+  return Math.min(
+    distanceToSegment(first[0], second),
+    distanceToSegment(first[1], second),
+    distanceToSegment(second[0], first),
+    distanceToSegment(second[1], first),
+  );
+}

@@ -1,0 +1,20 @@
+import { Skia, type SkImage } from '@shopify/react-native-skia';
+
+/**
+ * Reads only the header: Skia decodes the pixels when they are first drawn.
+ * `jpeg` must fill its buffer, because the native `fromBytes` ignores a view's bounds.
+ */
+export function imageFromJpeg(jpeg: Uint8Array): SkImage | null {
+  return disposing(Skia.Data.fromBytes(jpeg), data => Skia.Image.MakeImageFromEncoded(data));
+}
+
+export const sizeOf = (image: SkImage) => ({ width: image.width(), height: image.height() });
+
+/** Runs `work`, then disposes of `object` whatever happened. */
+export function disposing<T extends { dispose(): void }, R>(object: T, work: (object: T) => R): R {
+  try {
+    return work(object);
+  } finally {
+    object.dispose();
+  }
+}

@@ -1,0 +1,33 @@
+import type { Mark } from './mark';
+
+export const UNDO_DEPTH = 50;
+
+export interface History {
+  past: Mark[][];
+  present: Mark[];
+  future: Mark[][];
+}
+
+export const emptyHistory: History = { past: [], present: [], future: [] };
+
+/** An edit that changes nothing takes no undo step. */
+export function record(history: History, marks: Mark[]): History {
+  const { past, present } = history;
+  if (marks.length === present.length && marks.every((mark, i) => mark === present[i])) {
+    return history;
+  }
+  return { past: [...past, present].slice(-UNDO_DEPTH), present: marks, future: [] };
+}
+
+export function undo(history: History): History {
+  const { past, present, future } = history;
+  const previous = past.at(-1);
+  return previous
+    ? { past: past.slice(0, -1), present: previous, future: [present, ...future] }
+    : history;
+}
+
+export function redo(history: History): History {
+  const [next, ...future] = history.future;
+  return next ? { past: [...history.past, history.present], present: next, future } : history;
+}

@@ -1,0 +1,40 @@
+import moment from 'moment';
+import type { Parsed } from '../parsed';
+
+const MAX_TITLE_LENGTH = 60;
+
+export const defaultTitle = (time: number) => `IMG ${moment(time).format('YYYY-MM-DD HH:mm:ss')}`;
+
+export function parseTitle(typed: string): Parsed<string> {
+  const title = typed.normalize('NFC').replace(/\s+/g, ' ').trim();
+  const length = Array.from(title).length;
+  if (length === 0) {
+    return { error: 'Enter a title.' };
+  }
+  if (length > MAX_TITLE_LENGTH) {
+    return { error: `A title has at most ${MAX_TITLE_LENGTH} characters; this has ${length}.` };
+  }
+  return { value: title };
+}
+
+const safeName = (title: string) =>
+  title
+    .replace(/:/g, '.')
+    .replace(/[/\\*?"<>|#%\p{Cc}\p{Cs}]/gu, '_')
+    .replace(/^[. ]+|[. ]+$/g, '') || 'Photo';
+
+/** A file name for each title: never a path, and distinct even where case is ignored. */
+export function fileNamesFor(titles: string[]): string[] {
+  const copies = new Map<string, number>();
+  return titles.map(title => {
+    const base = safeName(title);
+    let name = base;
+    while (copies.has(name.toLowerCase())) {
+      const copy = copies.get(base.toLowerCase())! + 1;
+      copies.set(base.toLowerCase(), copy);
+      name = `${base} (${copy})`;
+    }
+    copies.set(name.toLowerCase(), 1);
+    return `${name}.jpg`;
+  });
+}

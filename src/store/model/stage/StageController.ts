@@ -1,0 +1,124 @@
+import { distance, type Point, type Rect } from '../geometry';
+import type { Ink, Mark, MarkEdit } from '../marks/mark';
+import type { MarkFonts } from '../marks/textLayout';
+import { startStroke, TAP_SLOP } from '../marks/tools';
+import { Fingers, type Drag } from './Fingers';
+import { carry, pinch, place, WHOLE_PICTURE, type Layout, type Viewport } from './viewport';
+
+const SWIPE_DISTANCE = 70;
+const DOUBLE_TAP = { ms: 350, reach: 40, zoom: 2 };
+
+export interface Scene {
+  layout: Layout;
+  marks: Mark[];
+  fonts: MarkFonts;
+  /** With ink one finger marks the picture; without, it pans or swipes. */
+  ink?: Ink;
+  onEdit?(edit: MarkEdit): void;
+  /** 1 for the next picture, -1 for the one before. */
+  onSwipe?(step: 1 | -1): void;
+}
+
+export interface StageOutput {
+  place(picture: Rect, layout: Layout): void;
+  paint(marks: Mark[], pending: MarkEdit | null, layout: Layout): void;
+}
+
+/** Turns touches on a picture into zoom, pan, swipes and marks. None of it goes through React. */
+export class StageController {
+  readonly fingers = new Fingers({
+    startDrag: point => {
+      const { ink } = this.scene;
+      return ink ? this.startMarking(ink, point) : this.startPanning(point);
+    },
+    pinch: (from, to) => this.look(pinch(this.view, this.scene.layout, from, to)),
+  });
+
+  private view = WHOLE_PICTURE;
+  private pending: MarkEdit | null = null;
+  private lastTap: { point: Point; time: number } | null = null;
+
+  constructor(
+    private scene: Scene,
+    private readonly output: StageOutput,
+    private readonly now: () => number,
+  ) {}
+
+  update(scene: Scene): void {
+    this.scene = scene;
+    this.look(this.view);
+    this.preview(this.pending);
+  }
+
+  showWholePicture(): void {
+    this.look(WHOLE_PICTURE);
+  }
+
+  private look(view: Viewport, slide = 0): void {
+    this.view = view;
+    const rect = place(view, this.scene.layout);
+    this.output.place({ ...rect, x: rect.x + slide }, this.scene.layout);
+  }
+
+  private preview(edit: MarkEdit | null): void {
+    this.pending = edit;
+    this.output.paint(this.scene.marks, edit, this.scene.layout);
+  }
+
+  private startMarking(ink: Ink, start: Point): Drag {
+    const { marks, fonts, layout } = this.scene;
+    const rect = place(this.view, layout);
+    const local = (point: Point) => ({ x: point.x - rect.x, y: point.y - rect.y });
+    const stroke = startStroke(ink, { size: rect, marks, fonts }, local(start));
+    const move = (point: Point) => this.preview(stroke(local(point)));
+    move(start);
+    return {
+      move,
+      abandon: () => this.preview(null),
+      finish: () => {
+        // The preview stays until the edited marks come back, so the ink does not blink.
+        const edit = this.pending;
+        this.pending = null;
+        if (edit) {
+          this.scene.onEdit?.(edit);
+        }
+      },
+    };
+  }
+
+  private startPanning(start: Point): Drag {
+    const swiping = this.view.zoom === 1 && this.scene.onSwipe !== undefined;
+    let last = start;
+    let moved = false;
+    return {
+      move: point => {
+        moved ||= distance(start, point) > TAP_SLOP;
+        const view = carry(this.view, this.scene.layout, last, point);
+        this.look(view, swiping ? point.x - start.x : 0);
+        last = point;
+      },
+      abandon: () => this.look(this.view),
+      finish: () => {
+        this.look(this.view);
+        if (!moved) {
+          this.tap(start);
+        } else if (swiping && Math.abs(last.x - start.x) >= SWIPE_DISTANCE) {
+          this.scene.onSwipe?.(last.x < start.x ? 1 : -1);
+        }
+      },
+    };
+  }
+
+  /** A double tap is the one-finger way to zoom in and back out. */
+  private tap(point: Point): void {
+    const time = this.now();
+    const first = this.lastTap;
+    const isSecond =
+      first && time - first.time < DOUBLE_TAP.ms && distance(first.point, point) < DOUBLE_TAP.reach;
+    this.lastTap = isSecond ? null : { point, time };
+    if (isSecond) {
+      const zoomedIn = carry(this.view, this.scene.layout, point, point, DOUBLE_TAP.zoom);
+      this.look(this.view.zoom > 1 ? WHOLE_PICTURE : zoomedIn);
+    }
+  }
+}

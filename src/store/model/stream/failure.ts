@@ -1,0 +1,19 @@
+/** Why a stream could not be read, from the least telling to the most. */
+export const STREAM_FAILURES = [
+  'unreachable',
+  'no-stream',
+  'still',
+  'password',
+  'too-large',
+] as const;
+
+export type StreamFailure = (typeof STREAM_FAILURES)[number];
+
+export const mostTelling = (a: StreamFailure, b: StreamFailure) =>
+  STREAM_FAILURES.indexOf(a) > STREAM_FAILURES.indexOf(b) ? a : b;
+
+export class StreamError extends Error {
+  constructor(readonly failure: StreamFailure) {
+    super(failure);
+  }
+}
