@@ -1,0 +1,36 @@
+import {
+  exists,
+  getFSInfo,
+  mkdir,
+  moveFile,
+  readdir,
+  readFile,
+  writeFile,
+} from '@dr.pogodin/react-native-fs';
+import { fromByteArray, toByteArray } from 'react-native-quick-base64';
+import type { Files } from '../model/adapters';
+import { absolutePath, fileUrl, removeIfPresent } from './nativePaths';
+
+const makeFolderFor = (path: string) => mkdir(absolutePath(path.slice(0, path.indexOf('/'))));
+
+export const files: Files = {
+  list: async folder => ((await exists(absolutePath(folder))) ? readdir(absolutePath(folder)) : []),
+
+  read: async path => toByteArray(await readFile(absolutePath(path), 'base64')),
+
+  async write(path, bytes) {
+    await makeFolderFor(path);
+    await writeFile(absolutePath(path), fromByteArray(bytes), 'base64');
+  },
+
+  async move(from, to) {
+    await makeFolderFor(to);
+    await moveFile(absolutePath(from), absolutePath(to));
+  },
+
+  remove: path => removeIfPresent(absolutePath(path)),
+
+  freeBytes: async () => (await getFSInfo()).freeSpace,
+
+  openUri: async path => ({ uri: fileUrl(absolutePath(path)), release() {} }),
+};

@@ -1,0 +1,15 @@
+import { Skia } from '@shopify/react-native-skia';
+import type { MarkFonts } from '../model/marks/textLayout';
+
+/** Skia cannot see a browser's fonts, so the preview's server lends it some. */
+const families: string[] = await (await fetch('/preview/fonts')).json();
+const provider = Skia.TypefaceFontProvider.Make();
+
+await Promise.all(
+  families.map(async family => {
+    const data = await Skia.Data.fromURI(`/preview/fonts/${family}`);
+    provider.registerFont(Skia.Typeface.MakeFreeTypeFaceFromData(data)!, family);
+  }),
+);
+
+export const fonts: MarkFonts = { families, provider };

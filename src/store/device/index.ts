@@ -1,0 +1,23 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import type { Device } from '../model/adapters';
+import { clock } from './clock';
+import { discovery } from './discovery';
+import { files } from './files';
+import { fonts } from './fonts';
+import { network } from './network';
+import { sharing } from './sharing';
+import { system } from './system';
+import { wired } from './wired';
+
+/** The bundler picks an adapter's `.web.ts` twin for the browser. */
+export const createDevice = (): Device => ({
+  clock,
+  discovery,
+  files,
+  fonts,
+  network,
+  records: createAsyncStorage('doccam'),
+  sharing,
+  system,
+  wired,
+});

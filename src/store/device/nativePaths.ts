@@ -1,0 +1,17 @@
+import { DocumentDirectoryPath, exists, unlink } from '@dr.pogodin/react-native-fs';
+
+export const absolutePath = (path: string) => `${DocumentDirectoryPath}/${path}`;
+
+/** Escapes more than `encodeURIComponent`: Android finds no file type in a URL with `'` or `!`. */
+const escapeName = (name: string) =>
+  encodeURIComponent(name).replace(/[!'~*]/g, mark => `%${mark.charCodeAt(0).toString(16)}`);
+
+export const fileUrl = (absolute: string) =>
+  `file://${absolute.split('/').map(escapeName).join('/')}`;
+
+/** `unlink` rejects when there is nothing to remove. */
+export async function removeIfPresent(absolute: string): Promise<void> {
+  if (await exists(absolute)) {
+    await unlink(absolute);
+  }
+}

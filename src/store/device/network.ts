@@ -1,0 +1,58 @@
+import { PermissionsAndroid, Platform } from 'react-native';
+import { toByteArray } from 'react-native-quick-base64';
+import TcpSocket from 'react-native-tcp-socket';
+import { CONNECT_TIMEOUT_MS, type Exchange, type Network } from '../model/adapters';
+import { onAbort } from '../model/async';
+
+const LOCAL_NETWORK_PERMISSION_API = 37;
+const NO_WIFI = 'Interface wifi unreachable';
+
+function run({ host, port, request, onData, signal }: Exchange, over?: 'wifi') {
+  return new Promise<{ opened: boolean; error?: string }>(resolve => {
+    let opened = false;
+    let unlisten = () => {};
+    const options = { host, port, connectTimeout: CONNECT_TIMEOUT_MS };
+    const socket = TcpSocket.createConnection(
+      over ? { ...options, interface: over } : options,
+      () => {
+        opened = true;
+        // Only from now: Android ignores a destroy that overtakes its connect, and leaks the socket.
+        unlisten = onAbort(signal, () => socket.destroy());
+        if (!signal.aborted) {
+          socket.write(request);
+        }
+      },
+    );
+    const finish = (error?: unknown) => {
+      unlisten();
+      resolve({ opened, error: error ? String(error) : undefined });
+    };
+    // With our patch, the library then hands over the native chunk as it is. Its own decode is
+    // JavaScript, and on Hermes takes three frames' time for each frame.
+    socket.setEncoding('base64');
+    socket.on('data', chunk => onData(toByteArray(chunk as string)));
+    socket.on('error', finish);
+    socket.on('close', () => finish());
+  });
+}
+
+export const network: Network = {
+  async requestAccess() {
+    if (Platform.OS !== 'android') {
+      return 'unknown';
+    }
+    if (Platform.Version < LOCAL_NETWORK_PERMISSION_API) {
+      return 'granted';
+    }
+    const { PERMISSIONS, RESULTS } = PermissionsAndroid;
+    const result = await PermissionsAndroid.request(PERMISSIONS.ACCESS_LOCAL_NETWORK);
+    return result === RESULTS.GRANTED ? 'granted' : 'denied';
+  },
+
+  async exchange(exchange) {
+    // Unless told, Android takes mobile data when the camera's Wi-Fi has no internet.
+    const first = await run(exchange, Platform.OS === 'android' ? 'wifi' : undefined);
+    // A tablet on Ethernet, or one that is itself the hotspot, has no Wi-Fi network to ask for.
+    return (first.error === NO_WIFI ? await run(exchange) : first).opened;
+  },
+};

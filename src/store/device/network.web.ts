@@ -1,0 +1,28 @@
+import type { Network } from '../model/adapters';
+import { onAbort } from '../model/async';
+
+/** A page cannot open a TCP socket, so the preview's relay does. Its first message means "open". */
+export const network: Network = {
+  requestAccess: async () => 'granted',
+
+  exchange: ({ host, port, request, onData, signal }) =>
+    new Promise(resolve => {
+      let opened = false;
+      const query = new URLSearchParams({ host, port: String(port) });
+      const socket = new WebSocket(`ws://${location.host}/preview/relay?${query}`);
+      socket.binaryType = 'arraybuffer';
+      const unlisten = onAbort(signal, () => socket.close());
+      socket.onmessage = ({ data }) => {
+        if (opened) {
+          onData(new Uint8Array(data));
+        } else {
+          opened = true;
+          socket.send(request);
+        }
+      };
+      socket.onclose = () => {
+        unlisten();
+        resolve(opened);
+      };
+    }),
+};

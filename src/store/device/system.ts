@@ -1,0 +1,10 @@
+import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
+import { Linking } from 'react-native';
+import type { System } from '../model/adapters';
+import { appState } from './appState';
+
+export const system: System = {
+  ...appState,
+  keepAwake: awake => (awake ? activateKeepAwake() : deactivateKeepAwake()),
+  openSettings: () => Linking.openSettings(),
+};
