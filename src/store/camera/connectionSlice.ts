@@ -1,0 +1,113 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { CameraAddress } from '../model/address';
+import type { CameraSource } from '../model/cameras';
+import type { StreamFailure } from '../model/stream/failure';
+
+/** A camera from a list, or an address that was typed. */
+export type ConnectTarget = CameraSource | ({ kind: 'address' } & CameraAddress);
+
+export type ConnectFailure = StreamFailure | 'wired-failed' | 'camera-denied' | 'network-denied';
+
+export interface CameraProblem {
+  cause: ConnectFailure | 'lost';
+  /** The camera's name, or the address that was typed. */
+  subject: string;
+}
+
+export interface ConnectionState {
+  /** `lost`: the retries ran out, but a frozen page keeps Live View open. */
+  status: 'idle' | 'connecting' | 'connected' | 'reconnecting' | 'lost';
+  target: ConnectTarget | null;
+  camera: CameraSource | null;
+  frozen: boolean;
+  fps: number;
+  problem: CameraProblem | null;
+}
+
+const idle: ConnectionState = {
+  status: 'idle',
+  target: null,
+  camera: null,
+  frozen: false,
+  fps: 0,
+  problem: null,
+};
+
+export function nameOf(target: ConnectTarget): string {
+  if (target.kind !== 'address') {
+    return target.name;
+  }
+  return target.port ? `${target.address}:${target.port}` : target.address;
+}
+
+const failed = (cause: CameraProblem['cause'], target: ConnectTarget): ConnectionState => ({
+  ...idle,
+  problem: { cause, subject: nameOf(target) },
+});
+
+export const connectionSlice = createSlice({
+  name: 'connection',
+  initialState: idle,
+  reducers: {
+    connectRequested: (_state, { payload }: PayloadAction<ConnectTarget>): ConnectionState => ({
+      ...idle,
+      status: 'connecting',
+      target: payload,
+    }),
+    connectFailed: (state, { payload }: PayloadAction<ConnectFailure>) =>
+      state.target ? failed(payload, state.target) : state,
+    connected(state, { payload }: PayloadAction<CameraSource>) {
+      if (state.status === 'connecting' || state.status === 'reconnecting') {
+        state.status = 'connected';
+        state.target = null;
+        state.camera = payload;
+      }
+    },
+    frameRateMeasured(state, { payload }: PayloadAction<number>) {
+      if (state.status === 'connected') {
+        state.fps = payload;
+      }
+    },
+    streamDropped(state) {
+      if (state.status === 'connected') {
+        state.status = 'reconnecting';
+        state.fps = 0;
+      }
+    },
+    retriesRanOut(state): ConnectionState {
+      if (state.status !== 'reconnecting' || !state.camera) {
+        return state;
+      }
+      return state.frozen ? { ...state, status: 'lost' } : failed('lost', state.camera);
+    },
+    retryRequested(state) {
+      if (state.status === 'lost') {
+        state.status = 'reconnecting';
+      }
+    },
+    freezeToggled(state) {
+      if (state.status === 'connected' || state.status === 'reconnecting') {
+        state.frozen = !state.frozen;
+      }
+    },
+    /** The teacher cancelled, or left Live View. */
+    cameraLeft: state =>
+      state.status === 'lost' && state.camera ? failed('lost', state.camera) : idle,
+    problemDismissed(state) {
+      state.problem = null;
+    },
+  },
+});
+
+export const {
+  cameraLeft,
+  connected,
+  connectFailed,
+  connectRequested,
+  frameRateMeasured,
+  freezeToggled,
+  problemDismissed,
+  retriesRanOut,
+  retryRequested,
+  streamDropped,
+} = connectionSlice.actions;

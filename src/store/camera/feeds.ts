@@ -1,0 +1,62 @@
+import type { SkImage } from '@shopify/react-native-skia';
+import type { CameraAddress } from '../model/address';
+import { sleep } from '../model/async';
+import { cameraAt, type CameraSource, type WirelessCamera } from '../model/cameras';
+import { imageFromJpeg } from '../model/images';
+import type { Offer } from '../model/slot';
+import type { Services } from '../types';
+import type { ConnectFailure } from './connectionSlice';
+import type { OnJpeg } from './wirelessStreams';
+
+const SECOND_TRY_DELAY_MS = 1000;
+
+/** Any camera: sends frames until it ends or `signal` aborts, then says what stopped it. */
+export type Feed = (
+  onFrame: (frame: Offer<SkImage>, from: CameraSource) => void,
+  signal: AbortSignal,
+) => Promise<ConnectFailure>;
+
+const jpegFrame = (jpeg: Uint8Array): Offer<SkImage> => ({ make: () => imageFromJpeg(jpeg) });
+
+export function cameraFeed(camera: CameraSource, { streams, wired }: Services): Feed {
+  if (camera.kind === 'wireless') {
+    return (onFrame, signal) =>
+      streams.read(camera, jpeg => onFrame(jpegFrame(jpeg), camera), signal);
+  }
+  return async (onFrame, signal) => {
+    await wired.play(camera.id, frame => onFrame(frame, camera), signal).catch(console.warn);
+    return 'wired-failed';
+  };
+}
+
+export function addressFeed(
+  target: CameraAddress,
+  known: WirelessCamera[],
+  { streams }: Services,
+): Feed {
+  return (onFrame, signal) => {
+    let camera: WirelessCamera | undefined;
+    const onJpeg: OnJpeg = (jpeg, from) =>
+      onFrame(jpegFrame(jpeg), (camera ??= cameraAt(from, known)));
+    return streams.find(target, onJpeg, signal);
+  };
+}
+
+/**
+ * A first connect fails while iOS shows its local-network prompt, and while a one-client camera
+ * has not yet noticed that the check from the camera list has left.
+ */
+export function withSecondTry(feed: Feed, { clock }: Services): Feed {
+  return async (onFrame, signal) => {
+    let wasLive = false;
+    const failure = await feed((frame, from) => {
+      wasLive = true;
+      onFrame(frame, from);
+    }, signal);
+    if (wasLive || (failure !== 'unreachable' && failure !== 'no-stream')) {
+      return failure;
+    }
+    await sleep(clock, SECOND_TRY_DELAY_MS, signal);
+    return signal.aborted ? failure : feed(onFrame, signal);
+  };
+}

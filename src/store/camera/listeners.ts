@@ -1,0 +1,39 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+import type { StartListening } from '../types';
+import { cameraLeft, connected, connectRequested, retryRequested } from './connectionSlice';
+import { rememberCamera } from './remembered';
+import { connect, reconnect } from './session';
+
+export function listenToCamera(startListening: StartListening): void {
+  startListening({
+    matcher: isAnyOf(connectRequested, retryRequested, cameraLeft),
+    effect: async (action, session) => {
+      if (retryRequested.match(action) && session.getOriginalState().connection.status !== 'lost') {
+        return;
+      }
+      session.cancelActiveListeners();
+      if (connectRequested.match(action)) {
+        await connect(session, action.payload);
+      } else if (retryRequested.match(action)) {
+        await reconnect(session);
+      }
+    },
+  });
+
+  startListening({
+    predicate: (_action, { connection: now }, { connection: before }) =>
+      now.frozen !== before.frozen || now.camera !== before.camera,
+    effect: (_action, { getState, extra: { frames } }) => {
+      const { camera, frozen } = getState().connection;
+      if (!camera) {
+        frames.clear();
+      }
+      frames.setFrozen(frozen);
+    },
+  });
+
+  startListening({
+    actionCreator: connected,
+    effect: ({ payload }, { extra }) => rememberCamera(extra.records, payload),
+  });
+}

@@ -1,0 +1,113 @@
+import { shallowEqual } from 'react-redux';
+import type { CameraAddress } from '../model/address';
+import { childOf, createQueue, sleep } from '../model/async';
+import {
+  announcedCamera,
+  hostOf,
+  isCameraOf,
+  type AnnouncedService,
+  type Endpoint,
+  type WirelessCamera,
+} from '../model/cameras';
+import type { AppThunk, Services } from '../types';
+import {
+  cameraAnswered,
+  cameraSilent,
+  networkAccessLearned,
+  pluggedListed,
+  searchSettled,
+  searchStarted,
+  selectWirelessCameras,
+} from './cameraListSlice';
+import { recallCameras } from './remembered';
+
+const PLUG_POLL_MS = 1000;
+const CHECK_PATIENCE_MS = 4000;
+const SETTLE_MS = 4000;
+
+/** Polls, because VisionCamera's device listener does not fire on iOS. */
+export const watchWiredCameras =
+  (signal: AbortSignal): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { clock, wired }) => {
+    while (!signal.aborted) {
+      const cameras = await wired.list().catch(() => []);
+      const { plugged } = getState().cameraList;
+      if (
+        plugged?.length !== cameras.length ||
+        cameras.some((camera, i) => !shallowEqual(camera, plugged[i]))
+      ) {
+        dispatch(pluggedListed(cameras));
+      }
+      await sleep(clock, PLUG_POLL_MS, signal);
+    }
+  };
+
+/** Where one picture came from, if any did. */
+async function check(target: CameraAddress, { clock, streams }: Services, signal: AbortSignal) {
+  const checking = childOf(signal);
+  const stop = () => checking.abort();
+  const stopTimer = clock.after(CHECK_PATIENCE_MS, stop);
+  let found: Endpoint | undefined;
+  const onJpeg = (_jpeg: Uint8Array, from: Endpoint) => {
+    found = from;
+    stop();
+  };
+  await streams.find(target, onJpeg, checking.signal);
+  stopTimer();
+  stop();
+  return found;
+}
+
+/**
+ * Checks each remembered camera and each announced service once, one of each at a time, until `signal`
+ * aborts. Printers announce themselves as cameras do, so only what sends a picture is added.
+ */
+export const searchWirelessCameras =
+  (signal: AbortSignal): AppThunk<Promise<void>> =>
+  async (dispatch, getState, services) => {
+    dispatch(searchStarted());
+    const [access] = await Promise.all([
+      services.network.requestAccess(),
+      dispatch(recallCameras()),
+    ]);
+    dispatch(networkAccessLearned(access));
+    const cameras = () => selectWirelessCameras(getState());
+    const answerOf = (camera: WirelessCamera) => getState().cameraList.answers[camera.id];
+
+    const checkRemembered = async () => {
+      for (const camera of cameras()) {
+        const endpoint = access !== 'denied' && (await check(camera, services, signal));
+        if (!signal.aborted && answerOf(camera) === undefined) {
+          dispatch(endpoint ? cameraAnswered({ ...camera, ...endpoint }) : cameraSilent(camera.id));
+        }
+      }
+    };
+
+    const checkAnnounced = async (service: AnnouncedService) => {
+      const known = cameras().find(camera => isCameraOf(service, camera));
+      const endpoint =
+        !(known && answerOf(known)) && (await check(known ?? service, services, signal));
+      if (endpoint && !signal.aborted) {
+        const camera = known ? { ...known, ...endpoint } : announcedCamera(service.name, endpoint);
+        dispatch(cameraAnswered(camera));
+      }
+    };
+
+    const seen = new Set<string>();
+    const inTurn = createQueue();
+    const onAnnounced = (service: AnnouncedService) => {
+      if (!seen.has(hostOf(service))) {
+        seen.add(hostOf(service));
+        inTurn(() => checkAnnounced(service));
+      }
+    };
+
+    checkRemembered();
+    if (access !== 'denied') {
+      services.discovery.scan(onAnnounced, signal).catch(console.warn);
+      await sleep(services.clock, SETTLE_MS, signal);
+    }
+    if (!signal.aborted) {
+      dispatch(searchSettled());
+    }
+  };

@@ -1,0 +1,35 @@
+import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { cameraListSlice } from './camera/cameraListSlice';
+import { connectionSlice } from './camera/connectionSlice';
+import { listenToCamera } from './camera/listeners';
+import { WirelessStreams } from './camera/wirelessStreams';
+import { gallerySlice } from './gallery/gallerySlice';
+import { Library } from './gallery/library';
+import { marksSlice } from './marks/marksSlice';
+import type { Device } from './model/adapters';
+import type { FrameSlot } from './model/slot';
+import { USUAL_PLACES } from './model/stream/places';
+import type { AppDispatch, RootState, Services } from './types';
+
+export const reducer = combineSlices(cameraListSlice, connectionSlice, gallerySlice, marksSlice);
+
+export function createStore(device: Device, frames: FrameSlot, places = USUAL_PLACES) {
+  const services: Services = {
+    ...device,
+    frames,
+    library: new Library(device),
+    streams: new WirelessStreams(device, places),
+  };
+  const listeners = createListenerMiddleware<RootState, AppDispatch, Services>({ extra: services });
+  listenToCamera(listeners.startListening);
+  return configureStore({
+    reducer,
+    middleware: defaults =>
+      // The two development checks walk every photo and pen point on every action.
+      defaults({
+        thunk: { extraArgument: services },
+        immutableCheck: false,
+        serializableCheck: false,
+      }).prepend(listeners.middleware),
+  });
+}

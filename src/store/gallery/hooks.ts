@@ -1,0 +1,50 @@
+import { useEffect, useState } from 'react';
+import { useViewServices } from '../hooks';
+import { messageOf } from '../model/async';
+import { imageFromJpeg } from '../model/images';
+import { createFrameSlot } from '../model/slot';
+
+/** An address for `<Image>`; undefined while it is being opened, or if the file is gone. */
+export function useFileUri(path: string): string | undefined {
+  const { files } = useViewServices();
+  const [uri, setUri] = useState<string>();
+  useEffect(() => {
+    let wanted = true;
+    const opening = files.openUri(path).catch(() => undefined);
+    opening.then(file => wanted && setUri(file?.uri));
+    return () => {
+      wanted = false;
+      opening.then(file => file?.release());
+    };
+  }, [files, path]);
+  return uri;
+}
+
+/** A slot that shows a photo's file. The last photo stays in it until the next one is read. */
+export function usePhotoPicture(path: string) {
+  const { files } = useViewServices();
+  const [slot] = useState(createFrameSlot);
+  const [error, setError] = useState<string | null>(null);
+
+  useEffect(() => {
+    let wanted = true;
+    const fail = (reason: string) => {
+      slot.clear();
+      setError(reason);
+      return null;
+    };
+    setError(null);
+    files.read(path).then(
+      jpeg =>
+        wanted && slot.offer({ make: () => imageFromJpeg(jpeg) ?? fail('The file is damaged.') }),
+      reason => wanted && fail(messageOf(reason)),
+    );
+    return () => {
+      wanted = false;
+    };
+  }, [files, path, slot]);
+
+  useEffect(() => () => slot.clear(), [slot]);
+
+  return { slot, error };
+}

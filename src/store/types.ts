@@ -1,0 +1,23 @@
+import type {
+  ThunkAction,
+  ThunkDispatch,
+  TypedStartListening,
+  UnknownAction,
+} from '@reduxjs/toolkit';
+import type { WirelessStreams } from './camera/wirelessStreams';
+import type { reducer } from './createStore';
+import type { Library } from './gallery/library';
+import type { Device } from './model/adapters';
+import type { FrameSlot } from './model/slot';
+
+/** What thunks and listeners are given. */
+export interface Services extends Device {
+  frames: FrameSlot;
+  library: Library;
+  streams: WirelessStreams;
+}
+
+export type RootState = ReturnType<typeof reducer>;
+export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;
+export type StartListening = TypedStartListening<RootState, AppDispatch, Services>;
