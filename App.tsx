@@ -1,45 +1,34 @@
-/**
- * Sample React Native App
- * https://github.com/facebook/react-native
- *
- * @format
- */
+import { StatusBar } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { RootNavigator } from './src/navigation/RootNavigator';
+import { recallCameras } from './src/store/camera/remembered';
+import { createStore } from './src/store/createStore';
+import { createDevice } from './src/store/device';
+import { openLibrary } from './src/store/gallery/manage';
+import { ViewServicesContext } from './src/store/hooks';
+import { createFrameSlot } from './src/store/model/slot';
 
-import { NewAppScreen } from '@react-native/new-app-screen';
-import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
-import {
-  SafeAreaProvider,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
+const device = createDevice();
+const frames = createFrameSlot();
+const store = createStore(device, frames);
+const viewServices = { ...device, frames };
 
-function App() {
-  const isDarkMode = useColorScheme() === 'dark';
+store.dispatch(openLibrary());
+store.dispatch(recallCameras());
 
+export default function App() {
   return (
-    <SafeAreaProvider>
-      <StatusBar barStyle={isDarkMode ? 'light-content' : 'dark-content'} />
-      <AppContent />
-    </SafeAreaProvider>
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <StatusBar barStyle="light-content" />
+        <Provider store={store}>
+          <ViewServicesContext value={viewServices}>
+            <RootNavigator />
+          </ViewServicesContext>
+        </Provider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
   );
 }
-
-function AppContent() {
-  const safeAreaInsets = useSafeAreaInsets();
-
-  return (
-    <View style={styles.container}>
-      <NewAppScreen
-        templateFileName="App.tsx"
-        safeAreaInsets={safeAreaInsets}
-      />
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  container: {
-    flex: 1,
-  },
-});
-
-export default App;

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { radius, size, space, themed } from '../theme';
+import { Button, type ButtonProps } from './Button';
+import { Label } from './Label';
+
+interface Props {
+  title: string;
+  message?: string;
+  confirm: ButtonProps;
+  onCancel(): void;
+  children?: ReactNode;
+}
+
+/** Sits high on the screen, where the keyboard cannot cover it. */
+export function Dialog({ title, message, confirm, onCancel, children }: Props) {
+  const styles = useStyles();
+  return (
+    <Modal
+      transparent
+      aria-label={title}
+      onRequestClose={onCancel}
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+    >
+      <ScrollView
+        style={styles.scrim}
+        contentContainerStyle={styles.placement}
+        keyboardShouldPersistTaps="always"
+      >
+        <View style={styles.dialog}>
+          <Label role="heading" kind="title">
+            {title}
+          </Label>
+          {message ? <Label>{message}</Label> : null}
+          {children}
+          <View style={styles.buttons}>
+            <Button label="Cancel" tone="plain" onPress={onCancel} />
+            <Button {...confirm} />
+          </View>
+        </View>
+      </ScrollView>
+    </Modal>
+  );
+}
+
+const useStyles = themed(colors =>
+  StyleSheet.create({
+    scrim: { flex: 1, backgroundColor: colors.scrim },
+    placement: {
+      alignItems: 'center',
+      padding: space.large,
+      paddingTop: size.header + space.large,
+    },
+    dialog: {
+      width: '100%',
+      maxWidth: size.dialog,
+      gap: space.medium,
+      padding: space.large,
+      borderRadius: radius.block,
+      backgroundColor: colors.ground,
+    },
+    buttons: { flexDirection: 'row', justifyContent: 'flex-end', gap: space.small },
+  }),
+);

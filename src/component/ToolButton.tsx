@@ -1,0 +1,43 @@
+import type { PressableProps } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { radius, size, space, STRIP_TEXT_SCALE, useColors } from '../theme';
+import { Icon, type IconName } from './Icon';
+import { Label } from './Label';
+import { Touchable } from './Touchable';
+
+interface Props extends Pick<PressableProps, 'role' | 'aria-checked' | 'aria-expanded'> {
+  label: string;
+  icon: IconName;
+  onPress(): void;
+  /** Switched on. */
+  lit?: boolean;
+  /** The screen's main action. */
+  main?: boolean;
+  small?: boolean;
+  disabled?: boolean;
+}
+
+/** A pictogram over its word, for strips. */
+export function ToolButton({ label, icon, lit, main, small, ...touchable }: Props) {
+  const colors = useColors();
+  const fill = lit ? colors.signal : main ? colors.key : undefined;
+  const ink = lit ? 'onSignal' : main ? 'onKey' : 'onStrip';
+  return (
+    <Touchable
+      {...touchable}
+      name={label}
+      style={[styles.tool, small ? styles.small : styles.large, { backgroundColor: fill }]}
+    >
+      <Icon name={icon} color={ink} size={small ? 'medium' : 'large'} />
+      <Label kind="caption" color={ink} numberOfLines={1} maxFontSizeMultiplier={STRIP_TEXT_SCALE}>
+        {label}
+      </Label>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tool: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.key },
+  large: { width: size.toolWidth, height: size.toolHeight, gap: space.hair },
+  small: { minWidth: size.field + space.small, height: size.field, paddingHorizontal: space.hair },
+});

@@ -1,0 +1,41 @@
+import type { Transforms3d } from '@shopify/react-native-skia';
+import { useEffect, useLayoutEffect, useState } from 'react';
+import { usePanGesture } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import { MarkOverlay } from '../../store/model/marks/MarkOverlay';
+import { StageController, type Scene } from '../../store/model/stage/StageController';
+
+/** Connects touches to a `StageController`, and the controller to what the canvas draws. */
+export function useStage(scene: Scene, pictureKey: string | undefined) {
+  const transform = useSharedValue<Transforms3d>([{ scale: 0 }]);
+  const [overlay] = useState(() => new MarkOverlay(scene.fonts));
+  const [controller] = useState(
+    () =>
+      new StageController(
+        scene,
+        {
+          place: ({ x, y, width }, { picture }) =>
+            transform.set([{ translateX: x }, { translateY: y }, { scale: width / picture.width }]),
+          paint: (marks, pending, { picture }) => overlay.show(marks, pending, picture),
+        },
+        Date.now,
+      ),
+  );
+
+  useLayoutEffect(() => controller.update(scene), [controller, scene]);
+  useLayoutEffect(() => controller.showWholePicture(), [controller, pictureKey]);
+  useEffect(() => () => overlay.clear(), [overlay]);
+
+  // Only the raw touches are used: the recognisers let a pinch's first finger through as ink.
+  const { fingers } = controller;
+  const gesture = usePanGesture({
+    disableReanimated: true,
+    minDistance: 0,
+    onTouchesDown: event => fingers.down(event.changedTouches),
+    onTouchesMove: event => fingers.move(event.changedTouches),
+    onTouchesUp: event => fingers.up(event.changedTouches),
+    onTouchesCancel: () => fingers.cancel(),
+  });
+
+  return { gesture, overlay: overlay.shared, transform };
+}

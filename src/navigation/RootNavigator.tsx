@@ -1,0 +1,38 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
+import { AnnotateCopy } from '../screens/AnnotateCopy';
+import { CameraConnect } from '../screens/CameraConnect';
+import { Gallery } from '../screens/Gallery';
+import { LiveView } from '../screens/LiveView';
+import { PhotoViewer } from '../screens/PhotoViewer';
+import { useAppSelector } from '../store/hooks';
+import type { Routes, ScreenProps } from './routes';
+
+const Stack = createStackNavigator<Routes>();
+
+const options: StackNavigationOptions = {
+  headerShown: false,
+  animation: 'none',
+  // An edge swipe would steal pen strokes and photo swipes.
+  gestureEnabled: false,
+  cardStyle: { flex: 1 },
+};
+
+/** One route for both screens, so that losing the camera does not pull anyone out of Gallery. */
+function Camera(props: ScreenProps<'Camera'>) {
+  const hasCamera = useAppSelector(state => state.connection.camera !== null);
+  return hasCamera ? <LiveView {...props} /> : <CameraConnect {...props} />;
+}
+
+export function RootNavigator() {
+  return (
+    <NavigationContainer documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={options}>
+        <Stack.Screen name="Camera" component={Camera} />
+        <Stack.Screen name="Gallery" component={Gallery} />
+        <Stack.Screen name="PhotoViewer" component={PhotoViewer} />
+        <Stack.Screen name="AnnotateCopy" component={AnnotateCopy} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,76 @@
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../component/Button';
+import { Icon, type IconName } from '../../component/Icon';
+import { Label } from '../../component/Label';
+import { connectRequested } from '../../store/camera/connectionSlice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { hostOf, type CameraSource, type WirelessCamera } from '../../store/model/cameras';
+import { radius, size, space, themed, type ColorName } from '../../theme';
+
+const SIGNALS = {
+  checking: { words: 'Checking…', icon: 'timer-sand', color: 'quietText' },
+  answering: { words: 'Answering', icon: 'check-circle', color: 'good' },
+  silent: { words: 'Not answering', icon: 'close-circle', color: 'quietText' },
+} satisfies Record<string, { words: string; icon: IconName; color: ColorName }>;
+
+function WirelessDetails({ camera }: { camera: WirelessCamera }) {
+  const styles = useStyles();
+  const answers = useAppSelector(state => state.cameraList.answers[camera.id]);
+  const { words, icon, color } =
+    SIGNALS[answers === undefined ? 'checking' : answers ? 'answering' : 'silent'];
+  return (
+    <View style={styles.details}>
+      <Label color="quietText">{hostOf(camera)}</Label>
+      <View style={styles.signal}>
+        <Icon name={icon} color={color} size="small" />
+        <Label kind="label" color={color}>
+          {words}
+        </Label>
+      </View>
+    </View>
+  );
+}
+
+export function CameraRow({ camera }: { camera: CameraSource }) {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  return (
+    <View role="listitem" aria-label={camera.name} style={styles.row}>
+      <View style={styles.sign}>
+        <Icon name={camera.kind === 'wired' ? 'usb' : 'wifi'} color="onStrip" size="large" />
+      </View>
+      <View style={styles.words}>
+        <Label kind="heading" numberOfLines={2}>
+          {camera.name}
+        </Label>
+        {camera.kind === 'wireless' && <WirelessDetails camera={camera} />}
+      </View>
+      <Button label="Connect" onPress={() => dispatch(connectRequested(camera))} />
+    </View>
+  );
+}
+
+const useStyles = themed(colors =>
+  StyleSheet.create({
+    row: {
+      minHeight: size.toolWidth,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: space.medium,
+      paddingEnd: space.medium,
+      borderRadius: radius.block,
+      overflow: 'hidden',
+      backgroundColor: colors.block,
+    },
+    sign: {
+      width: size.toolWidth,
+      alignSelf: 'stretch',
+      alignItems: 'center',
+      justifyContent: 'center',
+      backgroundColor: colors.strip,
+    },
+    words: { flex: 1, gap: space.hair, paddingVertical: space.small },
+    details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.medium },
+    signal: { flexDirection: 'row', alignItems: 'center', gap: space.hair },
+  }),
+);

@@ -1,0 +1,41 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '../../component/Badge';
+import type { Photo } from '../../store/model/photos/photo';
+import { radius, size, space, themed } from '../../theme';
+import { Thumbnail } from '../shared/Thumbnail';
+
+const SHOWN_MS = 2500;
+
+/** Confirms a capture and goes away; the pen works through it. Key it by the photo. */
+export function SavedCard({ photo }: { photo: Photo }) {
+  const styles = useStyles();
+  const [shown, setShown] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setShown(false), SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    shown && (
+      <View style={styles.card}>
+        <Thumbnail photo={photo} />
+        <Badge icon="check-bold" label="Saved" />
+      </View>
+    )
+  );
+}
+
+const useStyles = themed(colors =>
+  StyleSheet.create({
+    card: {
+      position: 'absolute',
+      right: space.medium,
+      bottom: space.medium,
+      width: size.savedThumbnail,
+      padding: size.ring,
+      borderRadius: radius.block,
+      backgroundColor: colors.strip,
+      pointerEvents: 'none',
+    },
+  }),
+);

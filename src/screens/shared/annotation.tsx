@@ -1,0 +1,88 @@
+import { useCallback } from 'react';
+import { Button } from '../../component/Button';
+import { MarkTools } from '../../component/marks/MarkTools';
+import { Stage, type StageProps } from '../../component/stage/Stage';
+import { TextField } from '../../component/TextField';
+import { useAppDispatch, useAppSelector, useViewServices } from '../../store/hooks';
+import {
+  cleared,
+  edited,
+  inkChosen,
+  redone,
+  selectHistory,
+  selectMarks,
+  textTyped,
+  typingEnded,
+  undone,
+  type BoardName,
+} from '../../store/marks/marksSlice';
+import { MAX_TEXT_LENGTH, type MarkEdit } from '../../store/model/marks/mark';
+
+interface OnBoard {
+  board: BoardName;
+}
+
+type MarkedStageProps = OnBoard &
+  Pick<StageProps, 'name' | 'picture' | 'hidden' | 'children'> & { annotating: boolean };
+
+/** A picture with a board's marks and, while annotating, the tools under it. */
+export function MarkedStage({ board, annotating, ...stage }: MarkedStageProps) {
+  const dispatch = useAppDispatch();
+  const { fonts } = useViewServices();
+  const ink = useAppSelector(state => state.marks.ink);
+  const marks = useAppSelector(state => selectMarks(state, board));
+  const canUndo = useAppSelector(state => selectHistory(state, board).past.length > 0);
+  const canRedo = useAppSelector(state => selectHistory(state, board).future.length > 0);
+  const onEdit = useCallback(
+    (edit: MarkEdit) => dispatch(edited({ board, edit })),
+    [board, dispatch],
+  );
+  return (
+    <>
+      <Stage
+        {...stage}
+        fonts={fonts}
+        marks={marks}
+        ink={annotating ? ink : undefined}
+        onEdit={onEdit}
+      />
+      {annotating && (
+        <MarkTools
+          ink={ink}
+          onInk={change => dispatch(inkChosen(change))}
+          onUndo={canUndo ? () => dispatch(undone({ board })) : undefined}
+          onRedo={canRedo ? () => dispatch(redone({ board })) : undefined}
+          onClear={marks.length > 0 ? () => dispatch(cleared({ board })) : undefined}
+        />
+      )}
+    </>
+  );
+}
+
+export const useIsTyping = (board: BoardName) =>
+  useAppSelector(state => state.marks[board].typing !== null);
+
+/** Takes the place of a header's title while text is typed: no keyboard reaches up there. */
+export function TextEntry({ board }: OnBoard) {
+  const dispatch = useAppDispatch();
+  const typing = useAppSelector(state => state.marks[board].typing);
+  const finish = () => dispatch(typingEnded({ board }));
+  return (
+    typing && (
+      <>
+        <TextField
+          key={typing.id}
+          name="Text"
+          placeholder="Type your text"
+          autoFocus
+          enterKeyHint="done"
+          maxLength={MAX_TEXT_LENGTH}
+          defaultValue={typing.text}
+          onChangeText={text => dispatch(textTyped({ board, text }))}
+          onSubmitEditing={finish}
+        />
+        <Button label="Done" tone="key" icon="check-bold" onPress={finish} />
+      </>
+    )
+  );
+}
