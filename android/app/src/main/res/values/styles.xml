@@ -2,7 +2,7 @@
 
     <!-- Base application theme. -->
     <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
-        <!-- Customize your theme here. -->
+        <item name="android:windowBackground">@color/strip</item>
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
     </style>
 

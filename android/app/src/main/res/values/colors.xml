@@ -1,0 +1,3 @@
+<resources>
+    <color name="strip">#1140C4</color>
+</resources>
