@@ -56,17 +56,18 @@ export function Stage({ children, ...props }: StageProps) {
 
 function SizedStage(props: StageProps & { stageSize: Size; pictureSize: Size }) {
   const { name, picture, pictureKey, hidden, stageSize, pictureSize } = props;
-  const { marks = NO_MARKS, fonts, ink, onEdit, onSwipe } = props;
+  const { marks = NO_MARKS, fonts, ink, typing, onEdit, onSwipe } = props;
   const scene = useMemo(
     () => ({
       layout: { stage: stageSize, picture: pictureSize },
       marks,
       fonts,
       ink,
+      typing,
       onEdit,
       onSwipe,
     }),
-    [stageSize, pictureSize, marks, fonts, ink, onEdit, onSwipe],
+    [stageSize, pictureSize, marks, fonts, ink, typing, onEdit, onSwipe],
   );
   const { gesture, overlay, transform } = useStage(scene, pictureKey);
 

@@ -3,20 +3,20 @@ import { useFileUri } from '../../store/gallery/hooks';
 import type { Photo } from '../../store/model/photos/photo';
 import { themed } from '../../theme';
 
-export const THUMBNAIL_ASPECT = 3 / 2;
+export const THUMBNAIL_ASPECT = 16 / 10;
 
 export function Thumbnail({ photo }: { photo: Photo }) {
   const styles = useStyles();
   const uri = useFileUri(photo.thumbUri);
   return (
     <View aria-hidden style={styles.frame}>
-      {uri ? <Image source={{ uri }} fadeDuration={0} style={StyleSheet.absoluteFill} /> : null}
+      {uri ? <Image source={{ uri }} resizeMode="contain" fadeDuration={0} style={StyleSheet.absoluteFill} /> : null}
     </View>
   );
 }
 
 const useStyles = themed(colors =>
   StyleSheet.create({
-    frame: { width: '100%', aspectRatio: THUMBNAIL_ASPECT, backgroundColor: colors.block },
+    frame: { width: '100%', aspectRatio: THUMBNAIL_ASPECT, backgroundColor: colors.stage },
   }),
 );

@@ -31,6 +31,7 @@ export function MarkedStage({ board, annotating, ...stage }: MarkedStageProps) {
   const { fonts } = useViewServices();
   const ink = useAppSelector(state => state.marks.ink);
   const marks = useAppSelector(state => selectMarks(state, board));
+  const typing = useAppSelector(state => state.marks[board].typing);
   const canUndo = useAppSelector(state => selectHistory(state, board).past.length > 0);
   const canRedo = useAppSelector(state => selectHistory(state, board).future.length > 0);
   const onEdit = useCallback(
@@ -44,6 +45,7 @@ export function MarkedStage({ board, annotating, ...stage }: MarkedStageProps) {
         fonts={fonts}
         marks={marks}
         ink={annotating ? ink : undefined}
+        typing={typing}
         onEdit={onEdit}
       />
       {annotating && (

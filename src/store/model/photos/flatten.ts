@@ -42,13 +42,14 @@ function encode(image: SkImage): Uint8Array {
 }
 
 export function encodeThumbnail(image: SkImage): Uint8Array {
-  const whole = Skia.XYWHRect(0, 0, image.width(), image.height());
+  const whole = sizeOf(image);
   const scale = Math.min(1, THUMBNAIL_EDGE / Math.max(whole.width, whole.height));
   const width = Math.max(1, Math.round(whole.width * scale));
   const height = Math.max(1, Math.round(whole.height * scale));
   const small = render({ width, height }, canvas => {
-    const target = Skia.XYWHRect(0, 0, width, height);
-    canvas.drawImageRectOptions(image, whole, target, FilterMode.Linear, MipmapMode.Linear);
+    // Not `drawImageRect`, which ignores mipmaps and so drops thin lines.
+    canvas.scale(width / whole.width, height / whole.height);
+    canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear);
   });
   return disposing(small, encode);
 }

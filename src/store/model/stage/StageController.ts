@@ -1,5 +1,5 @@
 import { distance, type Point, type Rect } from '../geometry';
-import type { Ink, Mark, MarkEdit } from '../marks/mark';
+import type { Ink, Mark, MarkEdit, TextMark } from '../marks/mark';
 import type { MarkFonts } from '../marks/textLayout';
 import { startStroke, TAP_SLOP } from '../marks/tools';
 import { Fingers, type Drag } from './Fingers';
@@ -14,6 +14,8 @@ export interface Scene {
   fonts: MarkFonts;
   /** With ink one finger marks the picture; without, it pans or swipes. */
   ink?: Ink;
+  /** Text being typed. A caret shows its place until it has a letter. */
+  typing?: TextMark | null;
   onEdit?(edit: MarkEdit): void;
   /** 1 for the next picture, -1 for the one before. */
   onSwipe?(step: 1 | -1): void;
@@ -62,7 +64,10 @@ export class StageController {
 
   private preview(edit: MarkEdit | null): void {
     this.pending = edit;
-    this.output.paint(this.scene.marks, edit, this.scene.layout);
+    const { marks, layout, typing } = this.scene;
+    const caret: MarkEdit | null =
+      typing?.text === '' ? { kind: 'put', mark: { ...typing, text: '|' } } : null;
+    this.output.paint(marks, edit ?? caret, layout);
   }
 
   private startMarking(ink: Ink, start: Point): Drag {
