@@ -22,7 +22,7 @@ export interface Sheet {
  */
 export type ToolStroke = (point: Point) => MarkEdit | null;
 
-const isOn = ({ size }: Sheet, point: Point) => contains({ x: 0, y: 0, ...size }, point);
+const isOn = ({ size }: Sheet, point: Point) => contains({ ...size, x: 0, y: 0 }, point);
 
 const onPicture = ({ size }: Sheet, point: Point): Point => ({
   x: clamp(point.x / size.width, 0, 1),
