@@ -2,6 +2,14 @@ import { createElement } from 'react';
 import { createRoot } from 'react-dom/client';
 import { loadSkia } from './loadSkia';
 
+// A browser follows a tap with a mouse press, which would take the focus from the Text field
+// that the tap has just opened.
+document.addEventListener('mousedown', event => {
+  if (event.target instanceof HTMLCanvasElement) {
+    event.preventDefault();
+  }
+});
+
 loadSkia().then(async () => {
   const { default: App } = await import('../App');
   createRoot(document.getElementById('root')!).render(createElement(App));
