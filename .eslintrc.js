@@ -64,6 +64,8 @@ module.exports = {
       rules: banning(NATIVE_EDGE),
     },
     { files: ['src/component/**/*.{ts,tsx}'], rules: banning(NATIVE_EDGE, REDUX) },
-    { files: ['scripts/*.js'], env: { node: true } },
+    { files: ['scripts/*.js', 'testing/*.js', ...TESTS], env: { node: true } },
+    { files: ['testing/*.js'], env: { jest: true } },
+    { files: ['e2e/**'], env: { node: true, browser: true } },
   ],
 };

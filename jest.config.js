@@ -1,3 +1,21 @@
+const double = name => `<rootDir>/testing/doubles/${name}.ts`;
+
 module.exports = {
   preset: '@react-native/jest-preset',
+  testEnvironment: '@shopify/react-native-skia/jestEnv.js',
+  resolver: 'react-native-reanimated/jest/resolver.js',
+  roots: ['src', 'preview', 'testing'],
+  setupFiles: ['@shopify/react-native-skia/jestSetup.js', './testing/setup.js'],
+  testTimeout: 30000,
+  moduleNameMapper: {
+    '^@dr.pogodin/react-native-fs$': double('fs'),
+    '^@react-native-async-storage/async-storage$': double('asyncStorage'),
+    '^@sayem314/react-native-keep-awake$': double('keepAwake'),
+    '^react-native-quick-base64$': double('quickBase64'),
+    '^react-native-share$': double('share'),
+    '^react-native-vision-camera(-worklets)?$': double('visionCamera'),
+  },
+  transformIgnorePatterns: [
+    'node_modules/(?!(react-native|@react-native|@shopify|@reduxjs|immer|react-redux))',
+  ],
 };

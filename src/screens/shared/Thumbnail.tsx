@@ -10,7 +10,14 @@ export function Thumbnail({ photo }: { photo: Photo }) {
   const uri = useFileUri(photo.thumbUri);
   return (
     <View aria-hidden style={styles.frame}>
-      {uri ? <Image source={{ uri }} resizeMode="contain" fadeDuration={0} style={StyleSheet.absoluteFill} /> : null}
+      {uri ? (
+        <Image
+          source={{ uri }}
+          resizeMode="contain"
+          fadeDuration={0}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
     </View>
   );
 }

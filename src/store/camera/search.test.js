@@ -1,0 +1,79 @@
+import { usb } from '../../../testing/doubles/visionCamera';
+import { RNZeroconf } from '../../../testing/doubles/zeroconf';
+import { launch, testController, wirelessCamera } from '../../../testing/tablet';
+import { eventually } from '../../../testing/time';
+import { selectWirelessCameras } from './cameraListSlice';
+import { cameraLeft } from './connectionSlice';
+import { searchWirelessCameras, watchWiredCameras } from './search';
+
+const places = [{ port: 0, paths: ['/', '/stream'] }];
+const service = (name, { port }) => ({ name, port, addresses: ['127.0.0.1'] });
+
+function search(app) {
+  const searching = testController();
+  app.dispatch(searchWirelessCameras(searching.signal));
+  return searching;
+}
+
+const lists = (app, expected) =>
+  eventually(() => {
+    const { answers } = app.getState().cameraList;
+    const cameras = selectWirelessCameras(app.getState());
+    expect(cameras.map(({ id, name, port }) => [name, port, answers[id]])).toEqual(expected);
+  });
+
+test('only announced services that send pictures are listed, and none is kept busy', async () => {
+  const [printer, camera] = await Promise.all([wirelessCamera('/none'), wirelessCamera()]);
+  RNZeroconf.announced.http = [service('Printer', printer), service('Lab', camera)];
+  const app = await launch({ places });
+  search(app);
+  await lists(app, [['Lab', camera.port, true]]);
+  await eventually(() => expect(camera.sockets.size + printer.sockets.size).toBe(0));
+});
+
+test('a camera is remembered after a restart, with whether it answers', async () => {
+  const camera = await wirelessCamera();
+  const first = await launch();
+  await first.connect(camera.target);
+  first.dispatch(cameraLeft());
+
+  const app = await launch({ device: first.device });
+  const searching = search(app);
+  await lists(app, [['Camera 127.0.0.1', camera.port, true]]);
+  searching.abort();
+  camera.mode = 'dead';
+  search(app);
+  await lists(app, [['Camera 127.0.0.1', camera.port, false]]);
+});
+
+test('an announced camera that moves is still one camera', async () => {
+  const [before, after] = await Promise.all([wirelessCamera(), wirelessCamera()]);
+  RNZeroconf.announced.http = [service('Lab', before)];
+  const first = await launch({ places });
+  const searching = search(first);
+  await lists(first, [['Lab', before.port, true]]);
+  searching.abort();
+  await first.connect(selectWirelessCameras(first.getState())[0]);
+  first.dispatch(cameraLeft());
+
+  before.mode = 'dead';
+  RNZeroconf.announced.http = [service('Lab', after)];
+  const app = await launch({ device: first.device, places });
+  search(app);
+  await lists(app, [['Lab', after.port, true]]);
+});
+
+test('the wired list follows plugging and unplugging, and leaves out built-in cameras', async () => {
+  const app = await launch();
+  const names = () => app.getState().cameraList.plugged.map(camera => camera.name);
+  usb.devices = [{ id: 'back', localizedName: 'Back', position: 'back' }];
+  app.dispatch(watchWiredCameras(testController().signal));
+  await app.clock.advance(0);
+  expect(names()).toEqual([]);
+  usb.devices.push({ id: 'usb', localizedName: 'Doc cam', position: 'external' });
+  await app.clock.advance(1000);
+  expect(names()).toEqual(['Doc cam']);
+  usb.devices.pop();
+  await app.clock.advance(1000);
+  expect(names()).toEqual([]);
+});

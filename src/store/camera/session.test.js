@@ -1,0 +1,232 @@
+import { NativeModules } from 'react-native';
+import { usb } from '../../../testing/doubles/visionCamera';
+import { numberedJpeg } from '../../../testing/pixels';
+import { launch, server, setAppState, wirelessCamera } from '../../../testing/tablet';
+import { breathe, eventually } from '../../../testing/time';
+import { capture } from '../gallery/capture';
+import { cameraLeft, connectRequested, freezeToggled, retryRequested } from './connectionSlice';
+
+async function live() {
+  const [app, camera] = await Promise.all([launch(), wirelessCamera()]);
+  await app.connect(camera.target);
+  await app.shows(1);
+  return { app, camera };
+}
+
+const targetOf = ({ address, port }) => ({ kind: 'address', address, port, path: '/x' });
+
+const asked = (camera, times) => eventually(() => expect(camera.requests).toHaveLength(times));
+
+/** The camera dies and stays dead through the five retries, which come 2 s apart. */
+async function loseCamera({ app, camera }) {
+  const before = camera.requests.length;
+  camera.mode = 'dead';
+  camera.drop();
+  for (let retry = 1; retry < 5; retry++) {
+    await asked(camera, before + retry);
+    await app.clock.advance(1999);
+    expect([app.connection().status, camera.requests.length]).toEqual([
+      'reconnecting',
+      before + retry,
+    ]);
+    await app.clock.advance(1);
+  }
+  await asked(camera, before + 5);
+}
+
+async function failureOf(app, target) {
+  app.dispatch(connectRequested(target));
+  await eventually(async () => {
+    if (app.clock.waitsFor(1000)) {
+      await app.clock.advance(1000);
+    }
+    expect(app.connection().status).toBe('idle');
+  });
+  return app.connection().problem.cause;
+}
+
+describe('connecting', () => {
+  test('an address alone is searched for pictures, and the connection that has them is kept', async () => {
+    const [closed, printer, camera] = await Promise.all([
+      server(),
+      wirelessCamera('/none'),
+      wirelessCamera(),
+    ]);
+    await closed.close();
+    const places = [closed, printer, camera].map(({ port }) => ({ port, paths: ['/', '/stream'] }));
+    const app = await launch({ places });
+    await app.connect({ kind: 'address', address: '127.0.0.1' });
+
+    expect(app.connection().camera).toMatchObject({ port: camera.port, path: '/stream' });
+    expect(camera.paths()).toEqual(['/', '/stream']);
+    expect(
+      NativeModules.TcpSockets.connects.filter(({ port }) => port === closed.port),
+    ).toHaveLength(1);
+    camera.send(2);
+    await app.shows(2);
+  });
+
+  test('when two ports have pictures, one is shown and the other closed', async () => {
+    const cameras = await Promise.all([wirelessCamera(), wirelessCamera()]);
+    const app = await launch({ places: cameras.map(({ port }) => ({ port, paths: ['/stream'] })) });
+    await app.connect({ kind: 'address', address: '127.0.0.1' });
+    await eventually(() =>
+      expect(cameras.filter(({ sockets }) => sockets.size).map(({ port }) => port)).toEqual([
+        app.connection().camera.port,
+      ]),
+    );
+  });
+
+  test('a silent address is given up within 10 s', async () => {
+    const [app, silent] = await Promise.all([launch(), server(() => {})]);
+    app.dispatch(connectRequested(targetOf(silent)));
+    await asked(silent, 1);
+    await app.clock.advance(9999);
+    expect(app.connection()).toMatchObject({ status: 'idle', problem: { cause: 'unreachable' } });
+  });
+
+  test.each([
+    ['no-stream', 'HTTP/1.1 200 OK\r\nContent-Length: 4\r\n\r\nbusy'],
+    ['password', 'HTTP/1.1 401 Unauthorized\r\n\r\n'],
+  ])('a server without pictures is reported as %s', async (cause, response) => {
+    const [app, other] = await Promise.all([launch(), server(socket => socket.write(response))]);
+    expect(await failureOf(app, targetOf(other))).toBe(cause);
+  });
+
+  test('a first connect that fails is tried once more', async () => {
+    const [app, camera] = await Promise.all([launch(), wirelessCamera()]);
+    camera.mode = 'dead';
+    app.dispatch(connectRequested(camera.target));
+    await eventually(() => expect(app.clock.waitsFor(1000)).toBe(true));
+    camera.mode = 'working';
+    await app.clock.advance(1000);
+    await app.shows(1);
+  });
+
+  test('Cancel closes the socket and leaves no message', async () => {
+    const [app, silent] = await Promise.all([launch(), server(() => {})]);
+    app.dispatch(connectRequested(targetOf(silent)));
+    await asked(silent, 1);
+    app.dispatch(cameraLeft());
+    await app.clock.advance(20000);
+    await eventually(() => expect(silent.sockets.size).toBe(0));
+    expect(app.connection()).toMatchObject({ status: 'idle', problem: null });
+  });
+});
+
+describe('once live', () => {
+  test('the frame rate is counted each second', async () => {
+    const { app, camera } = await live();
+    [2, 3, 4].forEach(camera.send);
+    await app.shows(4);
+    await app.clock.advance(1000);
+    expect(app.connection().fps).toBe(3);
+  });
+
+  test('Freeze holds the frame, and Unfreeze shows the newest without a new one arriving', async () => {
+    const { app, camera } = await live();
+    app.dispatch(freezeToggled());
+    camera.send(2);
+    await breathe();
+    await app.shows(1);
+    app.dispatch(freezeToggled());
+    await app.shows(2);
+    expect(camera.requests).toHaveLength(1);
+  });
+
+  test('3 s without a whole frame is a stall, even if bytes arrive', async () => {
+    const { app, camera } = await live();
+    camera.mode = 'silent';
+    await app.clock.advance(2999);
+    camera.sockets.forEach(socket => socket.write(numberedJpeg(9).subarray(0, 900)));
+    expect(app.connection().status).toBe('connected');
+    await app.clock.advance(1);
+    expect(app.connection().status).toBe('reconnecting');
+    expect(await app.dispatch(capture())).toBeNull();
+    expect(app.problem().title).toBe('Nothing was captured');
+
+    await asked(camera, 2);
+    camera.mode = 'working';
+    await app.clock.advance(3000);
+    await app.reaches('connected');
+  });
+
+  test('after five retries the app is back at Camera Connect with a message', async () => {
+    const { app, camera } = await live();
+    await loseCamera({ app, camera });
+    await app.reaches('idle');
+    expect(app.connection().problem.cause).toBe('lost');
+    expect(app.frames.hold()).toBeNull();
+  });
+
+  test('a frozen page outlasts the retries, can be captured, and the camera can be retried', async () => {
+    const { app, camera } = await live();
+    camera.send(7);
+    await app.shows(7);
+    app.dispatch(freezeToggled());
+    await loseCamera({ app, camera });
+    await app.reaches('lost');
+    const photo = await app.dispatch(capture());
+    expect((await app.read(photo.fileUri)).number).toBe(7);
+
+    camera.mode = 'working';
+    app.dispatch(retryRequested());
+    await app.reaches('connected');
+    await app.shows(7);
+  });
+
+  test('a stream that ends by itself again and again never runs out of retries', async () => {
+    const { app, camera } = await live();
+    for (let ending = 1; ending <= 8; ending++) {
+      await app.clock.advance(2000);
+      camera.drop();
+      await asked(camera, ending + 1);
+      await app.reaches('connected');
+    }
+  });
+
+  test('the background lets go of the camera, spends no retries, and ends in a live picture', async () => {
+    const { app, camera } = await live();
+    setAppState('inactive');
+    camera.send(2);
+    await app.shows(2);
+    expect(app.connection().status).toBe('connected');
+
+    setAppState('background');
+    camera.send(3);
+    await eventually(() => expect(camera.sockets.size).toBe(0));
+    await app.clock.advance(600_000);
+    expect([app.connection().status, camera.requests.length]).toEqual(['reconnecting', 1]);
+    setAppState('active');
+    await app.reaches('connected');
+  });
+});
+
+describe('a wired camera', () => {
+  const device = { id: 'usb', localizedName: 'Doc cam', position: 'external' };
+  const target = { kind: 'wired', id: 'usb', name: 'Doc cam' };
+  const started = () => eventually(() => expect(usb.running).toBe(true));
+
+  test('is refused without permission', async () => {
+    usb.grants = false;
+    expect(await failureOf(await launch(), target)).toBe('camera-denied');
+  });
+
+  test('is shown, survives a pulled cable, and comes back when plugged in again', async () => {
+    usb.devices = [device];
+    const app = await launch();
+    app.dispatch(connectRequested(target));
+    await started();
+    usb.send(numberedJpeg(5));
+    await app.shows(5);
+
+    usb.devices = [];
+    await app.reaches('reconnecting');
+    await breathe();
+    usb.devices = [device];
+    await app.clock.advance(2000);
+    await started();
+    usb.send(numberedJpeg(6));
+    await app.shows(6);
+  });
+});

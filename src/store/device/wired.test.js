@@ -1,0 +1,59 @@
+import { usb } from '../../../testing/doubles/visionCamera';
+import { BLUE, jpegOf, RED } from '../../../testing/pixels';
+import { pixelsOf, testController } from '../../../testing/tablet';
+import { breathe, eventually } from '../../../testing/time';
+import { wired } from './wired';
+
+const PAGE = jpegOf(160, 90, x => (x < 0.5 ? RED : BLUE));
+
+async function play() {
+  usb.devices = [{ id: 'usb', localizedName: 'Doc cam', position: 'external' }];
+  const controller = testController();
+  const frames = [];
+  const ended = wired.play('usb', frame => frames.push(frame), controller.signal);
+  await eventually(() => expect(usb.running).toBe(true));
+  return { controller, ended, frames };
+}
+
+test('asks for a large, unmirrored picture', async () => {
+  await play();
+  expect(usb.connections).toMatchObject([
+    { input: { id: 'usb' }, outputs: [{ mirrorMode: 'off' }] },
+  ]);
+  expect(usb.outputOptions).toMatchObject({
+    pixelFormat: 'yuv',
+    targetResolution: { height: 3840 },
+  });
+});
+
+test('a frame is a copy that reads the right way round, and the camera gets its buffer back', async () => {
+  const { frames } = await play();
+  for (const isMirrored of [false, true, false]) {
+    usb.send(PAGE, isMirrored);
+    expect(usb.lent).toBe(0);
+    await breathe();
+  }
+  const pictures = frames.map(frame => pixelsOf(frame.make()));
+  expect(pictures.map(picture => picture.is(RED, 0.1, 0.5))).toEqual([true, false, true]);
+  expect(pictures[1].is(RED, 0.9, 0.5)).toBe(true);
+  expect([pictures[0].width, pictures[0].height]).toEqual([160, 90]);
+});
+
+test('while the app is busy, frames are dropped uncopied', async () => {
+  const { frames } = await play();
+  [1, 2, 3, 4].forEach(() => usb.send(PAGE));
+  await breathe();
+  expect([frames.length, usb.lent]).toEqual([1, 0]);
+});
+
+test.each([
+  ['an abort', controller => controller.abort()],
+  ['an error', () => usb.errorListeners.forEach(listener => listener(new Error('Gone')))],
+  ['an unplug', () => (usb.devices = [])],
+])('%s ends it and frees the camera', async (_name, end) => {
+  const { controller, ended } = await play();
+  end(controller);
+  await ended;
+  expect(usb).toMatchObject({ running: false, connections: [], onFrame: undefined });
+  expect(usb.errorListeners.size).toBe(0);
+});

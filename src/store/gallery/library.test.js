@@ -1,0 +1,177 @@
+import { tabletDisk } from '../../../testing/doubles/fs';
+import { numberedJpeg } from '../../../testing/pixels';
+import { launch, newDevice } from '../../../testing/tablet';
+import { breathe } from '../../../testing/time';
+import { imageFromJpeg } from '../model/images';
+import { savePicture } from './capture';
+import { deletePhotos, openLibrary } from './manage';
+
+function save(app, n) {
+  const value = imageFromJpeg(numberedJpeg(n, 160, 96));
+  return app.dispatch(savePicture({ value, release: () => value.dispose() }, 'live'));
+}
+
+const STEPS = {
+  files: ['freeBytes', 'write', 'move', 'remove'],
+  records: ['setMany', 'removeMany'],
+};
+
+/**
+ * Once armed, fails step `target`: before it takes effect (a write leaves half a file) or after.
+ * If the app `dies`, every later step fails too, so nothing can be cleaned up.
+ */
+function faulty(device, { target, when, dies }) {
+  const fault = { armed: false, steps: 0, device: { ...device } };
+  for (const [adapter, names] of Object.entries(STEPS)) {
+    fault.device[adapter] = { ...device[adapter] };
+    for (const name of names) {
+      const real = device[adapter][name];
+      fault.device[adapter][name] = async (...args) => {
+        const step = fault.armed ? ++fault.steps : 0;
+        if (step < target || (step > target && !dies)) {
+          return real(...args);
+        }
+        if (step === target && when === 'after') {
+          await real(...args);
+        } else if (step === target && name === 'write') {
+          await real(args[0], args[1].slice(0, args[1].length / 2));
+        }
+        throw new Error('Disk error');
+      };
+    }
+  }
+  return fault;
+}
+
+/** Restarts, checks that every photo is whole and nothing else is stored, and returns their numbers. */
+async function numbersAfterRestart(device) {
+  const app = await launch({ device });
+  const ids = app
+    .photos()
+    .map(photo => photo.id)
+    .sort();
+  const names = ids.map(id => `${id}.jpg`);
+  expect((await device.files.list('photos')).sort()).toEqual(names);
+  expect((await device.files.list('thumbnails')).sort()).toEqual(names);
+  expect(await device.files.list('tmp')).toEqual([]);
+  expect((await device.records.getAllKeys()).sort()).toEqual([
+    'format',
+    ...ids.map(id => `photo/${id}`),
+  ]);
+  const numbers = [];
+  for (const photo of app.photos()) {
+    const picture = await app.read(photo.fileUri);
+    expect((await app.read(photo.thumbUri)).number).toBe(picture.number);
+    expect([picture.width, picture.height]).toEqual([photo.width, photo.height]);
+    numbers.push(picture.number);
+  }
+  return numbers.sort();
+}
+
+/** Runs `act` with each of its steps failing in turn, and returns what each restart finds. */
+async function failEachStep(how, act) {
+  const outcomes = [];
+  for (let target = 1; ; target++) {
+    tabletDisk.wipe();
+    const device = newDevice();
+    const fault = faulty(device, { ...how, target });
+    const app = await launch({ device: fault.device });
+    const photos = [await save(app, 1), await save(app, 2), await save(app, 3)];
+    fault.armed = true;
+    await act(app, photos);
+    await breathe();
+    if (fault.steps < target) {
+      return outcomes;
+    }
+    expect(app.problem()).not.toBeNull();
+    outcomes.push((await numbersAfterRestart(device)).join(''));
+  }
+}
+
+describe.each([
+  { when: 'before', dies: false },
+  { when: 'before', dies: true },
+  { when: 'after', dies: false },
+  { when: 'after', dies: true },
+])('a failure $when each step (the app dies: $dies)', how => {
+  test('of a capture leaves a whole photo or none', async () => {
+    const outcomes = await failEachStep(how, app => save(app, 4));
+    const onceMoved = how.when === 'after' ? '1234' : '123';
+    expect(outcomes).toEqual(['123', '123', '123', '123', onceMoved, '1234']);
+  });
+
+  test('of a delete leaves whole photos or none', async () => {
+    const outcomes = await failEachStep(how, (app, photos) =>
+      app.dispatch(deletePhotos(photos.slice(0, 2))),
+    );
+    expect(outcomes).toEqual([how.when === 'after' ? '3' : '123', '3', '3', '3', '3', '3']);
+  });
+});
+
+describe('at launch', () => {
+  let app;
+  let photo;
+
+  beforeEach(async () => {
+    app = await launch();
+    photo = await save(app, 1);
+    await app.clock.advance(86_400_000);
+  });
+
+  test.each(['{"id":', 'null', '{"id":7}'])(
+    'a photo whose record is %s gets a new one, with its own date',
+    async text => {
+      await app.device.records.setItem(`photo/${photo.id}`, text);
+      expect(await numbersAfterRestart(app.device)).toEqual([1]);
+      expect((await launch(app)).photos()).toEqual([photo]);
+    },
+  );
+
+  test('a lost thumbnail is made again', async () => {
+    await app.device.files.remove(photo.thumbUri);
+    expect(await numbersAfterRestart(app.device)).toEqual([1]);
+  });
+
+  test('a broken file without a record is neither listed nor deleted', async () => {
+    await app.device.files.write('photos/broken.jpg', numberedJpeg(2).slice(0, 900));
+    expect((await launch(app)).photos()).toEqual([photo]);
+    expect(await app.device.files.list('photos')).toContain('broken.jpg');
+  });
+
+  test('records that cannot be read at all are reported, untouched, and open on Retry', async () => {
+    jest.spyOn(app.device.records, 'getMany').mockRejectedValueOnce(new Error('Database locked'));
+    const next = await launch(app);
+    expect(next.getState().gallery).toMatchObject({
+      status: 'failed',
+      openError: 'Database locked',
+    });
+    await next.dispatch(openLibrary());
+    expect(next.photos()).toEqual([photo]);
+  });
+
+  test("a later release's library is left alone", async () => {
+    await app.device.records.setItem('format', '2');
+    expect((await launch(app)).getState().gallery.openError).toContain('newer version');
+    expect(await app.device.records.getItem('format')).toBe('2');
+  });
+
+  test('more photos than one batch holds are opened and deleted', async () => {
+    const { files, records } = app.device;
+    for (let i = 0; i < 1100; i++) {
+      const copy = {
+        ...photo,
+        id: `${i}`,
+        fileUri: `photos/${i}.jpg`,
+        thumbUri: `thumbnails/${i}.jpg`,
+      };
+      await Promise.all(
+        [copy.fileUri, copy.thumbUri].map(path => files.write(path, Uint8Array.of(0))),
+      );
+      await records.setItem(`photo/${i}`, JSON.stringify(copy));
+    }
+    const next = await launch(app);
+    expect(next.photos()).toHaveLength(1101);
+    await next.dispatch(deletePhotos(next.photos().filter(({ id }) => id !== photo.id)));
+    expect(await numbersAfterRestart(app.device)).toEqual([1]);
+  });
+});

@@ -1,0 +1,93 @@
+import { configureStore } from '@reduxjs/toolkit';
+import fc from 'fast-check';
+import {
+  cleared,
+  edited,
+  inkChosen,
+  marksSlice,
+  redone,
+  selectMarks,
+  textTyped,
+  typingEnded,
+  undone,
+} from './marksSlice';
+
+const board = 'live';
+const put = id => edited({ board, edit: { kind: 'put', mark: { id, tool: 'pen' } } });
+const erase = ids => edited({ board, edit: { kind: 'erase', ids } });
+const type = (id, text = '') =>
+  edited({ board, edit: { kind: 'type', mark: { id, text, tool: 'text', size: 1 } } });
+const typed = text => textTyped({ board, text });
+
+function after(actions, name = board) {
+  const store = configureStore({ reducer: { marks: marksSlice.reducer }, middleware: () => [] });
+  actions.forEach(store.dispatch);
+  return selectMarks(store.getState(), name);
+}
+
+const ids = actions => after(actions).map(mark => mark.id);
+
+test('undo goes back 50 steps and no further', () => {
+  const strokes = Array.from({ length: 55 }, (_, i) => put(i));
+  expect(ids([...strokes, ...Array(60).fill(undone({ board }))])).toEqual([0, 1, 2, 3, 4]);
+});
+
+test('text counts while it is typed, and undoes in one step', () => {
+  const typing = [put('a'), type('t'), typed('S'), typed('Step 1')];
+  expect(after(typing)[1].text).toBe('Step 1');
+  expect(ids([...typing, undone({ board })])).toEqual(['a']);
+  expect(ids([...typing, inkChosen({ tool: 'pen' }), put('b')])).toEqual(['a', 't', 'b']);
+});
+
+test('blank text is no mark and takes no undo step', () => {
+  expect(
+    ids([put('a'), type('t'), typed('  '), typingEnded({ board }), undone({ board })]),
+  ).toEqual([]);
+});
+
+test('a new colour or width restyles the text being typed', () => {
+  const [mark] = after([
+    type('t'),
+    typed('Hi'),
+    inkChosen({ color: 'x' }),
+    inkChosen({ width: 2 }),
+  ]);
+  expect(mark).toMatchObject({ color: 'x', size: 24 / 36 });
+});
+
+test("Live View's marks are not on a photo's copy", () => {
+  expect(after([put('a')], 'copy')).toEqual([]);
+});
+
+test('any run of edits, undos and redos matches a plain list of states', () => {
+  fc.assert(
+    fc.property(
+      fc.array(fc.constantFrom('put', 'put', 'erase', 'clear', 'undo', 'redo'), {
+        maxLength: 45,
+        size: 'max',
+      }),
+      steps => {
+        let states = [[]];
+        let at = 0;
+        const change = next => {
+          if (next.length !== states[at].length) {
+            states = [...states.slice(0, ++at), next];
+          }
+        };
+        const actions = steps.map((step, id) => {
+          const now = states[at];
+          const [model, action] = {
+            put: [() => change([...now, id]), put(id)],
+            erase: [() => change(now.slice(2)), erase(now.slice(0, 2))],
+            clear: [() => change([]), cleared({ board })],
+            undo: [() => (at = Math.max(0, at - 1)), undone({ board })],
+            redo: [() => (at = Math.min(states.length - 1, at + 1)), redone({ board })],
+          }[step];
+          model();
+          return action;
+        });
+        expect(ids(actions)).toEqual(states[at]);
+      },
+    ),
+  );
+});

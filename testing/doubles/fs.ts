@@ -1,0 +1,55 @@
+// Real files in a temporary folder, with the stricter of each platform's habits.
+import type * as Library from '@dr.pogodin/react-native-fs';
+import { constants, existsSync, mkdtempSync, promises as disk, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+const ROOT = mkdtempSync(path.join(tmpdir(), 'doccam test-'));
+
+export const DocumentDirectoryPath: typeof Library.DocumentDirectoryPath = `${ROOT}/Documents`;
+export const CachesDirectoryPath: typeof Library.CachesDirectoryPath = `${ROOT}/Caches`;
+
+const ROOMY = 2 ** 33;
+
+export const tabletDisk = {
+  freeSpace: ROOMY,
+  wipe() {
+    this.freeSpace = ROOMY;
+    rmSync(ROOT, { recursive: true, force: true });
+  },
+};
+tabletDisk.wipe();
+
+export const exists: typeof Library.exists = async file => existsSync(file);
+
+export const readdir: typeof Library.readdir = folder => disk.readdir(folder);
+
+export const mkdir: typeof Library.mkdir = async folder => {
+  await disk.mkdir(folder, { recursive: true });
+};
+
+export const readFile: typeof Library.readFile = (file, encoding) =>
+  disk.readFile(file, encoding === 'base64' ? 'base64' : 'utf8');
+
+export const writeFile: typeof Library.writeFile = (file, content, encoding) =>
+  disk.writeFile(file, content, encoding === 'base64' ? 'base64' : 'utf8');
+
+export const copyFile: typeof Library.copyFile = (from, to) =>
+  disk.copyFile(from, to, constants.COPYFILE_EXCL);
+
+export const moveFile: typeof Library.moveFile = async (from, to) => {
+  if (existsSync(to)) {
+    throw new Error(`An item with the same name already exists: ${to}`);
+  }
+  await disk.rename(from, to);
+};
+
+/** Rejects when the file is missing. */
+export const unlink: typeof Library.unlink = file => disk.rm(file, { recursive: true });
+
+export const getFSInfo: typeof Library.getFSInfo = async () => ({
+  freeSpace: tabletDisk.freeSpace,
+  totalSpace: ROOMY,
+  freeSpaceEx: 0,
+  totalSpaceEx: 0,
+});

@@ -1,0 +1,14 @@
+import type * as Library from 'react-native-worklets';
+
+// The parts of react-native-worklets that exist only on a tablet, run on the one thread there is.
+
+export const scheduleOnRuntime = (_runtime: Library.WorkletRuntime, work: () => void) => work();
+
+export function createSynchronizable<T>(value: T): Partial<Library.Synchronizable<T>> {
+  return {
+    getBlocking: () => value,
+    setBlocking(next) {
+      value = next as T;
+    },
+  };
+}

@@ -1,0 +1,117 @@
+// The app without its screens: the real store and native adapters, over doubles of the native edge.
+import { ImageFormat, Skia } from '@shopify/react-native-skia';
+import { readFileSync } from 'node:fs';
+import { AppState, DeviceEventEmitter, NativeModules } from 'react-native';
+import { FONT_FILES } from '../preview/fonts';
+import { mjpegPart } from '../preview/mjpegServer';
+import { cameraLeft, connectRequested } from '../src/store/camera/connectionSlice';
+import { createStore } from '../src/store/createStore';
+import { createDevice } from '../src/store/device';
+import { selectPhotos } from '../src/store/gallery/gallerySlice';
+import { openLibrary } from '../src/store/gallery/manage';
+import { disposing } from '../src/store/model/images';
+import { createFrameSlot } from '../src/store/model/slot';
+import { tabletDisk } from './doubles/fs';
+import { usb } from './doubles/visionCamera';
+import { RNZeroconf } from './doubles/zeroconf';
+import { numberedJpeg, Pixels } from './pixels';
+import { serveRaw, STREAM_HEAD } from './rawServer';
+import { breathe, eventually, FakeClock } from './time';
+
+const provider = Skia.TypefaceFontProvider.Make();
+const fontData = Skia.Data.fromBytes(new Uint8Array(readFileSync(FONT_FILES.dejavu)));
+provider.registerFont(Skia.Typeface.MakeFreeTypeFaceFromData(fontData), 'dejavu');
+
+export const fonts = { families: ['dejavu'], provider };
+
+export const pixelsOf = image =>
+  disposing(
+    image.makeNonTextureImage(),
+    copy => new Pixels(copy.encodeToBytes(ImageFormat.JPEG, 95)),
+  );
+
+const cleanups = [];
+
+export function setAppState(state) {
+  AppState.currentState = state;
+  DeviceEventEmitter.emit('testAppState', state);
+}
+
+beforeEach(() => {
+  AppState.currentState = 'active';
+  AppState.addEventListener = (_type, listener) =>
+    DeviceEventEmitter.addListener('testAppState', listener);
+});
+
+afterEach(async () => {
+  for (const cleanup of cleanups.splice(0).reverse()) {
+    await cleanup();
+  }
+  await eventually(() => expect(NativeModules.TcpSockets.openCount()).toBe(0));
+  await breathe();
+  NativeModules.TcpSockets.connects.length = 0;
+  RNZeroconf.announced = {};
+  tabletDisk.wipe();
+  usb.reset();
+  jest.restoreAllMocks();
+});
+
+/** Aborts when the test ends. */
+export function testController() {
+  const controller = new AbortController();
+  cleanups.push(() => controller.abort());
+  return controller;
+}
+
+export async function server(respond) {
+  const raw = await serveRaw(respond);
+  cleanups.push(raw.close);
+  return { ...raw, address: '127.0.0.1' };
+}
+
+/** Sends frame 1 on connect, then only what the test sends. Set `mode` to make it misbehave. */
+export async function wirelessCamera(streamPath = '/stream') {
+  const camera = await server((socket, path) => {
+    if (camera.mode === 'dead') {
+      socket.destroy();
+    } else if (path !== streamPath) {
+      socket.end('HTTP/1.0 200 OK\r\nContent-Type: text/html\r\n\r\n<html>Hello</html>');
+    } else if (camera.mode !== 'silent') {
+      socket.write(STREAM_HEAD);
+      socket.write(mjpegPart(numberedJpeg(1, 320, 180)));
+    }
+  });
+  return Object.assign(camera, {
+    mode: 'working',
+    target: { kind: 'address', address: camera.address, port: camera.port, path: streamPath },
+    send: n => camera.sockets.forEach(socket => socket.write(mjpegPart(numberedJpeg(n, 320, 180)))),
+    drop: () => camera.sockets.forEach(socket => socket.destroy()),
+  });
+}
+
+export const newDevice = () => ({ ...createDevice(), clock: new FakeClock(), fonts });
+
+/** Pass the same `device` again to restart. The places to search are only the test's own. */
+export async function launch({ device = newDevice(), places = [] } = {}) {
+  const frames = createFrameSlot();
+  const store = createStore(device, frames, places);
+  cleanups.push(() => store.dispatch(cameraLeft()));
+  await store.dispatch(openLibrary());
+  const app = {
+    ...store,
+    device,
+    frames,
+    clock: device.clock,
+    connection: () => store.getState().connection,
+    photos: () => selectPhotos(store.getState()),
+    problem: () => store.getState().gallery.problem,
+    read: async path => new Pixels(await device.files.read(path)),
+    reaches: status => eventually(() => expect(app.connection().status).toBe(status)),
+    shows: n => eventually(() => expect(pixelsOf(frames.shared.value).number).toBe(n)),
+    async connect(target) {
+      store.dispatch(connectRequested(target));
+      await app.reaches('connected');
+    },
+  };
+  return app;
+}

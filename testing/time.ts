@@ -1,0 +1,53 @@
+import { setTimeout as delay } from 'node:timers/promises';
+import type { Clock } from '../src/store/model/adapters';
+
+/** Lets real sockets and files get on. */
+export const breathe = () => delay(15);
+
+/** Retries an assertion, in real time, until it holds. */
+export async function eventually(assertion: () => unknown): Promise<void> {
+  const deadline = Date.now() + 10_000;
+  for (;;) {
+    try {
+      await assertion();
+      return;
+    } catch (error) {
+      if (Date.now() > deadline) {
+        throw error;
+      }
+      await delay(5);
+    }
+  }
+}
+
+export class FakeClock implements Clock {
+  private time = new Date(2027, 0, 5, 9, 14, 7).getTime();
+  private readonly timers = new Set<{ due: number; run(): void }>();
+
+  now = () => this.time;
+
+  after(ms: number, run: () => void) {
+    const timer = { due: this.time + ms, run };
+    this.timers.add(timer);
+    return () => {
+      this.timers.delete(timer);
+    };
+  }
+
+  /** Whether something is waiting for exactly this much more time to pass. */
+  waitsFor = (ms: number) => [...this.timers].some(({ due }) => due === this.time + ms);
+
+  async advance(ms: number): Promise<void> {
+    const end = this.time + ms;
+    for (;;) {
+      await breathe();
+      const [next] = [...this.timers].filter(({ due }) => due <= end).sort((a, b) => a.due - b.due);
+      this.time = next?.due ?? end;
+      if (!next) {
+        return;
+      }
+      this.timers.delete(next);
+      next.run();
+    }
+  }
+}
