@@ -1,0 +1,40 @@
+// Bundles the app for both tablets and compiles each bundle with Hermes. Needs no native SDK.
+import assert from 'node:assert';
+import { execFileSync } from 'node:child_process';
+import { mkdirSync, readFileSync, statSync } from 'node:fs';
+import path from 'node:path';
+
+const HERMESC = path.join(
+  path.dirname(require.resolve('hermes-compiler/package.json')),
+  'hermesc',
+  process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin',
+  'hermesc',
+);
+
+interface SourceMap {
+  sections: { map: { sources: string[] } }[];
+}
+
+mkdirSync('build/bundles', { recursive: true });
+
+for (const platform of ['ios', 'android']) {
+  const bundle = `build/bundles/${platform}.js`;
+  const options = `--platform ${platform} --dev false --minify false --entry-file index.js`;
+  const outputs = `--bundle-output ${bundle} --sourcemap-output ${bundle}.map --assets-dest build/bundles/assets`;
+  execFileSync('react-native', ['bundle', ...`${options} ${outputs}`.split(' ')], {
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
+
+  const { sections } = JSON.parse(readFileSync(`${bundle}.map`, 'utf8')) as SourceMap;
+  const sources = sections.flatMap(({ map }) => map.sources).map(file => path.relative('.', file));
+  assert(sources.includes('src/store/device/network.ts'), `The ${platform} bundle lacks the app.`);
+  const strays = sources.filter(source =>
+    /^(preview|testing|e2e|bench)\/|^src\/.*\.web\.ts$/.test(source),
+  );
+  assert.deepEqual(strays, [], `The ${platform} bundle holds code that is not for tablets.`);
+
+  execFileSync(HERMESC, ['-O', '-w', '-emit-binary', '-out', `${bundle}.hbc`, bundle], {
+    stdio: 'inherit',
+  });
+  console.log(`${platform}: ${statSync(`${bundle}.hbc`).size} bytes of Hermes bytecode`);
+}
