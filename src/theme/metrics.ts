@@ -15,6 +15,7 @@ export const size = {
   outline: 2,
   ring: 4,
   column: 760,
+  narrowWindow: 600,
   dialog: 520,
   tile: 240,
   savedThumbnail: 200,

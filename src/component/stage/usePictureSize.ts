@@ -17,7 +17,6 @@ export function usePictureSize(picture: SharedValue<SkImage | null>): Size | nul
         scheduleOnRN(setDimensions, now);
       }
     },
-    [picture],
   );
   return useMemo(() => {
     const [width, height] = dimensions.split(' ').map(Number);

@@ -31,7 +31,13 @@ export function useStage(scene: Scene, pictureKey: string | undefined) {
   const gesture = usePanGesture({
     disableReanimated: true,
     minDistance: 0,
-    onTouchesDown: event => fingers.down(event.changedTouches),
+    onTouchesDown: ({ changedTouches, numberOfTouches }) => {
+      // A finger whose lift was never reported would make every later touch a pinch.
+      if (numberOfTouches === changedTouches.length) {
+        fingers.cancel();
+      }
+      fingers.down(changedTouches);
+    },
     onTouchesMove: event => fingers.move(event.changedTouches),
     onTouchesUp: event => fingers.up(event.changedTouches),
     onTouchesCancel: () => fingers.cancel(),

@@ -1,25 +1,29 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Badge } from '../../component/Badge';
 import { Label } from '../../component/Label';
 import { useAppSelector } from '../../store/hooks';
 import { size, STRIP_TEXT_SCALE } from '../../theme';
 
 /** Apart from the screen, because the frame rate renders it every second. */
-export function LiveStatus() {
+export function LiveStatus({ besideField }: { besideField: boolean }) {
   const { status, frozen, fps } = useAppSelector(state => state.connection);
+  // In a narrow window only what is out of the ordinary is shown.
+  const roomy = useWindowDimensions().width >= (besideField ? size.column : size.narrowWindow);
   return (
     <>
       {frozen && <Badge lit icon="snowflake" label="Frozen" />}
       {status === 'connected' ? (
-        <Badge icon="check-circle" label="Connected" />
+        roomy && <Badge icon="check-circle" label="Connected" />
       ) : status === 'lost' ? (
         <Badge lit icon="close-circle" label="Disconnected" />
       ) : (
         <Badge lit icon="autorenew" label="Reconnecting" />
       )}
-      <Label color="onStrip" maxFontSizeMultiplier={STRIP_TEXT_SCALE} style={styles.rate}>
-        {fps > 0 ? fps : '–'} fps
-      </Label>
+      {roomy && (
+        <Label color="onStrip" maxFontSizeMultiplier={STRIP_TEXT_SCALE} style={styles.rate}>
+          {fps > 0 ? fps : '–'} fps
+        </Label>
+      )}
     </>
   );
 }

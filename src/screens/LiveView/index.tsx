@@ -57,7 +57,7 @@ export function LiveView({ navigation }: ScreenProps<'Camera'>) {
               <ScreenTitle>{name}</ScreenTitle>
             </>
           )}
-          <LiveStatus />
+          <LiveStatus besideField={typing} />
         </>
       }
       toolbar={

@@ -18,7 +18,7 @@ const initialState: CameraListState = {
   known: {},
   answers: {},
   plugged: null,
-  searching: false,
+  searching: true,
   networkAccess: 'granted',
 };
 

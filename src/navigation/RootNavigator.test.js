@@ -1,0 +1,80 @@
+// What only a tablet's screens do. Everything they share with the browser is tested there.
+import 'react-native-gesture-handler/jestSetup';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, BackHandler, Linking, Platform } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Provider } from 'react-redux';
+import { display } from '../../testing/doubles/keepAwake';
+import { usb } from '../../testing/doubles/visionCamera';
+import { launch, wirelessCamera } from '../../testing/tablet';
+import { eventually } from '../../testing/time';
+import { ViewServicesContext } from '../store/hooks';
+import { RootNavigator } from './RootNavigator';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+const PATIENT = { timeout: 10_000 };
+
+async function open() {
+  const app = await launch();
+  const { getState, dispatch, subscribe } = app;
+  await render(
+    <GestureHandlerRootView>
+      <Provider store={{ getState, dispatch, subscribe }}>
+        <ViewServicesContext value={{ ...app.device, frames: app.frames }}>
+          <RootNavigator />
+        </ViewServicesContext>
+      </Provider>
+    </GestureHandlerRootView>,
+  );
+  return app;
+}
+
+async function openLive() {
+  const [app, camera] = await Promise.all([open(), wirelessCamera()]);
+  await act(() => app.connect(camera.target));
+  return { app, camera };
+}
+
+const press = async name => fireEvent.press(await screen.findByRole('button', { name }, PATIENT));
+
+test('a refused camera permission is explained, with a link to Settings', async () => {
+  usb.devices = [{ id: 'usb', localizedName: 'Doc cam', position: 'external' }];
+  usb.grants = false;
+  await open();
+  await press('Connect');
+  await press('Open Settings');
+  expect(screen.getByText('Camera access is off')).toBeTruthy();
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('iOS announces Frozen, Saved and Reconnecting, and the screen stays awake', async () => {
+  const { app, camera } = await openLive();
+  await press('Freeze');
+  await act(async () => {
+    await fireEvent.press(screen.getByRole('button', { name: 'Capture' }));
+    await eventually(() => expect(app.photos()).toHaveLength(1));
+  });
+  camera.mode = 'silent';
+  camera.drop();
+  await screen.findByText('Reconnecting', {}, PATIENT);
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls.flat()).toEqual(
+    expect.arrayContaining(['Frozen', 'Saved', 'Reconnecting']),
+  );
+  expect(display.awake).toBe(true);
+});
+
+test("Android's Back leaves Live View for Camera Connect", async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  const [app, camera] = await Promise.all([open(), wirelessCamera()]);
+  jest.replaceProperty(Platform, 'OS', 'android');
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(36);
+  await act(() => app.connect(camera.target));
+  const [, onBack] = listen.mock.calls.at(-1);
+  await act(async () => expect(onBack()).toBe(true));
+  expect(screen.getByText('Connect a camera')).toBeTruthy();
+  expect(display.awake).toBe(false);
+});
