@@ -58,6 +58,10 @@ test('a lost camera does not lose a frozen, marked page', async ({ teacher, came
   await camera.close();
   await expect(teacher.get('status', 'Disconnected')).toBeVisible({ timeout: 30_000 });
 
+  await teacher.press('Retry');
+  await expect(teacher.get('status', 'Reconnecting')).toBeVisible();
+  await expect(teacher.get('status', 'Disconnected')).toBeVisible({ timeout: 30_000 });
+
   await teacher.press('Unfreeze');
   await expect(page.getByRole('dialog')).toContainText('Leave without capturing?');
   await teacher.confirm('Cancel');

@@ -36,7 +36,7 @@ export function AddressForm({ text, onChange }: Props) {
       <View style={styles.row}>
         <TextField
           name={NAME}
-          placeholder="192.168.1.5:8080"
+          placeholder="For example 192.168.1.5:8080"
           value={text}
           invalid={error !== undefined}
           inputMode="url"

@@ -1,11 +1,14 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Badge } from '../../component/Badge';
+import { Button } from '../../component/Button';
 import { Label } from '../../component/Label';
-import { useAppSelector } from '../../store/hooks';
+import { retryRequested } from '../../store/camera/connectionSlice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { size, STRIP_TEXT_SCALE } from '../../theme';
 
 /** Apart from the screen, because the frame rate renders it every second. */
 export function LiveStatus({ besideField }: { besideField: boolean }) {
+  const dispatch = useAppDispatch();
   const { status, frozen, fps } = useAppSelector(state => state.connection);
   // In a narrow window only what is out of the ordinary is shown.
   const roomy = useWindowDimensions().width >= (besideField ? size.column : size.narrowWindow);
@@ -19,7 +22,10 @@ export function LiveStatus({ besideField }: { besideField: boolean }) {
       ) : (
         <Badge lit icon="autorenew" label="Reconnecting" />
       )}
-      {roomy && (
+      {status === 'lost' && (
+        <Button label="Retry" tone="key" onPress={() => dispatch(retryRequested())} />
+      )}
+      {roomy && status !== 'lost' && (
         <Label color="onStrip" maxFontSizeMultiplier={STRIP_TEXT_SCALE} style={styles.rate}>
           {fps > 0 ? fps : '–'} fps
         </Label>

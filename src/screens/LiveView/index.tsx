@@ -2,12 +2,11 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Button } from '../../component/Button';
 import { Dialog } from '../../component/Dialog';
-import { Notice, NoticeLayer } from '../../component/Notice';
+import { NoticeLayer } from '../../component/Notice';
 import { Screen, ScreenTitle } from '../../component/Screen';
 import { ToolButton } from '../../component/ToolButton';
 import { useAndroidBack } from '../../component/useAndroidBack';
 import type { ScreenProps } from '../../navigation/routes';
-import { retryRequested } from '../../store/camera/connectionSlice';
 import { useAppDispatch, useAppSelector, useViewServices } from '../../store/hooks';
 import { typingEnded } from '../../store/marks/marksSlice';
 import { MarkedStage, TextEntry, useIsTyping } from '../shared/annotation';
@@ -89,11 +88,6 @@ export function LiveView({ navigation }: ScreenProps<'Camera'>) {
       >
         {page.lastPhoto && <SavedCard key={page.lastPhoto.id} photo={page.lastPhoto} />}
         <NoticeLayer>
-          {page.lost && (
-            <Notice title="Camera lost" detail="You can still mark up and capture this page.">
-              <Button label="Retry" onPress={() => dispatch(retryRequested())} />
-            </Notice>
-          )}
           <GalleryNotice />
         </NoticeLayer>
       </MarkedStage>

@@ -29,7 +29,6 @@ export function useLivePage() {
 
   return {
     lastPhoto,
-    lost,
     askingToLeave,
     leave,
     requestLeave,

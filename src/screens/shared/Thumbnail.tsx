@@ -3,7 +3,7 @@ import { useFileUri } from '../../store/gallery/hooks';
 import type { Photo } from '../../store/model/photos/photo';
 import { themed } from '../../theme';
 
-export const THUMBNAIL_ASPECT = 16 / 10;
+export const THUMBNAIL_ASPECT = 16 / 9;
 
 export function Thumbnail({ photo }: { photo: Photo }) {
   const styles = useStyles();
