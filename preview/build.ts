@@ -2,7 +2,7 @@ import { transformAsync } from '@babel/core';
 import path from 'node:path';
 import type { Plugin } from 'vite';
 
-export const PROJECT = path.resolve(__dirname, '..');
+const PROJECT = path.resolve(__dirname, '..');
 
 const SCRIPT = /\.[jt]sx?$/;
 const WITH_WORKLETS =

@@ -1,6 +1,6 @@
 import type { Mark } from './mark';
 
-export const UNDO_DEPTH = 50;
+const UNDO_DEPTH = 50;
 
 export interface History {
   past: Mark[][];

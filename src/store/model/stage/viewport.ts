@@ -8,7 +8,7 @@ import {
   type Size,
 } from '../geometry';
 
-export const MAX_ZOOM = 4;
+const MAX_ZOOM = 4;
 
 /** Told in the picture's terms, so that it still holds after the tablet turns. */
 export interface Viewport {

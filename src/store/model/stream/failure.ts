@@ -1,11 +1,5 @@
 /** Why a stream could not be read, from the least telling to the most. */
-export const STREAM_FAILURES = [
-  'unreachable',
-  'no-stream',
-  'still',
-  'password',
-  'too-large',
-] as const;
+const STREAM_FAILURES = ['unreachable', 'no-stream', 'still', 'password', 'too-large'] as const;
 
 export type StreamFailure = (typeof STREAM_FAILURES)[number];
 
