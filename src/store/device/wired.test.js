@@ -1,3 +1,4 @@
+import { Skia } from '@shopify/react-native-skia';
 import { usb } from '../../../testing/doubles/visionCamera';
 import { BLUE, jpegOf, RED } from '../../../testing/pixels';
 import { pixelsOf, testController } from '../../../testing/tablet';
@@ -44,6 +45,20 @@ test('while the app is busy, frames are dropped uncopied', async () => {
   [1, 2, 3, 4].forEach(() => usb.send(PAGE));
   await breathe();
   expect([frames.length, usb.lent]).toEqual([1, 0]);
+});
+
+test('one surface serves every frame, and is disposed of at the end', async () => {
+  const make = jest.spyOn(Skia.Surface, 'MakeOffscreen');
+  const { controller, ended } = await play();
+  for (let frame = 0; frame < 3; frame++) {
+    usb.send(jpegOf(64, 48));
+    await breathe();
+  }
+  expect(make).toHaveBeenCalledTimes(1);
+  const dispose = jest.spyOn(make.mock.results[0].value, 'dispose');
+  controller.abort();
+  await ended;
+  expect(dispose).toHaveBeenCalledTimes(1);
 });
 
 test.each([

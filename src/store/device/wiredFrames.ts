@@ -3,23 +3,36 @@ import type { CameraFrameOutput, Frame } from 'react-native-vision-camera';
 import { createWorkletRuntimeForThread } from 'react-native-vision-camera-worklets';
 import { createSynchronizable, scheduleOnRN, scheduleOnRuntime } from 'react-native-worklets';
 
-/** What the camera thread keeps from frame to frame. A GPU surface belongs to its thread. */
-interface Scratch {
-  surface: SkSurface | null;
+declare global {
+  /** Only on the camera's runtime: a GPU surface belongs to its thread, and worklets share no closure. */
+  var cameraSurface: SkSurface | null | undefined;
+}
+
+function disposeSurface(): void {
+  'worklet';
+  globalThis.cameraSurface?.dispose();
+  globalThis.cameraSurface = null;
+}
+
+function surfaceOfSize(width: number, height: number): SkSurface | null {
+  'worklet';
+  const kept = globalThis.cameraSurface;
+  if (kept?.width() === width && kept.height() === height) {
+    return kept;
+  }
+  disposeSurface();
+  globalThis.cameraSurface = Skia.Surface.MakeOffscreen(width, height);
+  return globalThis.cameraSurface;
 }
 
 /**
  * A CPU copy, which any thread may draw and Freeze may keep: the camera needs its buffer back.
  * `frame.orientation` is ignored, as it tells how the tablet is held, and this camera is not on it.
  */
-function copyOf(frame: Frame, scratch: Scratch): SkImage | null {
+function copyOf(frame: Frame): SkImage | null {
   'worklet';
   const { width, height } = frame;
-  if (scratch.surface?.width() !== width || scratch.surface.height() !== height) {
-    scratch.surface?.dispose();
-    scratch.surface = Skia.Surface.MakeOffscreen(width, height);
-  }
-  const { surface } = scratch;
+  const surface = surfaceOfSize(width, height);
   if (!surface) {
     return null;
   }
@@ -49,7 +62,7 @@ function copyOf(frame: Frame, scratch: Scratch): SkImage | null {
 /** Sends an output's frames to the JavaScript thread. Returns a function that stops it. */
 export function forwardFrames(output: CameraFrameOutput, onImage: (image: SkImage) => void) {
   const runtime = createWorkletRuntimeForThread(output.thread);
-  // While one copy is on its way no other is made, or a busy app would pile them up, 8 MB apiece.
+  // While one copy is on its way no other is made, or a busy app would pile them up.
   const onItsWay = createSynchronizable(false);
   const receive = (image: SkImage) => {
     onItsWay.setBlocking(false);
@@ -58,10 +71,9 @@ export function forwardFrames(output: CameraFrameOutput, onImage: (image: SkImag
 
   scheduleOnRuntime(runtime, () => {
     'worklet';
-    const scratch: Scratch = { surface: null };
     output.setOnFrameCallback(frame => {
       try {
-        const image = onItsWay.getBlocking() ? null : copyOf(frame, scratch);
+        const image = onItsWay.getBlocking() ? null : copyOf(frame);
         if (image) {
           onItsWay.setBlocking(true);
           scheduleOnRN(receive, image);
@@ -79,5 +91,6 @@ export function forwardFrames(output: CameraFrameOutput, onImage: (image: SkImag
     scheduleOnRuntime(runtime, () => {
       'worklet';
       output.setOnFrameCallback(undefined);
+      disposeSurface();
     });
 }
