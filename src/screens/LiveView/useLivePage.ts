@@ -1,10 +1,9 @@
 import { useState } from 'react';
-import { shallowEqual } from 'react-redux';
 import { cameraLeft, freezeToggled } from '../../store/camera/connectionSlice';
 import { capture } from '../../store/gallery/capture';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { boardDiscarded, selectMarks } from '../../store/marks/marksSlice';
-import type { Mark } from '../../store/model/marks/mark';
+import { sameMarks, type Mark } from '../../store/model/marks/mark';
 import type { Photo } from '../../store/model/photos/photo';
 
 /** Freezing, capturing and leaving, and whether leaving would lose anything. */
@@ -12,12 +11,11 @@ export function useLivePage() {
   const dispatch = useAppDispatch();
   const marks = useAppSelector(state => selectMarks(state, 'live'));
   const lost = useAppSelector(state => state.connection.status === 'lost');
-  const [lastPhoto, setLastPhoto] = useState<Photo | null>(null);
   const [page, setPage] = useState(0);
-  const [captured, setCaptured] = useState<{ page: number; marks: Mark[] } | null>(null);
+  const [captured, setCaptured] = useState<{ photo: Photo; page: number; marks: Mark[] }>();
   const [askingToLeave, setAskingToLeave] = useState(false);
 
-  const isCaptured = captured?.page === page && shallowEqual(captured.marks, marks);
+  const isCaptured = captured?.page === page && sameMarks(captured.marks, marks);
 
   const leave = () => {
     dispatch(boardDiscarded({ board: 'live' }));
@@ -28,7 +26,7 @@ export function useLivePage() {
     (marks.length > 0 || lost) && !isCaptured ? setAskingToLeave(true) : leave();
 
   return {
-    lastPhoto,
+    lastPhoto: captured?.photo,
     askingToLeave,
     leave,
     requestLeave,
@@ -47,8 +45,7 @@ export function useLivePage() {
     async capture() {
       const photo = await dispatch(capture());
       if (photo) {
-        setLastPhoto(photo);
-        setCaptured({ page, marks });
+        setCaptured({ photo, page, marks });
       }
     },
   };

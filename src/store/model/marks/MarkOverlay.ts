@@ -2,7 +2,7 @@ import { Skia, type SkCanvas, type SkPicture } from '@shopify/react-native-skia'
 import type { Size } from '../geometry';
 import { disposing } from '../images';
 import { Slot } from '../slot';
-import { eraseMarks, type Mark, type MarkEdit } from './mark';
+import { eraseMarks, sameMarks, type Mark, type MarkEdit } from './mark';
 import { paintMarks } from './paint';
 import type { MarkFonts } from './textLayout';
 
@@ -21,7 +21,7 @@ let blank: SkPicture | undefined;
  */
 export class MarkOverlay {
   private readonly slot = new Slot<SkPicture, SkPicture>((blank ??= recordPicture(() => {})));
-  private settled: { marks: Mark[]; without: string; size: Size; picture: SkPicture } | null = null;
+  private settled: { marks: Mark[]; size: Size; picture: SkPicture } | null = null;
 
   constructor(private readonly fonts: MarkFonts) {}
 
@@ -35,7 +35,7 @@ export class MarkOverlay {
     this.slot.offer({
       make: () =>
         recordPicture(canvas => {
-          canvas.drawPicture(this.settledPicture(marks, without, size));
+          canvas.drawPicture(this.settledPicture(eraseMarks(marks, without), size));
           paintMarks(canvas, moving, size, this.fonts);
         }),
     });
@@ -47,17 +47,14 @@ export class MarkOverlay {
     this.settled = null;
   }
 
-  private settledPicture(marks: Mark[], ids: string[], size: Size): SkPicture {
-    const without = ids.join();
+  private settledPicture(marks: Mark[], size: Size): SkPicture {
     const old = this.settled;
-    if (old?.marks === marks && old.without === without && old.size === size) {
+    if (old?.size === size && sameMarks(old.marks, marks)) {
       return old.picture;
     }
-    const picture = recordPicture(canvas =>
-      paintMarks(canvas, eraseMarks(marks, ids), size, this.fonts),
-    );
+    const picture = recordPicture(canvas => paintMarks(canvas, marks, size, this.fonts));
     old?.picture.dispose();
-    this.settled = { marks, without, size, picture };
+    this.settled = { marks, size, picture };
     return picture;
   }
 }

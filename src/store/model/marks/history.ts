@@ -1,4 +1,4 @@
-import type { Mark } from './mark';
+import { sameMarks, type Mark } from './mark';
 
 const UNDO_DEPTH = 50;
 
@@ -13,7 +13,7 @@ export const emptyHistory: History = { past: [], present: [], future: [] };
 /** An edit that changes nothing takes no undo step. */
 export function record(history: History, marks: Mark[]): History {
   const { past, present } = history;
-  if (marks.length === present.length && marks.every((mark, i) => mark === present[i])) {
+  if (sameMarks(marks, present)) {
     return history;
   }
   return { past: [...past, present].slice(-UNDO_DEPTH), present: marks, future: [] };

@@ -68,3 +68,7 @@ export function putMark(marks: Mark[], mark: Mark): Mark[] {
 
 export const eraseMarks = (marks: Mark[], ids: string[]) =>
   marks.filter(mark => !ids.includes(mark.id));
+
+/** Marks never change in place, so identity tells. */
+export const sameMarks = (a: Mark[], b: Mark[]) =>
+  a.length === b.length && a.every((mark, i) => mark === b[i]);
