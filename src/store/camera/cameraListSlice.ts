@@ -6,6 +6,8 @@ import { connected } from './connectionSlice';
 export interface CameraListState {
   /** Remembered and discovered cameras, by id. */
   known: Record<string, CameraSource>;
+  /** The remembered ones have been read from storage. */
+  recalled: boolean;
   /** Whether each wireless camera sent a picture when it was checked; absent until then. */
   answers: Record<string, boolean>;
   /** Null until the system has been asked. */
@@ -16,6 +18,7 @@ export interface CameraListState {
 
 const initialState: CameraListState = {
   known: {},
+  recalled: false,
   answers: {},
   plugged: null,
   searching: true,
@@ -36,6 +39,7 @@ export const cameraListSlice = createSlice({
   reducers: {
     camerasRecalled(state, { payload }: PayloadAction<CameraSource[]>) {
       payload.forEach(camera => (state.known[camera.id] ??= camera));
+      state.recalled = true;
     },
     pluggedListed(state, { payload }: PayloadAction<WiredCamera[]>) {
       state.plugged = payload;

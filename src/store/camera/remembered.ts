@@ -13,7 +13,11 @@ export const rememberCamera = (records: Records, camera: CameraSource) =>
 
 export const recallCameras =
   (): AppThunk<Promise<void>> =>
-  (dispatch, _getState, { records }) =>
-    readRecords(records, PREFIX, isCameraSource).then(cameras => {
-      dispatch(camerasRecalled(cameras));
-    }, console.warn);
+  async (dispatch, getState, { records }) => {
+    if (!getState().cameraList.recalled) {
+      await readRecords(records, PREFIX, isCameraSource).then(
+        cameras => dispatch(camerasRecalled(cameras)),
+        console.warn,
+      );
+    }
+  };

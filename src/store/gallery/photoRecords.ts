@@ -1,6 +1,6 @@
 import type { Records } from '../model/adapters';
 import { isPhoto, type Photo } from '../model/photos/photo';
-import { batchesOf, readRecords } from '../model/records';
+import { readRecords } from '../model/records';
 
 const PREFIX = 'photo/';
 
@@ -10,16 +10,12 @@ export type PhotoRecord = Photo & { deleted?: true };
 export const readPhotoRecords = (records: Records): Promise<PhotoRecord[]> =>
   readRecords(records, PREFIX, isPhoto);
 
-export async function writePhotoRecords(records: Records, photos: PhotoRecord[]): Promise<void> {
-  for (const batch of batchesOf(photos)) {
-    await records.setMany(
-      Object.fromEntries(batch.map(photo => [PREFIX + photo.id, JSON.stringify(photo)])),
-    );
-  }
-}
+// Each of these is atomic, and takes at most one of `batchesOf`'s batches.
 
-export async function removePhotoRecords(records: Records, photos: Photo[]): Promise<void> {
-  for (const batch of batchesOf(photos)) {
-    await records.removeMany(batch.map(photo => PREFIX + photo.id));
-  }
-}
+export const writePhotoRecords = (records: Records, batch: PhotoRecord[]) =>
+  records.setMany(
+    Object.fromEntries(batch.map(photo => [PREFIX + photo.id, JSON.stringify(photo)])),
+  );
+
+export const removePhotoRecords = (records: Records, batch: Photo[]) =>
+  records.removeMany(batch.map(photo => PREFIX + photo.id));
