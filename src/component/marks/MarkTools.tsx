@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { INK_COLORS, INK_WIDTHS, type Ink, type Tool } from '../../store/model/marks/mark';
 import { radius, size, space, themed } from '../../theme';
@@ -11,6 +12,26 @@ const TOOLS: { tool: Tool; label: string; icon: IconName }[] = [
   { tool: 'text', label: 'Text', icon: 'format-text' },
   { tool: 'eraser', label: 'Eraser', icon: 'eraser' },
 ];
+
+interface ChoiceProps {
+  name: string;
+  chosen: boolean;
+  onPress(): void;
+  children: ReactNode;
+}
+
+/** A colour or a width, ringed when it is the chosen one. */
+function Choice({ chosen, ...touchable }: ChoiceProps) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      {...touchable}
+      role="radio"
+      aria-checked={chosen}
+      style={[styles.choice, chosen && styles.chosen]}
+    />
+  );
+}
 
 interface Props {
   ink: Ink;
@@ -52,30 +73,26 @@ export function MarkTools({ ink, onInk, onUndo, onRedo, onClear }: Props) {
       <View style={styles.half}>
         <View role="radiogroup" aria-label="Colour" style={styles.group}>
           {Object.entries(INK_COLORS).map(([name, color]) => (
-            <Touchable
+            <Choice
               key={name}
-              role="radio"
               name={name}
-              aria-checked={ink.color === color}
+              chosen={ink.color === color}
               onPress={() => onInk({ color })}
-              style={[styles.choice, ink.color === color && styles.chosen]}
             >
               <View style={[styles.swatch, { backgroundColor: color }]} />
-            </Touchable>
+            </Choice>
           ))}
         </View>
         <View role="radiogroup" aria-label="Width" style={styles.group}>
           {INK_WIDTHS.map(width => (
-            <Touchable
+            <Choice
               key={width}
-              role="radio"
               name={`${width} pt`}
-              aria-checked={ink.width === width}
+              chosen={ink.width === width}
               onPress={() => onInk({ width })}
-              style={[styles.choice, ink.width === width && styles.chosen]}
             >
               <View style={[styles.line, { height: width }]} />
-            </Touchable>
+            </Choice>
           ))}
         </View>
       </View>

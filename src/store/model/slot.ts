@@ -18,6 +18,17 @@ export interface Held<T> {
   release(): void;
 }
 
+interface Counted<T> {
+  value: T;
+  users: number;
+}
+
+function release(counted: Counted<SkiaObject> | null): void {
+  if (counted && --counted.users === 0) {
+    counted.value.dispose();
+  }
+}
+
 /** Resolves once the UI runtime has taken every shared value that was set before the call. */
 const uiCaughtUp = () =>
   runOnUIAsync(() => {
@@ -31,7 +42,7 @@ const uiCaughtUp = () =>
  */
 export class Slot<T extends SkiaObject, Blank = null> {
   readonly shared: SharedValue<T | Blank>;
-  private shown: { value: T; users: number } | null = null;
+  private shown: Counted<T> | null = null;
   private waiting: Offer<T> | null = null;
   private swapping = false;
   private frozen = false;
@@ -59,14 +70,7 @@ export class Slot<T extends SkiaObject, Blank = null> {
       return null;
     }
     shown.users++;
-    return {
-      value: shown.value,
-      release: () => {
-        if (--shown.users === 0) {
-          shown.value.dispose();
-        }
-      },
-    };
+    return { value: shown.value, release: () => release(shown) };
   }
 
   clear(): void {
@@ -88,16 +92,13 @@ export class Slot<T extends SkiaObject, Blank = null> {
   }
 
   private async show(value: T | null): Promise<void> {
-    const previous = this.hold();
-    if (this.shown) {
-      this.shown.users--;
-    }
+    const previous = this.shown;
     this.shown = value && { value, users: 1 };
     this.shared.value = value ?? this.blank;
     this.swapping = true;
     await uiCaughtUp();
     this.swapping = false;
-    previous?.release();
+    release(previous);
     this.advance();
   }
 }

@@ -72,9 +72,9 @@ export class StageController {
 
   private startMarking(ink: Ink, start: Point): Drag {
     const { marks, fonts, layout } = this.scene;
-    const rect = place(this.view, layout);
-    const local = (point: Point) => ({ x: point.x - rect.x, y: point.y - rect.y });
-    const stroke = startStroke(ink, { size: rect, marks, fonts }, local(start));
+    const { x, y, ...size } = place(this.view, layout);
+    const local = (point: Point) => ({ x: point.x - x, y: point.y - y });
+    const stroke = startStroke(ink, { size, marks, fonts }, local(start));
     const move = (point: Point) => this.preview(stroke(local(point)));
     move(start);
     return {
