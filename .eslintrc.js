@@ -1,4 +1,11 @@
-const FEATURES = ['store/camera', 'store/marks', 'store/gallery'];
+const FEATURES = [
+  'store/camera',
+  'store/marks',
+  'store/gallery',
+  'store/settings',
+  'store/timelapse',
+  'store/uploads',
+];
 
 /** What each folder under src may import besides itself. */
 const MAY_IMPORT = {
@@ -6,8 +13,11 @@ const MAY_IMPORT = {
   screens: ['component', 'theme', 'store/hooks.ts', 'store/model', ...FEATURES],
   component: ['theme', 'store/model'],
   theme: [],
+  'store/timelapse': ['store/gallery', 'store/camera', 'store/hooks.ts', 'store/model'],
+  'store/uploads': ['store/gallery', 'store/model'],
   'store/gallery': ['store/camera', 'store/marks', 'store/hooks.ts', 'store/model'],
   'store/camera': ['store/model'],
+  'store/settings': ['store/model'],
   'store/marks': ['store/model'],
   'store/device': ['store/model'],
   'store/model': [],
@@ -27,7 +37,12 @@ const NATIVE_EDGE = {
   group: [
     '@dr.pogodin/*',
     '@react-native-async-storage/*',
+    '@react-native-community/netinfo',
+    '@react-native-google-signin/*',
     '@sayem314/*',
+    'axios',
+    'react-native-app-auth',
+    'react-native-keychain',
     'react-native-quick-base64',
     'react-native-share',
     'react-native-tcp-socket',

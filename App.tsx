@@ -3,11 +3,10 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { RootNavigator } from './src/navigation/RootNavigator';
-import { recallCameras } from './src/store/camera/remembered';
 import { createStore } from './src/store/createStore';
 import { createDevice } from './src/store/device';
-import { openLibrary } from './src/store/gallery/manage';
 import { ViewServicesContext } from './src/store/hooks';
+import { launch } from './src/store/launch';
 import { createFrameSlot } from './src/store/model/slot';
 
 const device = createDevice();
@@ -15,8 +14,7 @@ const frames = createFrameSlot();
 const store = createStore(device, frames);
 const viewServices = { ...device, frames };
 
-store.dispatch(openLibrary());
-store.dispatch(recallCameras());
+store.dispatch(launch());
 
 export default function App() {
   return (

@@ -8,7 +8,7 @@ import { cameraLeft, connectRequested } from '../src/store/camera/connectionSlic
 import { createStore } from '../src/store/createStore';
 import { createDevice } from '../src/store/device';
 import { selectPhotos } from '../src/store/gallery/gallerySlice';
-import { openLibrary } from '../src/store/gallery/manage';
+import { launch as launchApp } from '../src/store/launch';
 import { disposing } from '../src/store/model/images';
 import { createFrameSlot } from '../src/store/model/slot';
 import { tabletDisk } from './doubles/fs';
@@ -96,7 +96,7 @@ export async function launch({ device = newDevice(), places = [] } = {}) {
   const frames = createFrameSlot();
   const store = createStore(device, frames, places);
   cleanups.push(() => store.dispatch(cameraLeft()));
-  await store.dispatch(openLibrary());
+  await store.dispatch(launchApp());
   const app = {
     ...store,
     device,

@@ -21,10 +21,23 @@ export async function eventually(assertion: () => unknown): Promise<void> {
 }
 
 export class FakeClock implements Clock {
-  private time = new Date(2027, 0, 5, 9, 14, 7).getTime();
+  private time = 0;
+  private started = new Date(2027, 0, 5, 9, 14, 7).getTime();
   private readonly timers = new Set<{ due: number; run(): void }>();
 
-  now = () => this.time;
+  now = () => this.started + this.time;
+
+  elapsed = () => this.time;
+
+  /** Someone sets the date, or the network corrects it. */
+  moveDate(ms: number): void {
+    this.started += ms;
+  }
+
+  /** Time passes, but no timer runs until `advance`: the app is busy or paused. */
+  stall(ms: number): void {
+    this.time += ms;
+  }
 
   after(ms: number, run: () => void) {
     const timer = { due: this.time + ms, run };
@@ -37,12 +50,13 @@ export class FakeClock implements Clock {
   /** Whether something is waiting for exactly this much more time to pass. */
   waitsFor = (ms: number) => [...this.timers].some(({ due }) => due === this.time + ms);
 
-  async advance(ms: number): Promise<void> {
+  /** `settle` lets whatever a timer started get on before the next one runs. */
+  async advance(ms: number, settle: () => Promise<unknown> = breathe): Promise<void> {
     const end = this.time + ms;
     for (;;) {
-      await breathe();
+      await settle();
       const [next] = [...this.timers].filter(({ due }) => due <= end).sort((a, b) => a.due - b.due);
-      this.time = next?.due ?? end;
+      this.time = Math.max(this.time, next?.due ?? end);
       if (!next) {
         return;
       }

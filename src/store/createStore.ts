@@ -2,6 +2,7 @@ import { combineSlices, configureStore, createListenerMiddleware } from '@reduxj
 import { cameraListSlice } from './camera/cameraListSlice';
 import { connectionSlice } from './camera/connectionSlice';
 import { listenToCamera } from './camera/listeners';
+import { orientationSlice } from './camera/orientationSlice';
 import { WirelessStreams } from './camera/wirelessStreams';
 import { gallerySlice } from './gallery/gallerySlice';
 import { Library } from './gallery/library';
@@ -9,9 +10,20 @@ import { marksSlice } from './marks/marksSlice';
 import type { Device } from './model/adapters';
 import type { FrameSlot } from './model/slot';
 import { USUAL_PLACES } from './model/stream/places';
+import { settingsSlice } from './settings/settingsSlice';
+import { listenToTimeLapse } from './timelapse/listeners';
+import { timeLapseSlice } from './timelapse/timeLapseSlice';
 import type { AppDispatch, RootState, Services } from './types';
 
-export const reducer = combineSlices(cameraListSlice, connectionSlice, gallerySlice, marksSlice);
+export const reducer = combineSlices(
+  cameraListSlice,
+  connectionSlice,
+  gallerySlice,
+  marksSlice,
+  orientationSlice,
+  settingsSlice,
+  timeLapseSlice,
+);
 
 export function createStore(device: Device, frames: FrameSlot, places = USUAL_PLACES) {
   const services: Services = {
@@ -22,6 +34,7 @@ export function createStore(device: Device, frames: FrameSlot, places = USUAL_PL
   };
   const listeners = createListenerMiddleware<RootState, AppDispatch, Services>({ extra: services });
   listenToCamera(listeners.startListening);
+  listenToTimeLapse(listeners.startListening);
   return configureStore({
     reducer,
     middleware: defaults =>

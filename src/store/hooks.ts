@@ -6,7 +6,10 @@ export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<RootState>();
 
 /** What screens need that cannot be Redux state. */
-export type ViewServices = Pick<Services, 'files' | 'fonts' | 'frames' | 'system'>;
+export type ViewServices = Pick<
+  Services,
+  'clock' | 'codec' | 'files' | 'fonts' | 'frames' | 'system'
+>;
 
 export const ViewServicesContext = createContext<ViewServices | null>(null);
 

@@ -21,3 +21,11 @@ export type RootState = ReturnType<typeof reducer>;
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;
 export type StartListening = TypedStartListening<RootState, AppDispatch, Services>;
+
+/** What long-running work is given. It ends when `signal` aborts. */
+export interface Task {
+  dispatch: AppDispatch;
+  getState(): RootState;
+  extra: Services;
+  signal: AbortSignal;
+}

@@ -12,3 +12,11 @@ export function createSynchronizable<T>(value: T): Partial<Library.Synchronizabl
     },
   };
 }
+
+export const createWorkletRuntime = (config: { name: string }) => config;
+
+export const runOnRuntimeAsync = async <Args extends unknown[], Result>(
+  _runtime: Library.WorkletRuntime,
+  work: (...args: Args) => Result,
+  ...args: Args
+) => work(...args);

@@ -27,10 +27,7 @@ export function LiveView({ navigation }: ScreenProps<'Camera'>) {
 
   useAndroidBack(focused, page.requestLeave);
 
-  useEffect(() => {
-    system.keepAwake(focused);
-    return () => system.keepAwake(false);
-  }, [focused, system]);
+  useEffect(() => (focused ? system.keepAwake() : undefined), [focused, system]);
 
   const endTyping = () => dispatch(typingEnded({ board: 'live' }));
 

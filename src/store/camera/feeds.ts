@@ -1,8 +1,8 @@
 import type { SkImage } from '@shopify/react-native-skia';
+import type { Codec } from '../model/adapters';
 import type { CameraAddress } from '../model/address';
 import { sleep } from '../model/async';
 import { cameraAt, type CameraSource, type WirelessCamera } from '../model/cameras';
-import { imageFromJpeg } from '../model/images';
 import type { Offer } from '../model/slot';
 import type { Services } from '../types';
 import type { ConnectFailure } from './connectionSlice';
@@ -16,12 +16,12 @@ export type Feed = (
   signal: AbortSignal,
 ) => Promise<ConnectFailure>;
 
-const jpegFrame = (jpeg: Uint8Array): Offer<SkImage> => ({ make: () => imageFromJpeg(jpeg) });
+const jpegFrame = (jpeg: Uint8Array, codec: Codec) => ({ make: () => codec.decode(jpeg) });
 
-export function cameraFeed(camera: CameraSource, { streams, wired }: Services): Feed {
+export function cameraFeed(camera: CameraSource, { codec, streams, wired }: Services): Feed {
   if (camera.kind === 'wireless') {
     return (onFrame, signal) =>
-      streams.read(camera, jpeg => onFrame(jpegFrame(jpeg), camera), signal);
+      streams.read(camera, jpeg => onFrame(jpegFrame(jpeg, codec), camera), signal);
   }
   return async (onFrame, signal) => {
     await wired.play(camera.id, frame => onFrame(frame, camera), signal).catch(console.warn);
@@ -32,12 +32,12 @@ export function cameraFeed(camera: CameraSource, { streams, wired }: Services): 
 export function addressFeed(
   target: CameraAddress,
   known: WirelessCamera[],
-  { streams }: Services,
+  { codec, streams }: Services,
 ): Feed {
   return (onFrame, signal) => {
     let camera: WirelessCamera | undefined;
     const onJpeg: OnJpeg = (jpeg, from) =>
-      onFrame(jpegFrame(jpeg), (camera ??= cameraAt(from, known)));
+      onFrame(jpegFrame(jpeg, codec), (camera ??= cameraAt(from, known)));
     return streams.find(target, onJpeg, signal);
   };
 }

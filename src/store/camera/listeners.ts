@@ -1,7 +1,8 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import type { StartListening } from '../types';
 import { cameraLeft, connected, connectRequested, retryRequested } from './connectionSlice';
-import { rememberCamera } from './remembered';
+import { pictureTurned } from './orientationSlice';
+import { rememberCamera, rememberOrientations } from './remembered';
 import { connect, reconnect } from './session';
 
 export function listenToCamera(startListening: StartListening): void {
@@ -28,12 +29,18 @@ export function listenToCamera(startListening: StartListening): void {
       if (!camera) {
         frames.clear();
       }
-      frames.setFrozen(frozen);
+      frames.setPaused('frozen', frozen);
     },
   });
 
   startListening({
     actionCreator: connected,
     effect: ({ payload }, { extra }) => rememberCamera(extra.records, payload),
+  });
+
+  startListening({
+    actionCreator: pictureTurned,
+    effect: (_action, { extra, getState }) =>
+      rememberOrientations(extra.records, getState().orientations),
   });
 }

@@ -1,6 +1,6 @@
 import { childOf, onAbort, sleep, until } from '../model/async';
 import type { CameraSource } from '../model/cameras';
-import type { AppDispatch, RootState, Services } from '../types';
+import type { Task } from '../types';
 import { networkAccessLearned, selectWirelessCameras } from './cameraListSlice';
 import {
   connected,
@@ -18,13 +18,8 @@ const STALL_MS = 3000;
 const RETRIES = 5;
 const RETRY_SPACING_MS = 2000;
 
-/** One camera's connection, from Connect until `signal` aborts or the camera is lost. */
-export interface Session {
-  dispatch: AppDispatch;
-  getState(): RootState;
-  extra: Services;
-  signal: AbortSignal;
-}
+/** One camera's connection, from Connect until its signal aborts or the camera is lost. */
+type Session = Task;
 
 interface Showing {
   wasLive: boolean;
@@ -34,10 +29,10 @@ interface Showing {
 
 async function reportFrameRate({ dispatch, extra, signal }: Session, takeCount: () => number) {
   while (!signal.aborted) {
-    const start = extra.clock.now();
+    const start = extra.clock.elapsed();
     await sleep(extra.clock, 1000, signal);
     if (!signal.aborted) {
-      const seconds = Math.max(extra.clock.now() - start, 1000) / 1000;
+      const seconds = Math.max(extra.clock.elapsed() - start, 1000) / 1000;
       dispatch(frameRateMeasured(Math.round(takeCount() / seconds)));
     }
   }

@@ -1,6 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Device } from '../model/adapters';
 import { clock } from './clock';
+import { codec } from './codec';
 import { discovery } from './discovery';
 import { files } from './files';
 import { fonts } from './fonts';
@@ -12,6 +13,7 @@ import { wired } from './wired';
 /** The bundler picks an adapter's `.web.ts` twin for the browser. */
 export const createDevice = (): Device => ({
   clock,
+  codec,
   discovery,
   files,
   fonts,

@@ -2,6 +2,7 @@ import { CachesDirectoryPath, copyFile, mkdir } from '@dr.pogodin/react-native-f
 import { nanoid } from '@reduxjs/toolkit';
 import Share from 'react-native-share';
 import type { Sharing } from '../model/adapters';
+import { underOwnSheet } from './appState';
 import { absolutePath, fileUrl, removeIfPresent } from './nativePaths';
 
 /** Android's file provider covers the cache but not the app's documents. */
@@ -18,7 +19,7 @@ export const sharing: Sharing = {
         return fileUrl(`${folder}/${name}`);
       }),
     );
-    await Share.open({ urls, type: 'image/jpeg', failOnCancel: false });
+    await underOwnSheet(() => Share.open({ urls, type: 'image/jpeg', failOnCancel: false }));
   },
 
   sweep: () => removeIfPresent(SHARED),

@@ -2,10 +2,11 @@ import { Linking } from 'react-native';
 import { display } from '../../../testing/doubles/keepAwake';
 import { system } from './system';
 
-test('keeps the screen awake until told otherwise', () => {
-  system.keepAwake(true);
+test('keeps the screen awake until everyone has let go', () => {
+  const [first, second] = [system.keepAwake(), system.keepAwake()];
+  first();
   expect(display.awake).toBe(true);
-  system.keepAwake(false);
+  second();
   expect(display.awake).toBe(false);
 });
 

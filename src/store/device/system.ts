@@ -1,10 +1,11 @@
 import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
 import { Linking } from 'react-native';
 import type { System } from '../model/adapters';
+import { countedWakeLock } from '../model/wakeLock';
 import { appState } from './appState';
 
 export const system: System = {
   ...appState,
-  keepAwake: awake => (awake ? activateKeepAwake() : deactivateKeepAwake()),
+  keepAwake: countedWakeLock(awake => (awake ? activateKeepAwake() : deactivateKeepAwake())),
   openSettings: () => Linking.openSettings(),
 };

@@ -1,14 +1,19 @@
 import type { System } from '../model/adapters';
+import { countedWakeLock } from '../model/wakeLock';
 import { appState } from './appState';
 
 let lock: Promise<WakeLockSentinel | null> | null = null;
 
-function keepAwake(awake: boolean): void {
+function setAwake(awake: boolean): void {
   lock?.then(sentinel => sentinel?.release());
   lock = awake ? navigator.wakeLock.request('screen').catch(() => null) : null;
 }
 
 // A browser takes the lock back whenever the tab is hidden.
-appState.onForeground(() => keepAwake(lock !== null));
+appState.onForeground(() => setAwake(lock !== null));
 
-export const system: System = { ...appState, keepAwake, openSettings: null };
+export const system: System = {
+  ...appState,
+  keepAwake: countedWakeLock(setAwake),
+  openSettings: null,
+};

@@ -1,8 +1,12 @@
 import type { SkImage } from '@shopify/react-native-skia';
+import { selectOrientation } from '../camera/orientationSlice';
 import { selectMarks, type BoardName } from '../marks/marksSlice';
+import type { Files } from '../model/adapters';
 import { messageOf } from '../model/async';
-import { flatten } from '../model/photos/flatten';
-import { describePhoto, newPhotoId, type Photo } from '../model/photos/photo';
+import { newId } from '../model/ids';
+import { AS_SENT } from '../model/orientation';
+import { flatten, type Finish } from '../model/photos/flatten';
+import { labelPhoto, type Photo, type PhotoLabel } from '../model/photos/photo';
 import type { Held } from '../model/slot';
 import type { AppThunk } from '../types';
 import { photoStored, problemChanged, type GalleryProblem } from './gallerySlice';
@@ -10,7 +14,9 @@ import { UnlistedPhotoError } from './library';
 
 const MIN_FREE_BYTES = 50 * 1024 * 1024;
 
-const STORAGE_FULL: GalleryProblem = {
+export class StorageFullError extends Error {}
+
+export const STORAGE_FULL: GalleryProblem = {
   title: 'Storage full',
   detail: 'Less than 50 MB is free, so nothing was saved. Delete some photos and try again.',
 };
@@ -20,37 +26,56 @@ const NO_PICTURE: GalleryProblem = {
   detail: 'The camera is not sending a picture. Wait for it, or Freeze to keep the one shown.',
 };
 
-const problemFor = (error: unknown): GalleryProblem =>
-  error instanceof UnlistedPhotoError
+function problemFor(error: unknown): GalleryProblem {
+  if (error instanceof StorageFullError) {
+    return STORAGE_FULL;
+  }
+  return error instanceof UnlistedPhotoError
     ? {
         title: 'The picture is saved but not listed yet',
         detail: `It will be in Gallery when the app next starts. ${error.message}`,
       }
     : { title: 'The picture was not saved', detail: messageOf(error) };
+}
+
+export const isStorageFull = async (files: Files) => (await files.freeBytes()) < MIN_FREE_BYTES;
+
+/** Adds a picture to the library, at the quality that is set. Rejects if that fails. */
+export const storePicture =
+  (
+    picture: SkImage,
+    finish: Omit<Finish, 'quality'>,
+    label: PhotoLabel,
+  ): AppThunk<Promise<Photo>> =>
+  async (dispatch, getState, services) => {
+    if (await isStorageFull(services.files)) {
+      throw new StorageFullError();
+    }
+    const quality = getState().settings.jpegQuality;
+    const flat = await flatten(picture, { ...finish, quality }, services);
+    const photo: Photo = {
+      ...label,
+      width: flat.width,
+      height: flat.height,
+      sizeBytes: flat.jpeg.length,
+      annotated: finish.marks.length > 0,
+    };
+    await services.library.add(photo, flat);
+    dispatch(photoStored(photo));
+    return photo;
+  };
 
 /** Saves a picture with a board's marks as a new photo, and releases it. Null if that failed. */
 export const savePicture =
   (picture: Held<SkImage>, board: BoardName, cameraId?: string): AppThunk<Promise<Photo | null>> =>
-  async (dispatch, getState, { clock, files, fonts, library }) => {
+  async (dispatch, getState, { clock }) => {
     const time = clock.now();
+    const label = { ...labelPhoto(newId(time), time), sourceCameraId: cameraId };
     const marks = selectMarks(getState(), board);
+    const orientation = board === 'live' ? selectOrientation(getState()) : AS_SENT;
     dispatch(problemChanged(null));
     try {
-      if ((await files.freeBytes()) < MIN_FREE_BYTES) {
-        dispatch(problemChanged(STORAGE_FULL));
-        return null;
-      }
-      const flat = flatten(picture.value, marks, fonts);
-      const photo = describePhoto(newPhotoId(time), time, {
-        width: flat.width,
-        height: flat.height,
-        sizeBytes: flat.jpeg.length,
-        annotated: marks.length > 0,
-        sourceCameraId: cameraId,
-      });
-      await library.add(photo, flat);
-      dispatch(photoStored(photo));
-      return photo;
+      return await dispatch(storePicture(picture.value, { marks, orientation }, label));
     } catch (error) {
       dispatch(problemChanged(problemFor(error)));
       return null;

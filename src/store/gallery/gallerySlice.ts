@@ -1,26 +1,66 @@
-import { createEntityAdapter, createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { newestFirst, type Photo } from '../model/photos/photo';
+import {
+  createSelector,
+  createSlice,
+  freeze,
+  original,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
+import type { Album } from '../model/photos/album';
+import { withItem, type Photo } from '../model/photos/photo';
+import type { Contents } from './recovery';
 
 export interface GalleryProblem {
   title: string;
   detail: string;
 }
 
-const photos = createEntityAdapter<Photo>({ sortComparer: newestFirst });
-
-const initialState = photos.getInitialState({
-  status: 'opening' as 'opening' | 'open' | 'failed',
-  openError: '',
+export interface GalleryState extends Contents {
+  /** While it is opening, only the newest photos are listed, and no albums. */
+  status: 'opening' | 'open' | 'failed';
+  openError: string;
   /** Kept here, not in a screen, so that a save that fails late is still seen. */
-  problem: null as GalleryProblem | null,
-});
+  problem: GalleryProblem | null;
+}
 
+const initialState: GalleryState = {
+  photos: [],
+  albums: [],
+  status: 'opening',
+  openError: '',
+  problem: null,
+};
+
+const NO_SHOTS: Photo[] = [];
+
+const selectShotsByAlbum = createSelector(
+  (state: GalleryState) => state.photos,
+  photos => {
+    const albums = new Map<string | undefined, Photo[]>();
+    for (let i = photos.length - 1; i >= 0; i--) {
+      const photo = photos[i]!;
+      const shots = albums.get(photo.albumId);
+      if (shots) {
+        shots.push(photo);
+      } else {
+        albums.set(photo.albumId, [photo]);
+      }
+    }
+    return albums;
+  },
+);
+
+// There may be tens of thousands of photos. They are read past Immer's drafts, and frozen by hand
+// so that Immer does not walk them either.
 export const gallerySlice = createSlice({
   name: 'gallery',
   initialState,
   reducers: {
-    libraryOpened(state, { payload }: PayloadAction<Photo[]>) {
-      photos.setAll(state, payload);
+    newestListed(state, { payload }: PayloadAction<Photo[]>) {
+      state.photos = freeze(payload);
+    },
+    libraryOpened(state, { payload }: PayloadAction<Contents>) {
+      state.photos = freeze(payload.photos);
+      state.albums = payload.albums;
       state.status = 'open';
     },
     libraryFailed(state, { payload }: PayloadAction<string>) {
@@ -28,20 +68,57 @@ export const gallerySlice = createSlice({
       state.openError = payload;
     },
     photoStored(state, { payload }: PayloadAction<Photo>) {
-      photos.setOne(state, payload);
+      state.photos = freeze(withItem(original(state)!.photos, payload));
     },
     photosDeleted(state, { payload }: PayloadAction<string[]>) {
-      photos.removeMany(state, payload);
+      const gone = new Set(payload);
+      state.photos = freeze(original(state)!.photos.filter(photo => !gone.has(photo.id)));
+    },
+    albumChanged(state, { payload }: PayloadAction<Album>) {
+      state.albums = withItem(original(state)!.albums, payload);
+    },
+    albumDeleted(state, { payload: id }: PayloadAction<string>) {
+      state.albums = state.albums.filter(album => album.id !== id);
     },
     problemChanged(state, { payload }: PayloadAction<GalleryProblem | null>) {
       state.problem = payload;
     },
   },
+  selectors: {
+    selectPhotos: state => state.photos,
+    selectPhoto: createSelector(
+      (state: GalleryState) => state.photos,
+      (_state: GalleryState, id: string) => id,
+      (photos, id) => photos.find(photo => photo.id === id),
+    ),
+    selectAlbums: state => state.albums,
+    selectAlbum: (state, id: string | null | undefined) =>
+      state.albums.find(album => album.id === id),
+    /** In the order they were taken. */
+    selectShots: (state, albumId: string) => selectShotsByAlbum(state).get(albumId) ?? NO_SHOTS,
+    selectBytesUsed: createSelector(
+      (state: GalleryState) => state.photos,
+      photos => photos.reduce((sum, photo) => sum + photo.sizeBytes, 0),
+    ),
+  },
 });
 
-export const { libraryFailed, libraryOpened, photosDeleted, photoStored, problemChanged } =
-  gallerySlice.actions;
+export const {
+  albumChanged,
+  albumDeleted,
+  libraryFailed,
+  libraryOpened,
+  newestListed,
+  photosDeleted,
+  photoStored,
+  problemChanged,
+} = gallerySlice.actions;
 
-export const { selectAll: selectPhotos, selectById: selectPhoto } = photos.getSelectors(
-  gallerySlice.selectSlice,
-);
+export const {
+  selectAlbum,
+  selectAlbums,
+  selectBytesUsed,
+  selectPhoto,
+  selectPhotos,
+  selectShots,
+} = gallerySlice.selectors;

@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useViewServices } from '../hooks';
 import { messageOf } from '../model/async';
-import { imageFromJpeg } from '../model/images';
 import { createFrameSlot } from '../model/slot';
 
 /** An address for `<Image>`; undefined while it is being opened, or if the file is gone. */
@@ -22,27 +21,34 @@ export function useFileUri(path: string): string | undefined {
 
 /** A slot that shows a photo's file. The last photo stays in it until the next one is read. */
 export function usePhotoPicture(path: string) {
-  const { files } = useViewServices();
+  const { codec, files } = useViewServices();
   const [slot] = useState(createFrameSlot);
   const [error, setError] = useState<string | null>(null);
 
   useEffect(() => {
     let wanted = true;
     const fail = (reason: string) => {
-      slot.clear();
-      setError(reason);
+      if (wanted) {
+        slot.clear();
+        setError(reason);
+      }
       return null;
     };
     setError(null);
     files.read(path).then(
-      jpeg =>
-        wanted && slot.offer({ make: () => imageFromJpeg(jpeg) ?? fail('The file is damaged.') }),
-      reason => wanted && fail(messageOf(reason)),
+      jpeg => {
+        if (wanted) {
+          slot.offer({
+            make: async () => (await codec.decode(jpeg)) ?? fail('The file is damaged.'),
+          });
+        }
+      },
+      reason => fail(messageOf(reason)),
     );
     return () => {
       wanted = false;
     };
-  }, [files, path, slot]);
+  }, [codec, files, path, slot]);
 
   useEffect(() => () => slot.clear(), [slot]);
 

@@ -92,6 +92,7 @@ export const marksSlice = createSlice({
     undone: onBoard(board => atRest(undo(settle(board)))),
     redone: onBoard(board => atRest(redo(settle(board)))),
     cleared: onBoard(board => atRest(record(settle(board), []))),
+    historyReplaced: onBoard<{ history: History }>((_board, { history }) => atRest(history)),
     boardDiscarded: onBoard(() => emptyBoard),
   },
   selectors: {
@@ -104,6 +105,7 @@ export const {
   boardDiscarded,
   cleared,
   edited,
+  historyReplaced,
   inkChosen,
   redone,
   textTyped,

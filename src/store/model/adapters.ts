@@ -5,9 +5,19 @@ import type { MarkFonts } from './marks/textLayout';
 import type { Offer } from './slot';
 
 export interface Clock {
+  /** The date and time, which anyone may change. */
   now(): number;
+  /** Milliseconds from some fixed moment, whatever happens to the date. */
+  elapsed(): number;
   /** Returns a function that cancels the call. */
   after(ms: number, run: () => void): () => void;
+}
+
+/** Where the host has threads, neither call blocks touches or drawing. */
+export interface Codec {
+  /** Null if it is no JPEG. `jpeg` must fill its buffer. */
+  decode(jpeg: Uint8Array): Promise<SkImage | null>;
+  encode(image: SkImage, quality: number): Promise<Uint8Array | null>;
 }
 
 /** iOS cannot be asked whether the local network is allowed, hence `unknown`. */
@@ -81,13 +91,17 @@ export interface System {
   isInBackground(): boolean;
   /** Returns a function that unsubscribes. */
   onForeground(listener: () => void): () => void;
-  keepAwake(awake: boolean): void;
+  /** As `onForeground`, for the background. A share sheet or sign-in of the app's does not count. */
+  onLeave(listener: () => void): () => void;
+  /** The screen stays awake until everyone who asked has called the function they got. */
+  keepAwake(): () => void;
   /** Null in a browser, whose settings a page cannot open. */
   openSettings: (() => Promise<void>) | null;
 }
 
 export interface Device {
   clock: Clock;
+  codec: Codec;
   discovery: Discovery;
   files: Files;
   fonts: MarkFonts;

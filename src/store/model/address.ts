@@ -1,3 +1,4 @@
+import { INVISIBLE, withAsciiDigits } from './numbers';
 import type { Parsed } from './parsed';
 
 /** Where to look for a stream. A part that is missing is searched for. */
@@ -10,21 +11,8 @@ export interface CameraAddress {
 const MAX_LENGTH = 2000;
 const EXAMPLE = 'such as 192.168.1.5 or 192.168.1.5:8080';
 
-/** Zero-width and direction marks, which come along with pasted text. */
-const INVISIBLE = /[\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
-
-/** Arabic, Persian, Devanagari, Bengali and Thai zeros; each is followed by its nine digits. */
-const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50];
-
-function asciiDigit(character: string): string {
-  const code = character.charCodeAt(0);
-  const zero = ZEROS.find(first => code >= first && code <= first + 9);
-  return zero === undefined ? character : String(code - zero);
-}
-
 const cleanHost = (typed: string) =>
-  Array.from(typed.normalize('NFKC'), asciiDigit)
-    .join('')
+  withAsciiDigits(typed)
     .replace(/[\u3002\u066b]/g, '.')
     .replace(/\s*([.:])\s*/g, '$1')
     .trim();

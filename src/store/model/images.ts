@@ -18,3 +18,7 @@ export function disposing<T extends { dispose(): void }, R>(object: T, work: (ob
     object.dispose();
   }
 }
+
+/** As `disposing`, for work that takes a while. */
+export const disposingAfter = <R>(object: { dispose(): void }, work: () => Promise<R>) =>
+  work().finally(() => object.dispose());

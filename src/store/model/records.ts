@@ -4,7 +4,7 @@ const FORMAT_KEY = 'format';
 const FORMAT_VERSION = 1;
 
 /** SQLite, under AsyncStorage, takes at most 999 keys in a statement. */
-const BATCH_SIZE = 500;
+export const BATCH_SIZE = 500;
 
 export function batchesOf<T>(items: T[]): T[][] {
   return Array.from({ length: Math.ceil(items.length / BATCH_SIZE) }, (_, i) =>
@@ -12,7 +12,8 @@ export function batchesOf<T>(items: T[]): T[][] {
   );
 }
 
-function parseJson(text: string | null | undefined): unknown {
+/** Undefined if there is no text, or it is not JSON. */
+export function parseJson(text: string | null | undefined): unknown {
   try {
     return JSON.parse(text ?? '');
   } catch {
@@ -20,19 +21,47 @@ function parseJson(text: string | null | undefined): unknown {
   }
 }
 
-/** Every readable record whose key starts with `prefix`. */
-export async function readRecords<T>(
-  records: Records,
-  prefix: string,
-  isValid: (value: unknown) => value is T,
-): Promise<T[]> {
-  const keys = (await records.getAllKeys()).filter(key => key.startsWith(prefix));
-  const found: T[] = [];
-  for (const batch of batchesOf(keys)) {
-    const texts = await records.getMany(batch);
-    found.push(...batch.map(key => parseJson(texts[key])).filter(isValid));
+/** Makes a test for a stored record, from the types of the fields that it cannot do without. */
+export function hasFields<T>(types: { [Field in keyof T]?: 'string' | 'number' | 'boolean' }) {
+  const fields = Object.entries(types);
+  return (value: unknown): value is T =>
+    fields.every(([name, type]) => typeof (value as Record<string, unknown>)?.[name] === type);
+}
+
+/** Records of one kind, a key each. A write or a removal is atomic for each of its batches. */
+export class Table<T extends { id: string }> {
+  constructor(
+    private readonly prefix: string,
+    private readonly isValid: (value: unknown) => value is T,
+  ) {}
+
+  ownKeys(allKeys: readonly string[]): string[] {
+    return allKeys.filter(key => key.startsWith(this.prefix));
   }
-  return found;
+
+  /** Those that are readable, of all or of the given keys. */
+  async read(records: Records, keys?: readonly string[]): Promise<T[]> {
+    const found: T[] = [];
+    for (const batch of batchesOf(this.ownKeys(keys ?? (await records.getAllKeys())))) {
+      const texts = await records.getMany(batch);
+      found.push(...batch.map(key => parseJson(texts[key])).filter(this.isValid));
+    }
+    return found;
+  }
+
+  async write(records: Records, items: T[]): Promise<void> {
+    for (const batch of batchesOf(items)) {
+      await records.setMany(
+        Object.fromEntries(batch.map(item => [this.prefix + item.id, JSON.stringify(item)])),
+      );
+    }
+  }
+
+  async remove(records: Records, items: Pick<T, 'id'>[]): Promise<void> {
+    for (const batch of batchesOf(items)) {
+      await records.removeMany(batch.map(item => this.prefix + item.id));
+    }
+  }
 }
 
 /** Stamps a new store with the format's version, and refuses one from a later release. */

@@ -1,13 +1,18 @@
 import fc from 'fast-check';
 import { Slot } from './slot';
 
+const DECODE_MS = 10;
+
 function camera(slot) {
   const frames = [];
   const send = () => {
     const frame = { made: 0, dropped: 0, disposed: 0, dispose: () => frame.disposed++ };
     frames.push(frame);
     slot.offer({
-      make: () => Object.assign(frame, { made: frame.made + 1 }),
+      make() {
+        frame.made++;
+        return new Promise(resolve => setTimeout(resolve, DECODE_MS, frame));
+      },
       drop: () => frame.dropped++,
     });
   };
@@ -37,9 +42,45 @@ test('a frame that cannot be made leaves the last good one', async () => {
   expect(slot.shared.value).toBe(frames[0]);
 });
 
+test('a frame that is still being decoded at Freeze is not shown until Unfreeze', async () => {
+  const slot = new Slot(null);
+  const { frames, send } = camera(slot);
+  send();
+  await uiCatchesUp();
+  send();
+  slot.setPaused('frozen', true);
+  await uiCatchesUp();
+  expect(slot.shared.value).toBe(frames[0]);
+  slot.setPaused('frozen', false);
+  await uiCatchesUp();
+  expect([slot.shared.value, frames[1].made]).toEqual([frames[1], 1]);
+});
+
+test('while hidden nothing is decoded but what is asked for', async () => {
+  const slot = new Slot(null);
+  const { frames, send } = camera(slot);
+  slot.setPaused('hidden', true);
+  Array.from({ length: 5 }, send);
+  const newest = slot.holdNewest();
+  await uiCatchesUp();
+  expect((await newest).value).toBe(frames[4]);
+  expect([slot.shared.value, frames.map(frame => frame.made)]).toEqual([null, [0, 0, 0, 0, 1]]);
+});
+
 test('nothing shown or held is disposed of, and in the end everything is, once', () => {
   const steps = fc.array(
-    fc.constantFrom('send', 'send', 'ui', 'freeze', 'thaw', 'hold', 'release', 'clear'),
+    fc.constantFrom(
+      'send',
+      'send',
+      'ui',
+      'tick',
+      'freeze',
+      'thaw',
+      'hold',
+      'shoot',
+      'release',
+      'clear',
+    ),
     { size: 'medium' },
   );
   return fc.assert(
@@ -50,9 +91,13 @@ test('nothing shown or held is disposed of, and in the end everything is, once',
       const actions = {
         send,
         ui: uiCatchesUp,
-        freeze: () => slot.setFrozen(true),
-        thaw: () => slot.setFrozen(false),
+        tick: () => jest.advanceTimersByTimeAsync(DECODE_MS),
+        freeze: () => slot.setPaused('frozen', true),
+        thaw: () => slot.setPaused('frozen', false),
         hold: () => held.push(slot.hold()),
+        shoot() {
+          slot.holdNewest().then(hold => held.push(hold));
+        },
         release: () => held.shift()?.release(),
         clear: () => slot.clear(),
       };
@@ -61,6 +106,7 @@ test('nothing shown or held is disposed of, and in the end everything is, once',
         const inUse = [slot.shared.value, ...held.map(hold => hold?.value)];
         expect(inUse.filter(frame => frame?.disposed)).toEqual([]);
       }
+      await uiCatchesUp();
       held.forEach(hold => hold?.release());
       slot.clear();
       await uiCatchesUp();

@@ -9,7 +9,7 @@ interface SkiaObject {
 /** Something that may be shown. The slot calls `make` or `drop`, once. */
 export interface Offer<T> {
   /** Null if it turns out to be unusable; what is shown then stays. */
-  make(): T | null;
+  make(): T | null | Promise<T | null>;
   drop?(): void;
 }
 
@@ -18,14 +18,46 @@ export interface Held<T> {
   release(): void;
 }
 
-interface Counted<T> {
-  value: T;
-  users: number;
-}
+/** An offer that is made when it is first wanted, and disposed of when its last user lets go. */
+class Entry<T extends SkiaObject> {
+  private users = 1;
+  private making?: Promise<T | null>;
 
-function release(counted: Counted<SkiaObject> | null): void {
-  if (counted && --counted.users === 0) {
-    counted.value.dispose();
+  constructor(private readonly offer: Offer<T>) {}
+
+  async hold(): Promise<Held<T> | null> {
+    this.users++;
+    const value = await (this.making ??= this.make());
+    if (!value) {
+      this.release();
+    }
+    return value && { value, release: this.release };
+  }
+
+  /** For one who holds it already, so nothing is waited for. */
+  holdAgain(value: T): Held<T> {
+    this.users++;
+    return { value, release: this.release };
+  }
+
+  readonly release = () => {
+    if (--this.users > 0) {
+      return;
+    }
+    if (this.making) {
+      this.making.then(value => value?.dispose());
+    } else {
+      this.offer.drop?.();
+    }
+  };
+
+  private async make(): Promise<T | null> {
+    try {
+      return await this.offer.make();
+    } catch (error) {
+      console.warn(error);
+      return null;
+    }
   }
 }
 
@@ -42,64 +74,81 @@ const uiCaughtUp = () =>
  */
 export class Slot<T extends SkiaObject, Blank = null> {
   readonly shared: SharedValue<T | Blank>;
-  private shown: Counted<T> | null = null;
-  private waiting: Offer<T> | null = null;
-  private swapping = false;
-  private frozen = false;
+  /** How many offers there have been. */
+  offered = 0;
+  private shown: { entry: Entry<T>; value: T } | null = null;
+  private newest: Entry<T> | null = null;
+  private tried: Entry<T> | null = null;
+  private advancing: Promise<void> | null = null;
+  private readonly pauses = new Set<string>();
 
   constructor(private readonly blank: Blank) {
     this.shared = makeMutable<T | Blank>(blank);
   }
 
-  offer(offer: Offer<T>): void {
-    this.waiting?.drop?.();
-    this.waiting = offer;
-    this.advance();
+  /** Resolves when the slot is next at rest, so one who waits for it has no offer dropped. */
+  offer(offer: Offer<T>): Promise<void> {
+    this.newest?.release();
+    this.newest = new Entry(offer);
+    this.offered++;
+    return this.advance();
   }
 
-  /** While frozen, what is shown stays and the newest offer waits. */
-  setFrozen(frozen: boolean): void {
-    this.frozen = frozen;
+  /** While there is a reason to pause, what is shown stays and the newest offer waits, unmade. */
+  setPaused(reason: 'frozen' | 'hidden', paused: boolean): void {
+    this.pauses[paused ? 'add' : 'delete'](reason);
     this.advance();
   }
 
   /** Keeps what is shown now alive until it is released. */
   hold(): Held<T> | null {
-    const shown = this.shown;
-    if (!shown) {
-      return null;
-    }
-    shown.users++;
-    return { value: shown.value, release: () => release(shown) };
+    return this.shown?.entry.holdAgain(this.shown.value) ?? null;
+  }
+
+  /** As `hold`, for the newest offer, whether or not it is ever shown. */
+  async holdNewest(): Promise<Held<T> | null> {
+    return this.newest?.hold() ?? null;
   }
 
   clear(): void {
-    this.waiting?.drop?.();
-    this.waiting = null;
+    this.newest?.release();
+    this.newest = this.tried = null;
     this.show(null);
   }
 
-  private advance(): void {
-    if (!this.waiting || this.swapping || this.frozen) {
-      return;
-    }
-    const offer = this.waiting;
-    this.waiting = null;
-    const value = offer.make();
-    if (value) {
-      this.show(value);
-    }
+  private get isBehind(): boolean {
+    return this.newest !== this.tried && this.pauses.size === 0;
   }
 
-  private async show(value: T | null): Promise<void> {
+  /** Not `async`: under a camera that gives it no rest, a promise for each frame would pile up. */
+  private advance(): Promise<void> {
+    if (this.isBehind) {
+      this.advancing ??= this.catchUp();
+    }
+    return this.advancing ?? Promise.resolve();
+  }
+
+  private async catchUp(): Promise<void> {
+    while (this.isBehind) {
+      const entry = (this.tried = this.newest!);
+      const held = await entry.hold();
+      if (held && this.tried === entry && this.pauses.size === 0) {
+        await this.show({ entry, value: held.value });
+      } else if (held) {
+        // Paused or cleared while it was being made. If it stays the newest, it is shown later.
+        this.tried = null;
+        held.release();
+      }
+    }
+    this.advancing = null;
+  }
+
+  private async show(next: typeof this.shown): Promise<void> {
     const previous = this.shown;
-    this.shown = value && { value, users: 1 };
-    this.shared.value = value ?? this.blank;
-    this.swapping = true;
+    this.shown = next;
+    this.shared.value = next?.value ?? this.blank;
     await uiCaughtUp();
-    this.swapping = false;
-    release(previous);
-    this.advance();
+    previous?.entry.release();
   }
 }
 

@@ -1,19 +1,26 @@
 import {
   FilterMode,
-  ImageFormat,
   MipmapMode,
   Skia,
   type SkCanvas,
   type SkImage,
 } from '@shopify/react-native-skia';
+import type { Codec, Device } from '../adapters';
 import type { Size } from '../geometry';
-import { disposing, sizeOf } from '../images';
+import { disposing, disposingAfter, sizeOf } from '../images';
 import type { Mark } from '../marks/mark';
 import { paintMarks } from '../marks/paint';
-import type { MarkFonts } from '../marks/textLayout';
+import { orientedSize, orientingMatrix, type Orientation } from '../orientation';
 
-const JPEG_QUALITY = 90;
 const THUMBNAIL_EDGE = 320;
+const THUMBNAIL_QUALITY = 90;
+
+/** How a picture is to be saved. */
+export interface Finish {
+  marks: Mark[];
+  orientation: Orientation;
+  quality: number;
+}
 
 export interface FlatPicture extends Size {
   jpeg: Uint8Array;
@@ -33,15 +40,15 @@ function render({ width, height }: Size, draw: (canvas: SkCanvas) => void): SkIm
   });
 }
 
-function encode(image: SkImage): Uint8Array {
-  const jpeg: Uint8Array | null = image.encodeToBytes(ImageFormat.JPEG, JPEG_QUALITY);
+async function encode(image: SkImage, quality: number, codec: Codec): Promise<Uint8Array> {
+  const jpeg = await codec.encode(image, quality);
   if (!jpeg) {
     throw new Error('The picture could not be encoded.');
   }
   return jpeg;
 }
 
-export function encodeThumbnail(image: SkImage): Uint8Array {
+export function encodeThumbnail(image: SkImage, codec: Codec): Promise<Uint8Array> {
   const whole = sizeOf(image);
   const scale = Math.min(1, THUMBNAIL_EDGE / Math.max(whole.width, whole.height));
   const width = Math.max(1, Math.round(whole.width * scale));
@@ -51,19 +58,26 @@ export function encodeThumbnail(image: SkImage): Uint8Array {
     canvas.scale(width / whole.width, height / whole.height);
     canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear);
   });
-  return disposing(small, encode);
+  return disposingAfter(small, () => encode(small, THUMBNAIL_QUALITY, codec));
 }
 
-/** The whole picture at its own resolution, with the marks on it. */
-export function flatten(picture: SkImage, marks: Mark[], fonts: MarkFonts): FlatPicture {
-  const size = sizeOf(picture);
+/** The whole picture at its own resolution, the right way up, with the marks on it. */
+export function flatten(
+  picture: SkImage,
+  { marks, orientation, quality }: Finish,
+  { codec, fonts }: Pick<Device, 'codec' | 'fonts'>,
+): Promise<FlatPicture> {
+  const size = orientedSize(sizeOf(picture), orientation);
   const marked = render(size, canvas => {
+    canvas.save();
+    canvas.concat(orientingMatrix(sizeOf(picture), orientation));
     canvas.drawImage(picture, 0, 0);
+    canvas.restore();
     paintMarks(canvas, marks, size, fonts);
   });
-  return disposing(marked, image => ({
+  return disposingAfter(marked, async () => ({
     ...size,
-    jpeg: encode(image),
-    thumbnail: encodeThumbnail(image),
+    jpeg: await encode(marked, quality, codec),
+    thumbnail: await encodeThumbnail(marked, codec),
   }));
 }

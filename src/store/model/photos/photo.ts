@@ -1,5 +1,5 @@
-import { v7 } from 'uuid';
 import type { Size } from '../geometry';
+import { hasFields } from '../records';
 import { defaultTitle } from './titles';
 
 export const PHOTO_FOLDER = 'photos';
@@ -13,40 +13,40 @@ export interface Photo extends Size {
   createdAt: string;
   title: string;
   sourceCameraId?: string;
+  /** Stays when the album is deleted and its photos are kept. */
+  albumId?: string;
+  /** From 1. */
+  sequenceIndex?: number;
   annotated: boolean;
   sizeBytes: number;
 }
 
-export type PhotoFacts = Pick<
-  Photo,
-  'width' | 'height' | 'sizeBytes' | 'annotated' | 'sourceCameraId'
->;
+/** What is known of a photo before its picture is saved. */
+export type PhotoLabel = Omit<Photo, keyof Size | 'sizeBytes' | 'annotated'>;
 
-/**
- * A version 7 UUID begins with its time, so a file that loses its record still has its date.
- * Hermes has no `crypto`, and the id guards no secret.
- */
-export const newPhotoId = (time: number) =>
-  v7({ msecs: time, random: Uint8Array.from({ length: 16 }, () => Math.random() * 256) });
+export const picturePath = (id: string) => `${PHOTO_FOLDER}/${id}.jpg`;
 
-export function timeOfPhotoId(id: string): number | null {
-  const [, high, low] = /^([0-9a-f]{8})-([0-9a-f]{4})-7/.exec(id) ?? [];
-  return high && low ? parseInt(high + low, 16) : null;
-}
-
-export const describePhoto = (id: string, time: number, facts: PhotoFacts): Photo => ({
+export const labelPhoto = (id: string, time: number): PhotoLabel => ({
   id,
-  fileUri: `${PHOTO_FOLDER}/${id}.jpg`,
+  fileUri: picturePath(id),
   thumbUri: `${THUMBNAIL_FOLDER}/${id}.jpg`,
   createdAt: new Date(time).toISOString(),
   title: defaultTitle(time),
-  ...facts,
 });
 
-export const newestFirst = (a: Photo, b: Photo) =>
+type Dated = Pick<Photo, 'id' | 'createdAt'>;
+
+export const newestFirst = (a: Dated, b: Dated) =>
   a.createdAt > b.createdAt || (a.createdAt === b.createdAt && a.id > b.id) ? -1 : 1;
 
-const FIELD_TYPES = Object.entries({
+/** A list that is newest first, with `item` added or replaced. A new item is found a place at once. */
+export function withItem<T extends Dated>(items: T[], item: T): T[] {
+  const found = items.findIndex(other => newestFirst(other, item) > 0);
+  const at = found < 0 ? items.length : found;
+  return items.slice(0, at).concat(item, items.slice(items[at]?.id === item.id ? at + 1 : at));
+}
+
+export const isPhoto = hasFields<Photo>({
   id: 'string',
   fileUri: 'string',
   thumbUri: 'string',
@@ -57,6 +57,3 @@ const FIELD_TYPES = Object.entries({
   sizeBytes: 'number',
   annotated: 'boolean',
 });
-
-export const isPhoto = (value: unknown): value is Photo =>
-  FIELD_TYPES.every(([name, type]) => typeof (value as Record<string, unknown>)?.[name] === type);

@@ -3,7 +3,14 @@ import type { Parsed } from '../parsed';
 
 const MAX_TITLE_LENGTH = 60;
 
-export const defaultTitle = (time: number) => `IMG ${moment(time).format('YYYY-MM-DD HH:mm:ss')}`;
+const stamp = (time: number) => moment(time).format('YYYY-MM-DD HH:mm:ss');
+
+export const defaultTitle = (time: number) => `IMG ${stamp(time)}`;
+
+export const albumTitle = (time: number) => `Time lapse ${stamp(time)}`;
+
+export const shotTitle = (album: string, number: number) =>
+  `${album} #${String(number).padStart(4, '0')}`;
 
 export function parseTitle(typed: string): Parsed<string> {
   const title = typed.normalize('NFC').replace(/\s+/g, ' ').trim();

@@ -1,0 +1,29 @@
+import type { Device, Files } from '../model/adapters';
+import { isAlbum } from '../model/photos/album';
+import { isPhoto, type Photo } from '../model/photos/photo';
+import { batchesOf, Table } from '../model/records';
+
+export const TEMPORARY_FOLDER = 'tmp';
+
+export type Disk = Pick<Device, 'clock' | 'codec' | 'files' | 'records'>;
+
+/** `deleted` marks a delete that has begun; the next launch finishes it. */
+export const photoTable = new Table<Photo & { deleted?: true }>('photo/', isPhoto);
+
+export const albumTable = new Table('album/', isAlbum);
+
+/** A file is whole under its name, or not there. */
+export async function putFile(files: Files, path: string, bytes: Uint8Array): Promise<void> {
+  const temporary = `${TEMPORARY_FOLDER}/${path.replace('/', '-')}`;
+  await files.write(temporary, bytes);
+  await files.move(temporary, path);
+}
+
+/** For photos whose records are marked. */
+export async function finishDeleting({ files, records }: Disk, photos: Photo[]): Promise<void> {
+  for (const batch of batchesOf(photos)) {
+    const paths = batch.flatMap(photo => [photo.fileUri, photo.thumbUri]);
+    await Promise.all(paths.map(path => files.remove(path)));
+    await photoTable.remove(records, batch);
+  }
+}

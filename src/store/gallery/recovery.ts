@@ -1,0 +1,121 @@
+import { shotNumberIn, timeOfId } from '../model/ids';
+import { disposingAfter, sizeOf } from '../model/images';
+import { labelShot, type Album } from '../model/photos/album';
+import { encodeThumbnail } from '../model/photos/flatten';
+import {
+  labelPhoto,
+  newestFirst,
+  PHOTO_FOLDER,
+  THUMBNAIL_FOLDER,
+  type Photo,
+  type PhotoLabel,
+} from '../model/photos/photo';
+import { BATCH_SIZE, claimFormat } from '../model/records';
+import { isWholeJpeg } from '../model/stream/JpegScanner';
+import {
+  albumTable,
+  finishDeleting,
+  photoTable,
+  putFile,
+  TEMPORARY_FOLDER,
+  type Disk,
+} from './disk';
+
+/** Each is newest first. */
+export interface Contents {
+  photos: Photo[];
+  albums: Album[];
+}
+
+/** A repair that fails must not hide the other photos; the next launch tries it again. */
+const repair = <T>(work: Promise<T>) => work.catch(error => console.warn(error));
+
+const pathsIn = async ({ files }: Disk, folder: string) =>
+  new Set((await files.list(folder)).map(name => `${folder}/${name}`));
+
+/** Makes a picture's thumbnail anew, and returns what its file tells. Null if that is broken. */
+async function rebuild({ codec, files }: Disk, label: PhotoLabel): Promise<Photo | null> {
+  const jpeg = await files.read(label.fileUri);
+  const image = isWholeJpeg(jpeg) ? await codec.decode(jpeg) : null;
+  if (!image) {
+    return null;
+  }
+  const photo = { ...label, ...sizeOf(image), sizeBytes: jpeg.length, annotated: false };
+  const thumbnail = await disposingAfter(image, () => encodeThumbnail(image, codec));
+  await files.remove(photo.thumbUri);
+  await putFile(files, photo.thumbUri, thumbnail);
+  return photo;
+}
+
+/** Gives a picture without a readable record a new one. A broken file is left where it is. */
+async function adopt(disk: Disk, id: string, albums: Album[]): Promise<Photo | null> {
+  const time = timeOfId(id) ?? disk.clock.now();
+  const [asShot] = albums.flatMap(album => {
+    const number = shotNumberIn(album.id, id);
+    return number ? [labelShot(album, number, time)] : [];
+  });
+  const photo = await rebuild(disk, asShot ?? labelPhoto(id, time));
+  await photoTable.write(disk.records, photo ? [photo] : []);
+  return photo;
+}
+
+async function recoverPhotos(disk: Disk, keys: string[], albums: Album[]): Promise<Photo[]> {
+  const { files, records } = disk;
+  const [stored, temporary, pictures, thumbnails] = await Promise.all([
+    photoTable.read(records, keys),
+    pathsIn(disk, TEMPORARY_FOLDER),
+    pathsIn(disk, PHOTO_FOLDER),
+    pathsIn(disk, THUMBNAIL_FOLDER),
+  ]);
+
+  await Promise.all([...temporary].map(path => repair(files.remove(path))));
+  const marked = stored.filter(photo => photo.deleted);
+  await repair(finishDeleting(disk, marked));
+
+  const photos = stored.filter(photo => !photo.deleted && pictures.has(photo.fileUri));
+  for (const photo of photos.filter(({ thumbUri }) => !thumbnails.has(thumbUri))) {
+    await repair(rebuild(disk, photo));
+  }
+
+  stored.forEach(photo => pictures.delete(photo.fileUri));
+  for (const path of pictures) {
+    const id = /\/(.+)\.jpg$/.exec(path)?.[1];
+    const adopted = id && (await repair(adopt(disk, id, albums)));
+    if (adopted) {
+      photos.push(adopted);
+    }
+  }
+
+  photos.forEach(photo => thumbnails.delete(photo.thumbUri));
+  await Promise.all([...thumbnails].map(path => repair(files.remove(path))));
+  return photos.sort(newestFirst);
+}
+
+/** Counts each album's shots, and ends one that was running when the app was killed. */
+function recoverAlbums(albums: Album[], photos: Photo[]): Album[] {
+  const counts = new Map<string | undefined, number>();
+  photos.forEach(({ albumId }) => counts.set(albumId, (counts.get(albumId) ?? 0) + 1));
+  return albums.sort(newestFirst).map(album => ({
+    ...album,
+    ...(album.state === 'running' && { state: 'interrupted', interruption: 'app-closed' }),
+    shotCount: counts.get(album.id) ?? 0,
+  }));
+}
+
+/**
+ * Finishes or undoes whatever was cut short. That takes seconds in a large library, so the newest
+ * photos, which fill Gallery's first screens, go to `onNewest` beforehand.
+ */
+export async function recover(disk: Disk, onNewest: (photos: Photo[]) => void): Promise<Contents> {
+  const { records } = disk;
+  await claimFormat(records);
+  const allKeys = await records.getAllKeys();
+  // An id begins with its time.
+  const keys = photoTable.ownKeys(allKeys).sort().reverse();
+  const newest = await photoTable.read(records, keys.slice(0, BATCH_SIZE));
+  onNewest(newest.filter(photo => !photo.deleted).sort(newestFirst));
+
+  const albums = await albumTable.read(records, allKeys);
+  const photos = await recoverPhotos(disk, keys, albums);
+  return { photos, albums: recoverAlbums(albums, photos) };
+}

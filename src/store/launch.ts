@@ -1,0 +1,8 @@
+import { recallCameras } from './camera/remembered';
+import { openLibrary } from './gallery/manage';
+import { recallSettings } from './settings/settingsSlice';
+import type { AppThunk } from './types';
+
+/** Reads back everything that is stored. The screens do not wait for it. */
+export const launch = (): AppThunk<Promise<unknown>> => dispatch =>
+  Promise.all([dispatch(recallSettings()), dispatch(openLibrary()), dispatch(recallCameras())]);

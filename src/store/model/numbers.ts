@@ -1,0 +1,32 @@
+import type { Parsed } from './parsed';
+
+export interface Range {
+  min: number;
+  max: number;
+}
+
+/** Zero-width and direction marks, which come along with pasted text. */
+export const INVISIBLE = /[\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+
+/** Arabic, Persian, Devanagari, Bengali and Thai zeros; each is followed by its nine digits. */
+const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50];
+
+function asciiDigit(character: string): string {
+  const code = character.charCodeAt(0);
+  const zero = ZEROS.find(first => code >= first && code <= first + 9);
+  return zero === undefined ? character : String(code - zero);
+}
+
+export const withAsciiDigits = (typed: string) =>
+  Array.from(typed.normalize('NFKC'), asciiDigit).join('');
+
+export const isInRange = (value: unknown, { min, max }: Range): value is number =>
+  Number.isInteger(value) && Number(value) >= min && Number(value) <= max;
+
+export function parseWholeNumber(typed: string, range: Range): Parsed<number> {
+  const digits = withAsciiDigits(typed.replace(INVISIBLE, '')).trim();
+  const value = /^\d+$/.test(digits) ? Number(digits) : null;
+  return isInRange(value, range)
+    ? { value }
+    : { error: `Enter a whole number from ${range.min} to ${range.max}.` };
+}

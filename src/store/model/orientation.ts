@@ -1,0 +1,48 @@
+import type { Point, Size } from './geometry';
+
+/** How a camera's picture is put right: mirrored left to right, then turned clockwise. */
+export interface Orientation {
+  mirrored: boolean;
+  /** Quarter turns, 0–3. */
+  turns: number;
+}
+
+/** Each acts on the picture as it is shown. */
+export type Turn = 'rotate' | 'mirror';
+
+export const AS_SENT: Orientation = { mirrored: false, turns: 0 };
+
+export const turned = ({ mirrored, turns }: Orientation, turn: Turn): Orientation =>
+  turn === 'rotate'
+    ? { mirrored, turns: (turns + 1) % 4 }
+    : { mirrored: !mirrored, turns: (4 - turns) % 4 };
+
+/** Where a point, 0–1 on the picture, goes. */
+export const turnPoint = ({ x, y }: Point, turn: Turn): Point =>
+  turn === 'rotate' ? { x: 1 - y, y: x } : { x: 1 - x, y };
+
+export const orientedSize = ({ width, height }: Size, { turns }: Orientation): Size =>
+  turns % 2 === 0 ? { width, height } : { width: height, height: width };
+
+/** The 3 × 3 matrix, row by row, from a frame's own pixels to the oriented picture's. */
+export function orientingMatrix(frame: Size, orientation: Orientation): number[] {
+  const { width, height } = orientedSize(frame, orientation);
+  const corner = (x: number, y: number) => {
+    let point = orientation.mirrored ? turnPoint({ x, y }, 'mirror') : { x, y };
+    for (let turn = 0; turn < orientation.turns; turn++) {
+      point = turnPoint(point, 'rotate');
+    }
+    return point;
+  };
+  const [origin, right, down] = [corner(0, 0), corner(1, 0), corner(0, 1)];
+  return [
+    [right.x - origin.x, down.x - origin.x, origin.x * width],
+    [right.y - origin.y, down.y - origin.y, origin.y * height],
+    [0, 0, 1],
+  ].flat();
+}
+
+export function isOrientation(value: unknown): value is Orientation {
+  const { mirrored, turns } = Object(value);
+  return typeof mirrored === 'boolean' && [0, 1, 2, 3].includes(turns);
+}

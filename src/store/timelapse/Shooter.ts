@@ -1,0 +1,90 @@
+import { selectOrientation } from '../camera/orientationSlice';
+import { StorageFullError, storePicture } from '../gallery/capture';
+import { albumChanged } from '../gallery/gallerySlice';
+import { createQueue } from '../model/async';
+import { labelShot, type Album, type Ending } from '../model/photos/album';
+import type { Task } from '../types';
+import { runInterrupted } from './timeLapseSlice';
+
+/** Frames held for a slow disk. Beyond this, shots are skipped. */
+const MAX_UNSAVED = 3;
+
+/** Takes one album's shots, saves them in order, and counts each as saved or skipped. */
+export class Shooter {
+  private readonly inOrder = createQueue();
+  private unsaved = 0;
+  private lastFrame = -1;
+  private failed = false;
+
+  constructor(private readonly task: Task, private album: Album) {
+    this.inOrder(() => this.record()).catch(error => this.fail(error));
+    this.change({});
+  }
+
+  /** Takes the live picture as it is now, whether it is on the screen or not. */
+  shoot(time: number): void {
+    const { dispatch, getState, extra } = this.task;
+    const { camera, status } = getState().connection;
+    const isNew = status === 'connected' && extra.frames.offered !== this.lastFrame;
+    if (!isNew || this.unsaved >= MAX_UNSAVED) {
+      this.skip(1);
+      return;
+    }
+    this.lastFrame = extra.frames.offered;
+    this.unsaved++;
+    const holding = extra.frames.holdNewest();
+    const finish = { marks: [], orientation: selectOrientation(getState()) };
+    this.inOrder(async () => {
+      const picture = await holding;
+      try {
+        // After a failure nothing more is saved: that shot's file may be there, with its number.
+        if (picture && !this.failed) {
+          const shotCount = this.album.shotCount + 1;
+          const label = { ...labelShot(this.album, shotCount, time), sourceCameraId: camera?.id };
+          await dispatch(storePicture(picture.value, finish, label));
+          this.change({ shotCount });
+        } else {
+          this.skip(1);
+        }
+      } catch (error) {
+        this.fail(error);
+        this.skip(1);
+      } finally {
+        picture?.release();
+        this.unsaved--;
+      }
+    });
+  }
+
+  skip(count: number): void {
+    this.change({ skippedCount: this.album.skippedCount + count });
+    this.record().catch(console.warn);
+  }
+
+  /** Resolves when every shot so far is saved or skipped. */
+  saved(): Promise<void> {
+    return this.inOrder(async () => {});
+  }
+
+  /** If it cannot be stored, the next launch finds the album cut short, and says so. */
+  end(ending: Ending): Promise<void> {
+    this.change(ending);
+    return this.record().catch(console.warn);
+  }
+
+  private change(change: Partial<Pick<Album, 'shotCount' | 'skippedCount'>> | Ending): void {
+    this.album = { ...this.album, ...change };
+    this.task.dispatch(albumChanged(this.album));
+  }
+
+  /** Not after each shot: a launch counts the shots that are there. */
+  private record(): Promise<void> {
+    return this.task.extra.library.putAlbum(this.album);
+  }
+
+  private fail(error: unknown): void {
+    this.failed = true;
+    const full = error instanceof StorageFullError;
+    this.task.dispatch(runInterrupted(full ? 'storage-full' : 'not-saved'));
+  }
+}

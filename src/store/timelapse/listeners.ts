@@ -1,0 +1,44 @@
+import { streamDropped } from '../camera/connectionSlice';
+import { deleteAlbum } from '../gallery/manage';
+import { childOf } from '../model/async';
+import type { StartListening } from '../types';
+import { runTimeLapse } from './run';
+import { albumDeleteRequested, runInterrupted, runStarted, stopRequested } from './timeLapseSlice';
+
+export function listenToTimeLapse(startListening: StartListening): void {
+  startListening({
+    actionCreator: runStarted,
+    effect: async ({ payload }, listener) => {
+      const running = childOf(listener.signal);
+      const stop = () => running.abort();
+      listener.condition((_action, { timeLapse }) => timeLapse.ending !== null).then(stop, stop);
+      await runTimeLapse({ ...listener, signal: running.signal }, payload);
+    },
+  });
+
+  startListening({
+    actionCreator: streamDropped,
+    effect: async (_action, { dispatch, getState, extra }) => {
+      const { connection, timeLapse } = getState();
+      if (timeLapse.running && connection.camera?.kind === 'wired') {
+        const plugged = await extra.wired.list().catch(() => []);
+        if (!plugged.some(({ id }) => id === connection.camera?.id)) {
+          dispatch(runInterrupted('unplugged'));
+        }
+      }
+    },
+  });
+
+  startListening({
+    actionCreator: albumDeleteRequested,
+    effect: async ({ payload: { id, withPhotos } }, { condition, dispatch, getState }) => {
+      const { albumId, running } = getState().timeLapse;
+      if (running && albumId === id) {
+        const ended = condition((_action, { timeLapse }) => !timeLapse.running);
+        dispatch(stopRequested());
+        await ended;
+      }
+      await dispatch(deleteAlbum(id, withPhotos));
+    },
+  });
+}

@@ -1,0 +1,45 @@
+import type { Device } from '../model/adapters';
+import { sleep } from '../model/async';
+import type { Photo } from '../model/photos/photo';
+import type { FrameSlot } from '../model/slot';
+
+export const PLAYBACK_RATES = Array.from({ length: 10 }, (_, i) => i + 1);
+
+export interface Playback {
+  shots: Photo[];
+  from: number;
+  /** Asked at each frame. */
+  fps(): number;
+  onShown(index: number, readable: boolean): void;
+}
+
+/**
+ * Shows every shot, in order, until the last or until `signal` aborts. The next is read and decoded
+ * while one shows, and no others are in memory. A slow tablet plays slower; it leaves none out.
+ */
+export async function play(
+  { shots, from, fps, onShown }: Playback,
+  slot: FrameSlot,
+  { clock, codec, files }: Pick<Device, 'clock' | 'codec' | 'files'>,
+  signal: AbortSignal,
+): Promise<void> {
+  const load = (shot: Photo) =>
+    files
+      .read(shot.fileUri)
+      .then(codec.decode)
+      .catch(() => null);
+
+  let due = clock.elapsed();
+  for (let index = from; index < shots.length && !signal.aborted; index++) {
+    const image = await load(shots[index]!);
+    due = Math.max(due, clock.elapsed());
+    await sleep(clock, due - clock.elapsed(), signal);
+    if (signal.aborted) {
+      image?.dispose();
+      return;
+    }
+    onShown(index, image !== null);
+    await slot.offer({ make: () => image, drop: () => image?.dispose() });
+    due += 1000 / fps();
+  }
+}

@@ -1,0 +1,75 @@
+import { isStorageFull, STORAGE_FULL } from '../gallery/capture';
+import type { GalleryProblem } from '../gallery/gallerySlice';
+import { sleep } from '../model/async';
+import { newAlbum, shotsDue, type Album, type Plan } from '../model/photos/album';
+import type { AppThunk, Task } from '../types';
+import { Shooter } from './Shooter';
+import { runEnded, runInterrupted, runStarted, shotAwaited } from './timeLapseSlice';
+
+const NO_PICTURE: GalleryProblem = {
+  title: 'No live picture',
+  detail: 'The camera is not sending a picture. Start when it is back.',
+};
+
+/** Resolves with the reason if it cannot start. While one is running, it does nothing. */
+export const startTimeLapse =
+  (plan: Plan): AppThunk<Promise<GalleryProblem | null>> =>
+  async (dispatch, getState, { clock, files }) => {
+    // If the disk cannot tell, the first shot finds out what is wrong with it.
+    if (await isStorageFull(files).catch(() => false)) {
+      return STORAGE_FULL;
+    }
+    if (getState().connection.status !== 'connected') {
+      return NO_PICTURE;
+    }
+    if (!getState().timeLapse.running) {
+      dispatch(runStarted(newAlbum(plan, clock.now())));
+    }
+    return null;
+  };
+
+/**
+ * Each shot is timed from the start, on a clock that nobody can set, so none drifts. One that is
+ * over half an interval late is skipped, so there is no burst after a pause.
+ */
+async function keepSchedule(
+  { dispatch, extra: { clock }, signal }: Task,
+  album: Album,
+  shooter: Shooter,
+) {
+  const start = clock.elapsed();
+  const interval = album.intervalSec * 1000;
+  const total = shotsDue(album);
+  let shot = 0;
+  while (shot < total && !signal.aborted) {
+    const nearest = Math.round((clock.elapsed() - start) / interval);
+    if (nearest > shot) {
+      shooter.skip(Math.min(nearest, total) - shot);
+      shot = nearest;
+    } else if (clock.elapsed() >= start + shot * interval) {
+      shooter.shoot(Date.parse(album.createdAt) + shot * interval);
+      shot++;
+    } else {
+      dispatch(shotAwaited(start + shot * interval));
+      await sleep(clock, start + shot * interval - clock.elapsed(), signal);
+    }
+  }
+}
+
+/** `task.signal` aborts when the run has an `ending`. */
+export async function runTimeLapse(task: Task, album: Album): Promise<void> {
+  const { dispatch, getState, extra } = task;
+  const letSleep = extra.system.keepAwake();
+  const unlisten = extra.system.onLeave(() => dispatch(runInterrupted('background')));
+  const shooter = new Shooter(task, album);
+
+  await keepSchedule(task, album, shooter);
+  unlisten();
+  if (getState().connection.status !== 'connected') {
+    dispatch(runInterrupted('camera-lost'));
+  }
+  await shooter.saved();
+  await shooter.end(getState().timeLapse.ending ?? { state: 'completed' });
+  letSleep();
+  dispatch(runEnded());
+}

@@ -1,0 +1,61 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { cameraLeft, connectRequested, retriesRanOut } from '../camera/connectionSlice';
+import type { Album, Ending, Interruption } from '../model/photos/album';
+
+export interface TimeLapseState {
+  /** The running album, or the last one until the teacher dismisses the news of its end. */
+  albumId: string | null;
+  running: boolean;
+  /** The first cause to end the run. It goes on `running` until its shots are saved. */
+  ending: Ending | null;
+  /** On the clock's `elapsed`. */
+  nextShotAt: number;
+}
+
+const idle: TimeLapseState = { albumId: null, running: false, ending: null, nextShotAt: 0 };
+
+function end(state: TimeLapseState, ending: Ending): void {
+  if (state.running) {
+    state.ending ??= ending;
+  }
+}
+
+const stop = (state: TimeLapseState) => end(state, { state: 'stopped' });
+
+export const timeLapseSlice = createSlice({
+  name: 'timeLapse',
+  initialState: idle,
+  reducers: {
+    runStarted: (_state, { payload }: PayloadAction<Album>) => ({
+      ...idle,
+      albumId: payload.id,
+      running: true,
+    }),
+    shotAwaited(state, { payload }: PayloadAction<number>) {
+      state.nextShotAt = payload;
+    },
+    stopRequested: stop,
+    runInterrupted: (state, { payload }: PayloadAction<Interruption>) =>
+      end(state, { state: 'interrupted', interruption: payload }),
+    runEnded: state => ({ ...idle, albumId: state.albumId }),
+    endDismissed: state => (state.running ? state : idle),
+    albumDeleteRequested(_state, _action: PayloadAction<{ id: string; withPhotos: boolean }>) {},
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(cameraLeft, stop)
+      .addCase(connectRequested, stop)
+      .addCase(retriesRanOut, state =>
+        end(state, { state: 'interrupted', interruption: 'camera-lost' }),
+      ),
+});
+
+export const {
+  albumDeleteRequested,
+  endDismissed,
+  runEnded,
+  runInterrupted,
+  runStarted,
+  shotAwaited,
+  stopRequested,
+} = timeLapseSlice.actions;
