@@ -29,7 +29,11 @@ const TYPES = ['navigation/routes.ts', 'store/types.ts'];
 const zones = Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
   target: `src/${folder}`,
   from: '.',
-  except: ['node_modules', ...[folder, ...allowed, ...TYPES].map(path => `src/${path}`)],
+  except: [
+    'node_modules',
+    'cloud.json',
+    ...[folder, ...allowed, ...TYPES].map(path => `src/${path}`),
+  ],
   message: 'Imports run one way: see docs/architecture.md.',
 }));
 

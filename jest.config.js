@@ -10,6 +10,9 @@ module.exports = {
   moduleNameMapper: {
     '^@dr.pogodin/react-native-fs$': double('fs'),
     '^@react-native-async-storage/async-storage$': double('asyncStorage'),
+    '^(@react-native-google-signin/google-signin|react-native-app-auth)$': double('signIn'),
+    '^axios$': '<rootDir>/node_modules/axios/dist/browser/axios.cjs',
+    '^react-native-keychain$': double('keychain'),
     '^@sayem314/react-native-keep-awake$': double('keepAwake'),
     '^react-native-quick-base64$': double('quickBase64'),
     '^react-native-share$': double('share'),

@@ -1,13 +1,21 @@
 import fc from 'fast-check';
 import { DeviceEventEmitter, NativeModules } from 'react-native';
+import { TabletXhr } from './doubles/networking';
 import { createTcpSockets } from './doubles/tcpSockets';
 import { RNZeroconf } from './doubles/zeroconf';
 
 fc.configureGlobal({ seed: Number(process.env.SEED ?? 20270105), numRuns: 150 });
 
-// These two libraries run as they ship, over doubles of their native halves.
+// These libraries run as they ship, over doubles of their native halves.
 NativeModules.TcpSockets = createTcpSockets((name, event) => DeviceEventEmitter.emit(name, event));
 NativeModules.RNZeroconf = RNZeroconf;
+NativeModules.RNCNetInfo = {
+  configure() {},
+  addListener() {},
+  removeListeners() {},
+  getCurrentState: async () => ({ type: 'none', isConnected: false }),
+};
+global.XMLHttpRequest = TabletXhr;
 
 jest.mock('react-native-worklets', () => ({
   ...jest.requireActual('react-native-worklets'),

@@ -2,16 +2,20 @@
 import { ImageFormat, Skia } from '@shopify/react-native-skia';
 import { readFileSync } from 'node:fs';
 import { AppState, DeviceEventEmitter, NativeModules } from 'react-native';
+import { StandIn, standInHosts } from '../preview/cloud/standIn';
 import { FONT_FILES } from '../preview/fonts';
 import { mjpegPart } from '../preview/mjpegServer';
 import { cameraLeft, connectRequested } from '../src/store/camera/connectionSlice';
 import { createStore } from '../src/store/createStore';
 import { createDevice } from '../src/store/device';
+import { createCloud } from '../src/store/device/cloud';
 import { selectPhotos } from '../src/store/gallery/gallerySlice';
 import { launch as launchApp } from '../src/store/launch';
 import { disposing } from '../src/store/model/images';
 import { createFrameSlot } from '../src/store/model/slot';
 import { tabletDisk } from './doubles/fs';
+import { secrets } from './doubles/keychain';
+import { signInSheet } from './doubles/signIn';
 import { usb } from './doubles/visionCamera';
 import { RNZeroconf } from './doubles/zeroconf';
 import { numberedJpeg, Pixels } from './pixels';
@@ -53,6 +57,8 @@ afterEach(async () => {
   RNZeroconf.announced = {};
   tabletDisk.wipe();
   usb.reset();
+  secrets.clear();
+  signInSheet.reset();
   jest.restoreAllMocks();
 });
 
@@ -89,7 +95,25 @@ export async function wirelessCamera(streamPath = '/stream') {
   });
 }
 
-export const newDevice = () => ({ ...createDevice(), clock: new FakeClock(), fonts });
+export async function standInCloud() {
+  const cloud = await new StandIn().listen();
+  cleanups.push(() => cloud.close());
+  signInSheet.cloud = cloud;
+  return cloud;
+}
+
+/** The providers are the stand-in, or not set up, whatever cloud.json says. */
+export function newDevice({ cloud, records } = {}) {
+  const clock = new FakeClock();
+  const device = createDevice();
+  return {
+    ...device,
+    clock,
+    fonts,
+    cloud: createCloud(standInHosts(cloud?.url), clock),
+    records: records ?? device.records,
+  };
+}
 
 /** Pass the same `device` again to restart. The places to search are only the test's own. */
 export async function launch({ device = newDevice(), places = [] } = {}) {

@@ -14,6 +14,8 @@ import { settingsSlice } from './settings/settingsSlice';
 import { listenToTimeLapse } from './timelapse/listeners';
 import { timeLapseSlice } from './timelapse/timeLapseSlice';
 import type { AppDispatch, RootState, Services } from './types';
+import { listenToUploads } from './uploads/listeners';
+import { uploadsSlice } from './uploads/uploadsSlice';
 
 export const reducer = combineSlices(
   cameraListSlice,
@@ -23,6 +25,7 @@ export const reducer = combineSlices(
   orientationSlice,
   settingsSlice,
   timeLapseSlice,
+  uploadsSlice,
 );
 
 export function createStore(device: Device, frames: FrameSlot, places = USUAL_PLACES) {
@@ -35,6 +38,7 @@ export function createStore(device: Device, frames: FrameSlot, places = USUAL_PL
   const listeners = createListenerMiddleware<RootState, AppDispatch, Services>({ extra: services });
   listenToCamera(listeners.startListening);
   listenToTimeLapse(listeners.startListening);
+  listenToUploads(listeners.startListening);
   return configureStore({
     reducer,
     middleware: defaults =>

@@ -1,6 +1,8 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Device } from '../model/adapters';
 import { clock } from './clock';
+import { createCloud } from './cloud';
+import { cloudHosts } from './cloud/settings';
 import { codec } from './codec';
 import { discovery } from './discovery';
 import { files } from './files';
@@ -13,6 +15,7 @@ import { wired } from './wired';
 /** The bundler picks an adapter's `.web.ts` twin for the browser. */
 export const createDevice = (): Device => ({
   clock,
+  cloud: createCloud(cloudHosts, clock),
   codec,
   discovery,
   files,

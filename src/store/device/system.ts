@@ -3,9 +3,11 @@ import { Linking } from 'react-native';
 import type { System } from '../model/adapters';
 import { countedWakeLock } from '../model/wakeLock';
 import { appState } from './appState';
+import { onNetworkChange } from './connectivity';
 
 export const system: System = {
   ...appState,
+  onNetworkChange,
   keepAwake: countedWakeLock(awake => (awake ? activateKeepAwake() : deactivateKeepAwake())),
   openSettings: () => Linking.openSettings(),
 };

@@ -1,6 +1,7 @@
 import type { System } from '../model/adapters';
 import { countedWakeLock } from '../model/wakeLock';
 import { appState } from './appState';
+import { onNetworkChange } from './connectivity';
 
 let lock: Promise<WakeLockSentinel | null> | null = null;
 
@@ -14,6 +15,7 @@ appState.onForeground(() => setAwake(lock !== null));
 
 export const system: System = {
   ...appState,
+  onNetworkChange,
   keepAwake: countedWakeLock(setAwake),
   openSettings: null,
 };

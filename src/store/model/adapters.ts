@@ -1,6 +1,7 @@
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import type { SkImage } from '@shopify/react-native-skia';
 import type { AnnouncedService, WiredCamera } from './cameras';
+import type { Cloud } from './cloud';
 import type { MarkFonts } from './marks/textLayout';
 import type { Offer } from './slot';
 
@@ -93,6 +94,8 @@ export interface System {
   onForeground(listener: () => void): () => void;
   /** As `onForeground`, for the background. A share sheet or sign-in of the app's does not count. */
   onLeave(listener: () => void): () => void;
+  /** As `onForeground`, for joining a network, which may or may not have internet. */
+  onNetworkChange(listener: () => void): () => void;
   /** The screen stays awake until everyone who asked has called the function they got. */
   keepAwake(): () => void;
   /** Null in a browser, whose settings a page cannot open. */
@@ -101,6 +104,7 @@ export interface System {
 
 export interface Device {
   clock: Clock;
+  cloud: Cloud;
   codec: Codec;
   discovery: Discovery;
   files: Files;

@@ -1,7 +1,7 @@
 import moment from 'moment';
 import type { Parsed } from '../parsed';
 
-const MAX_TITLE_LENGTH = 60;
+const MAX_NAME_LENGTH = 60;
 
 const stamp = (time: number) => moment(time).format('YYYY-MM-DD HH:mm:ss');
 
@@ -12,17 +12,21 @@ export const albumTitle = (time: number) => `Time lapse ${stamp(time)}`;
 export const shotTitle = (album: string, number: number) =>
   `${album} #${String(number).padStart(4, '0')}`;
 
-export function parseTitle(typed: string): Parsed<string> {
-  const title = typed.normalize('NFC').replace(/\s+/g, ' ').trim();
-  const length = Array.from(title).length;
+function parseName(typed: string, noun: string): Parsed<string> {
+  const name = typed.normalize('NFC').replace(/\s+/g, ' ').trim();
+  const length = Array.from(name).length;
   if (length === 0) {
-    return { error: 'Enter a title.' };
+    return { error: `Enter a ${noun}.` };
   }
-  if (length > MAX_TITLE_LENGTH) {
-    return { error: `A title has at most ${MAX_TITLE_LENGTH} characters; this has ${length}.` };
+  if (length > MAX_NAME_LENGTH) {
+    return { error: `A ${noun} has at most ${MAX_NAME_LENGTH} characters; this has ${length}.` };
   }
-  return { value: title };
+  return { value: name };
 }
+
+export const parseTitle = (typed: string) => parseName(typed, 'title');
+
+export const parseFolderName = (typed: string) => parseName(typed, 'folder name');
 
 const safeName = (title: string) =>
   title

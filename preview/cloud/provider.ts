@@ -1,0 +1,23 @@
+import type { Reply, Routes } from './http';
+import type { SignIns } from './SignIns';
+
+export interface StoredFile {
+  id: string;
+  owner: string;
+  folder: string;
+  name: string;
+  bytes: Buffer;
+}
+
+export interface ProviderStandIn {
+  readonly signIns: SignIns;
+  readonly routes: Routes;
+  /** The routes that carry a file's bytes. */
+  readonly uploadRoutes: string[];
+  /** How this provider words each refusal. */
+  readonly refusals: Record<'busy' | 'full', Reply>;
+  /** Those that are not in the trash. */
+  readonly files: StoredFile[];
+}
+
+export const RETRY_AFTER_SECONDS = 7;

@@ -1,0 +1,36 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+import { libraryOpened, photosDeleted } from '../gallery/gallerySlice';
+import type { StartListening } from '../types';
+import { cancelJobs } from './jobs';
+import { recallUploads } from './recall';
+import { UploadQueue } from './UploadQueue';
+import { jobsChanged, jobsQueued, jobsRemoved, selectJobs, uploadsRecalled } from './uploadsSlice';
+
+export function listenToUploads(startListening: StartListening): void {
+  const queue = new UploadQueue();
+
+  startListening({
+    actionCreator: libraryOpened,
+    effect: (_action, { dispatch }) => dispatch(recallUploads()),
+  });
+
+  startListening({
+    matcher: isAnyOf(uploadsRecalled, jobsQueued),
+    effect: (_action, task) => queue.run(task),
+  });
+
+  startListening({
+    matcher: isAnyOf(jobsChanged, jobsRemoved),
+    effect: (_action, { getState }) => queue.review(getState()),
+  });
+
+  startListening({
+    actionCreator: photosDeleted,
+    effect: ({ payload }, { dispatch, getState }) => {
+      const gone = new Set(payload);
+      const jobs = selectJobs(getState()).filter(job => gone.has(job.photoId));
+      // If their records stay, the next launch removes them.
+      return dispatch(cancelJobs(jobs)).catch(console.warn);
+    },
+  });
+}
