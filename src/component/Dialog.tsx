@@ -8,12 +8,14 @@ interface Props {
   title: string;
   message?: string;
   confirm: ButtonProps;
+  /** A milder way to go ahead. */
+  other?: ButtonProps;
   onCancel(): void;
   children?: ReactNode;
 }
 
 /** Sits high on the screen, where the keyboard cannot cover it. */
-export function Dialog({ title, message, confirm, onCancel, children }: Props) {
+export function Dialog({ title, message, confirm, other, onCancel, children }: Props) {
   const styles = useStyles();
   return (
     <Modal
@@ -35,6 +37,7 @@ export function Dialog({ title, message, confirm, onCancel, children }: Props) {
           {children}
           <View style={styles.buttons}>
             <Button label="Cancel" tone="plain" onPress={onCancel} />
+            {other && <Button {...other} />}
             <Button {...confirm} />
           </View>
         </View>
@@ -59,6 +62,11 @@ const useStyles = themed(colors =>
       borderRadius: radius.block,
       backgroundColor: colors.ground,
     },
-    buttons: { flexDirection: 'row', justifyContent: 'flex-end', gap: space.small },
+    buttons: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      justifyContent: 'flex-end',
+      gap: space.small,
+    },
   }),
 );

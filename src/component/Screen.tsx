@@ -66,7 +66,7 @@ const useStyles = themed(colors =>
     toolbar: {
       alignItems: 'center',
       justifyContent: 'center',
-      gap: space.medium,
+      gap: space.small,
       padding: space.small,
     },
   }),

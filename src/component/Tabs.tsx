@@ -7,7 +7,7 @@ import { Touchable } from './Touchable';
 interface Props<Key> {
   tabs: readonly { key: Key; label: string; icon: IconName }[];
   selected: Key;
-  onSelect(key: Key): void;
+  onSelect(key: NoInfer<Key>): void;
 }
 
 export function Tabs<Key extends string>({ tabs, selected, onSelect }: Props<Key>) {

@@ -38,6 +38,6 @@ export function ToolButton({ label, icon, lit, main, small, ...touchable }: Prop
 
 const styles = StyleSheet.create({
   tool: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.key },
-  large: { width: size.toolWidth, height: size.toolHeight, gap: space.hair },
+  large: { flexShrink: 1, width: size.toolWidth, height: size.toolHeight, gap: space.hair },
   small: { minWidth: size.field + space.small, height: size.field, paddingHorizontal: space.hair },
 });

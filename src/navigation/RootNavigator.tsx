@@ -1,10 +1,15 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
+import { Album } from '../screens/Album';
 import { AnnotateCopy } from '../screens/AnnotateCopy';
 import { CameraConnect } from '../screens/CameraConnect';
 import { Gallery } from '../screens/Gallery';
 import { LiveView } from '../screens/LiveView';
 import { PhotoViewer } from '../screens/PhotoViewer';
+import { Player } from '../screens/Player';
+import { Settings } from '../screens/Settings';
+import { TimeLapseSheet } from '../screens/TimeLapseSheet';
+import { UploadSheet } from '../screens/UploadSheet';
 import { useAppSelector } from '../store/hooks';
 import type { Routes, ScreenProps } from './routes';
 
@@ -30,8 +35,15 @@ export function RootNavigator() {
       <Stack.Navigator screenOptions={options}>
         <Stack.Screen name="Camera" component={Camera} />
         <Stack.Screen name="Gallery" component={Gallery} />
+        <Stack.Screen name="Album" component={Album} />
+        <Stack.Screen name="Player" component={Player} />
         <Stack.Screen name="PhotoViewer" component={PhotoViewer} />
         <Stack.Screen name="AnnotateCopy" component={AnnotateCopy} />
+        <Stack.Screen name="Settings" component={Settings} />
+        <Stack.Group screenOptions={{ presentation: 'transparentModal' }}>
+          <Stack.Screen name="TimeLapseSheet" component={TimeLapseSheet} />
+          <Stack.Screen name="UploadSheet" component={UploadSheet} />
+        </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,11 +1,28 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 
+/** Photos, or all of an album's. */
+export type UploadSubject = { photoIds: string[] } | { albumId: string };
+
 export type Routes = {
   /** Live View while there is a camera, and otherwise Camera Connect. */
   Camera: undefined;
   Gallery: undefined;
-  PhotoViewer: { photoId: string };
+  Album: { albumId: string };
+  Player: { albumId: string };
+  /** With an album, swipes stay within it. */
+  PhotoViewer: { photoId: string; albumId?: string };
   AnnotateCopy: { photoId: string };
+  Settings: undefined;
+  // A route whose name ends in Sheet leaves the screen beneath it showing.
+  TimeLapseSheet: undefined;
+  /** Without a subject, it shows the uploads that are not done. */
+  UploadSheet: UploadSubject | undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = StackScreenProps<Routes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends Routes {}
+  }
+}

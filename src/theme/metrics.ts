@@ -17,6 +17,7 @@ export const size = {
   column: 760,
   narrowWindow: 600,
   dialog: 520,
+  sheet: 640,
   tile: 240,
   savedThumbnail: 200,
 } as const;

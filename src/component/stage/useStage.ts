@@ -43,5 +43,5 @@ export function useStage(scene: Scene, pictureKey: string | undefined) {
     onTouchesCancel: () => fingers.cancel(),
   });
 
-  return { gesture, overlay: overlay.shared, transform };
+  return { gesture, overlay, transform };
 }

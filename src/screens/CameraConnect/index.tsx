@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../component/Button';
+import { Column } from '../../component/Column';
 import { Screen, ScreenTitle } from '../../component/Screen';
 import { Tabs } from '../../component/Tabs';
 import type { ScreenProps } from '../../navigation/routes';
@@ -9,8 +9,8 @@ import { selectLastUsedKind } from '../../store/camera/cameraListSlice';
 import { problemDismissed } from '../../store/camera/connectionSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import type { CameraSource } from '../../store/model/cameras';
-import { size, space } from '../../theme';
 import { GalleryNotice } from '../shared/GalleryNotice';
+import { TimeLapseBar } from '../shared/TimeLapseBar';
 import { AddressForm } from './AddressForm';
 import { WiredList, WirelessList } from './CameraLists';
 import { ConnectStatus } from './ConnectStatus';
@@ -42,6 +42,12 @@ export function CameraConnect({ navigation }: ScreenProps<'Camera'>) {
         <>
           <ScreenTitle>Connect a camera</ScreenTitle>
           <Button
+            label="Settings"
+            tone="strip"
+            icon="cog"
+            onPress={() => navigation.navigate('Settings')}
+          />
+          <Button
             label="Open Gallery"
             tone="strip"
             icon="image-multiple"
@@ -50,23 +56,14 @@ export function CameraConnect({ navigation }: ScreenProps<'Camera'>) {
         </>
       }
     >
-      <ScrollView contentContainerStyle={styles.column} keyboardShouldPersistTaps="handled">
+      <TimeLapseBar onOpen={albumId => navigation.navigate('Album', { albumId })} />
+      <Column>
         <Tabs tabs={TABS} selected={tab} onSelect={chooseTab} />
         {tab === 'wireless' && <AddressForm text={address} onChange={setAddress} />}
         <ConnectStatus wireless={tab === 'wireless'} />
         <GalleryNotice />
         <List searching={searching} />
-      </ScrollView>
+      </Column>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  column: {
-    width: '100%',
-    maxWidth: size.column,
-    alignSelf: 'center',
-    gap: space.large,
-    padding: space.large,
-  },
-});

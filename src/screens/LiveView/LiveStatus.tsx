@@ -11,7 +11,8 @@ export function LiveStatus({ besideField }: { besideField: boolean }) {
   const dispatch = useAppDispatch();
   const { status, frozen, fps } = useAppSelector(state => state.connection);
   // In a narrow window only what is out of the ordinary is shown.
-  const roomy = useWindowDimensions().width >= (besideField ? size.column : size.narrowWindow);
+  const crowded = besideField || frozen || status !== 'connected';
+  const roomy = useWindowDimensions().width >= (crowded ? size.column : size.narrowWindow);
   return (
     <>
       {frozen && <Badge lit icon="snowflake" label="Frozen" />}

@@ -7,10 +7,13 @@ import { Screen, ScreenTitle } from '../../component/Screen';
 import { ToolButton } from '../../component/ToolButton';
 import { useAndroidBack } from '../../component/useAndroidBack';
 import type { ScreenProps } from '../../navigation/routes';
+import { selectOrientation } from '../../store/camera/orientationSlice';
 import { useAppDispatch, useAppSelector, useViewServices } from '../../store/hooks';
 import { typingEnded } from '../../store/marks/marksSlice';
 import { MarkedStage, TextEntry, useIsTyping } from '../shared/annotation';
 import { GalleryNotice } from '../shared/GalleryNotice';
+import { TimeLapseBar } from '../shared/TimeLapseBar';
+import { useIsShowing } from '../shared/useIsShowing';
 import { LiveStatus } from './LiveStatus';
 import { SavedCard } from './SavedCard';
 import { useLivePage } from './useLivePage';
@@ -21,13 +24,20 @@ export function LiveView({ navigation }: ScreenProps<'Camera'>) {
   const name = useAppSelector(state => state.connection.camera?.name ?? '');
   const frozen = useAppSelector(state => state.connection.frozen);
   const typing = useIsTyping('live');
+  const orientation = useAppSelector(selectOrientation);
   const focused = useIsFocused();
+  const showing = useIsShowing();
   const page = useLivePage();
   const [annotating, setAnnotating] = useState(false);
 
   useAndroidBack(focused, page.requestLeave);
 
-  useEffect(() => (focused ? system.keepAwake() : undefined), [focused, system]);
+  useEffect(() => (showing ? system.keepAwake() : undefined), [showing, system]);
+
+  useEffect(() => {
+    frames.setPaused('hidden', !showing);
+    return () => frames.setPaused('hidden', false);
+  }, [frames, showing]);
 
   const endTyping = () => dispatch(typingEnded({ board: 'live' }));
 
@@ -36,9 +46,9 @@ export function LiveView({ navigation }: ScreenProps<'Camera'>) {
     setAnnotating(!annotating);
   };
 
-  const openGallery = () => {
+  const opening = (route: 'Gallery' | 'Settings' | 'TimeLapseSheet') => () => {
     endTyping();
-    navigation.navigate('Gallery');
+    navigation.navigate(route);
   };
 
   return (
@@ -54,6 +64,25 @@ export function LiveView({ navigation }: ScreenProps<'Camera'>) {
             </>
           )}
           <LiveStatus besideField={typing} />
+          {!typing && (
+            <>
+              <ToolButton
+                small
+                label="Rotate"
+                icon="rotate-right"
+                onPress={() => page.turn('rotate')}
+              />
+              <ToolButton
+                small
+                role="switch"
+                label="Mirror"
+                icon="flip-horizontal"
+                lit={orientation.mirrored}
+                aria-checked={orientation.mirrored}
+                onPress={() => page.turn('mirror')}
+              />
+            </>
+          )}
         </>
       }
       toolbar={
@@ -72,16 +101,25 @@ export function LiveView({ navigation }: ScreenProps<'Camera'>) {
             onPress={toggleAnnotating}
           />
           <ToolButton main label="Capture" icon="camera" onPress={page.capture} />
-          <ToolButton label="Gallery" icon="image-multiple" onPress={openGallery} />
+          <ToolButton
+            label="Time Lapse"
+            icon="timelapse"
+            lit={page.shooting}
+            onPress={opening('TimeLapseSheet')}
+          />
+          <ToolButton label="Gallery" icon="image-multiple" onPress={opening('Gallery')} />
+          <ToolButton label="Settings" icon="cog" onPress={opening('Settings')} />
         </>
       }
     >
+      <TimeLapseBar onOpen={albumId => navigation.navigate('Album', { albumId })} />
       <MarkedStage
         board="live"
         name="Camera picture"
         picture={frames.shared}
         annotating={annotating}
-        hidden={!focused}
+        orientation={orientation}
+        hidden={!showing}
       >
         {page.lastPhoto && <SavedCard key={page.lastPhoto.id} photo={page.lastPhoto} />}
         <NoticeLayer>
@@ -90,8 +128,13 @@ export function LiveView({ navigation }: ScreenProps<'Camera'>) {
       </MarkedStage>
       {page.askingToLeave && (
         <Dialog
-          title="Leave without capturing?"
-          message="This page and its marks are not in Gallery."
+          title={page.shooting ? 'Leave and stop the time lapse?' : 'Leave without capturing?'}
+          message={[
+            page.shooting && 'Its shots so far are kept.',
+            page.wouldLosePage && 'This page and its marks are not in Gallery.',
+          ]
+            .filter(Boolean)
+            .join(' ')}
           confirm={{ label: 'Leave', tone: 'danger', onPress: page.leave }}
           onCancel={page.stay}
         />

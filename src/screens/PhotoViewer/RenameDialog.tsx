@@ -1,14 +1,11 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Dialog } from '../../component/Dialog';
-import { Label } from '../../component/Label';
-import { FieldError, TextField } from '../../component/TextField';
+import { LabelledField } from '../../component/LabelledField';
 import { renamePhoto } from '../../store/gallery/manage';
 import { useAppDispatch } from '../../store/hooks';
 import { messageOf } from '../../store/model/async';
 import type { Photo } from '../../store/model/photos/photo';
 import { parseTitle } from '../../store/model/photos/titles';
-import { space } from '../../theme';
 
 interface Props {
   photo: Photo;
@@ -32,28 +29,15 @@ export function RenameDialog({ photo, onClose }: Props) {
 
   return (
     <Dialog title="Rename" confirm={{ label: 'Save', onPress: save }} onCancel={onClose}>
-      <View style={styles.form}>
-        <Label kind="label">Title</Label>
-        <View style={styles.row}>
-          <TextField
-            name="Title"
-            value={text}
-            invalid={error !== undefined}
-            autoFocus
-            selectTextOnFocus
-            enterKeyHint="done"
-            submitBehavior="submit"
-            onChangeText={setText}
-            onSubmitEditing={save}
-          />
-        </View>
-        <FieldError message={error} />
-      </View>
+      <LabelledField
+        name="Title"
+        value={text}
+        error={error}
+        autoFocus
+        submitBehavior="submit"
+        onChangeText={setText}
+        onSubmitEditing={save}
+      />
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({
-  form: { gap: space.small },
-  row: { flexDirection: 'row' },
-});

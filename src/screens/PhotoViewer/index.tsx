@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Button } from '../../component/Button';
 import { Label } from '../../component/Label';
@@ -7,7 +6,7 @@ import { Screen, ScreenTitle } from '../../component/Screen';
 import { Stage } from '../../component/stage/Stage';
 import { ToolButton } from '../../component/ToolButton';
 import type { ScreenProps } from '../../navigation/routes';
-import { selectPhotos } from '../../store/gallery/gallerySlice';
+import { selectAlbum, selectPhotos, selectShots } from '../../store/gallery/gallerySlice';
 import { usePhotoPicture } from '../../store/gallery/hooks';
 import { sharePhotos } from '../../store/gallery/manage';
 import { useAppDispatch, useAppSelector, useViewServices } from '../../store/hooks';
@@ -16,13 +15,17 @@ import { STRIP_TEXT_SCALE } from '../../theme';
 import { DeleteDialog } from '../shared/DeleteDialog';
 import { GalleryNotice } from '../shared/GalleryNotice';
 import { UnreadablePhoto } from '../shared/UnreadablePhoto';
+import { useIsShowing } from '../shared/useIsShowing';
 import { RenameDialog } from './RenameDialog';
 
 type Props = ScreenProps<'PhotoViewer'>;
 
-/** When the photo is deleted, the one that takes its place is shown; after the last, Gallery. */
+/** When the photo is deleted, the one that takes its place is shown; after the last, the grid. */
 export function PhotoViewer({ navigation, route }: Props) {
-  const photos = useAppSelector(selectPhotos);
+  const { albumId } = route.params;
+  const photos = useAppSelector(state =>
+    albumId ? selectShots(state, albumId) : selectPhotos(state),
+  );
   const found = photos.findIndex(({ id }) => id === route.params.photoId);
   const [lastFound, setLastFound] = useState(found);
   if (found >= 0 && found !== lastFound) {
@@ -39,19 +42,33 @@ export function PhotoViewer({ navigation, route }: Props) {
     }
   }, [found, navigation, photo]);
 
-  return photo && <Viewer navigation={navigation} photos={photos} index={index} photo={photo} />;
+  return (
+    photo && (
+      <Viewer
+        from={
+          navigation.getState().routes.some(({ name }) => name === 'Album') ? 'Album' : 'Gallery'
+        }
+        navigation={navigation}
+        photos={photos}
+        index={index}
+        photo={photo}
+      />
+    )
+  );
 }
 
 interface ViewerProps extends Pick<Props, 'navigation'> {
+  from: string;
   photos: Photo[];
   index: number;
   photo: Photo;
 }
 
-function Viewer({ navigation, photos, index, photo }: ViewerProps) {
+function Viewer({ from, navigation, photos, index, photo }: ViewerProps) {
   const dispatch = useAppDispatch();
   const { fonts } = useViewServices();
-  const focused = useIsFocused();
+  const showing = useIsShowing();
+  const album = useAppSelector(state => selectAlbum(state, photo.albumId));
   const { slot, error } = usePhotoPicture(photo.fileUri);
   const [dialog, setDialog] = useState<'rename' | 'delete' | null>(null);
   const closeDialog = () => setDialog(null);
@@ -67,7 +84,7 @@ function Viewer({ navigation, photos, index, photo }: ViewerProps) {
     <Screen
       header={
         <>
-          <Button label="Gallery" tone="strip" icon="arrow-left" onPress={navigation.goBack} />
+          <Button label={from} tone="strip" icon="arrow-left" onPress={navigation.goBack} />
           <ScreenTitle>{photo.title}</ScreenTitle>
           <ToolButton
             small
@@ -90,6 +107,13 @@ function Viewer({ navigation, photos, index, photo }: ViewerProps) {
       }
       toolbar={
         <>
+          {album && (
+            <ToolButton
+              label="Play"
+              icon="play"
+              onPress={() => navigation.navigate('Player', { albumId: album.id })}
+            />
+          )}
           <ToolButton
             label="Annotate"
             icon="draw"
@@ -103,6 +127,11 @@ function Viewer({ navigation, photos, index, photo }: ViewerProps) {
             icon="share-variant"
             onPress={() => dispatch(sharePhotos([photo]))}
           />
+          <ToolButton
+            label="Upload"
+            icon="cloud-upload"
+            onPress={() => navigation.navigate('UploadSheet', { photoIds: [photo.id] })}
+          />
           <ToolButton label="Delete" icon="delete" onPress={() => setDialog('delete')} />
         </>
       }
@@ -112,7 +141,7 @@ function Viewer({ navigation, photos, index, photo }: ViewerProps) {
         picture={slot.shared}
         pictureKey={photo.id}
         fonts={fonts}
-        hidden={!focused}
+        hidden={!showing}
         onSwipe={turn}
       >
         <NoticeLayer>

@@ -1,23 +1,21 @@
 import { Image, StyleSheet, View } from 'react-native';
+import { THUMBNAIL_ASPECT } from '../../component/TileGrid';
 import { useFileUri } from '../../store/gallery/hooks';
 import type { Photo } from '../../store/model/photos/photo';
 import { themed } from '../../theme';
 
-export const THUMBNAIL_ASPECT = 16 / 9;
+function StoredImage({ path }: { path: string }) {
+  const uri = useFileUri(path);
+  return uri ? (
+    <Image source={{ uri }} resizeMode="contain" fadeDuration={0} style={StyleSheet.absoluteFill} />
+  ) : null;
+}
 
-export function Thumbnail({ photo }: { photo: Photo }) {
-  const styles = useStyles();
-  const uri = useFileUri(photo.thumbUri);
+/** Without a photo, an empty frame. */
+export function Thumbnail({ photo }: { photo: Photo | undefined }) {
   return (
-    <View aria-hidden style={styles.frame}>
-      {uri ? (
-        <Image
-          source={{ uri }}
-          resizeMode="contain"
-          fadeDuration={0}
-          style={StyleSheet.absoluteFill}
-        />
-      ) : null}
+    <View aria-hidden style={useStyles().frame}>
+      {photo && <StoredImage path={photo.thumbUri} />}
     </View>
   );
 }

@@ -23,7 +23,9 @@ interface OnBoard {
 }
 
 type MarkedStageProps = OnBoard &
-  Pick<StageProps, 'name' | 'picture' | 'hidden' | 'children'> & { annotating: boolean };
+  Pick<StageProps, 'name' | 'picture' | 'orientation' | 'hidden' | 'children'> & {
+    annotating: boolean;
+  };
 
 /** A picture with a board's marks and, while annotating, the tools under it. */
 export function MarkedStage({ board, annotating, ...stage }: MarkedStageProps) {

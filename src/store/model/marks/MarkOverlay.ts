@@ -15,46 +15,50 @@ function recordPicture(draw: (canvas: SkCanvas) => void): SkPicture {
 
 let blank: SkPicture | undefined;
 
-/**
- * The marks as the screen shows them, with the gesture in progress applied. The marks that the
- * gesture leaves alone are recorded once, so a moving pen costs the same however many there are.
- */
-export class MarkOverlay {
-  private readonly slot = new Slot<SkPicture, SkPicture>((blank ??= recordPicture(() => {})));
-  private settled: { marks: Mark[]; size: Size; picture: SkPicture } | null = null;
+/** Marks for one canvas, recorded again only when they change. */
+class Layer {
+  readonly slot = new Slot<SkPicture, SkPicture>((blank ??= recordPicture(() => {})));
+  private last: { marks: Mark[]; size: Size } | null = null;
 
   constructor(private readonly fonts: MarkFonts) {}
 
-  get shared() {
-    return this.slot.shared;
+  show(marks: Mark[], size: Size): void {
+    if (this.last?.size !== size || !sameMarks(this.last.marks, marks)) {
+      this.last = { marks, size };
+      this.slot.offer({
+        make: () => recordPicture(canvas => paintMarks(canvas, marks, size, this.fonts)),
+      });
+    }
+  }
+
+  clear(): void {
+    this.last = null;
+    this.slot.clear();
+  }
+}
+
+/**
+ * The marks as the screen shows them, with the gesture in progress applied. Those that the gesture
+ * leaves alone have a canvas of their own, so neither a frame nor a moving pen draws them again.
+ */
+export class MarkOverlay {
+  readonly settled: Layer;
+  readonly moving: Layer;
+
+  constructor(fonts: MarkFonts) {
+    this.settled = new Layer(fonts);
+    this.moving = new Layer(fonts);
   }
 
   show(marks: Mark[], edit: MarkEdit | null, size: Size): void {
     const moving = edit?.kind === 'put' ? [edit.mark] : [];
     const without = edit?.kind === 'erase' ? edit.ids : moving.map(mark => mark.id);
-    this.slot.offer({
-      make: () =>
-        recordPicture(canvas => {
-          canvas.drawPicture(this.settledPicture(eraseMarks(marks, without), size));
-          paintMarks(canvas, moving, size, this.fonts);
-        }),
-    });
+    this.settled.show(eraseMarks(marks, without), size);
+    this.moving.show(moving, size);
   }
 
   clear(): void {
-    this.slot.clear();
-    this.settled?.picture.dispose();
-    this.settled = null;
-  }
-
-  private settledPicture(marks: Mark[], size: Size): SkPicture {
-    const old = this.settled;
-    if (old?.size === size && sameMarks(old.marks, marks)) {
-      return old.picture;
-    }
-    const picture = recordPicture(canvas => paintMarks(canvas, marks, size, this.fonts));
-    old?.picture.dispose();
-    this.settled = { marks, size, picture };
-    return picture;
+    this.settled.clear();
+    this.moving.clear();
   }
 }

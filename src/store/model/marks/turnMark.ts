@@ -10,9 +10,10 @@ export function turnMark<M extends Mark>(mark: M, turn: Turn, before: Size, font
   if (mark.tool !== 'text') {
     return { ...mark, size, points: mark.points.map(point => turnPoint(point, turn)) };
   }
+  // From `at`, not from where the box was pushed to fit, or four turns would not bring it back.
   const old = textBox(mark, before, fonts);
   const { x, y } = turnPoint(
-    { x: (old.x + old.width / 2) / before.width, y: (old.y + old.height / 2) / before.height },
+    { x: mark.at.x + old.width / 2 / before.width, y: mark.at.y + old.height / 2 / before.height },
     turn,
   );
   const { width, height } = textBox({ ...mark, size }, after, fonts);

@@ -1,0 +1,99 @@
+import { useEffect, useState } from 'react';
+import { Dialog } from '../component/Dialog';
+import { EmptyState } from '../component/EmptyState';
+import { ToolButton } from '../component/ToolButton';
+import type { ScreenProps } from '../navigation/routes';
+import { selectAlbum, selectShots } from '../store/gallery/gallerySlice';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { albumDeleteRequested } from '../store/timelapse/timeLapseSlice';
+import { PhotoBrowser } from './shared/PhotoBrowser';
+import { AlbumBar } from './shared/TimeLapseBar';
+import { counted } from './shared/words';
+
+export function Album({
+  navigation,
+  route: {
+    params: { albumId },
+  },
+}: ScreenProps<'Album'>) {
+  const dispatch = useAppDispatch();
+  const album = useAppSelector(state => selectAlbum(state, albumId));
+  const shots = useAppSelector(state => selectShots(state, albumId));
+  const [stage, setStage] = useState<'showing' | 'asking' | 'deleting'>('showing');
+  const failed = useAppSelector(state => state.gallery.problem !== null);
+
+  useEffect(() => {
+    if (!album) {
+      navigation.goBack();
+    }
+  }, [album, navigation]);
+
+  if (!album) {
+    return null;
+  }
+
+  const remove = (withPhotos: boolean) => () => {
+    setStage('deleting');
+    dispatch(albumDeleteRequested({ id: albumId, withPhotos }));
+  };
+  const deleting = stage === 'deleting' && !failed;
+  const disabled = shots.length === 0 || deleting;
+  const question = [
+    album.state === 'running' && 'The time lapse stops first.',
+    shots.length > 0 &&
+      `Its ${counted(shots.length, 'photo')} can stay under All, or be deleted for good.`,
+  ];
+
+  return (
+    <PhotoBrowser
+      title={album.title}
+      photos={deleting ? [] : shots}
+      albumId={albumId}
+      toolbar={
+        <>
+          <ToolButton
+            main
+            label="Play"
+            icon="play"
+            disabled={disabled}
+            onPress={() => navigation.navigate('Player', { albumId })}
+          />
+          <ToolButton
+            label="Upload"
+            icon="cloud-upload"
+            disabled={disabled}
+            onPress={() => navigation.navigate('UploadSheet', { albumId })}
+          />
+          <ToolButton
+            label="Delete"
+            icon="delete"
+            disabled={deleting}
+            onPress={() => setStage('asking')}
+          />
+        </>
+      }
+      otherwise={
+        deleting ? (
+          <EmptyState message="Deleting…" />
+        ) : (
+          <EmptyState icon="timelapse" message="This time lapse has no shots." />
+        )
+      }
+    >
+      <AlbumBar album={album} shots={shots.length} />
+      {stage === 'asking' && (
+        <Dialog
+          title="Delete this album?"
+          message={question.filter(Boolean).join(' ')}
+          other={shots.length > 0 ? { label: 'Keep photos', onPress: remove(false) } : undefined}
+          confirm={{
+            label: shots.length > 0 ? 'Delete photos' : 'Delete',
+            tone: 'danger',
+            onPress: remove(shots.length > 0),
+          }}
+          onCancel={() => setStage('showing')}
+        />
+      )}
+    </PhotoBrowser>
+  );
+}

@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { Button } from '../../component/Button';
+import { Dialog } from '../../component/Dialog';
+import { FieldError } from '../../component/TextField';
+import { useAppDispatch, useAppSelector, useViewServices } from '../../store/hooks';
+import { messageOf } from '../../store/model/async';
+import { PROVIDERS, type Provider } from '../../store/model/cloud';
+import { disconnectAccount } from '../../store/uploads/accounts';
+import { selectUnfinishedJobs } from '../../store/uploads/uploadsSlice';
+import { AccountRow } from '../shared/AccountRow';
+import { counted } from '../shared/words';
+
+function Account({ provider }: { provider: Provider }) {
+  const dispatch = useAppDispatch();
+  const { name } = useViewServices().cloud[provider];
+  const waiting = useAppSelector(selectUnfinishedJobs).filter(
+    job => job.provider === provider && job.state === 'queued',
+  );
+  const [asking, setAsking] = useState(false);
+  const [error, setError] = useState<string>();
+
+  const disconnect = () => {
+    setAsking(false);
+    dispatch(disconnectAccount(provider)).then(
+      revoked =>
+        setError(
+          revoked
+            ? undefined
+            : `This tablet has forgotten the account, but ${name} could not be told. Remove DocCam from the account's connected apps.`,
+        ),
+      reason => setError(`Disconnect did not finish. ${messageOf(reason)}`),
+    );
+  };
+
+  return (
+    <>
+      <AccountRow provider={provider}>
+        <Button
+          label="Disconnect"
+          tone="danger"
+          onPress={() => (waiting.length > 0 ? setAsking(true) : disconnect())}
+        />
+      </AccountRow>
+      <FieldError message={error} />
+      {asking && (
+        <Dialog
+          title={`Disconnect ${name}?`}
+          message={`${counted(
+            waiting.length,
+            'waiting upload',
+          )} will not be sent. The photos stay in Gallery.`}
+          confirm={{ label: 'Disconnect', tone: 'danger', onPress: disconnect }}
+          onCancel={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export const Accounts = () =>
+  PROVIDERS.map(provider => <Account key={provider} provider={provider} />);

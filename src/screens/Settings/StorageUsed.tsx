@@ -1,0 +1,29 @@
+import { useEffect, useState } from 'react';
+import { Label } from '../../component/Label';
+import { selectBytesUsed, selectPhotos } from '../../store/gallery/gallerySlice';
+import { useAppSelector, useViewServices } from '../../store/hooks';
+import { counted } from '../shared/words';
+
+function sizeWords(bytes: number): string {
+  if (bytes < 1e6) {
+    return `${Math.ceil(bytes / 1e3)} KB`;
+  }
+  return bytes < 1e9 ? `${(bytes / 1e6).toFixed(1)} MB` : `${(bytes / 1e9).toFixed(1)} GB`;
+}
+
+export function StorageUsed() {
+  const { files } = useViewServices();
+  const opening = useAppSelector(state => state.gallery.status === 'opening');
+  const count = useAppSelector(state => selectPhotos(state).length);
+  const used = useAppSelector(selectBytesUsed);
+  const [free, setFree] = useState<number>();
+  useEffect(() => {
+    files.freeBytes().then(setFree, console.warn);
+  }, [files, used]);
+  return (
+    <Label>
+      {opening ? 'Counting…' : `${sizeWords(used)} in ${counted(count, 'photo')}.`}
+      {free !== undefined && ` ${sizeWords(free)} is free.`}
+    </Label>
+  );
+}

@@ -1,0 +1,107 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../component/Button';
+import { Icon } from '../../component/Icon';
+import { Label } from '../../component/Label';
+import { useAnnouncement } from '../../component/useAnnouncement';
+import { selectAlbum } from '../../store/gallery/gallerySlice';
+import { useAppDispatch, useAppSelector, useViewServices } from '../../store/hooks';
+import { shotsDue, type Album } from '../../store/model/photos/album';
+import { endDismissed, stopRequested } from '../../store/timelapse/timeLapseSlice';
+import { size, space, STRIP_TEXT_SCALE, themed } from '../../theme';
+import { ALBUM_STATES, albumStateWords } from './words';
+
+const TICK_MS = 250;
+
+function Countdown() {
+  const { clock } = useViewServices();
+  const nextShotAt = useAppSelector(state => state.timeLapse.nextShotAt);
+  const [seconds, setSeconds] = useState(0);
+  useEffect(() => {
+    const tick = () => setSeconds(Math.max(0, Math.ceil((nextShotAt - clock.elapsed()) / 1000)));
+    const timer = setInterval(tick, TICK_MS);
+    tick();
+    return () => clearInterval(timer);
+  }, [clock, nextShotAt]);
+  const left = seconds < 60 ? `${seconds} s` : `${Math.floor(seconds / 60)} min ${seconds % 60} s`;
+  return `Time lapse: next shot in ${left}`;
+}
+
+interface AlbumBarProps {
+  album: Album;
+  /** How many of its shots there are. */
+  shots: number;
+  /** Buttons for an album that has ended. */
+  children?: ReactNode;
+}
+
+/** An album's state and counts; while it runs, with the countdown and Stop. */
+export function AlbumBar({ album, shots, children }: AlbumBarProps) {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const running = album.state === 'running';
+  const lit = running || album.state === 'interrupted';
+  const words = {
+    color: lit ? 'onSignal' : 'onStrip',
+    maxFontSizeMultiplier: STRIP_TEXT_SCALE,
+  } as const;
+  return (
+    <View role="group" aria-label="Time lapse" style={[styles.bar, lit && styles.lit]}>
+      <Icon name={ALBUM_STATES[album.state].icon} color={words.color} size="large" />
+      <View style={styles.words}>
+        <Label {...words} kind="label" aria-live={running ? 'off' : 'polite'}>
+          {running ? <Countdown /> : albumStateWords(album)}
+        </Label>
+        <Label {...words}>
+          {`${shots} of ${shotsDue(album)} shots taken, ${album.skippedCount} skipped, every ${
+            album.intervalSec
+          } s`}
+        </Label>
+      </View>
+      {running ? (
+        <Button label="Stop" tone="strip" icon="stop" onPress={() => dispatch(stopRequested())} />
+      ) : (
+        children
+      )}
+    </View>
+  );
+}
+
+/** The running time lapse, and then how it ended, until that is dismissed. */
+export function TimeLapseBar({ onOpen }: { onOpen(albumId: string): void }) {
+  const dispatch = useAppDispatch();
+  const album = useAppSelector(state => selectAlbum(state, state.timeLapse.albumId));
+  useAnnouncement(album && albumStateWords(album));
+  const dismiss = () => dispatch(endDismissed());
+  return (
+    album && (
+      <AlbumBar album={album} shots={album.shotCount}>
+        <Button
+          label="Open"
+          tone="key"
+          onPress={() => {
+            dismiss();
+            onOpen(album.id);
+          }}
+        />
+        <Button label="OK" tone="key" onPress={dismiss} />
+      </AlbumBar>
+    )
+  );
+}
+
+const useStyles = themed(colors =>
+  StyleSheet.create({
+    bar: {
+      minHeight: size.header,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: space.small,
+      paddingHorizontal: space.medium,
+      paddingVertical: space.hair,
+      backgroundColor: colors.toolStrip,
+    },
+    lit: { backgroundColor: colors.signal },
+    words: { flex: 1, marginStart: space.small },
+  }),
+);

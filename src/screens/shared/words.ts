@@ -1,0 +1,32 @@
+import type { IconName } from '../../component/Icon';
+import type { Range } from '../../store/model/numbers';
+import type { Album, Interruption } from '../../store/model/photos/album';
+
+export const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+export const ALBUM_STATES: Record<Album['state'], { word: string; icon: IconName }> = {
+  running: { word: 'Running', icon: 'timelapse' },
+  completed: { word: 'Completed', icon: 'check-circle' },
+  stopped: { word: 'Stopped', icon: 'stop-circle' },
+  interrupted: { word: 'Interrupted', icon: 'alert' },
+};
+
+const INTERRUPTIONS: Record<Interruption, string> = {
+  'camera-lost': 'the camera stopped sending pictures',
+  unplugged: 'the camera was unplugged',
+  background: 'DocCam left the screen',
+  'storage-full': 'storage is full',
+  'not-saved': 'a shot could not be saved',
+  'app-closed': 'DocCam was closed',
+};
+
+/** Such as "Time lapse interrupted: storage is full". */
+export const albumStateWords = ({ state, interruption }: Album) =>
+  `Time lapse ${state}` + (interruption ? `: ${INTERRUPTIONS[interruption]}` : '');
+
+export const STOP_CONDITIONS = [
+  { key: 'count', label: 'Shot count' },
+  { key: 'duration', label: 'Duration' },
+] as const;
+
+export const rangeWords = ({ min, max }: Range, unit: string) => `${min} to ${max} ${unit}`;
