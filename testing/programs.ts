@@ -5,6 +5,8 @@ import path from 'node:path';
 const PROGRAMS = {
   chromium: { setting: 'CHROMIUM_PATH', names: ['chromium', 'chromium-browser', 'google-chrome'] },
   ffmpeg: { setting: 'FFMPEG_PATH', names: ['ffmpeg'] },
+  motion: { setting: 'MOTION_PATH', names: ['motion'] },
+  ustreamer: { setting: 'USTREAMER_PATH', names: ['ustreamer'] },
 };
 
 function onPath(names: string[]): string | undefined {

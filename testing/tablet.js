@@ -9,9 +9,10 @@ import { cameraLeft, connectRequested } from '../src/store/camera/connectionSlic
 import { createStore } from '../src/store/createStore';
 import { createDevice } from '../src/store/device';
 import { createCloud } from '../src/store/device/cloud';
+import { savePicture } from '../src/store/gallery/capture';
 import { selectPhotos } from '../src/store/gallery/gallerySlice';
 import { launch as launchApp } from '../src/store/launch';
-import { disposing } from '../src/store/model/images';
+import { disposing, imageFromJpeg } from '../src/store/model/images';
 import { createFrameSlot } from '../src/store/model/slot';
 import { tabletDisk } from './doubles/fs';
 import { secrets } from './doubles/keychain';
@@ -121,6 +122,10 @@ export async function launch({ device = newDevice(), places = [] } = {}) {
   const store = createStore(device, frames, places);
   cleanups.push(() => store.dispatch(cameraLeft()));
   await store.dispatch(launchApp());
+  await eventually(() => {
+    const { gallery, uploads } = store.getState();
+    expect(uploads.recalled || gallery.status === 'failed').toBe(true);
+  });
   const app = {
     ...store,
     device,
@@ -138,4 +143,10 @@ export async function launch({ device = newDevice(), places = [] } = {}) {
     },
   };
   return app;
+}
+
+/** A photo of `numberedJpeg(n)`, saved as a capture is. */
+export function savePhoto(app, n) {
+  const value = imageFromJpeg(numberedJpeg(n, 160, 96));
+  return app.dispatch(savePicture({ value, release: () => value.dispose() }, 'live'));
 }

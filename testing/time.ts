@@ -47,6 +47,10 @@ export class FakeClock implements Clock {
     };
   }
 
+  get waiting(): number {
+    return this.timers.size;
+  }
+
   /** Whether something is waiting for exactly this much more time to pass. */
   waitsFor = (ms: number) => [...this.timers].some(({ due }) => due === this.time + ms);
 

@@ -7,12 +7,22 @@ export function problemWords({ cause, subject }: CameraProblem): { title: string
     case 'unreachable':
       return {
         title: NOT_REACHABLE,
-        detail: `${subject} does not answer. Check the address, and that the tablet is on the camera's Wi-Fi network.`,
+        detail: `${subject} does not answer. Check the address, that the tablet is on the camera's Wi-Fi network, and that nobody else is viewing it.`,
       };
     case 'no-stream':
       return {
         title: NOT_REACHABLE,
-        detail: `${subject} answers, but sends no Motion JPEG stream. Paste the stream's whole http:// address, and close any other viewer.`,
+        detail: `${subject} answers, but sends no Motion JPEG stream. Paste the stream's whole http:// address.`,
+      };
+    case 'rtsp':
+      return {
+        title: 'This camera uses RTSP',
+        detail: `${subject} answers only RTSP, which is not supported. Turn on Motion JPEG (MJPEG) in its settings, if it has that.`,
+      };
+    case 'busy':
+      return {
+        title: 'Camera is busy',
+        detail: `${subject} is serving another viewer. Close the other app or browser tab, then connect again.`,
       };
     case 'still':
       return {
@@ -21,7 +31,7 @@ export function problemWords({ cause, subject }: CameraProblem): { title: string
       };
     case 'password':
       return {
-        title: NOT_REACHABLE,
+        title: 'Camera wants a password',
         detail: `${subject} asks for a password, which is not supported. Turn it off on the camera.`,
       };
     case 'too-large':

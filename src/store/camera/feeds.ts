@@ -34,11 +34,13 @@ export function addressFeed(
   known: WirelessCamera[],
   { codec, streams }: Services,
 ): Feed {
-  return (onFrame, signal) => {
+  return async (onFrame, signal) => {
     let camera: WirelessCamera | undefined;
     const onJpeg: OnJpeg = (jpeg, from) =>
       onFrame(jpegFrame(jpeg, codec), (camera ??= cameraAt(from, known)));
-    return streams.find(target, onJpeg, signal);
+    const failure = await streams.find(target, onJpeg, signal);
+    const foundNothing = !camera && (failure === 'unreachable' || failure === 'no-stream');
+    return foundNothing && (await streams.speaksRtsp(target, signal)) ? 'rtsp' : failure;
   };
 }
 
@@ -53,7 +55,7 @@ export function withSecondTry(feed: Feed, { clock }: Services): Feed {
       wasLive = true;
       onFrame(frame, from);
     }, signal);
-    if (wasLive || (failure !== 'unreachable' && failure !== 'no-stream')) {
+    if (wasLive || !['unreachable', 'no-stream', 'busy'].includes(failure)) {
       return failure;
     }
     await sleep(clock, SECOND_TRY_DELAY_MS, signal);

@@ -1,6 +1,8 @@
 import { NativeModules } from 'react-native';
+import { mjpegPart } from '../../../preview/mjpegServer';
 import { usb } from '../../../testing/doubles/visionCamera';
 import { numberedJpeg } from '../../../testing/pixels';
+import { STREAM_HEAD } from '../../../testing/rawServer';
 import { launch, server, setAppState, wirelessCamera } from '../../../testing/tablet';
 import { breathe, eventually } from '../../../testing/time';
 import { capture } from '../gallery/capture';
@@ -86,12 +88,38 @@ describe('connecting', () => {
   });
 
   test.each([
-    ['no-stream', 'HTTP/1.1 200 OK\r\nContent-Length: 4\r\n\r\nbusy'],
+    ['no-stream', 'HTTP/1.1 200 OK\r\nContent-Length: 5\r\n\r\nhello'],
+    ['busy', 'HTTP/1.1 200 OK\r\nContent-Type: text/html\r\n\r\n<h5>DroidCam is Busy</h5>'],
+    ['busy', 'HTTP/1.1 503 Service Unavailable\r\n\r\n'],
+    ['rtsp', 'RTSP/1.0 400 Bad Request\r\n\r\n'],
     ['password', 'HTTP/1.1 401 Unauthorized\r\n\r\n'],
   ])('a server without pictures is reported as %s', async (cause, response) => {
     const [app, other] = await Promise.all([launch(), server(socket => socket.write(response))]);
     expect(await failureOf(app, targetOf(other))).toBe(cause);
   });
+
+  test.each([
+    ['with its port', rtsp => ({ port: rtsp.port })],
+    ['by address alone', () => ({})],
+  ])(
+    'a camera that answers only RTSP, and hangs up on HTTP, is told apart %s',
+    async (_how, typed) => {
+      const rtsp = await server((socket, path) =>
+        socket.end(path.startsWith('rtsp://') ? 'RTSP/1.0 200 OK\r\nCSeq: 1\r\n\r\n' : ''),
+      );
+      const closed = await server();
+      await closed.close();
+      const app = await launch({
+        places: [
+          { port: closed.port, paths: ['/'] },
+          { port: rtsp.port, paths: [] },
+        ],
+      });
+      expect(await failureOf(app, { kind: 'address', address: '127.0.0.1', ...typed(rtsp) })).toBe(
+        'rtsp',
+      );
+    },
+  );
 
   test('a first connect that fails is tried once more', async () => {
     const [app, camera] = await Promise.all([launch(), wirelessCamera()]);
@@ -175,14 +203,61 @@ describe('once live', () => {
     await app.shows(7);
   });
 
-  test('a stream that ends by itself again and again never runs out of retries', async () => {
+  test('a hundred dropouts in a row spend no retries, and leave no socket or timer behind', async () => {
     const { app, camera } = await live();
-    for (let ending = 1; ending <= 8; ending++) {
+    const timers = [];
+    for (let ending = 1; ending <= 100; ending++) {
       await app.clock.advance(2000);
+      timers.push(app.clock.waiting);
       camera.drop();
       await asked(camera, ending + 1);
       await app.reaches('connected');
     }
+    camera.send(9);
+    await app.shows(9);
+    expect([NativeModules.TcpSockets.openCount(), camera.sockets.size]).toEqual([1, 1]);
+    expect(new Set(timers).size).toBe(1);
+  });
+
+  test('a socket that stays open but silent is closed, retried and given up', async () => {
+    const { app, camera } = await live();
+    camera.mode = 'silent';
+    for (let retry = 1; retry <= 5; retry++) {
+      await app.clock.advance(3000);
+      await asked(camera, retry + 1);
+      await eventually(() => expect(camera.sockets.size).toBe(1));
+    }
+    await app.clock.advance(3000);
+    expect(app.connection()).toMatchObject({ status: 'idle', problem: { cause: 'lost' } });
+    await eventually(() => expect(camera.sockets.size).toBe(0));
+  });
+
+  test('a new resolution mid-stream is shown and captured without reconnecting', async () => {
+    const { app, camera } = await live();
+    camera.sockets.forEach(socket => socket.write(mjpegPart(numberedJpeg(2, 480, 640))));
+    await app.shows(2);
+    expect(await app.dispatch(capture())).toMatchObject({ width: 480, height: 640 });
+    expect(camera.requests).toHaveLength(1);
+  });
+
+  test('a switch of camera while reconnecting leaves the first one alone', async () => {
+    const { app, camera } = await live();
+    const other = await wirelessCamera();
+    camera.mode = 'silent';
+    camera.drop();
+    await asked(camera, 2);
+    const [retry] = camera.sockets;
+
+    await app.connect(other.target);
+    retry.write(STREAM_HEAD);
+    retry.write(mjpegPart(numberedJpeg(99, 320, 180)));
+    for (let n = 2; n < 9; n++) {
+      other.send(n);
+      await app.shows(n);
+      await app.clock.advance(2000);
+    }
+    expect(app.connection()).toMatchObject({ status: 'connected', camera: { port: other.port } });
+    expect([camera.requests.length, camera.sockets.size]).toEqual([2, 0]);
   });
 
   test('the background lets go of the camera, spends no retries, and ends in a live picture', async () => {

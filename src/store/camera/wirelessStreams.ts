@@ -3,15 +3,17 @@ import type { CameraAddress } from '../model/address';
 import { childOf, createQueue } from '../model/async';
 import { hostOf, type Endpoint } from '../model/cameras';
 import { mostTelling, StreamError, type StreamFailure } from '../model/stream/failure';
-import { HttpReader, httpRequest } from '../model/stream/HttpReader';
+import { HttpReader, httpRequest, rtspRequest } from '../model/stream/HttpReader';
 import { JpegScanner } from '../model/stream/JpegScanner';
-import { placesFor, type StreamPlace } from '../model/stream/places';
+import { placesFor, rtspPortsFor, type StreamPlace } from '../model/stream/places';
 
 /** Android connects and closes sockets on two shared threads. */
 const PORTS_AT_ONCE = 2;
 
 /** How long one of several paths may take to send a picture before the next is tried. */
 const PATH_PATIENCE_MS = 4000;
+
+const RTSP_PATIENCE_MS = 1500;
 
 export type OnJpeg = (jpeg: Uint8Array, from: Endpoint) => void;
 
@@ -26,11 +28,16 @@ export class WirelessStreams {
   ) {}
 
   /** Reads one stream until it ends or `signal` aborts, and says why it gave no more pictures. */
-  read(endpoint: Endpoint, onJpeg: OnJpeg, signal: AbortSignal): Promise<StreamFailure> {
+  read(
+    endpoint: Endpoint,
+    onJpeg: OnJpeg,
+    signal: AbortSignal,
+    request = httpRequest(endpoint),
+  ): Promise<StreamFailure> {
     const takeTurn = this.turns.get(hostOf(endpoint)) ?? createQueue();
     this.turns.set(hostOf(endpoint), takeTurn);
     return takeTurn(async () =>
-      signal.aborted ? 'unreachable' : this.exchange(endpoint, onJpeg, signal),
+      signal.aborted ? 'unreachable' : this.exchange(endpoint, request, onJpeg, signal),
     );
   }
 
@@ -71,7 +78,7 @@ export class WirelessStreams {
           const endpoint = { address: target.address, port: place.port, path };
           const result = await tryPath(endpoint, path === place.paths.at(-1) && !places.length);
           failure = mostTelling(failure, result);
-          if (result === 'unreachable') {
+          if (result === 'unreachable' || result === 'rtsp') {
             break;
           }
         }
@@ -83,7 +90,21 @@ export class WirelessStreams {
     return failure;
   }
 
-  private async exchange(endpoint: Endpoint, onJpeg: OnJpeg, signal: AbortSignal) {
+  async speaksRtsp(target: CameraAddress, signal: AbortSignal): Promise<boolean> {
+    const asking = childOf(signal);
+    const stopTimer = this.device.clock.after(RTSP_PATIENCE_MS, () => asking.abort());
+    const answers = await Promise.all(
+      rtspPortsFor(target, this.usualPlaces).map(port => {
+        const endpoint = { address: target.address, port, path: '/' };
+        return this.read(endpoint, () => {}, asking.signal, rtspRequest(endpoint));
+      }),
+    );
+    stopTimer();
+    asking.abort();
+    return answers.includes('rtsp');
+  }
+
+  private async exchange(endpoint: Endpoint, request: string, onJpeg: OnJpeg, signal: AbortSignal) {
     const socket = childOf(signal);
     let failure: StreamFailure = 'no-stream';
     const scanner = new JpegScanner(jpeg => socket.signal.aborted || onJpeg(jpeg, endpoint));
@@ -106,7 +127,7 @@ export class WirelessStreams {
     const opened = await this.device.network.exchange({
       host: endpoint.address,
       port: endpoint.port,
-      request: httpRequest(endpoint),
+      request,
       onData: bytes => socket.signal.aborted || onData(bytes),
       signal: socket.signal,
     });

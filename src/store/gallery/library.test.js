@@ -1,15 +1,11 @@
-import { tabletDisk } from '../../../testing/doubles/fs';
-import { numberedJpeg } from '../../../testing/pixels';
-import { launch, newDevice } from '../../../testing/tablet';
-import { breathe } from '../../../testing/time';
-import { imageFromJpeg } from '../model/images';
-import { savePicture } from './capture';
+import { cpSync } from 'node:fs';
+import { DocumentDirectoryPath, tabletDisk } from '../../../testing/doubles/fs';
+import storedBy010 from '../../../testing/libraries/0.1.0/records.json';
+import { numberedJpeg, RED } from '../../../testing/pixels';
+import { launch, newDevice, savePhoto as save } from '../../../testing/tablet';
+import { breathe, eventually } from '../../../testing/time';
+import { createStore } from '../createStore';
 import { deletePhotos, openLibrary } from './manage';
-
-function save(app, n) {
-  const value = imageFromJpeg(numberedJpeg(n, 160, 96));
-  return app.dispatch(savePicture({ value, release: () => value.dispose() }, 'live'));
-}
 
 const STEPS = {
   files: ['freeBytes', 'write', 'move', 'remove'],
@@ -139,8 +135,11 @@ describe('at launch', () => {
   });
 
   test('records that cannot be read at all are reported, untouched, and open on Retry', async () => {
-    jest.spyOn(app.device.records, 'getMany').mockRejectedValueOnce(new Error('Database locked'));
+    const locked = jest
+      .spyOn(app.device.records, 'getMany')
+      .mockRejectedValue(new Error('Database locked'));
     const next = await launch(app);
+    locked.mockRestore();
     expect(next.getState().gallery).toMatchObject({
       status: 'failed',
       openError: 'Database locked',
@@ -174,4 +173,54 @@ describe('at launch', () => {
     await next.dispatch(deletePhotos(next.photos().filter(({ id }) => id !== photo.id)));
     expect(await numbersAfterRestart(app.device)).toEqual([1]);
   });
+});
+
+test('a library stored by 0.1.0 opens whole, and is left as it was', async () => {
+  const device = newDevice();
+  cpSync(`${__dirname}/../../../testing/libraries/0.1.0`, DocumentDirectoryPath, {
+    recursive: true,
+  });
+  await device.records.setMany(storedBy010);
+  const app = await launch({ device });
+
+  const stored = prefix =>
+    Object.keys(storedBy010)
+      .filter(key => key.startsWith(prefix))
+      .map(key => JSON.parse(storedBy010[key]));
+  expect(app.photos()).toEqual(stored('photo/').reverse());
+  expect(Object.values(app.getState().cameraList.known)).toEqual(stored('camera/'));
+  const pictures = await Promise.all(app.photos().map(photo => app.read(photo.fileUri)));
+  expect(pictures.map(picture => picture.number)).toEqual([3, 2, 1]);
+  expect(pictures[0].is(RED, 0.5, 0.5)).toBe(true);
+  expect(await device.files.list('thumbnails')).toHaveLength(3);
+  expect(await device.records.getMany(await device.records.getAllKeys())).toEqual(storedBy010);
+});
+
+test('the newest photos are listed before the files have been checked', async () => {
+  const app = await launch();
+  const photo = await save(app, 1);
+  const listing = Promise.withResolvers();
+  const { list } = app.device.files;
+  jest
+    .spyOn(app.device.files, 'list')
+    .mockImplementation(folder => listing.promise.then(() => list(folder)));
+  const store = createStore(app.device, app.frames, []);
+  const opening = store.dispatch(openLibrary());
+  await eventually(() => expect(store.getState().gallery.photos).toEqual([photo]));
+  expect(store.getState().gallery.status).toBe('opening');
+  listing.resolve();
+  await opening;
+  expect(store.getState().gallery.status).toBe('open');
+});
+
+test('a capture does not wait for a long delete', async () => {
+  const app = await launch();
+  const old = await save(app, 1);
+  const removing = Promise.withResolvers();
+  jest.spyOn(app.device.files, 'remove').mockReturnValue(removing.promise);
+  const deleting = app.dispatch(deletePhotos([old]));
+  const photo = await save(app, 2);
+  expect(app.photos()).toEqual([photo]);
+  removing.resolve();
+  await deleting;
 });

@@ -65,6 +65,8 @@ export interface Upload extends Pick<UploadJob, 'photoId' | 'title' | 'folder' |
   jpeg: Uint8Array;
   /** Stores an id for the file before it is sent, to be given back as `remoteId` on a repeat. */
   keepId(remoteId: string): Promise<void>;
+  /** Whether that file is already some other photo's. */
+  isAnothers(remoteId: string): boolean;
   onProgress(fraction: number): void;
   signal: AbortSignal;
 }

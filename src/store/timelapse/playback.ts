@@ -32,14 +32,15 @@ export async function play(
   let due = clock.elapsed();
   for (let index = from; index < shots.length && !signal.aborted; index++) {
     const image = await load(shots[index]!);
-    due = Math.max(due, clock.elapsed());
-    await sleep(clock, due - clock.elapsed(), signal);
+    await sleep(clock, Math.max(0, due - clock.elapsed()), signal);
     if (signal.aborted) {
       image?.dispose();
       return;
     }
+    const interval = 1000 / fps();
+    // A timer's small delays are made up for, and a real hold-up is not.
+    due = (clock.elapsed() - due > interval / 2 ? clock.elapsed() : due) + interval;
     onShown(index, image !== null);
     await slot.offer({ make: () => image, drop: () => image?.dispose() });
-    due += 1000 / fps();
   }
 }

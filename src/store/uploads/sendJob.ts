@@ -3,7 +3,7 @@ import { CloudError, type Uploader, type UploadJob } from '../model/cloud';
 import { picturePath } from '../model/photos/photo';
 import type { Task } from '../types';
 import { changeJobs } from './jobs';
-import { progressed } from './uploadsSlice';
+import { progressed, selectJobs } from './uploadsSlice';
 
 const ATTEMPTS = 2;
 const RETRY_PAUSE_MS = 2000;
@@ -14,7 +14,7 @@ const MAX_WAIT_MS = 15 * 60_000;
 
 /** Resolves with the file's id, and rejects with the trouble that there is no use waiting out. */
 export async function sendJob(task: Task, job: UploadJob, uploader: Uploader): Promise<string> {
-  const { dispatch, extra, signal } = task;
+  const { dispatch, getState, extra, signal } = task;
   const jpeg = await extra.files.read(picturePath(job.photoId)).catch(error => {
     throw new Error(`The photo could not be read. ${messageOf(error)}`);
   });
@@ -23,6 +23,10 @@ export async function sendJob(task: Task, job: UploadJob, uploader: Uploader): P
     jpeg,
     signal,
     onProgress: (progress: number) => dispatch(progressed({ id: job.id, progress })),
+    isAnothers: (remoteId: string) =>
+      selectJobs(getState()).some(
+        other => other.remoteId === remoteId && other.photoId !== job.photoId,
+      ),
     async keepId(remoteId: string) {
       upload.remoteId = remoteId;
       if (!signal.aborted) {

@@ -68,7 +68,10 @@ export function createDropbox(host: CloudHosts['dropbox'], clock: Clock): CloudC
    */
   async function upload(file: Upload): Promise<string> {
     const first = await add(file.title, false, file);
-    const isTaken = /conflict\/(file|folder)(\/|$)/.test(summaryOf(first));
+    const isTaken =
+      first.status === 200
+        ? file.isAnothers(first.data.id)
+        : /conflict\/(file|folder)(\/|$)/.test(summaryOf(first));
     const ending = file.photoId.slice(-8);
     return bodyOf(isTaken ? await add(`${file.title} (${ending})`, true, file) : first).id;
   }

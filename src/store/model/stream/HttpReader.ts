@@ -1,17 +1,27 @@
 import { hostOf, type Endpoint } from '../cameras';
-import { StreamError } from './failure';
+import { StreamError, type StreamFailure } from './failure';
 
 const LF = 0x0a;
 const MAX_LINE = 8 * 1024;
 const MAX_HEAD = 64 * 1024;
+const PAGE_GLANCE = 4 * 1024;
+
+const REFUSALS: Record<string, StreamFailure> = { 401: 'password', 429: 'busy', 503: 'busy' };
+
+/** The word itself, and not `aria-busy` or BusyBox. */
+const SAYS_BUSY = /(^|[\s>])busy[\s<.,!]/i;
 
 export const httpRequest = (endpoint: Endpoint) =>
   `GET ${endpoint.path} HTTP/1.1\r\nHost: ${hostOf(endpoint)}\r\n` +
   'Accept: */*\r\nConnection: close\r\n\r\n';
 
+/** Some RTSP servers answer an HTTP request in HTTP, or not at all. Every one answers this. */
+export const rtspRequest = (endpoint: Endpoint) =>
+  `OPTIONS rtsp://${hostOf(endpoint)}/ RTSP/1.0\r\nCSeq: 1\r\n\r\n`;
+
 /**
  * Takes an HTTP response in pieces of any size and passes on its body, without chunk framing.
- * Body bytes are never looked at or copied. Throws a `StreamError` on anything but a 200 response.
+ * A stream's bytes are never looked at or copied. Throws a `StreamError` on anything but a 200 response.
  */
 export class HttpReader {
   private expecting: 'status' | 'header' | 'chunk-size' | 'body' | 'nothing' = 'status';
@@ -20,6 +30,8 @@ export class HttpReader {
   private headers = new Map<string, string>();
   private chunked = false;
   private bodyLeft = 0;
+  /** The start of the body, if that is text: DroidCam turns a second viewer away with a page. */
+  private page: string | null = null;
 
   constructor(private readonly onBody: (bytes: Uint8Array) => void) {}
 
@@ -41,8 +53,19 @@ export class HttpReader {
     if (this.bodyLeft === 0) {
       this.expecting = this.chunked ? 'chunk-size' : 'nothing';
     }
+    this.glanceAtPage(bytes, at, end);
     this.onBody(bytes.subarray(at, end));
     return end;
+  }
+
+  private glanceAtPage(bytes: Uint8Array, at: number, end: number): void {
+    if (this.page !== null && this.page.length < PAGE_GLANCE) {
+      const wanted = PAGE_GLANCE - this.page.length;
+      this.page += String.fromCharCode(...bytes.subarray(at, Math.min(end, at + wanted)));
+      if (SAYS_BUSY.test(this.ended ? `${this.page} ` : this.page)) {
+        throw new StreamError('busy');
+      }
+    }
   }
 
   private readLine(bytes: Uint8Array, at: number): number {
@@ -67,9 +90,9 @@ export class HttpReader {
   }
 
   private takeStatus(line: string): void {
-    const status = /^http\/\d\.\d +(\d{3})/.exec(line)?.[1];
+    const status = /^http\/\d\.\d +(\d{3})/.exec(line)?.[1] ?? '';
     if (status !== '200') {
-      throw new StreamError(status === '401' ? 'password' : 'no-stream');
+      throw new StreamError(line.startsWith('rtsp/') ? 'rtsp' : REFUSALS[status] ?? 'no-stream');
     }
     this.expecting = 'header';
   }
@@ -95,6 +118,7 @@ export class HttpReader {
     if (sized && type.startsWith('image/jpeg')) {
       throw new StreamError('still');
     }
+    this.page = type.startsWith('text/') ? '' : null;
     this.chunked = this.headers.get('transfer-encoding')?.includes('chunked') ?? false;
     if (this.chunked) {
       this.expecting = 'chunk-size';

@@ -32,14 +32,17 @@ export class JpegScanner {
   /** Where to look for the next frame if this one is damaged: a cut segment may hide its start. */
   private trustedTo = 0;
   private pixels = 0;
+  /** Bytes since a frame last began. */
+  private sinceStart = 0;
   private hasPictureData = false;
 
   /** `onFrame` gets a copy that fills its own buffer, as Skia's native `fromBytes` needs. */
   constructor(private readonly onFrame: (jpeg: Uint8Array) => void) {}
 
-  /** Throws a `StreamError` when a frame outgrows `MAX_FRAME_BYTES`. */
+  /** Throws a `StreamError` when a frame, or what comes between two, outgrows `MAX_FRAME_BYTES`. */
   push(piece: Uint8Array): void {
     this.append(piece);
+    this.sinceStart += piece.length;
     const bytes = this.buffer.subarray(0, this.length);
     let moved = true;
     while (moved) {
@@ -51,6 +54,9 @@ export class JpegScanner {
     }
     if (this.inside !== 'filler' && this.length - this.start > MAX_FRAME_BYTES) {
       throw new StreamError('too-large');
+    }
+    if (this.inside === 'filler' && this.sinceStart > MAX_FRAME_BYTES) {
+      throw new StreamError('no-stream');
     }
   }
 
@@ -84,7 +90,7 @@ export class JpegScanner {
       this.inside = 'segments';
       this.start = at;
       this.cursor = this.trustedTo = at + 2;
-      this.pixels = 0;
+      this.pixels = this.sinceStart = 0;
       this.hasPictureData = false;
     } else {
       this.cursor = at + 1;

@@ -1,5 +1,13 @@
 /** Why a stream could not be read, from the least telling to the most. */
-const STREAM_FAILURES = ['unreachable', 'no-stream', 'still', 'password', 'too-large'] as const;
+const STREAM_FAILURES = [
+  'unreachable',
+  'no-stream',
+  'rtsp',
+  'still',
+  'busy',
+  'password',
+  'too-large',
+] as const;
 
 export type StreamFailure = (typeof STREAM_FAILURES)[number];
 

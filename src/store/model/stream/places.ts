@@ -1,6 +1,6 @@
 import type { CameraAddress } from '../address';
 
-/** A port and the paths to try on it, in order. */
+/** A port and the paths to try on it, in order. One without paths is where RTSP would be. */
 export interface StreamPlace {
   port: number;
   paths: string[];
@@ -23,6 +23,8 @@ export const USUAL_PLACES: StreamPlace[] = [
       '/mjpg/video.mjpg',
     ],
   },
+  { port: 554, paths: [] },
+  { port: 8554, paths: [] },
 ];
 
 /**
@@ -34,7 +36,7 @@ export function placesFor({ port, path }: CameraAddress, usual: StreamPlace[]): 
     return [{ port: port ?? 80, paths: [path] }];
   }
   if (port === undefined) {
-    return usual;
+    return usual.filter(place => place.paths.length > 0);
   }
   const paths = [
     ...(path ? [path] : []),
@@ -42,4 +44,12 @@ export function placesFor({ port, path }: CameraAddress, usual: StreamPlace[]): 
     ...usual.flatMap(place => place.paths),
   ];
   return [{ port, paths: [...new Set(paths)] }];
+}
+
+/** Where to ask whether a camera without Motion JPEG speaks RTSP. A URL is taken at its word. */
+export function rtspPortsFor({ port, path }: CameraAddress, usual: StreamPlace[]): number[] {
+  if (path !== undefined && path !== '/') {
+    return [];
+  }
+  return port ? [port] : usual.filter(({ paths }) => paths.length === 0).map(place => place.port);
 }

@@ -1,0 +1,317 @@
+import { randomBytes } from 'node:crypto';
+import { DeviceEventEmitter } from 'react-native';
+import { RETRY_AFTER_SECONDS } from '../../../preview/cloud/provider';
+import { savePhoto, setAppState } from '../../../testing/tablet';
+import { breathe, eventually } from '../../../testing/time';
+import { forEachProvider, NAMES, signedIn } from '../../../testing/uploading';
+import { deletePhotos } from '../gallery/manage';
+import { CloudError } from '../model/cloud';
+import { connectAccount } from './accounts';
+import { cancelJobs, retryJobs, uploadPhotos } from './jobs';
+
+const PAUSE_MS = 2000;
+const STALL_MS = 30_000;
+
+const joinWifi = () =>
+  DeviceEventEmitter.emit('netInfo.networkStatusDidChange', { type: 'wifi', isConnected: true });
+
+async function photosOf(app, count) {
+  const photos = [];
+  for (let n = 1; n <= count; n++) {
+    app.clock.moveDate(1000);
+    photos.push(await savePhoto(app, n));
+  }
+  return photos;
+}
+
+forEachProvider('%s', provider => {
+  const name = NAMES[provider];
+  let app, photo;
+
+  beforeEach(async () => {
+    app = await signedIn(provider);
+    photo = await savePhoto(app, 7);
+  });
+
+  const arrived = count => eventually(() => expect(app.attempts()).toBe(count));
+  const isOffline = () =>
+    eventually(() => expect(app.getState().uploads.offline[provider]).toBe(true));
+
+  test('a photo arrives in its folder under its title, with progress on the way', async () => {
+    const progress = [];
+    app.subscribe(() => progress.push(app.getState().uploads.sending?.progress));
+    await app.upload([photo]);
+    await app.endsAs('done');
+    await app.holds(photo);
+    expect(app.remote.files[0]).toMatchObject({
+      id: app.jobs()[0].remoteId,
+      folder: 'DocCam',
+      name: 'IMG 2027-01-05 09:14:07.jpg',
+    });
+    expect([progress.includes(1), progress.at(-1)]).toEqual([true, undefined]);
+    expect((await app.restart()).jobs()).toEqual(app.jobs());
+  });
+
+  test('photos go one at a time, oldest first, and a failure does not stop the rest', async () => {
+    const photos = await photosOf(app, 3);
+    app.cloud.faults.push(null, 'full');
+    await app.upload([...photos].reverse());
+    await app.endsAs('done', `${name} is full.`, 'done');
+    await app.holds(photos[0], photos[2]);
+    expect(app.attempts()).toBe(3);
+  });
+
+  test('503 once is tried again', async () => {
+    app.cloud.faults.push('503');
+    await app.upload([photo]);
+    await app.sleeps(PAUSE_MS);
+    await app.endsAs('done');
+    await app.holds(photo);
+  });
+
+  test('503 twice fails with its cause, until Retry', async () => {
+    app.cloud.faults.push('503', '503');
+    await app.upload([photo]);
+    await app.sleeps(PAUSE_MS);
+    await app.endsAs(`${name} had a server error (503).`);
+    await app.holds();
+    await app.dispatch(retryJobs(app.jobs()));
+    await app.endsAs('done');
+    await app.holds(photo);
+  });
+
+  test.each([
+    [['silence'], 'done', 1],
+    [['stored-silence'], 'done', 1],
+    [['silence', 'silence'], `${name} did not answer in time.`, 0],
+  ])('timeouts of %j end as: %s', async (faults, outcome, files) => {
+    app.cloud.faults.push(...faults);
+    await app.upload([photo]);
+    await arrived(1);
+    await app.sleeps(STALL_MS);
+    await app.sleeps(PAUSE_MS);
+    if (faults.length > 1) {
+      await arrived(2);
+      await app.sleeps(STALL_MS);
+    }
+    await app.endsAs(outcome);
+    expect(app.remote.files).toHaveLength(files);
+  });
+
+  test('429 is waited out for as long as Retry-After says, and spends no attempt', async () => {
+    app.cloud.faults.push('busy', 'busy', 'busy');
+    await app.upload([photo]);
+    for (const count of [1, 2, 3]) {
+      await arrived(count);
+      await app.sleeps(RETRY_AFTER_SECONDS * 1000);
+    }
+    await app.endsAs('done');
+    await app.holds(photo);
+  });
+
+  test('429 without end fails with its cause', async () => {
+    app.cloud.faults.push(...Array(7).fill('busy'));
+    await app.upload([photo]);
+    for (let wait = 0; wait < 6; wait++) {
+      await app.sleeps(RETRY_AFTER_SECONDS * 1000);
+    }
+    await app.endsAs(`${name} is too busy. Try again later.`);
+  });
+
+  test('an expired token is renewed unseen', async () => {
+    await app.upload([photo]);
+    await app.endsAs('done');
+    app.remote.signIns.expireAll();
+    const [next] = await photosOf(app, 1);
+    await app.upload([next]);
+    await app.endsAs('done', 'done');
+    await app.holds(photo, next);
+  });
+
+  test('a revoked token fails the waiting jobs, and reconnecting sends them', async () => {
+    const photos = await photosOf(app, 2);
+    app.remote.signIns.revokeAll();
+    await app.upload(photos);
+    await app.endsAs('Reconnect account', 'Reconnect account');
+    expect((await app.restart()).account().expired).toBe(true);
+    await app.holds();
+    await app.dispatch(connectAccount(provider));
+    await app.endsAs('done', 'done');
+    await app.holds(...photos);
+  });
+
+  test('a reply lost after the file was stored makes no second file', async () => {
+    app.cloud.faults.push('stored-dropped');
+    await app.upload([photo]);
+    await app.sleeps(PAUSE_MS);
+    await app.endsAs('done');
+    await app.holds(photo);
+  });
+
+  test.each(['silence', 'stored-silence'])(
+    'a restart mid-upload (%s) ends with one file',
+    async fault => {
+      const photos = await photosOf(app, 2);
+      app.cloud.faults.push(fault);
+      await app.upload(photos);
+      await arrived(1);
+      const next = await app.restart();
+      await next.endsAs('done', 'done');
+      await next.holds(...photos);
+    },
+  );
+
+  test('"connected" with no internet spends no attempt, and is tried less and less often', async () => {
+    app.cloud.offline = true;
+    await app.upload([photo]);
+    for (const ms of [5000, 10_000, 20_000, 40_000, 80_000, 120_000]) {
+      await app.sleeps(ms);
+      await app.endsAs('queued');
+    }
+    await eventually(() => expect(app.clock.waitsFor(120_000)).toBe(true));
+    app.cloud.offline = false;
+    await app.sleeps(120_000);
+    await app.endsAs('done');
+    await app.holds(photo);
+  });
+
+  test.each([
+    ['check 11: a new network', joinWifi],
+    ['a return to the app', () => setAppState('active')],
+  ])('%s wakes the queue', async (_what, wake) => {
+    app.cloud.offline = true;
+    await app.upload([photo]);
+    await isOffline();
+    app.cloud.offline = false;
+    wake();
+    await app.endsAs('done');
+    expect(app.getState().uploads.offline[provider]).toBe(false);
+  });
+
+  test('asking again, while it waits or when it is done, makes no second file', async () => {
+    app.cloud.offline = true;
+    await app.upload([photo]);
+    await isOffline();
+    app.cloud.offline = false;
+    await app.upload([photo]);
+    await app.endsAs('done');
+    await app.upload([photo]);
+    await app.endsAs('done');
+    await app.holds(photo);
+  });
+
+  test('deleting a photo, or cancelling, ends its job even mid-upload', async () => {
+    const photos = await photosOf(app, 3);
+    app.cloud.faults.push('silence');
+    await app.upload(photos);
+    await arrived(1);
+    await app.dispatch(cancelJobs([app.jobs()[1]]));
+    await app.dispatch(deletePhotos([photos[0]]));
+    await app.endsAs('done');
+    await app.holds(photos[2]);
+    expect((await app.restart()).jobs()).toHaveLength(1);
+  });
+
+  test('a photo whose file is gone fails with its cause', async () => {
+    await app.device.files.remove(photo.fileUri);
+    await app.upload([photo]);
+    await app.endsAs(expect.stringContaining('The photo could not be read.'));
+  });
+
+  test.each([
+    [`Léa's "best" \\ work`, `Léa's "best" _ work`],
+    ['../a/b #1 50% + ?&', '.._a_b #1 50% + ?&'],
+    ['实验 تجربة', '实验 تجربة'],
+    ['Frogs 🐸', 'Frogs _'],
+    ["x' or name='y", "x' or name='y"],
+  ])('%s is only a name, as a title and as a folder', async (text, inDropbox) => {
+    await app.upload([{ ...photo, title: text }], text);
+    await app.endsAs('done');
+    const expected = provider === 'drive' ? text : inDropbox;
+    expect(app.remote.files).toMatchObject([{ folder: expected, name: `${expected}.jpg` }]);
+  });
+
+  test('photos with one title each get a file, though a reply is lost or they are alike', async () => {
+    const photos = [...(await photosOf(app, 2)), ...(await photosOf(app, 1))].map(one => ({
+      ...one,
+      title: 'Frog',
+    }));
+    app.cloud.faults.push(...(provider === 'drive' ? [null] : [null, null]), 'stored-dropped');
+    await app.upload(photos);
+    await app.sleeps(PAUSE_MS);
+    await app.endsAs('done', 'done', 'done');
+    await app.holds(...photos);
+  });
+
+  test('a file over 5 MB arrives once, though its reply is lost', async () => {
+    await app.device.files.remove(photo.fileUri);
+    await app.device.files.write(photo.fileUri, randomBytes(6_000_000));
+    app.cloud.faults.push(...(provider === 'drive' ? [null] : []), 'stored-dropped');
+    await app.upload([photo]);
+    await app.sleeps(PAUSE_MS);
+    await app.endsAs('done');
+    expect(app.remote.files).toHaveLength(1);
+    expect(app.remote.files[0].bytes.equals(await app.device.files.read(photo.fileUri))).toBe(true);
+  });
+});
+
+describe("Drive's folder", () => {
+  let app, photos;
+  const folders = () => app.remote.items.filter(item => !item.bytes);
+
+  beforeEach(async () => {
+    app = await signedIn('drive');
+    photos = await photosOf(app, 4);
+  });
+
+  test('is looked up once for many photos, and found again by its name', async () => {
+    await app.upload(photos.slice(0, 3), "Léa's \\");
+    await app.endsAs('done', 'done', 'done');
+    // The stand-in answers a look-up in two pages.
+    expect(app.cloud.calls.filter(call => call === 'GET /drive/v3/files')).toHaveLength(2);
+    await breathe();
+    await app.upload(photos.slice(3), "Léa's \\");
+    await app.endsAs('done', 'done', 'done', 'done');
+    expect(folders()).toHaveLength(1);
+  });
+
+  test('is made anew if it was trashed, and what was in it can be uploaded again', async () => {
+    await app.upload([photos[0]]);
+    await app.endsAs('done');
+    folders()[0].trashed = true;
+    await app.upload(photos.slice(0, 2));
+    await app.endsAs('done', 'done');
+    await app.holds(photos[0], photos[1]);
+  });
+
+  test.each([
+    ['trashed', () => (folders()[0].trashed = true)],
+    ['deleted', () => app.remote.items.splice(0)],
+  ])('is made anew if it is %s mid-run', async (_how, lose) => {
+    app.cloud.faults.push(null, '503');
+    await app.upload(photos.slice(0, 3));
+    await eventually(() => expect(app.attempts()).toBe(2));
+    lose();
+    await app.sleeps(PAUSE_MS);
+    await app.endsAs('done', 'done', 'done');
+    await app.holds(photos[1], photos[2]);
+  });
+});
+
+test('a name that Dropbox does not allow fails with its cause', async () => {
+  const app = await signedIn('dropbox');
+  await app.upload(await photosOf(app, 1), 'desktop.ini');
+  await app.endsAs(`${NAMES.dropbox} does not allow this title or folder name.`);
+});
+
+test('a provider that is blocked does not hold up the other', async () => {
+  const app = await signedIn('dropbox');
+  await app.dispatch(connectAccount('drive'));
+  const photos = await photosOf(app, 2);
+  jest.spyOn(app.device.cloud.drive, 'newUploader').mockReturnValue(async () => {
+    throw new CloudError('offline', 'Blocked');
+  });
+  await app.dispatch(uploadPhotos([photos[0]], 'drive', 'DocCam'));
+  await app.upload([photos[1]]);
+  await app.endsAs('queued', 'done');
+});

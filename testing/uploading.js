@@ -1,0 +1,49 @@
+import { PROVIDERS } from '../src/store/model/cloud';
+import { connectAccount } from '../src/store/uploads/accounts';
+import { uploadPhotos } from '../src/store/uploads/jobs';
+import { selectJobs } from '../src/store/uploads/uploadsSlice';
+import { launch, newDevice, standInCloud } from './tablet';
+import { eventually } from './time';
+
+export const NAMES = { drive: 'Google Drive (stand-in)', dropbox: 'Dropbox (stand-in)' };
+
+export const forEachProvider = describe.each(PROVIDERS);
+
+async function open(provider, cloud, records) {
+  const app = await launch({ device: newDevice({ cloud, records }) });
+  const remote = cloud[provider];
+  return Object.assign(app, {
+    cloud,
+    remote,
+    jobs: () => selectJobs(app.getState()),
+    account: () => app.getState().uploads.accounts[provider],
+    upload: (photos, folder = 'DocCam') => app.dispatch(uploadPhotos(photos, provider, folder)),
+    attempts: () => cloud.calls.filter(call => remote.uploadRoutes.includes(call)).length,
+    /** The app that was running is left with a clock that stands still. */
+    restart: () => open(provider, cloud, app.device.records),
+
+    /** Waits for each job's state or, if it failed, its reason. */
+    endsAs: (...outcomes) =>
+      eventually(() => expect(app.jobs().map(job => job.error ?? job.state)).toEqual(outcomes)),
+
+    /** Waits until the app sleeps for exactly this long, and lets it. */
+    async sleeps(ms) {
+      await eventually(() => expect(app.clock.waitsFor(ms)).toBe(true));
+      await app.clock.advance(ms);
+    },
+
+    /** The provider holds each photo once, byte for byte, and nothing else. */
+    async holds(...photos) {
+      const hex = bytes => Buffer.from(bytes).toString('hex');
+      const stored = await Promise.all(photos.map(photo => app.device.files.read(photo.fileUri)));
+      expect(remote.files.map(file => hex(file.bytes))).toEqual(stored.map(hex));
+    },
+  });
+}
+
+/** The app, signed in to the stand-in for one provider. */
+export async function signedIn(provider) {
+  const app = await open(provider, await standInCloud());
+  expect(await app.dispatch(connectAccount(provider))).toBe(true);
+  return app;
+}
