@@ -1,7 +1,7 @@
 const { defineConfig } = require('@playwright/test');
 const { CHROMIUM_ARGS, program } = require('./testing/programs');
 
-program('ffmpeg');
+['ffmpeg', 'motion', 'ustreamer'].forEach(program);
 
 module.exports = defineConfig({
   testDir: 'e2e',

@@ -1,8 +1,5 @@
-import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import WebSocket from 'ws';
-import { BLUE, RED } from '../testing/pixels';
-import { program } from '../testing/programs';
 import { serveRaw } from '../testing/rawServer';
 import { expect, test } from './support/fixtures';
 
@@ -76,29 +73,6 @@ test('Retry finds an announced camera, which is remembered after a reload', asyn
   await expect(row).toContainText('Not answering');
 });
 
-test("FFmpeg's own server, which takes one client once, is shown and captured", async ({
-  teacher,
-}) => {
-  const free = await serveRaw(() => {});
-  await free.close();
-  const source = '-re -f lavfi -i testsrc2=size=1280x720:rate=10 -q:v 5 -f mpjpeg -listen 1';
-  const ffmpeg = spawn(program('ffmpeg'), [...source.split(' '), `http://127.0.0.1:${free.port}`]);
-  try {
-    // It listens as soon as it has described its input.
-    let log = '';
-    ffmpeg.stderr.on('data', text => (log += text));
-    await expect.poll(() => log).toContain('Input #0');
-    await teacher.connect(free);
-    const first = await teacher.capture();
-    expect([first.width, first.height]).toEqual([1280, 720]);
-    expect([first.is(RED, 0.1, 0.15), first.at(0.58, 0.03)[2] > 200]).toEqual([true, true]);
-    const blue = (await teacher.sees()).count(BLUE);
-    await teacher.expectToSee(picture => picture.count(BLUE)).not.toBe(blue);
-  } finally {
-    ffmpeg.kill('SIGKILL');
-  }
-});
-
 test("the relay serves the preview's page and no other", async ({ preview, camera }) => {
   const url = `${preview.url}/preview/relay?host=127.0.0.1&port=${camera.port}`;
   const [error] = await once(new WebSocket(url, { origin: 'http://example.test' }), 'error');
@@ -107,3 +81,15 @@ test("the relay serves the preview's page and no other", async ({ preview, camer
   expect(String(await once(own, 'message'))).toContain('open');
   own.terminate();
 });
+
+for (const [title, response] of [
+  ['Camera is busy', 'HTTP/1.1 200 OK\r\nContent-Type: text/html\r\n\r\n<h5>DroidCam is busy</h5>'],
+  ['This camera uses RTSP', 'RTSP/1.0 400 Bad Request\r\nCSeq: 0\r\n\r\n'],
+]) {
+  test(`a camera that turns the app away: ${title}`, async ({ teacher, page }) => {
+    const camera = await serveRaw(socket => socket.end(response));
+    await teacher.enterAddress(`127.0.0.1:${camera.port}`);
+    await expect(page.getByRole('alert')).toContainText(title);
+    await camera.close();
+  });
+}

@@ -114,8 +114,12 @@ test('every control is large enough and on the screen, both ways up and on a sma
   ]) {
     await page.setViewportSize({ width, height });
     await teacher.frame();
-    const controls = await page.getByRole('button').or(page.getByRole('radio')).all();
-    expect(controls).toHaveLength(21);
+    const controls = await page
+      .getByRole('button')
+      .or(page.getByRole('radio'))
+      .or(page.getByRole('switch'))
+      .all();
+    expect(controls).toHaveLength(25);
     for (const control of controls) {
       const box = await control.boundingBox();
       expect(Math.min(box.width, box.height)).toBeGreaterThanOrEqual(48);

@@ -1,12 +1,12 @@
 import { expect } from '@playwright/test';
 import { Pixels } from '../../testing/pixels';
 
-const ASPECT = 16 / 9;
-
 /** Uses the app by roles and names, with real pointer input. Positions are 0–1 on the picture. */
 export class Teacher {
   constructor(page) {
     this.page = page;
+    /** The picture's width over its height. */
+    this.aspect = 16 / 9;
   }
 
   get(role, name) {
@@ -41,6 +41,33 @@ export class Teacher {
     await expect(this.picture).toBeVisible();
   }
 
+  async fill(values) {
+    for (const [name, text] of Object.entries(values)) {
+      await this.get('textbox', name).fill(text);
+    }
+  }
+
+  async startTimeLapse(interval, count) {
+    await this.press('Time Lapse');
+    await this.fill({ Interval: String(interval), 'Shot count': String(count) });
+    await this.press('Start');
+    await expect(this.page.getByRole('dialog')).toBeHidden();
+  }
+
+  get timeLapse() {
+    return this.get('group', 'Time lapse');
+  }
+
+  /** Presses Connect for a provider, and answers the stand-in's window. */
+  async signIn(provider, answer = 'Allow') {
+    const opening = this.page.waitForEvent('popup');
+    await this.get('group', provider)
+      .getByRole('button', { name: /connect( account)?$/i })
+      .first()
+      .click();
+    await (await opening).getByRole('button', { name: answer }).click({ noWaitAfter: true });
+  }
+
   get picture() {
     return this.page.getByRole('img');
   }
@@ -58,8 +85,8 @@ export class Teacher {
       }
     });
     const stage = await this.picture.boundingBox();
-    const width = Math.min(stage.width, stage.height * ASPECT);
-    const height = width / ASPECT;
+    const width = Math.min(stage.width, stage.height * this.aspect);
+    const height = width / this.aspect;
     const x = stage.x + (stage.width - width) / 2;
     const y = stage.y + (stage.height - height) / 2;
     return { x, y, width, height, at: ([u, v]) => ({ x: x + u * width, y: y + v * height }) };

@@ -1,4 +1,5 @@
 import { test as base, expect } from '@playwright/test';
+import { StandIn } from '../../preview/cloud/standIn';
 import { serveMjpeg } from '../../preview/mjpegServer';
 import { servePreview } from '../../preview/server';
 import { numberedJpeg } from '../../testing/pixels';
@@ -8,10 +9,17 @@ import { Teacher } from './Teacher';
 const frames = [];
 
 export const test = base.extend({
+  /** Google Drive and Dropbox. */
+  cloud: async ({ browserName: _ }, provide) => {
+    const cloud = await new StandIn().listen();
+    await provide(cloud);
+    await cloud.close();
+  },
+
   /** Push to its `services` what discovery should find. */
-  preview: async ({ browserName: _ }, provide) => {
+  preview: async ({ cloud }, provide) => {
     const services = [];
-    const preview = await servePreview({ outDir: OUT_DIR, services });
+    const preview = await servePreview({ outDir: OUT_DIR, services, cloudUrl: cloud.url });
     await provide({ ...preview, services });
     await preview.close();
   },

@@ -1,0 +1,100 @@
+import { servePreview } from '../preview/server';
+import { OUT_DIR } from './support/build';
+import { expect, test } from './support/fixtures';
+
+const PROVIDERS = { drive: 'Google Drive (stand-in)', dropbox: 'Dropbox (stand-in)' };
+
+test.beforeEach(async ({ teacher, camera }) => {
+  await teacher.connect(camera);
+  await teacher.capture();
+});
+
+for (const [id, name] of Object.entries(PROVIDERS)) {
+  test(`check 11: offline, an upload to ${name} is queued; online, it arrives`, async ({
+    teacher,
+    page,
+    context,
+    cloud,
+  }) => {
+    await teacher.press('Cameras', 'Open Gallery', 'Select');
+    await page.getByRole('checkbox').click();
+    await teacher.press('Upload');
+    await teacher.signIn(name);
+    await expect(page.getByRole('radio', { name })).toBeChecked();
+    await expect(teacher.get('textbox', 'Folder')).toHaveValue('DocCam');
+
+    await context.setOffline(true);
+    await teacher.confirm('Upload');
+    await expect(page.getByRole('status')).toContainText('cannot be reached');
+    await expect(page.getByRole('listitem')).toContainText('Queued');
+    await context.setOffline(false);
+    await expect(page.getByRole('listitem')).toContainText('Done');
+    await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', '100');
+
+    const [{ title, id: photoId }] = await teacher.records();
+    expect(cloud[id].files).toMatchObject([{ folder: 'DocCam', name: `${title}.jpg` }]);
+    expect(cloud[id].files[0].bytes.equals(await teacher.readPhoto(`${photoId}.jpg`))).toBe(true);
+  });
+
+  test(`${name}: a job outlives the app, fails with its reason, and is retried`, async ({
+    teacher,
+    page,
+    cloud,
+  }) => {
+    await teacher.press('Gallery');
+    await teacher.photos.click();
+    await teacher.press('Upload');
+    await teacher.signIn(name);
+    await expect(page.getByRole('radio', { name })).toBeChecked();
+    await teacher.fill({ Folder: " Léa's 实验 #1 " });
+    cloud.offline = true;
+    await teacher.confirm('Upload');
+    await expect(page.getByRole('status')).toContainText('cannot be reached');
+
+    await page.goto('about:blank');
+    cloud.offline = false;
+    cloud.faults.push('full');
+    await page.goBack();
+    await teacher.press('Open Gallery', '1 upload failed');
+    await expect(page.getByRole('listitem')).toContainText(`Failed: ${name} is full.`);
+
+    cloud[id].signIns.revokeAll();
+    await teacher.press('Retry');
+    await expect(page.getByRole('listitem')).toContainText('Failed: Reconnect account');
+    await teacher.signIn(name);
+    await expect(page.getByRole('listitem')).toContainText('Done');
+    expect(cloud[id].files).toMatchObject([{ folder: "Léa's 实验 #1" }]);
+
+    await teacher.press('Close', 'Back', 'Settings');
+    await expect(teacher.get('group', name)).toContainText('teacher@stand-in.test');
+    await teacher.press('Disconnect');
+    await expect(teacher.get('group', name)).toContainText('Not connected');
+    await expect.poll(() => cloud[id].signIns.tokens).toEqual([]);
+  });
+}
+
+test('a cancelled sign-in changes nothing', async ({ teacher, page }) => {
+  await teacher.press('Settings');
+  await teacher.signIn(PROVIDERS.dropbox, 'Cancel');
+  await expect(teacher.get('group', PROVIDERS.dropbox).getByRole('button')).toBeEnabled();
+  await expect(teacher.get('group', PROVIDERS.dropbox)).toContainText('Not connected');
+  await expect(page.getByRole('alert')).toBeHidden();
+});
+
+test('a build without client ids says so, and all else works', async ({
+  teacher,
+  page,
+  camera,
+}) => {
+  const bare = await servePreview({ outDir: OUT_DIR });
+  await page.goto(bare.url);
+  await teacher.connect(camera);
+  await teacher.capture();
+  await teacher.press('Gallery');
+  await teacher.photos.click();
+  await teacher.press('Upload');
+  await expect(page.getByText('Not set up in this build')).toHaveCount(2);
+  await expect(page.getByRole('dialog').getByRole('button', { name: 'Upload' })).toBeDisabled();
+  await page.goto('about:blank');
+  await bare.close();
+});
