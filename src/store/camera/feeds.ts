@@ -12,7 +12,7 @@ const SECOND_TRY_DELAY_MS = 1000;
 
 /** Any camera: sends frames until it ends or `signal` aborts, then says what stopped it. */
 export type Feed = (
-  onFrame: (frame: Offer<SkImage>, from: CameraSource) => void,
+  onFrame: (frame: Offer<SkImage>, from: CameraSource, nextHasBegun?: boolean) => void,
   signal: AbortSignal,
 ) => Promise<ConnectFailure>;
 
@@ -21,7 +21,11 @@ const jpegFrame = (jpeg: Uint8Array, codec: Codec) => ({ make: () => codec.decod
 export function cameraFeed(camera: CameraSource, { codec, streams, wired }: Services): Feed {
   if (camera.kind === 'wireless') {
     return (onFrame, signal) =>
-      streams.read(camera, jpeg => onFrame(jpegFrame(jpeg, codec), camera), signal);
+      streams.read(
+        camera,
+        (jpeg, _from, nextHasBegun) => onFrame(jpegFrame(jpeg, codec), camera, nextHasBegun),
+        signal,
+      );
   }
   return async (onFrame, signal) => {
     await wired.play(camera.id, frame => onFrame(frame, camera), signal).catch(console.warn);
@@ -36,8 +40,8 @@ export function addressFeed(
 ): Feed {
   return async (onFrame, signal) => {
     let camera: WirelessCamera | undefined;
-    const onJpeg: OnJpeg = (jpeg, from) =>
-      onFrame(jpegFrame(jpeg, codec), (camera ??= cameraAt(from, known)));
+    const onJpeg: OnJpeg = (jpeg, from, nextHasBegun) =>
+      onFrame(jpegFrame(jpeg, codec), (camera ??= cameraAt(from, known)), nextHasBegun);
     const failure = await streams.find(target, onJpeg, signal);
     const foundNothing = !camera && (failure === 'unreachable' || failure === 'no-stream');
     return foundNothing && (await streams.speaksRtsp(target, signal)) ? 'rtsp' : failure;
@@ -51,9 +55,9 @@ export function addressFeed(
 export function withSecondTry(feed: Feed, { clock }: Services): Feed {
   return async (onFrame, signal) => {
     let wasLive = false;
-    const failure = await feed((frame, from) => {
+    const failure = await feed((...frame) => {
       wasLive = true;
-      onFrame(frame, from);
+      onFrame(...frame);
     }, signal);
     if (wasLive || !['unreachable', 'no-stream', 'busy'].includes(failure)) {
       return failure;

@@ -1,5 +1,8 @@
+import type { SkImage } from '@shopify/react-native-skia';
 import { childOf, onAbort, sleep, until } from '../model/async';
 import type { CameraSource } from '../model/cameras';
+import type { Offer } from '../model/slot';
+import { BacklogGate } from '../model/stream/BacklogGate';
 import type { Task } from '../types';
 import { networkAccessLearned, selectWirelessCameras } from './cameraListSlice';
 import {
@@ -46,6 +49,7 @@ function show(session: Session, feed: Feed, firstFrameMs: number): Promise<Showi
   const showing: Showing = { wasLive: false };
   let stopWatchdog = clock.after(firstFrameMs, stop);
   let count = 0;
+  const gate = new BacklogGate(clock, (frame: Offer<SkImage>) => frames.offer(frame));
 
   const goLive = (camera: CameraSource) => {
     showing.wasLive = true;
@@ -58,12 +62,12 @@ function show(session: Session, feed: Feed, firstFrameMs: number): Promise<Showi
     });
   };
 
-  feed((frame, camera) => {
+  feed((frame, camera, nextHasBegun = false) => {
     if (running.signal.aborted) {
       frame.drop?.();
       return;
     }
-    frames.offer(frame);
+    gate.pass(frame, nextHasBegun);
     stopWatchdog();
     stopWatchdog = clock.after(STALL_MS, stop);
     if (showing.wasLive) {
@@ -83,6 +87,7 @@ function show(session: Session, feed: Feed, firstFrameMs: number): Promise<Showi
   return new Promise(resolve =>
     onAbort(running.signal, () => {
       stopWatchdog();
+      gate.close();
       resolve({ ...showing });
     }),
   );

@@ -15,7 +15,8 @@ const PATH_PATIENCE_MS = 4000;
 
 const RTSP_PATIENCE_MS = 1500;
 
-export type OnJpeg = (jpeg: Uint8Array, from: Endpoint) => void;
+/** `nextHasBegun`: some of the next frame came in the same read. */
+export type OnJpeg = (jpeg: Uint8Array, from: Endpoint, nextHasBegun: boolean) => void;
 
 /** Finds and reads Motion JPEG streams. */
 export class WirelessStreams {
@@ -56,12 +57,12 @@ export class WirelessStreams {
         stopTimer();
         searching.signal.removeEventListener('abort', giveUp);
       };
-      const onFrame = (jpeg: Uint8Array) => {
+      const onFrame: OnJpeg = (...frame) => {
         if (!searching.signal.aborted) {
           stopCompeting();
           searching.abort();
         }
-        onJpeg(jpeg, endpoint);
+        onJpeg(...frame);
       };
       const result = await this.read(endpoint, onFrame, attempt.signal);
       stopCompeting();
@@ -107,11 +108,15 @@ export class WirelessStreams {
   private async exchange(endpoint: Endpoint, request: string, onJpeg: OnJpeg, signal: AbortSignal) {
     const socket = childOf(signal);
     let failure: StreamFailure = 'no-stream';
-    const scanner = new JpegScanner(jpeg => socket.signal.aborted || onJpeg(jpeg, endpoint));
+    const found: Uint8Array[] = [];
+    const scanner = new JpegScanner(jpeg => found.push(jpeg));
     const response = new HttpReader(body => scanner.push(body));
     const onData = (bytes: Uint8Array) => {
       try {
         response.push(bytes);
+        while (found.length > 0 && !socket.signal.aborted) {
+          onJpeg(found.shift()!, endpoint, found.length > 0 || scanner.isMidFrame);
+        }
       } catch (error) {
         socket.abort();
         if (error instanceof StreamError) {

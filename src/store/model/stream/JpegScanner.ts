@@ -39,6 +39,10 @@ export class JpegScanner {
   /** `onFrame` gets a copy that fills its own buffer, as Skia's native `fromBytes` needs. */
   constructor(private readonly onFrame: (jpeg: Uint8Array) => void) {}
 
+  get isMidFrame(): boolean {
+    return this.inside !== 'filler';
+  }
+
   /** Throws a `StreamError` when a frame, or what comes between two, outgrows `MAX_FRAME_BYTES`. */
   push(piece: Uint8Array): void {
     this.append(piece);
@@ -52,10 +56,10 @@ export class JpegScanner {
         moved = this.inside === 'segments' ? this.readSegment(bytes) : this.findStart(bytes);
       }
     }
-    if (this.inside !== 'filler' && this.length - this.start > MAX_FRAME_BYTES) {
+    if (this.isMidFrame && this.length - this.start > MAX_FRAME_BYTES) {
       throw new StreamError('too-large');
     }
-    if (this.inside === 'filler' && this.sinceStart > MAX_FRAME_BYTES) {
+    if (!this.isMidFrame && this.sinceStart > MAX_FRAME_BYTES) {
       throw new StreamError('no-stream');
     }
   }

@@ -1,0 +1,53 @@
+import fc from 'fast-check';
+import { FakeClock } from '../../../../testing/time';
+import { BacklogGate } from './BacklogGate';
+
+/** Sends frames that are each `[milliseconds after the last, whether the next has begun]`. */
+async function run(frames) {
+  const clock = new FakeClock();
+  const pass = ms => clock.advance(ms, async () => {});
+  const shown = [];
+  const gate = new BacklogGate(clock, ({ n, sent }) =>
+    shown.push({ n, at: clock.elapsed(), waited: clock.elapsed() - sent }),
+  );
+  for (const [n, [gap, nextHasBegun]] of frames.entries()) {
+    await pass(gap);
+    gate.pass({ n, sent: clock.elapsed() }, nextHasBegun);
+  }
+  await pass(1000);
+  return shown;
+}
+
+const times = (count, frame) => Array(count).fill(frame);
+
+test('frames that come one at a time do not wait', async () => {
+  expect((await run(times(30, [33, false]))).map(({ waited }) => waited)).toEqual(times(30, 0));
+});
+
+test('of a backlog only the last frame is shown, at once', async () => {
+  expect(await run([...times(59, [3, true]), [3, false]])).toEqual([{ n: 59, at: 180, waited: 0 }]);
+});
+
+test('on a full link every frame is shown, and few wait', async () => {
+  const shown = await run(times(100, [60, true]));
+  expect(shown).toHaveLength(100);
+  expect(shown.filter(({ waited }) => waited > 0).length).toBeLessThan(15);
+});
+
+test('frames show in order, soon, and never too long apart; the last always shows', () =>
+  fc.assert(
+    fc.asyncProperty(
+      fc.array(fc.tuple(fc.nat(40), fc.boolean()), { minLength: 1, size: 'large' }),
+      fc.boolean(),
+      async (some, flood) => {
+        const frames = flood ? some.map(([gap]) => [gap % 20, true]) : some;
+        const shown = await run(frames);
+        expect(shown.at(-1).n).toBe(frames.length - 1);
+        shown.forEach(({ n, at, waited }, i) => {
+          expect(n).toBeGreaterThan(shown[i - 1]?.n ?? -1);
+          expect(waited).toBeLessThanOrEqual(25);
+          expect(at - (shown[i - 1]?.at ?? 0)).toBeLessThan(500);
+        });
+      },
+    ),
+  ));
