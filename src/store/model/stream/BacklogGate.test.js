@@ -34,6 +34,17 @@ test('on a full link every frame is shown, and few wait', async () => {
   expect(shown.filter(({ waited }) => waited > 0).length).toBeLessThan(15);
 });
 
+test('a wait that a busy thread slept through is made again', async () => {
+  const [clock, shown] = [new FakeClock(), []];
+  const gate = new BacklogGate(clock, frame => shown.push(frame));
+  gate.pass('old', true);
+  clock.stall(100);
+  await clock.advance(0);
+  gate.pass('newer', true);
+  gate.pass('newest', false);
+  expect(shown).toEqual(['newest']);
+});
+
 test('frames show in order, soon, and never too long apart; the last always shows', () =>
   fc.assert(
     fc.asyncProperty(

@@ -26,22 +26,20 @@ export class BacklogGate<Frame> {
     this.stopWaiting();
     this.holdingSince ??= now;
     if (!nextHasBegun || now < this.restingUntil || now - this.holdingSince >= MAX_HOLD_MS) {
-      this.open(frame);
+      this.holdingSince = null;
+      this.show(frame);
       return;
     }
     this.stopWaiting = this.clock.after(WAIT_MS, () => {
-      this.restingUntil = this.clock.elapsed() + REST_MS;
-      this.open(frame);
+      // If the thread was busy meanwhile, the next frame has had no chance to be read.
+      const wasBusy = this.clock.elapsed() - now > 2 * WAIT_MS;
+      this.restingUntil = wasBusy ? now : this.clock.elapsed() + REST_MS;
+      this.pass(frame, true);
     });
   }
 
   /** Forgets a frame that is waiting. */
   close(): void {
     this.stopWaiting();
-  }
-
-  private open(frame: Frame): void {
-    this.holdingSince = null;
-    this.show(frame);
   }
 }
