@@ -7,7 +7,8 @@ const path = require('node:path');
 process.chdir(path.join(__dirname, '..'));
 
 const stamp = 'node_modules/.installed-from';
-const inputs = ['package-lock.json', ...fs.readdirSync('patches').map(name => `patches/${name}`)];
+// The lockfile has this name because `npm pack` leaves a package-lock.json out.
+const inputs = ['npm-shrinkwrap.json', ...fs.readdirSync('patches').map(name => `patches/${name}`)];
 const wanted = createHash('sha256')
   .update(inputs.map(file => fs.readFileSync(file, 'utf8')).join())
   .digest('hex');
