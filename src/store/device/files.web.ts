@@ -5,8 +5,15 @@ type MovableFile = FileSystemFileHandle & {
   move(folder: FileSystemDirectoryHandle, name: string): Promise<void>;
 };
 
-const folderNamed = async (name: string) =>
-  (await navigator.storage.getDirectory()).getDirectoryHandle(name, { create: true });
+const folders = new Map<string, FileSystemDirectoryHandle>();
+
+async function folderNamed(name: string): Promise<FileSystemDirectoryHandle> {
+  const folder =
+    folders.get(name) ??
+    (await (await navigator.storage.getDirectory()).getDirectoryHandle(name, { create: true }));
+  folders.set(name, folder);
+  return folder;
+}
 
 async function locate(path: string) {
   const [folder = '', name = ''] = path.split('/');

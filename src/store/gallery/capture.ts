@@ -48,11 +48,14 @@ export const storePicture =
     label: PhotoLabel,
   ): AppThunk<Promise<Photo>> =>
   async (dispatch, getState, services) => {
-    if (await isStorageFull(services.files)) {
+    const quality = getState().settings.jpegQuality;
+    const [full, flat] = await Promise.all([
+      isStorageFull(services.files),
+      flatten(picture, { ...finish, quality }, services),
+    ]);
+    if (full) {
       throw new StorageFullError();
     }
-    const quality = getState().settings.jpegQuality;
-    const flat = await flatten(picture, { ...finish, quality }, services);
     const photo: Photo = {
       ...label,
       width: flat.width,

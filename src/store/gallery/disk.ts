@@ -12,11 +12,14 @@ export const photoTable = new Table<Photo & { deleted?: true }>('photo/', isPhot
 
 export const albumTable = new Table('album/', isAlbum);
 
-/** A file is whole under its name, or not there. */
-export async function putFile(files: Files, path: string, bytes: Uint8Array): Promise<void> {
-  const temporary = `${TEMPORARY_FOLDER}/${path.replace('/', '-')}`;
-  await files.write(temporary, bytes);
-  await files.move(temporary, path);
+const temporaryFor = (path: string) => `${TEMPORARY_FOLDER}/${path.replace('/', '-')}`;
+
+/** Each file is whole under its name, or not there. They are written at once, and appear in order. */
+export async function putFiles(files: Files, contents: [string, Uint8Array][]): Promise<void> {
+  await Promise.all(contents.map(([path, bytes]) => files.write(temporaryFor(path), bytes)));
+  for (const [path] of contents) {
+    await files.move(temporaryFor(path), path);
+  }
 }
 
 /** For photos whose records are marked. */

@@ -3,7 +3,7 @@ import type { Album } from '../model/photos/album';
 import type { FlatPicture } from '../model/photos/flatten';
 import type { Photo } from '../model/photos/photo';
 import { batchesOf } from '../model/records';
-import { albumTable, finishDeleting, photoTable, putFile, type Disk } from './disk';
+import { albumTable, finishDeleting, photoTable, putFiles, type Disk } from './disk';
 import { recover, type Contents } from './recovery';
 
 /** The picture is safe on disk but has no record yet. */
@@ -26,8 +26,10 @@ export class Library {
   add(photo: Photo, { jpeg, thumbnail }: FlatPicture): Promise<void> {
     const { files, records } = this.disk;
     return this.inTurn(async () => {
-      await putFile(files, photo.thumbUri, thumbnail);
-      await putFile(files, photo.fileUri, jpeg);
+      await putFiles(files, [
+        [photo.thumbUri, thumbnail],
+        [photo.fileUri, jpeg],
+      ]);
       await photoTable.write(records, [photo]).catch(error => {
         throw new UnlistedPhotoError(messageOf(error));
       });

@@ -16,7 +16,7 @@ import {
   albumTable,
   finishDeleting,
   photoTable,
-  putFile,
+  putFiles,
   TEMPORARY_FOLDER,
   type Disk,
 } from './disk';
@@ -43,7 +43,7 @@ async function rebuild({ codec, files }: Disk, label: PhotoLabel): Promise<Photo
   const photo = { ...label, ...sizeOf(image), sizeBytes: jpeg.length, annotated: false };
   const thumbnail = await disposingAfter(image, () => encodeThumbnail(image, codec));
   await files.remove(photo.thumbUri);
-  await putFile(files, photo.thumbUri, thumbnail);
+  await putFiles(files, [[photo.thumbUri, thumbnail]]);
   return photo;
 }
 
@@ -61,8 +61,9 @@ async function adopt(disk: Disk, id: string, albums: Album[]): Promise<Photo | n
 
 async function recoverPhotos(disk: Disk, keys: string[], albums: Album[]): Promise<Photo[]> {
   const { files, records } = disk;
-  const [stored, temporary, pictures, thumbnails] = await Promise.all([
-    photoTable.read(records, keys),
+  // Before the folders are listed, which keeps the disk from Gallery's first thumbnails.
+  const stored = await photoTable.read(records, keys);
+  const [temporary, pictures, thumbnails] = await Promise.all([
     pathsIn(disk, TEMPORARY_FOLDER),
     pathsIn(disk, PHOTO_FOLDER),
     pathsIn(disk, THUMBNAIL_FOLDER),

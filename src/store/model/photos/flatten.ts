@@ -62,7 +62,7 @@ export function encodeThumbnail(image: SkImage, codec: Codec): Promise<Uint8Arra
 }
 
 /** The whole picture at its own resolution, the right way up, with the marks on it. */
-export function flatten(
+export async function flatten(
   picture: SkImage,
   { marks, orientation, quality }: Finish,
   { codec, fonts }: Pick<Device, 'codec' | 'fonts'>,
