@@ -30,11 +30,17 @@ const test = base.extend({
 
 const TEST_CARD = '-f lavfi -i testsrc2=size=1280x720:rate=10'.split(' ');
 
+/** Two spots of three will do: a line and some shapes wander over the card's bars. */
+const hasBar = (isColor, x) => [0.15, 0.5, 0.9].filter(y => isColor(x, y)).length >= 2;
+
+const showsCard = picture =>
+  hasBar((x, y) => picture.is(RED, x, y), 0.1) && hasBar((x, y) => picture.at(x, y)[2] > 200, 0.58);
+
 async function expectMovingTestCard(teacher) {
-  await teacher.expectToSee(picture => picture.is(RED, 0.1, 0.15)).toBe(true);
+  await teacher.expectToSee(showsCard).toBe(true);
   const first = await teacher.capture();
   expect([first.width, first.height]).toEqual([1280, 720]);
-  expect([first.is(RED, 0.1, 0.15), first.at(0.58, 0.03)[2] > 200]).toEqual([true, true]);
+  expect(showsCard(first)).toBe(true);
   const blue = (await teacher.sees()).count(BLUE);
   await teacher.expectToSee(picture => picture.count(BLUE)).not.toBe(blue);
 }
