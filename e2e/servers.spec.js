@@ -78,6 +78,8 @@ test('Motion is shown and captured', async ({ teacher, run, port }, info) => {
       .join(''),
   );
   await run('motion', ['-n', '-m', '-c', config], /Camera \d+ started/);
+  // Motion hangs up on everyone until it has a first picture, which can be 2 s after that line.
+  await expect(async () => (await fetch(`http://127.0.0.1:${port}/`)).body.cancel()).toPass();
   await teacher.connect({ port });
   await expectMovingTestCard(teacher);
 });
