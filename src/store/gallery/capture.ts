@@ -2,7 +2,7 @@ import type { SkImage } from '@shopify/react-native-skia';
 import { selectOrientation } from '../camera/orientationSlice';
 import { selectMarks, type BoardName } from '../marks/marksSlice';
 import type { Files } from '../model/adapters';
-import { messageOf } from '../model/async';
+import { allEnded, messageOf } from '../model/async';
 import { newId } from '../model/ids';
 import { AS_SENT } from '../model/orientation';
 import { flatten, type Finish } from '../model/photos/flatten';
@@ -49,7 +49,7 @@ export const storePicture =
   ): AppThunk<Promise<Photo>> =>
   async (dispatch, getState, services) => {
     const quality = getState().settings.jpegQuality;
-    const [full, flat] = await Promise.all([
+    const [full, flat] = await allEnded([
       isStorageFull(services.files),
       flatten(picture, { ...finish, quality }, services),
     ]);

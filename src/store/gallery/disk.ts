@@ -12,14 +12,12 @@ export const photoTable = new Table<Photo & { deleted?: true }>('photo/', isPhot
 
 export const albumTable = new Table('album/', isAlbum);
 
-const temporaryFor = (path: string) => `${TEMPORARY_FOLDER}/${path.replace('/', '-')}`;
+export const temporaryFor = (path: string) => `${TEMPORARY_FOLDER}/${path.replace('/', '-')}`;
 
-/** Each file is whole under its name, or not there. They are written at once, and appear in order. */
-export async function putFiles(files: Files, contents: [string, Uint8Array][]): Promise<void> {
-  await Promise.all(contents.map(([path, bytes]) => files.write(temporaryFor(path), bytes)));
-  for (const [path] of contents) {
-    await files.move(temporaryFor(path), path);
-  }
+/** The file is whole under its name, or not there. */
+export async function putFile(files: Files, path: string, bytes: Uint8Array): Promise<void> {
+  await files.write(temporaryFor(path), bytes);
+  await files.move(temporaryFor(path), path);
 }
 
 /** For photos whose records are marked. */

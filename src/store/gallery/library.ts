@@ -1,9 +1,9 @@
-import { createQueue, messageOf } from '../model/async';
+import { allEnded, createQueue, messageOf } from '../model/async';
 import type { Album } from '../model/photos/album';
 import type { FlatPicture } from '../model/photos/flatten';
 import type { Photo } from '../model/photos/photo';
 import { batchesOf } from '../model/records';
-import { albumTable, finishDeleting, photoTable, putFiles, type Disk } from './disk';
+import { albumTable, finishDeleting, photoTable, putFile, type Disk } from './disk';
 import { recover, type Contents } from './recovery';
 
 /** The picture is safe on disk but has no record yet. */
@@ -22,17 +22,18 @@ export class Library {
     return this.inTurn(() => recover(this.disk, onNewest));
   }
 
-  /** The picture goes in last of the files: once it is there, the photo cannot be lost. */
+  /** Once the picture is there the photo cannot be lost: a launch can make all else from it. */
   add(photo: Photo, { jpeg, thumbnail }: FlatPicture): Promise<void> {
     const { files, records } = this.disk;
     return this.inTurn(async () => {
-      await putFiles(files, [
-        [photo.thumbUri, thumbnail],
-        [photo.fileUri, jpeg],
-      ]);
-      await photoTable.write(records, [photo]).catch(error => {
+      const pictured = putFile(files, photo.fileUri, jpeg);
+      try {
+        await allEnded([pictured, putFile(files, photo.thumbUri, thumbnail)]);
+        await photoTable.write(records, [photo]);
+      } catch (error) {
+        await pictured;
         throw new UnlistedPhotoError(messageOf(error));
-      });
+      }
     });
   }
 

@@ -16,7 +16,7 @@ import {
   albumTable,
   finishDeleting,
   photoTable,
-  putFiles,
+  putFile,
   TEMPORARY_FOLDER,
   type Disk,
 } from './disk';
@@ -43,7 +43,7 @@ async function rebuild({ codec, files }: Disk, label: PhotoLabel): Promise<Photo
   const photo = { ...label, ...sizeOf(image), sizeBytes: jpeg.length, annotated: false };
   const thumbnail = await disposingAfter(image, () => encodeThumbnail(image, codec));
   await files.remove(photo.thumbUri);
-  await putFiles(files, [[photo.thumbUri, thumbnail]]);
+  await putFile(files, photo.thumbUri, thumbnail);
   return photo;
 }
 

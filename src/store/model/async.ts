@@ -43,5 +43,11 @@ export function createQueue() {
   };
 }
 
+/** As `Promise.all`, but when one fails it still waits for the others. */
+export async function allEnded<T extends unknown[] | []>(work: T) {
+  await Promise.allSettled(work);
+  return Promise.all(work);
+}
+
 export const messageOf = (error: unknown) =>
   error instanceof Error ? error.message : String(error);

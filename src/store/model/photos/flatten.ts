@@ -6,6 +6,7 @@ import {
   type SkImage,
 } from '@shopify/react-native-skia';
 import type { Codec, Device } from '../adapters';
+import { allEnded } from '../async';
 import type { Size } from '../geometry';
 import { disposing, disposingAfter, sizeOf } from '../images';
 import type { Mark } from '../marks/mark';
@@ -48,7 +49,7 @@ async function encode(image: SkImage, quality: number, codec: Codec): Promise<Ui
   return jpeg;
 }
 
-export function encodeThumbnail(image: SkImage, codec: Codec): Promise<Uint8Array> {
+export async function encodeThumbnail(image: SkImage, codec: Codec): Promise<Uint8Array> {
   const whole = sizeOf(image);
   const scale = Math.min(1, THUMBNAIL_EDGE / Math.max(whole.width, whole.height));
   const width = Math.max(1, Math.round(whole.width * scale));
@@ -61,12 +62,24 @@ export function encodeThumbnail(image: SkImage, codec: Codec): Promise<Uint8Arra
   return disposingAfter(small, () => encode(small, THUMBNAIL_QUALITY, codec));
 }
 
+/** The thumbnail is drawn while the encoder's thread works on the picture. */
+async function encodeBoth(image: SkImage, quality: number, codec: Codec): Promise<FlatPicture> {
+  const [jpeg, thumbnail] = await allEnded([
+    encode(image, quality, codec),
+    encodeThumbnail(image, codec),
+  ]);
+  return { ...sizeOf(image), jpeg, thumbnail };
+}
+
 /** The whole picture at its own resolution, the right way up, with the marks on it. */
 export async function flatten(
   picture: SkImage,
   { marks, orientation, quality }: Finish,
   { codec, fonts }: Pick<Device, 'codec' | 'fonts'>,
 ): Promise<FlatPicture> {
+  if (marks.length === 0 && !orientation.mirrored && orientation.turns === 0) {
+    return encodeBoth(picture, quality, codec);
+  }
   const size = orientedSize(sizeOf(picture), orientation);
   const marked = render(size, canvas => {
     canvas.save();
@@ -75,9 +88,5 @@ export async function flatten(
     canvas.restore();
     paintMarks(canvas, marks, size, fonts);
   });
-  return disposingAfter(marked, async () => ({
-    ...size,
-    jpeg: await encode(marked, quality, codec),
-    thumbnail: await encodeThumbnail(marked, codec),
-  }));
+  return disposingAfter(marked, () => encodeBoth(marked, quality, codec));
 }
