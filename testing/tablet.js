@@ -116,16 +116,15 @@ export function newDevice({ cloud, records } = {}) {
   };
 }
 
-/** Pass the same `device` again to restart. The places to search are only the test's own. */
-export async function launch({ device = newDevice(), places = [] } = {}) {
+/**
+ * Pass the same `device` again to restart. The places to search are only the test's own.
+ * With `opened: false` it returns before what is stored has been read.
+ */
+export async function launch({ device = newDevice(), places = [], opened = true } = {}) {
   const frames = createFrameSlot();
   const store = createStore(device, frames, places);
   cleanups.push(() => store.dispatch(cameraLeft()));
-  await store.dispatch(launchApp());
-  await eventually(() => {
-    const { gallery, uploads } = store.getState();
-    expect(uploads.recalled || gallery.status === 'failed').toBe(true);
-  });
+  const launching = store.dispatch(launchApp());
   const app = {
     ...store,
     device,
@@ -137,11 +136,21 @@ export async function launch({ device = newDevice(), places = [] } = {}) {
     read: async path => new Pixels(await device.files.read(path)),
     reaches: status => eventually(() => expect(app.connection().status).toBe(status)),
     shows: n => eventually(() => expect(pixelsOf(frames.shared.value).number).toBe(n)),
+    async opened() {
+      await launching;
+      await eventually(() => {
+        const { gallery, uploads } = store.getState();
+        expect(uploads.recalled || gallery.status === 'failed').toBe(true);
+      });
+    },
     async connect(target) {
       store.dispatch(connectRequested(target));
       await app.reaches('connected');
     },
   };
+  if (opened) {
+    await app.opened();
+  }
   return app;
 }
 

@@ -6,7 +6,7 @@ import {
   type PayloadAction,
 } from '@reduxjs/toolkit';
 import type { Album } from '../model/photos/album';
-import { withItem, type Photo } from '../model/photos/photo';
+import { withItem, withItems, type Photo } from '../model/photos/photo';
 import type { Contents } from './recovery';
 
 export interface GalleryProblem {
@@ -15,8 +15,10 @@ export interface GalleryProblem {
 }
 
 export interface GalleryState extends Contents {
-  /** While it is opening, only the newest photos are listed, and no albums. */
+  /** While it is opening, only the newest photos are listed, and only new albums. */
   status: 'opening' | 'open' | 'failed';
+  /** The ids of photos that are listed before their files have been seen. */
+  unchecked: string[];
   openError: string;
   /** Kept here, not in a screen, so that a save that fails late is still seen. */
   problem: GalleryProblem | null;
@@ -26,6 +28,7 @@ const initialState: GalleryState = {
   photos: [],
   albums: [],
   status: 'opening',
+  unchecked: [],
   openError: '',
   problem: null,
 };
@@ -49,6 +52,11 @@ const selectShotsByAlbum = createSelector(
   },
 );
 
+function takenSinceLaunch({ photos, unchecked }: GalleryState): Photo[] {
+  const earlier = new Set(unchecked);
+  return photos.filter(({ id }) => !earlier.has(id));
+}
+
 // There may be tens of thousands of photos. They are read past Immer's drafts, and frozen by hand
 // so that Immer does not walk them either.
 export const gallerySlice = createSlice({
@@ -56,11 +64,13 @@ export const gallerySlice = createSlice({
   initialState,
   reducers: {
     newestListed(state, { payload }: PayloadAction<Photo[]>) {
-      state.photos = freeze(payload);
+      state.photos = freeze(withItems(payload, takenSinceLaunch(original(state)!)));
+      state.unchecked = payload.map(({ id }) => id);
     },
     libraryOpened(state, { payload }: PayloadAction<Contents>) {
-      state.photos = freeze(payload.photos);
-      state.albums = payload.albums;
+      state.photos = freeze(withItems(payload.photos, takenSinceLaunch(original(state)!)));
+      state.albums = withItems(payload.albums, original(state)!.albums);
+      state.unchecked = [];
       state.status = 'open';
     },
     libraryFailed(state, { payload }: PayloadAction<string>) {

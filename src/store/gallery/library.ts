@@ -2,8 +2,8 @@ import { allEnded, createQueue, messageOf } from '../model/async';
 import type { Album } from '../model/photos/album';
 import type { FlatPicture } from '../model/photos/flatten';
 import type { Photo } from '../model/photos/photo';
-import { batchesOf } from '../model/records';
-import { albumTable, finishDeleting, photoTable, putFile, type Disk } from './disk';
+import { batchesOf, claimFormat } from '../model/records';
+import { albumTable, finishDeleting, photoTable, putFile, temporaryFor, type Disk } from './disk';
 import { recover, type Contents } from './recovery';
 
 /** The picture is safe on disk but has no record yet. */
@@ -11,21 +11,41 @@ export class UnlistedPhotoError extends Error {}
 
 /**
  * The photos and albums on disk. Each change is ordered so that the app may die at any step and
- * `open` still finds every photo whole or not at all. Changes run one at a time.
+ * `open` still finds every photo whole or not at all. Changes run one at a time. Opening takes
+ * seconds in a large library: new photos and albums go ahead meanwhile, and other changes wait.
  */
 export class Library {
   private readonly inTurn = createQueue();
+  private readonly afterOpening = createQueue();
+  /** While it is opening, the files of new photos, which would pass for leftovers. */
+  private arriving: Set<string> | null = null;
 
   constructor(private readonly disk: Disk) {}
 
   open(onNewest: (photos: Photo[]) => void): Promise<Contents> {
-    return this.inTurn(() => recover(this.disk, onNewest));
+    const { records } = this.disk;
+    const arriving = new Set<string>();
+    return this.afterOpening(async () => {
+      try {
+        const keys = await this.inTurn(async () => {
+          await claimFormat(records);
+          this.arriving = arriving;
+          return records.getAllKeys();
+        });
+        return await recover(this.disk, { keys, arriving }, onNewest);
+      } finally {
+        this.arriving = null;
+      }
+    });
   }
 
   /** Once the picture is there the photo cannot be lost: a launch can make all else from it. */
   add(photo: Photo, { jpeg, thumbnail }: FlatPicture): Promise<void> {
     const { files, records } = this.disk;
     return this.inTurn(async () => {
+      for (const path of [photo.fileUri, photo.thumbUri]) {
+        this.arriving?.add(path).add(temporaryFor(path));
+      }
       const pictured = putFile(files, photo.fileUri, jpeg);
       try {
         await allEnded([pictured, putFile(files, photo.thumbUri, thumbnail)]);
@@ -38,7 +58,7 @@ export class Library {
   }
 
   update(photo: Photo): Promise<void> {
-    return this.inTurn(() => photoTable.write(this.disk.records, [photo]));
+    return this.alter(() => photoTable.write(this.disk.records, [photo]));
   }
 
   /**
@@ -50,7 +70,7 @@ export class Library {
     try {
       for (const batch of batchesOf(photos)) {
         const marked = batch.map(photo => ({ ...photo, deleted: true as const }));
-        await this.inTurn(() => photoTable.write(this.disk.records, marked));
+        await this.alter(() => photoTable.write(this.disk.records, marked));
         gone.push(...batch);
       }
     } finally {
@@ -64,6 +84,10 @@ export class Library {
   }
 
   removeAlbum(album: Album): Promise<void> {
-    return this.inTurn(() => albumTable.remove(this.disk.records, [album]));
+    return this.alter(() => albumTable.remove(this.disk.records, [album]));
+  }
+
+  private alter(change: () => Promise<void>): Promise<void> {
+    return this.afterOpening(() => this.inTurn(change));
   }
 }

@@ -10,7 +10,7 @@ import {
   type Photo,
   type PhotoLabel,
 } from '../model/photos/photo';
-import { BATCH_SIZE, claimFormat } from '../model/records';
+import { BATCH_SIZE } from '../model/records';
 import { isWholeJpeg } from '../model/stream/JpegScanner';
 import {
   albumTable,
@@ -27,11 +27,20 @@ export interface Contents {
   albums: Album[];
 }
 
+/** What was stored when the opening began, and the files that have been added since. */
+interface Survey {
+  keys: string[];
+  arriving: ReadonlySet<string>;
+}
+
 /** A repair that fails must not hide the other photos; the next launch tries it again. */
 const repair = <T>(work: Promise<T>) => work.catch(error => console.warn(error));
 
-const pathsIn = async ({ files }: Disk, folder: string) =>
-  new Set((await files.list(folder)).map(name => `${folder}/${name}`));
+async function pathsIn({ files }: Disk, folder: string, { arriving }: Survey) {
+  const paths = new Set((await files.list(folder)).map(name => `${folder}/${name}`));
+  arriving.forEach(path => paths.delete(path));
+  return paths;
+}
 
 /** Makes a picture's thumbnail anew, and returns what its file tells. Null if that is broken. */
 async function rebuild({ codec, files }: Disk, label: PhotoLabel): Promise<Photo | null> {
@@ -59,14 +68,14 @@ async function adopt(disk: Disk, id: string, albums: Album[]): Promise<Photo | n
   return photo;
 }
 
-async function recoverPhotos(disk: Disk, keys: string[], albums: Album[]): Promise<Photo[]> {
+async function recoverPhotos(disk: Disk, survey: Survey, albums: Album[]): Promise<Photo[]> {
   const { files, records } = disk;
   // Before the folders are listed, which keeps the disk from Gallery's first thumbnails.
-  const stored = await photoTable.read(records, keys);
+  const stored = await photoTable.read(records, survey.keys);
   const [temporary, pictures, thumbnails] = await Promise.all([
-    pathsIn(disk, TEMPORARY_FOLDER),
-    pathsIn(disk, PHOTO_FOLDER),
-    pathsIn(disk, THUMBNAIL_FOLDER),
+    pathsIn(disk, TEMPORARY_FOLDER, survey),
+    pathsIn(disk, PHOTO_FOLDER, survey),
+    pathsIn(disk, THUMBNAIL_FOLDER, survey),
   ]);
 
   await Promise.all([...temporary].map(path => repair(files.remove(path))));
@@ -107,16 +116,18 @@ function recoverAlbums(albums: Album[], photos: Photo[]): Album[] {
  * Finishes or undoes whatever was cut short. That takes seconds in a large library, so the newest
  * photos, which fill Gallery's first screens, go to `onNewest` beforehand.
  */
-export async function recover(disk: Disk, onNewest: (photos: Photo[]) => void): Promise<Contents> {
+export async function recover(
+  disk: Disk,
+  survey: Survey,
+  onNewest: (photos: Photo[]) => void,
+): Promise<Contents> {
   const { records } = disk;
-  await claimFormat(records);
-  const allKeys = await records.getAllKeys();
   // An id begins with its time.
-  const keys = photoTable.ownKeys(allKeys).sort().reverse();
+  const keys = photoTable.ownKeys(survey.keys).sort().reverse();
   const newest = await photoTable.read(records, keys.slice(0, BATCH_SIZE));
   onNewest(newest.filter(photo => !photo.deleted).sort(newestFirst));
 
-  const albums = await albumTable.read(records, allKeys);
-  const photos = await recoverPhotos(disk, keys, albums);
+  const albums = await albumTable.read(records, survey.keys);
+  const photos = await recoverPhotos(disk, { ...survey, keys }, albums);
   return { photos, albums: recoverAlbums(albums, photos) };
 }

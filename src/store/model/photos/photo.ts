@@ -46,6 +46,14 @@ export function withItem<T extends Dated>(items: T[], item: T): T[] {
   return items.slice(0, at).concat(item, items.slice(items[at]?.id === item.id ? at + 1 : at));
 }
 
+/** As `withItem`, for many. */
+export function withItems<T extends Dated>(items: T[], others: T[]): T[] {
+  const ids = new Set(others.map(({ id }) => id));
+  return ids.size === 0
+    ? items
+    : others.concat(items.filter(({ id }) => !ids.has(id))).sort(newestFirst);
+}
+
 export const isPhoto = hasFields<Photo>({
   id: 'string',
   fileUri: 'string',

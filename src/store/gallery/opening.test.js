@@ -1,0 +1,100 @@
+import fc from 'fast-check';
+import { tabletDisk } from '../../../testing/doubles/fs';
+import { launch, newDevice, savePhoto, wirelessCamera } from '../../../testing/tablet';
+import { breathe, eventually } from '../../../testing/time';
+import { startTimeLapse } from '../timelapse/run';
+import { deletePhotos, renamePhoto } from './manage';
+
+/** A second after the last, so that their order is known. */
+function save(app, n) {
+  app.clock.stall(1000);
+  return savePhoto(app, n);
+}
+
+/** Restarts an app, whose checks stop at the listing of its folders until `goOn`. */
+async function restartSlowly({ device }) {
+  const { promise, resolve } = Promise.withResolvers();
+  const list = folder => promise.then(() => device.files.list(folder));
+  const app = await launch({
+    device: { ...device, files: { ...device.files, list } },
+    opened: false,
+  });
+  await eventually(() => expect(app.photos()).not.toEqual([]));
+  return {
+    ...app,
+    status: () => app.getState().gallery.status,
+    goOn() {
+      resolve();
+      return app.opened();
+    },
+  };
+}
+
+test('the newest photos are listed at once, and one whose picture is gone then leaves', async () => {
+  const before = await launch();
+  const [kept, gone] = [await save(before, 1), await save(before, 2)];
+  await before.device.files.remove(gone.fileUri);
+  const app = await restartSlowly(before);
+  expect([app.status(), app.photos()]).toEqual(['opening', [gone, kept]]);
+  await app.goOn();
+  expect([app.status(), app.photos()]).toEqual(['open', [kept]]);
+});
+
+test('a capture and a time lapse do not wait for the checks, which leave them alone', async () => {
+  const before = await launch();
+  const old = await save(before, 7);
+  const app = await restartSlowly(before);
+  const photo = await save(app, 8);
+  await app.clock.advance(10);
+  await app.connect((await wirelessCamera()).target);
+  await app.dispatch(startTimeLapse({ intervalSec: 60, plannedShots: 5 }));
+  await eventually(() => expect(app.photos()).toHaveLength(3));
+  const [shot] = app.photos();
+  expect(app.status()).toBe('opening');
+
+  await app.goOn();
+  expect(app.photos()).toEqual([shot, photo, old]);
+  expect(app.getState().gallery.albums).toMatchObject([{ state: 'running', shotCount: 1 }]);
+  expect((await launch(before)).photos()).toEqual([shot, photo, old]);
+});
+
+test('a rename and a delete wait for the checks, and are not undone by them', async () => {
+  const before = await launch();
+  const [first, second] = [await save(before, 1), await save(before, 2)];
+  const app = await restartSlowly(before);
+  const changes = [app.dispatch(renamePhoto(first, 'Leaf')), app.dispatch(deletePhotos([second]))];
+  await breathe();
+  await Promise.all([app.goOn(), ...changes]);
+  expect(app.photos()).toEqual([{ ...first, title: 'Leaf' }]);
+  expect((await launch(before)).photos()).toEqual(app.photos());
+});
+
+test('however the steps of the checks and of captures interleave, each photo is there once', () =>
+  fc.assert(
+    fc.asyncProperty(fc.scheduler(), async scheduler => {
+      tabletDisk.wipe();
+      const device = newDevice();
+      const old = await save(await launch({ device }), 1);
+      const scheduled = adapter =>
+        Object.fromEntries(
+          Object.entries(adapter).map(([name, step]) => [
+            name,
+            async (...args) => {
+              await scheduler.schedule(Promise.resolve(), name);
+              return scheduler.schedule(step(...args), `${name} ends`);
+            },
+          ]),
+        );
+      const app = await launch({
+        device: { ...device, files: scheduled(device.files), records: scheduled(device.records) },
+        opened: false,
+      });
+      const [second, third] = await scheduler.waitFor(
+        Promise.all([save(app, 2), save(app, 3), app.opened()]),
+      );
+      expect(app.photos()).toEqual([third, second, old]);
+      expect(await device.files.list('thumbnails')).toHaveLength(3);
+      expect((await launch({ device })).photos()).toEqual(app.photos());
+    }),
+    { numRuns: 40 },
+  ));
