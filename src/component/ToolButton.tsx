@@ -29,7 +29,13 @@ export function ToolButton({ label, icon, lit, main, small, ...touchable }: Prop
       style={[styles.tool, small ? styles.small : styles.large, { backgroundColor: fill }]}
     >
       <Icon name={icon} color={ink} size={small ? 'medium' : 'large'} />
-      <Label kind="caption" color={ink} numberOfLines={1} maxFontSizeMultiplier={STRIP_TEXT_SCALE}>
+      <Label
+        kind="caption"
+        color={ink}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={STRIP_TEXT_SCALE}
+      >
         {label}
       </Label>
     </Touchable>

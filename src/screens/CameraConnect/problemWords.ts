@@ -9,6 +9,11 @@ export function problemWords({ cause, subject }: CameraProblem): { title: string
         title: NOT_REACHABLE,
         detail: `${subject} does not answer. Check the address, that the tablet is on the camera's Wi-Fi network, and that nobody else is viewing it.`,
       };
+    case 'silent':
+      return {
+        title: NOT_REACHABLE,
+        detail: `${subject} takes the connection but sends nothing. It may be starting up, or serving another viewer. Wait a moment, then connect again.`,
+      };
     case 'no-stream':
       return {
         title: NOT_REACHABLE,

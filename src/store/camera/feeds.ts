@@ -4,6 +4,7 @@ import type { CameraAddress } from '../model/address';
 import { sleep } from '../model/async';
 import { cameraAt, type CameraSource, type WirelessCamera } from '../model/cameras';
 import type { Offer } from '../model/slot';
+import { FOUND_NOTHING } from '../model/stream/failure';
 import type { Services } from '../types';
 import type { ConnectFailure } from './connectionSlice';
 import type { OnJpeg } from './wirelessStreams';
@@ -43,7 +44,7 @@ export function addressFeed(
     const onJpeg: OnJpeg = (jpeg, from, nextHasBegun) =>
       onFrame(jpegFrame(jpeg, codec), (camera ??= cameraAt(from, known)), nextHasBegun);
     const failure = await streams.find(target, onJpeg, signal);
-    const foundNothing = !camera && (failure === 'unreachable' || failure === 'no-stream');
+    const foundNothing = !camera && FOUND_NOTHING.includes(failure);
     return foundNothing && (await streams.speaksRtsp(target, signal)) ? 'rtsp' : failure;
   };
 }
@@ -59,7 +60,7 @@ export function withSecondTry(feed: Feed, { clock }: Services): Feed {
       wasLive = true;
       onFrame(...frame);
     }, signal);
-    if (wasLive || !['unreachable', 'no-stream', 'busy'].includes(failure)) {
+    if (wasLive || ![...FOUND_NOTHING, 'busy'].includes(failure)) {
       return failure;
     }
     await sleep(clock, SECOND_TRY_DELAY_MS, signal);

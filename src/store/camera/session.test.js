@@ -98,6 +98,22 @@ describe('connecting', () => {
     expect(await failureOf(app, targetOf(other))).toBe(cause);
   });
 
+  test('a camera that hangs up without a word, as Motion does while it starts, is told apart', async () => {
+    const [app, starting] = await Promise.all([launch(), server(socket => socket.end())]);
+    expect(await failureOf(app, targetOf(starting))).toBe('silent');
+  });
+
+  test('a whole frame is shown though broken chunk framing follows it in the same read', async () => {
+    const part = mjpegPart(numberedJpeg(3, 160, 96));
+    const head = `HTTP/1.1 200 OK\r\nTransfer-Encoding: chunked\r\n\r\n${part.length.toString(
+      16,
+    )}\r\n`;
+    const response = Buffer.concat([Buffer.from(head), part, Buffer.from('\r\nzz\r\n')]);
+    const [app, camera] = await Promise.all([launch(), server(socket => socket.write(response))]);
+    app.dispatch(connectRequested(targetOf(camera)));
+    await app.shows(3);
+  });
+
   test.each([
     ['with its port', rtsp => ({ port: rtsp.port })],
     ['by address alone', () => ({})],

@@ -107,16 +107,24 @@ export class WirelessStreams {
 
   private async exchange(endpoint: Endpoint, request: string, onJpeg: OnJpeg, signal: AbortSignal) {
     const socket = childOf(signal);
-    let failure: StreamFailure = 'no-stream';
+    let failure: StreamFailure = 'silent';
     const found: Uint8Array[] = [];
     const scanner = new JpegScanner(jpeg => found.push(jpeg));
     const response = new HttpReader(body => scanner.push(body));
-    const onData = (bytes: Uint8Array) => {
+    const take = (bytes: Uint8Array) => {
       try {
         response.push(bytes);
+      } finally {
+        // Also the whole frames that came before an error.
         while (found.length > 0 && !socket.signal.aborted) {
           onJpeg(found.shift()!, endpoint, found.length > 0 || scanner.isMidFrame);
         }
+      }
+    };
+    const onData = (bytes: Uint8Array) => {
+      failure = 'no-stream';
+      try {
+        take(bytes);
       } catch (error) {
         socket.abort();
         if (error instanceof StreamError) {
