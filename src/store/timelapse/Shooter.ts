@@ -1,6 +1,7 @@
 import { selectOrientation } from '../camera/orientationSlice';
 import { StorageFullError, storePicture } from '../gallery/capture';
 import { albumChanged } from '../gallery/gallerySlice';
+import { UnlistedPhotoError } from '../gallery/library';
 import { createQueue } from '../model/async';
 import { labelShot, type Album, type Ending } from '../model/photos/album';
 import type { Task } from '../types';
@@ -48,7 +49,8 @@ export class Shooter {
         }
       } catch (error) {
         this.fail(error);
-        this.skip(1);
+        // An unlisted shot is on the disk, and the next launch counts it as saved.
+        this.skip(error instanceof UnlistedPhotoError ? 0 : 1);
       } finally {
         picture?.release();
         this.unsaved--;

@@ -312,10 +312,26 @@ describe('after three shots', () => {
     await expectAlbum(app, { ...interrupted('storage-full', 3), skippedCount: 1 });
   });
 
-  test('a write that fails interrupts it', async () => {
-    jest.spyOn(app.device.files, 'move').mockRejectedValueOnce(new Error('Disk error'));
+  test.each([
+    ['photos', 3],
+    ['thumbnails', 4],
+  ])('a write to %s that fails interrupts it, and counts once', async (folder, saved) => {
+    const { move } = app.device.files;
+    const failing = jest
+      .spyOn(app.device.files, 'move')
+      .mockImplementation((from, to) =>
+        to.startsWith(folder) ? Promise.reject(new Error('Disk error')) : move(from, to),
+      );
     await pass(1000);
-    await expectAlbum(app, interrupted('not-saved', 3));
+    await app.ends();
+    expect(app.album()).toMatchObject(interrupted('not-saved', 3));
+    failing.mockRestore();
+    const next = await restart(app);
+    expect(next.album()).toMatchObject({
+      ...interrupted('not-saved', saved),
+      skippedCount: 4 - saved,
+    });
+    expect(await next.numbers()).toEqual([0, 2, 4, 6].slice(0, saved));
   });
 
   test.each([
