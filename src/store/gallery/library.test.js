@@ -4,6 +4,7 @@ import storedBy010 from '../../../testing/libraries/0.1.0/records.json';
 import { numberedJpeg, RED } from '../../../testing/pixels';
 import { launch, newDevice, savePhoto as save } from '../../../testing/tablet';
 import { breathe } from '../../../testing/time';
+import { createQueue } from '../model/async';
 import { deletePhotos, openLibrary } from './manage';
 
 const STEPS = {
@@ -14,14 +15,16 @@ const STEPS = {
 /**
  * Once armed, fails step `target`: before it takes effect (a write leaves half a file) or after.
  * If the app `dies`, every later step fails too, so nothing can be cleaned up.
+ * Steps run one at a time, so that their order is the same in every run.
  */
 function faulty(device, { target, when, dies }) {
   const fault = { armed: false, steps: 0, device: { ...device } };
+  const inTurn = createQueue();
   for (const [adapter, names] of Object.entries(STEPS)) {
     fault.device[adapter] = { ...device[adapter] };
     for (const name of names) {
       const real = device[adapter][name];
-      fault.device[adapter][name] = async (...args) => {
+      const perform = async args => {
         const step = fault.armed ? ++fault.steps : 0;
         if (step < target || (step > target && !dies)) {
           return real(...args);
@@ -33,6 +36,7 @@ function faulty(device, { target, when, dies }) {
         }
         throw new Error('Disk error');
       };
+      fault.device[adapter][name] = (...args) => inTurn(() => perform(args));
     }
   }
   return fault;
@@ -93,10 +97,10 @@ describe.each([
 ])('a failure $when each step (the app dies: $dies)', how => {
   test('of a capture leaves a whole photo or none', async () => {
     const outcomes = await failEachStep(how, app => save(app, 4));
-    // Free space, two writes, two moves, the record.
-    expect(outcomes).toHaveLength(6);
-    expect([outcomes[0], outcomes[1], outcomes[5]]).toEqual(['123', '123', '1234']);
-    outcomes.forEach(outcome => expect(outcome).toMatch(/^1234?$/));
+    // Free space, the picture's write, the thumbnail's, their two moves, the record.
+    const withoutThumbnail = how.dies ? '123' : '1234';
+    const onceMoved = how.when === 'after' ? '1234' : '123';
+    expect(outcomes).toEqual(['123', '123', withoutThumbnail, onceMoved, '1234', '1234']);
   });
 
   test('of a delete leaves whole photos or none', async () => {
