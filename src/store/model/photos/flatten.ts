@@ -77,9 +77,7 @@ export async function flatten(
   { marks, orientation, quality }: Finish,
   { codec, fonts }: Pick<Device, 'codec' | 'fonts'>,
 ): Promise<FlatPicture> {
-  if (marks.length === 0 && !orientation.mirrored && orientation.turns === 0) {
-    return encodeBoth(picture, quality, codec);
-  }
+  // Drawn even when unchanged: on iOS, Skia's encoder labels any camera's own colour space Display P3.
   const size = orientedSize(sizeOf(picture), orientation);
   const marked = render(size, canvas => {
     canvas.save();
