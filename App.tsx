@@ -2,6 +2,7 @@ import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { SecondTapCover } from './src/component/SecondTap';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { createStore } from './src/store/createStore';
 import { createDevice } from './src/store/device';
@@ -26,6 +27,7 @@ export default function App() {
             <RootNavigator />
           </ViewServicesContext>
         </Provider>
+        <SecondTapCover />
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -112,6 +112,24 @@ test.describe('with photos of frames 1, 2 and 3', () => {
     await expect(page.getByText(EMPTY)).toBeVisible();
   });
 
+  test('a stroke that is drawn while a copy is being saved stays, to be saved too', async ({
+    teacher,
+    page,
+  }) => {
+    await teacher.photos.last().click();
+    await teacher.press('Annotate');
+    await teacher.drag([0.2, 0.3], [0.6, 0.3]);
+    await teacher.failWrites('wait');
+    await teacher.press('Save copy');
+    await teacher.drag([0.2, 0.6], [0.6, 0.6]);
+    await page.evaluate(() => window.letWrite());
+    await expect(teacher.get('status', 'Saved')).toBeVisible();
+    await teacher.press('Save copy');
+    await expect(page.getByText('1 of 5')).toBeVisible();
+    const copy = await teacher.newestPhoto();
+    expect([copy.is(RED, 0.4, 0.3), copy.is(RED, 0.4, 0.6)]).toEqual([true, true]);
+  });
+
   test('Annotate saves a copy, leaves the original, and asks before discarding', async ({
     teacher,
     page,

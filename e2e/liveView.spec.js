@@ -71,6 +71,38 @@ test('a lost camera does not lose a frozen, marked page', async ({ teacher, came
   await expect(teacher.get('tab', 'Wireless')).toBeVisible();
 });
 
+test('a frozen page that is in no photo is asked about, and one that is, is not', async ({
+  teacher,
+  camera,
+  page,
+}) => {
+  await teacher.press('Freeze', 'Cameras');
+  await expect(page.getByRole('dialog')).toContainText('Leave without capturing?');
+  await teacher.confirm('Cancel');
+  camera.stalled = true;
+  await expect(teacher.get('status', 'Reconnecting')).toBeVisible();
+  await teacher.press('Unfreeze');
+  await expect(page.getByRole('dialog')).toContainText('Unfreeze without capturing?');
+  await teacher.confirm('Cancel');
+
+  await teacher.failWrites('wait');
+  await teacher.press('Capture', 'Cameras');
+  await page.evaluate(() => window.letWrite());
+  await expect(teacher.get('tab', 'Wireless')).toBeVisible();
+  expect(await teacher.stored('photos')).toHaveLength(1);
+});
+
+test('Cameras, waiting for a slow capture, asks about a time lapse begun meanwhile', async ({
+  teacher,
+  page,
+}) => {
+  await teacher.failWrites('wait');
+  await teacher.press('Capture', 'Cameras');
+  await teacher.startTimeLapse(60, 5);
+  await page.evaluate(() => window.letWrite());
+  await expect(page.getByRole('dialog')).toContainText('stop the time lapse');
+});
+
 test('the stream and the marks outlast a visit to Gallery', async ({ teacher, camera }) => {
   await teacher.press('Annotate');
   await teacher.drag([0.2, 0.6], [0.6, 0.6]);

@@ -146,6 +146,37 @@ test('a reload interrupts it; its album is deleted with its photos', async ({ te
   expect([await teacher.stored('photos'), await teacher.stored('thumbnails')]).toEqual([[], []]);
 });
 
+test('in an album, a copy, a deleted shot and a failed delete each leave it telling the truth', async ({
+  teacher,
+  page,
+}) => {
+  await teacher.startTimeLapse(1, 3);
+  await teacher.press('Open');
+  await shotsIn(page).nth(1).click();
+  await teacher.press('Annotate');
+  await teacher.drag([0.2, 0.5], [0.8, 0.5]);
+  await teacher.press('Save copy');
+  await expect(teacher.get('status', 'Copy is in All')).toBeVisible();
+  await expect(page.getByText('2 of 3', { exact: true })).toBeVisible();
+  expect((await teacher.records()).at(-1).title).toMatch(/#0002 \(copy\)$/);
+
+  await teacher.press('Delete');
+  await teacher.confirm('Delete');
+  await teacher.press('Album');
+  await expect(teacher.timeLapse).toContainText('3 of 3 shots taken, 0 skipped, 1 deleted');
+
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new Error('Disk error');
+    };
+  });
+  await teacher.press('Delete');
+  await teacher.confirm('Delete photos');
+  await expect(page.getByRole('alert')).toContainText('Delete did not finish');
+  await teacher.press('OK');
+  await expect(shotsIn(page)).toHaveCount(2);
+});
+
 test('Settings give the sheet its defaults, and a value out of range says the range', async ({
   teacher,
   page,

@@ -32,7 +32,8 @@ for (const [id, name] of Object.entries(PROVIDERS)) {
     await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', '100');
 
     const [{ title, id: photoId }] = await teacher.records();
-    expect(cloud[id].files).toMatchObject([{ folder: 'DocCam', name: `${title}.jpg` }]);
+    const fileName = `${id === 'drive' ? title : title.replaceAll(':', '.')}.jpg`;
+    expect(cloud[id].files).toMatchObject([{ folder: 'DocCam', name: fileName }]);
     expect(cloud[id].files[0].bytes.equals(await teacher.readPhoto(`${photoId}.jpg`))).toBe(true);
   });
 
@@ -69,9 +70,94 @@ for (const [id, name] of Object.entries(PROVIDERS)) {
     await expect(teacher.get('group', name)).toContainText('teacher@stand-in.test');
     await teacher.press('Disconnect');
     await expect(teacher.get('group', name)).toContainText('Not connected');
-    await expect.poll(() => cloud[id].signIns.tokens).toEqual([]);
+    expect(await page.evaluate(() => localStorage.length)).toBe(0);
+    await expect.poll(() => cloud[id].signIns.tokens.length).toBe(id === 'drive' ? 2 : 0);
   });
 }
+
+test('the sheet recalls the last account and folder, and tells what became of each photo', async ({
+  teacher,
+  page,
+  cloud,
+}) => {
+  await teacher.capture();
+  await teacher.press('Gallery', 'Select');
+  await page.getByRole('checkbox').first().check();
+  await page.getByRole('checkbox').last().check();
+  await teacher.press('Upload');
+  for (const name of Object.values(PROVIDERS)) {
+    await teacher.signIn(name);
+    await expect(page.getByRole('radio', { name })).toBeChecked();
+  }
+  await teacher.fill({ Folder: 'Year 4/Science' });
+  cloud.faults.push(null, 'full');
+  await teacher.confirm('Upload');
+  await expect(page.getByText('1 of 2 uploaded, 1 failed')).toBeVisible();
+  await expect(page.getByRole('listitem')).toContainText(['is full', 'Year 4_Science']);
+
+  await page.reload();
+  await teacher.press('Open Gallery');
+  await teacher.photos.last().click();
+  await teacher.press('Rename');
+  await teacher.fill({ Title: 'Leaf' });
+  await teacher.confirm('Save');
+  await teacher.press('Upload');
+  await expect(page.getByRole('radio', { name: PROVIDERS.dropbox })).toBeChecked();
+  await expect(teacher.get('textbox', 'Folder')).toHaveValue('Year 4/Science');
+  cloud.filtered = 200;
+  await teacher.confirm('Upload');
+  await expect(page.getByRole('status')).toContainText('web filter');
+  cloud.filtered = null;
+  await expect(page.getByRole('listitem')).toContainText(`as "${cloud.dropbox.files[0].name}"`);
+  expect(cloud.dropbox.files).toHaveLength(1);
+});
+
+test("a waiting upload is out of the next person's sight, but Delete still tells of it", async ({
+  teacher,
+  page,
+  cloud,
+}) => {
+  await teacher.press('Gallery');
+  await teacher.photos.click();
+  await teacher.press('Upload');
+  await teacher.signIn(PROVIDERS.dropbox);
+  await expect(page.getByRole('radio')).toBeChecked();
+  cloud.offline = true;
+  await teacher.confirm('Upload');
+  await teacher.press('Close', 'Gallery', 'Back', 'Settings', 'Disconnect');
+  await teacher.confirm('Disconnect');
+  await expect(page.getByRole('alert')).toContainText('could not be told');
+  cloud.offline = false;
+  await teacher.signIn(PROVIDERS.dropbox, 'Allow', 'next@stand-in.test');
+  await expect(teacher.get('group', PROVIDERS.dropbox)).toContainText('next@');
+  await expect(page.getByRole('alert')).toBeHidden();
+  await expect(page.getByRole('button', { name: /upload/ })).toBeHidden();
+
+  await teacher.press('Back', 'Gallery');
+  await teacher.photos.click();
+  await teacher.press('Delete');
+  await expect(page.getByRole('dialog')).toContainText('still waiting to be uploaded');
+  expect(cloud.dropbox.files).toEqual([]);
+});
+
+test('reconnecting as someone else says that the uploads wait', async ({
+  teacher,
+  page,
+  cloud,
+}) => {
+  await teacher.press('Gallery');
+  await teacher.photos.click();
+  await teacher.press('Upload');
+  await teacher.signIn(PROVIDERS.drive);
+  await expect(page.getByRole('radio')).toBeChecked();
+  cloud.drive.signIns.revokeAll();
+  await teacher.confirm('Upload');
+  await expect(page.getByRole('listitem')).toContainText('Reconnect account');
+  await teacher.signIn(PROVIDERS.drive, 'Allow', 'next@stand-in.test');
+  await expect(page.getByRole('status')).toContainText('different account');
+  await expect(page.getByRole('listitem')).toBeHidden();
+  expect(cloud.drive.files).toEqual([]);
+});
 
 test('a cancelled sign-in changes nothing', async ({ teacher, page }) => {
   await teacher.press('Settings');

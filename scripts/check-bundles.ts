@@ -32,6 +32,9 @@ for (const platform of ['ios', 'android']) {
     /^(preview|testing|e2e|bench)\/|^src\/.*\.web\.ts$/.test(source),
   );
   assert.deepEqual(strays, [], `The ${platform} bundle holds code that is not for tablets.`);
+  // The iPad app does not link it, and importing it there would crash at launch.
+  const hasGoogleSdk = sources.some(source => source.includes('@react-native-google-signin'));
+  assert.equal(hasGoogleSdk, platform === 'android', "Google's SDK is for Android alone.");
 
   execFileSync(HERMESC, ['-O', '-w', '-emit-binary', '-out', `${bundle}.hbc`, bundle], {
     stdio: 'inherit',

@@ -17,6 +17,14 @@ NativeModules.RNCNetInfo = {
 };
 global.XMLHttpRequest = TabletXhr;
 
+// Metro picks the file by platform, where Jest would always take the iPad's.
+jest.mock('../src/store/device/cloud/google', () => ({
+  googleCredentials(...args) {
+    const twin = require('react-native').Platform.OS === 'android' ? '.android' : '';
+    return jest.requireActual(`../src/store/device/cloud/google${twin}`).googleCredentials(...args);
+  },
+}));
+
 jest.mock('react-native-worklets', () => ({
   ...jest.requireActual('react-native-worklets'),
   ...jest.requireActual('./doubles/worklets'),

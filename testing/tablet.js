@@ -16,6 +16,7 @@ import { disposing, imageFromJpeg } from '../src/store/model/images';
 import { createFrameSlot } from '../src/store/model/slot';
 import { tabletDisk } from './doubles/fs';
 import { secrets } from './doubles/keychain';
+import { TabletXhr } from './doubles/networking';
 import { signInSheet } from './doubles/signIn';
 import { usb } from './doubles/visionCamera';
 import { RNZeroconf } from './doubles/zeroconf';
@@ -60,6 +61,7 @@ afterEach(async () => {
   usb.reset();
   secrets.clear();
   signInSheet.reset();
+  TabletXhr.systemError = null;
   jest.restoreAllMocks();
 });
 
@@ -111,7 +113,7 @@ export function newDevice({ cloud, records } = {}) {
     ...device,
     clock,
     fonts,
-    cloud: createCloud(standInHosts(cloud?.url), clock),
+    cloud: createCloud(standInHosts(cloud?.url), { ...device, clock }),
     records: records ?? device.records,
   };
 }
@@ -132,7 +134,8 @@ export async function launch({ device = newDevice(), places = [], opened = true 
     clock: device.clock,
     connection: () => store.getState().connection,
     photos: () => selectPhotos(store.getState()),
-    problem: () => store.getState().gallery.problem,
+    notices: () => store.getState().notices.map(notice => notice.title),
+    problem: () => store.getState().notices.at(-1) ?? null,
     read: async path => new Pixels(await device.files.read(path)),
     reaches: status => eventually(() => expect(app.connection().status).toBe(status)),
     shows: n => eventually(() => expect(pixelsOf(frames.shared.value).number).toBe(n)),
@@ -140,7 +143,7 @@ export async function launch({ device = newDevice(), places = [], opened = true 
       await launching;
       await eventually(() => {
         const { gallery, uploads } = store.getState();
-        expect(uploads.recalled || gallery.status === 'failed').toBe(true);
+        expect(uploads.status !== 'reading' || gallery.status === 'failed').toBe(true);
       });
     },
     async connect(target) {
@@ -157,5 +160,7 @@ export async function launch({ device = newDevice(), places = [], opened = true 
 /** A photo of `numberedJpeg(n)`, saved as a capture is. */
 export function savePhoto(app, n) {
   const value = imageFromJpeg(numberedJpeg(n, 160, 96));
-  return app.dispatch(savePicture({ value, release: () => value.dispose() }, 'live'));
+  return app.dispatch(savePicture({ value, number: n, release: () => value.dispose() }, 'live'));
 }
+
+export const allRecords = async ({ records }) => records.getMany(await records.getAllKeys());

@@ -1,13 +1,25 @@
-import { PROVIDERS } from '../src/store/model/cloud';
-import { connectAccount } from '../src/store/uploads/accounts';
+import { Platform } from 'react-native';
+import { connectAccount, disconnectAccount } from '../src/store/uploads/accounts';
 import { uploadPhotos } from '../src/store/uploads/jobs';
 import { selectJobs } from '../src/store/uploads/uploadsSlice';
+import { signInSheet } from './doubles/signIn';
 import { launch, newDevice, standInCloud } from './tablet';
 import { eventually } from './time';
 
 export const NAMES = { drive: 'Google Drive (stand-in)', dropbox: 'Dropbox (stand-in)' };
 
-export const forEachProvider = describe.each(PROVIDERS);
+/** Drive signs in one way on each platform. */
+export const forEachProvider = (title, tests) =>
+  describe.each([
+    ['drive', 'ios'],
+    ['drive', 'android'],
+    ['dropbox', 'android'],
+  ])(`${title} on %s`, (provider, os) => {
+    beforeEach(() => jest.replaceProperty(Platform, 'OS', os));
+    tests(provider, os);
+  });
+
+export const OTHER = 'next@stand-in.test';
 
 async function open(provider, cloud, records) {
   const app = await launch({ device: newDevice({ cloud, records }) });
@@ -18,6 +30,13 @@ async function open(provider, cloud, records) {
     jobs: () => selectJobs(app.getState()),
     account: () => app.getState().uploads.accounts[provider],
     upload: (photos, folder = 'DocCam') => app.dispatch(uploadPhotos(photos, provider, folder)),
+    holdup: () => app.getState().uploads.holdups[provider]?.trouble,
+    /** Disconnects whoever is connected, and connects this person. */
+    async handOver(email) {
+      await app.dispatch(disconnectAccount(provider));
+      signInSheet.email = email;
+      await app.dispatch(connectAccount(provider));
+    },
     attempts: () => cloud.calls.filter(call => remote.uploadRoutes.includes(call)).length,
     /** The app that was running is left with a clock that stands still. */
     restart: () => open(provider, cloud, app.device.records),

@@ -5,7 +5,7 @@ export const CLIENT_ID = 'stand-in';
 export const TEACHER = 'teacher@stand-in.test';
 
 const REDIRECTS =
-  /^(com\.doccam\.capture:\/\/signed-in|http:\/\/(127\.0\.0\.1|localhost):\d+\/preview\/signed-in)$/;
+  /^(com\.doccam\.capture:\/\/?signed-in|http:\/\/(127\.0\.0\.1|localhost):\d+\/preview\/signed-in)$/;
 
 interface Grant {
   email: string;
@@ -19,7 +19,8 @@ export class SignIns {
   private readonly refreshTokens = new Map<string, Grant>();
   private readonly accessTokens = new Map<string, Grant>();
 
-  constructor(private readonly name: string) {}
+  /** `offlineParameter` is what this provider calls the request for a refresh token. */
+  constructor(private readonly name: string, private readonly offlineParameter: string) {}
 
   /** Every token given out that still works. */
   get tokens(): string[] {
@@ -88,7 +89,8 @@ export class SignIns {
     const isRefresh = form.get('grant_type') === 'refresh_token';
     const refreshToken = isRefresh ? form.get('refresh_token')! : this.redeem(form);
     const accessToken = this.accessFor(refreshToken) ?? refuse(400, { error: 'invalid_grant' });
-    const tokens = { access_token: accessToken, token_type: 'bearer', expires_in: 14400 };
+    const scope = this.refreshTokens.get(refreshToken)!.scopes.join(' ');
+    const tokens = { access_token: accessToken, token_type: 'bearer', expires_in: 14400, scope };
     return { body: isRefresh ? tokens : { ...tokens, refresh_token: refreshToken } };
   };
 
@@ -124,7 +126,7 @@ export class SignIns {
       form.get('grant_type') !== 'authorization_code' ||
       asked?.get('code_challenge') !== challenge ||
       asked.get('redirect_uri') !== form.get('redirect_uri') ||
-      asked.get('token_access_type') !== 'offline'
+      asked.get(this.offlineParameter) !== 'offline'
     ) {
       refuse(400, { error: 'invalid_grant' });
     }

@@ -3,7 +3,8 @@ import type { StandIn } from './standIn';
 
 const SWITCHES: Record<string, (cloud: StandIn) => void> = {
   'Go offline': cloud => (cloud.offline = true),
-  'Go online': cloud => (cloud.offline = false),
+  'Go behind a web filter': cloud => (cloud.filtered = 200),
+  'Go online': cloud => Object.assign(cloud, { offline: false, filtered: null }),
   'Fail the next upload with 503, twice': cloud => cloud.faults.push('503', '503'),
   'Be full for the next upload': cloud => cloud.faults.push('full'),
   'Revoke every sign-in': cloud =>
@@ -26,7 +27,9 @@ export const controlRoutes = (cloud: StandIn): Routes => ({
     );
     return page(
       'Stand-in cloud',
-      `<p>It is ${cloud.offline ? 'offline' : 'online'}. Files are kept until the demo stops.</p>
+      `<p>It is ${
+        cloud.offline ? 'offline' : cloud.filtered ? 'filtered' : 'online'
+      }. Files are kept until the demo stops.</p>
       <form method=post>${buttons.join(' ')}</form>${lists.join('')}`,
     );
   },

@@ -14,8 +14,8 @@ export interface ProviderStandIn {
   readonly routes: Routes;
   /** The routes that carry a file's bytes. */
   readonly uploadRoutes: string[];
-  /** How this provider words each refusal. */
-  readonly refusals: Record<'busy' | 'full', Reply>;
+  /** How this provider words each refusal. `contended` is "wait" under another status than 429. */
+  readonly refusals: Record<'busy' | 'full' | 'contended', Reply>;
   /** Those that are not in the trash. */
   readonly files: StoredFile[];
 }

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { radius, size, space, STRIP_TEXT_SCALE, themed } from '../theme';
+import { radius, size, space, STRIP_TEXT_SCALE, themed, useRoom } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Label } from './Label';
 import { useAnnouncement } from './useAnnouncement';
@@ -13,6 +13,7 @@ interface Props {
 /** A state, shown on a strip and announced. */
 export function Badge({ label, icon, lit }: Props) {
   const styles = useStyles();
+  const { wide } = useRoom();
   const ink = lit ? 'onSignal' : 'onStrip';
   useAnnouncement(label);
   return (
@@ -20,10 +21,10 @@ export function Badge({ label, icon, lit }: Props) {
       role="status"
       aria-live="polite"
       aria-label={label}
-      style={[styles.badge, lit && styles.lit]}
+      style={[styles.badge, !wide && styles.tight, lit && styles.lit]}
     >
       <Icon name={icon} color={ink} size="small" />
-      <Label kind="label" color={ink} maxFontSizeMultiplier={STRIP_TEXT_SCALE}>
+      <Label kind={wide ? 'label' : 'caption'} color={ink} maxFontSizeMultiplier={STRIP_TEXT_SCALE}>
         {label}
       </Label>
     </View>
@@ -40,6 +41,7 @@ const useStyles = themed(colors =>
       paddingHorizontal: space.small + space.hair,
       borderRadius: radius.block,
     },
+    tight: { gap: space.hair, paddingHorizontal: space.small },
     lit: { backgroundColor: colors.signal },
   }),
 );

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { radius, space, STRIP_TEXT_SCALE, useColors, type ColorName } from '../theme';
+import { radius, space, STRIP_TEXT_SCALE, useColors, useRoom, type ColorName } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Label } from './Label';
 import { Touchable } from './Touchable';
@@ -18,22 +18,31 @@ export interface ButtonProps {
   icon?: IconName;
   tone?: keyof typeof TONES;
   disabled?: boolean;
+  /** To leave room for a title in a small window. Screen readers still get the label. */
+  iconOnly?: boolean;
 }
 
-export function Button({ label, onPress, icon, tone = 'main', disabled }: ButtonProps) {
+export function Button({ label, onPress, icon, tone = 'main', disabled, iconOnly }: ButtonProps) {
   const [fill, ink] = TONES[tone];
   const backgroundColor = useColors()[fill];
+  const { compact } = useRoom();
   return (
     <Touchable
       name={label}
       onPress={onPress}
       disabled={disabled}
-      style={[styles.pill, { backgroundColor }]}
+      style={[
+        styles.pill,
+        !iconOnly && (compact ? styles.snug : styles.roomy),
+        { backgroundColor },
+      ]}
     >
       {icon && <Icon name={icon} color={ink} />}
-      <Label kind="label" color={ink} maxFontSizeMultiplier={STRIP_TEXT_SCALE}>
-        {label}
-      </Label>
+      {!iconOnly && (
+        <Label kind="label" color={ink} maxFontSizeMultiplier={STRIP_TEXT_SCALE}>
+          {label}
+        </Label>
+      )}
     </Touchable>
   );
 }
@@ -44,7 +53,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.small,
-    paddingHorizontal: space.medium + space.hair,
     borderRadius: radius.pill,
   },
+  roomy: { paddingHorizontal: space.medium + space.hair },
+  snug: { paddingHorizontal: space.medium - space.hair },
 });

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { space, size } from '../theme';
+import { space, size, useRoom } from '../theme';
 
 /** A screen's or a sheet's form: one column that scrolls, and stays clear of the keyboard. */
 export function Column({ children }: { children: ReactNode }) {
+  const { compact } = useRoom();
   return (
     <ScrollView
-      contentContainerStyle={styles.column}
+      contentContainerStyle={[styles.column, compact && styles.tight]}
       keyboardShouldPersistTaps="handled"
       automaticallyAdjustKeyboardInsets
     >
@@ -23,4 +24,5 @@ const styles = StyleSheet.create({
     gap: space.large,
     padding: space.large,
   },
+  tight: { gap: space.medium, padding: space.medium },
 });

@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
-import { radius, size, space, themed } from '../theme';
+import { radius, size, space, themed, useRoom } from '../theme';
 import { Button, type ButtonProps } from './Button';
 import { Label } from './Label';
+import { SecondTapCover } from './SecondTap';
 
 interface Props {
   title: string;
   message?: string;
+  /** What going ahead would cost besides. */
+  warning?: string;
   confirm: ButtonProps;
   /** A milder way to go ahead. */
   other?: ButtonProps;
@@ -15,8 +18,9 @@ interface Props {
 }
 
 /** Sits high on the screen, where the keyboard cannot cover it. */
-export function Dialog({ title, message, confirm, other, onCancel, children }: Props) {
+export function Dialog({ title, message, warning, confirm, other, onCancel, children }: Props) {
   const styles = useStyles();
+  const { short } = useRoom();
   return (
     <Modal
       transparent
@@ -26,7 +30,7 @@ export function Dialog({ title, message, confirm, other, onCancel, children }: P
     >
       <ScrollView
         style={styles.scrim}
-        contentContainerStyle={styles.placement}
+        contentContainerStyle={[styles.placement, !short && styles.belowHeader]}
         keyboardShouldPersistTaps="always"
       >
         <View style={styles.dialog}>
@@ -34,6 +38,11 @@ export function Dialog({ title, message, confirm, other, onCancel, children }: P
             {title}
           </Label>
           {message ? <Label>{message}</Label> : null}
+          {warning ? (
+            <Label kind="label" color="danger">
+              {warning}
+            </Label>
+          ) : null}
           {children}
           <View style={styles.buttons}>
             <Button label="Cancel" tone="plain" onPress={onCancel} />
@@ -42,6 +51,7 @@ export function Dialog({ title, message, confirm, other, onCancel, children }: P
           </View>
         </View>
       </ScrollView>
+      <SecondTapCover />
     </Modal>
   );
 }
@@ -51,9 +61,9 @@ const useStyles = themed(colors =>
     scrim: { flex: 1, backgroundColor: colors.scrim },
     placement: {
       alignItems: 'center',
-      padding: space.large,
-      paddingTop: size.header + space.large,
+      padding: space.medium,
     },
+    belowHeader: { paddingTop: size.header + space.large },
     dialog: {
       width: '100%',
       maxWidth: size.dialog,

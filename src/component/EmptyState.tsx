@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { size, space, useColors } from '../theme';
+import { size, space, useColors, useRoom } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Label } from './Label';
 
@@ -13,10 +13,11 @@ interface Props {
 
 export function EmptyState({ icon, message, children }: Props) {
   const colors = useColors();
+  const { compact } = useRoom();
   return (
-    <View style={styles.empty}>
+    <View style={[styles.empty, compact && styles.tight]}>
       {icon ? (
-        <Icon name={icon} color="action" size="huge" />
+        <Icon name={icon} color="action" size={compact ? 'large' : 'huge'} />
       ) : (
         <ActivityIndicator aria-hidden size="large" color={colors.action} />
       )}
@@ -36,5 +37,6 @@ const styles = StyleSheet.create({
     gap: space.large,
     padding: space.wide,
   },
+  tight: { gap: space.small, padding: space.medium },
   message: { maxWidth: size.dialog, textAlign: 'center' },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { radius, size, space, themed } from '../theme';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { radius, size, space, themed, useRoom } from '../theme';
 import { Icon } from './Icon';
 import { Label } from './Label';
 import { useAnnouncement } from './useAnnouncement';
@@ -14,12 +14,13 @@ interface Props {
 
 export function Notice({ title, detail, children }: Props) {
   const styles = useStyles();
+  const { compact } = useRoom();
   useAnnouncement(title);
   return (
-    <View role="alert" aria-live="assertive" style={styles.notice}>
-      <Icon name="alert" color="danger" size="large" />
+    <View role="alert" aria-live="assertive" style={[styles.notice, compact && styles.tight]}>
+      {!compact && <Icon name="alert" color="danger" size="large" />}
       <View style={styles.words}>
-        <Label kind="heading" color="danger">
+        <Label kind={compact ? 'label' : 'heading'} color="danger">
           {title}
         </Label>
         <Label>{detail}</Label>
@@ -31,7 +32,22 @@ export function Notice({ title, detail, children }: Props) {
 
 /** Floats notices over the top of a picture or a grid, which therefore does not jump. */
 export function NoticeLayer({ children }: { children: ReactNode }) {
-  return <View style={useStyles().layer}>{children}</View>;
+  const styles = useStyles();
+  return (
+    <View style={styles.layer}>
+      <NoticeList>{children}</NoticeList>
+    </View>
+  );
+}
+
+/** As tall as its notices, and scrolls where there is less room than that. */
+export function NoticeList({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <ScrollView style={styles.list} contentContainerStyle={styles.items}>
+      {children}
+    </ScrollView>
+  );
 }
 
 const useStyles = themed(colors =>
@@ -40,7 +56,9 @@ const useStyles = themed(colors =>
       width: '100%',
       maxWidth: size.column,
       flexDirection: 'row',
+      flexWrap: 'wrap',
       alignItems: 'center',
+      justifyContent: 'flex-end',
       gap: space.medium,
       padding: space.medium,
       borderRadius: radius.block,
@@ -48,15 +66,14 @@ const useStyles = themed(colors =>
       borderColor: colors.danger,
       backgroundColor: colors.ground,
     },
-    words: { flex: 1, gap: space.hair },
+    tight: { gap: space.small, padding: space.small + space.hair },
+    words: { flex: 1, minWidth: size.words, gap: space.hair },
     layer: {
       position: 'absolute',
-      top: space.medium,
-      left: space.medium,
-      right: space.medium,
-      alignItems: 'center',
-      gap: space.small,
+      inset: space.small,
       pointerEvents: 'box-none',
     },
+    list: { flexGrow: 0, width: '100%', maxWidth: size.column, alignSelf: 'center' },
+    items: { gap: space.small },
   }),
 );

@@ -1,31 +1,41 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { size, space, STRIP_TEXT_SCALE, themed } from '../theme';
+import { size, space, STRIP_TEXT_SCALE, themed, useRoom } from '../theme';
+import { Button } from './Button';
 import { Label } from './Label';
 
 interface Props {
   header: ReactNode;
+  /** Follows the header, or takes a row under it in a narrow window. */
+  status?: ReactNode;
+  /** At the far end of the header. */
+  actions?: ReactNode;
   /** Along the right edge in landscape, along the bottom in portrait. */
   toolbar?: ReactNode;
   children: ReactNode;
 }
 
 /** The frame of every screen: opaque strips around the content, clear of the system's bars. */
-export function Screen({ header, toolbar, children }: Props) {
+export function Screen({ header, status, actions, toolbar, children }: Props) {
   const styles = useStyles();
-  const { width, height } = useWindowDimensions();
+  const { narrow, compact, landscape } = useRoom();
   const { top, right, bottom, left } = useSafeAreaInsets();
-  const landscape = width > height;
   const insets = { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left };
+  const tight = compact && (landscape ? styles.tightColumn : styles.tightRows);
   return (
     <View style={[styles.screen, landscape && styles.across, insets]}>
       <View style={styles.main}>
-        <View style={styles.header}>{header}</View>
+        <View style={[styles.header, compact && styles.tightHeader]}>
+          {header}
+          {!narrow && status}
+          {actions}
+        </View>
+        {narrow && status ? <View style={styles.status}>{status}</View> : null}
         <View style={styles.content}>{children}</View>
       </View>
       {toolbar ? (
-        <View role="toolbar" style={[styles.toolbar, !landscape && styles.across]}>
+        <View role="toolbar" style={[styles.toolbar, !landscape && styles.across, tight]}>
           {toolbar}
         </View>
       ) : null}
@@ -33,14 +43,27 @@ export function Screen({ header, toolbar, children }: Props) {
   );
 }
 
+export function BackButton({ label = 'Back', onPress }: { label?: string; onPress(): void }) {
+  return (
+    <Button
+      iconOnly={!useRoom().wide}
+      label={label}
+      tone="strip"
+      icon="arrow-left"
+      onPress={onPress}
+    />
+  );
+}
+
 /** Takes the header's spare room. */
 export function ScreenTitle({ children }: { children: string }) {
+  const { wide } = useRoom();
   return (
     <Label
       role="heading"
-      kind="heading"
+      kind={wide ? 'heading' : 'label'}
       color="onStrip"
-      numberOfLines={1}
+      numberOfLines={2}
       maxFontSizeMultiplier={STRIP_TEXT_SCALE}
       style={useStyles().title}
     >
@@ -61,6 +84,19 @@ const useStyles = themed(colors =>
       gap: space.small,
       paddingHorizontal: space.medium,
     },
+    tightHeader: {
+      height: size.field + space.hair,
+      gap: space.hair,
+      paddingHorizontal: space.small,
+    },
+    status: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: space.hair,
+      paddingBottom: space.hair,
+    },
     title: { flex: 1, marginHorizontal: space.small },
     content: { flex: 1, backgroundColor: colors.ground, overflow: 'hidden' },
     toolbar: {
@@ -69,5 +105,7 @@ const useStyles = themed(colors =>
       gap: space.small,
       padding: space.small,
     },
+    tightColumn: { gap: 0, padding: space.hair },
+    tightRows: { flexWrap: 'wrap', gap: space.hair, padding: space.hair },
   }),
 );

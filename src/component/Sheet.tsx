@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radius, size, space, themed } from '../theme';
+import { radius, size, space, themed, useRoom } from '../theme';
 import { Button } from './Button';
 import { ScreenTitle } from './Screen';
 
@@ -15,10 +15,22 @@ interface Props {
 /** A card over the screen beneath. It hangs from the top, clear of the keyboard. */
 export function Sheet({ title, onClose, children }: Props) {
   const styles = useStyles();
+  const { compact } = useRoom();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <View style={[styles.scrim, { paddingTop: top, paddingBottom: bottom }]}>
-      <View role="dialog" aria-modal aria-label={title} style={styles.card}>
+    <View
+      style={[
+        styles.scrim,
+        compact && styles.tightScrim,
+        { paddingTop: top, paddingBottom: bottom },
+      ]}
+    >
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        style={[styles.card, compact && styles.tightCard]}
+      >
         <View style={styles.header}>
           <ScreenTitle>{title}</ScreenTitle>
           <Button label="Close" tone="strip" icon="close" onPress={onClose} />
@@ -37,6 +49,8 @@ const useStyles = themed(colors =>
       paddingHorizontal: space.medium,
       backgroundColor: colors.scrim,
     },
+    tightScrim: { paddingHorizontal: space.small },
+    tightCard: { marginVertical: space.small },
     card: {
       flexShrink: 1,
       width: '100%',

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { radius, size, space, themed } from '../theme';
+import { radius, size, space, themed, useRoom } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Label } from './Label';
 import { Touchable } from './Touchable';
@@ -12,6 +12,7 @@ interface Props<Key> {
 
 export function Tabs<Key extends string>({ tabs, selected, onSelect }: Props<Key>) {
   const styles = useStyles();
+  const { compact } = useRoom();
   return (
     <View role="tablist" style={styles.tabs}>
       {tabs.map(({ key, label, icon }) => {
@@ -24,10 +25,10 @@ export function Tabs<Key extends string>({ tabs, selected, onSelect }: Props<Key
             name={label}
             aria-selected={chosen}
             onPress={() => onSelect(key)}
-            style={[styles.tab, chosen && styles.chosen]}
+            style={[styles.tab, compact && styles.tight, chosen && styles.chosen]}
           >
-            <Icon name={icon} color={ink} size="large" />
-            <Label kind="heading" color={ink}>
+            <Icon name={icon} color={ink} size={compact ? 'medium' : 'large'} />
+            <Label kind={compact ? 'label' : 'heading'} color={ink}>
               {label}
             </Label>
           </Touchable>
@@ -49,6 +50,7 @@ const useStyles = themed(colors =>
       gap: space.medium,
       borderRadius: radius.pill,
     },
+    tight: { minHeight: size.target, gap: space.small },
     chosen: { backgroundColor: colors.action },
   }),
 );

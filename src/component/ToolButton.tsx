@@ -1,6 +1,6 @@
 import type { PressableProps } from 'react-native';
 import { StyleSheet } from 'react-native';
-import { radius, size, space, STRIP_TEXT_SCALE, useColors } from '../theme';
+import { radius, size, space, STRIP_TEXT_SCALE, useColors, useRoom } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Label } from './Label';
 import { Touchable } from './Touchable';
@@ -15,22 +15,29 @@ interface Props extends Pick<PressableProps, 'role' | 'aria-checked' | 'aria-exp
   main?: boolean;
   small?: boolean;
   disabled?: boolean;
+  repeats?: boolean;
 }
 
 /** A pictogram over its word, for strips. */
 export function ToolButton({ label, icon, lit, main, small, ...touchable }: Props) {
   const colors = useColors();
+  const { compact, landscape } = useRoom();
+  const large = !compact ? styles.large : landscape ? styles.stacked : styles.third;
   const fill = lit ? colors.signal : main ? colors.key : undefined;
   const ink = lit ? 'onSignal' : main ? 'onKey' : 'onStrip';
   return (
     <Touchable
       {...touchable}
       name={label}
-      style={[styles.tool, small ? styles.small : styles.large, { backgroundColor: fill }]}
+      style={[
+        styles.tool,
+        small ? (compact ? styles.smallest : styles.small) : large,
+        { backgroundColor: fill },
+      ]}
     >
-      <Icon name={icon} color={ink} size={small ? 'medium' : 'large'} />
+      <Icon name={icon} color={ink} size={small || compact ? 'medium' : 'large'} />
       <Label
-        kind="caption"
+        kind={small && compact ? 'fine' : 'caption'}
         color={ink}
         numberOfLines={1}
         adjustsFontSizeToFit
@@ -45,5 +52,10 @@ export function ToolButton({ label, icon, lit, main, small, ...touchable }: Prop
 const styles = StyleSheet.create({
   tool: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.key },
   large: { flexShrink: 1, width: size.toolWidth, height: size.toolHeight, gap: space.hair },
+  /** Six fit down a phone's side. */
+  stacked: { width: size.toolWidth, height: size.field },
+  /** Three to a row, so that a phone's width cuts no word. */
+  third: { width: '31%', height: size.field },
+  smallest: { height: size.target },
   small: { minWidth: size.field + space.small, height: size.field, paddingHorizontal: space.hair },
 });

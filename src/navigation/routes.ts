@@ -9,9 +9,9 @@ export type Routes = {
   Gallery: undefined;
   Album: { albumId: string };
   Player: { albumId: string };
-  /** With an album, swipes stay within it. */
-  PhotoViewer: { photoId: string; albumId?: string };
-  AnnotateCopy: { photoId: string };
+  /** With an album, swipes stay within it. `copyId` is a copy that has just been saved outside it. */
+  PhotoViewer: { photoId: string; albumId?: string; copyId?: string };
+  AnnotateCopy: { photoId: string; albumId?: string };
   Settings: undefined;
   // A route whose name ends in Sheet leaves the screen beneath it showing.
   TimeLapseSheet: undefined;

@@ -8,6 +8,7 @@ import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { albumDeleteRequested } from '../store/timelapse/timeLapseSlice';
 import { PhotoBrowser } from './shared/PhotoBrowser';
 import { AlbumBar } from './shared/TimeLapseBar';
+import { useUnsentWarning } from './shared/useUnsentWarning';
 import { counted } from './shared/words';
 
 export function Album({
@@ -19,8 +20,9 @@ export function Album({
   const dispatch = useAppDispatch();
   const album = useAppSelector(state => selectAlbum(state, albumId));
   const shots = useAppSelector(state => selectShots(state, albumId));
-  const [stage, setStage] = useState<'showing' | 'asking' | 'deleting'>('showing');
-  const failed = useAppSelector(state => state.gallery.problem !== null);
+  const deleting = useAppSelector(state => state.timeLapse.deleting.includes(albumId));
+  const { known, warning } = useUnsentWarning(shots);
+  const [asking, setAsking] = useState(false);
 
   useEffect(() => {
     if (!album) {
@@ -33,10 +35,9 @@ export function Album({
   }
 
   const remove = (withPhotos: boolean) => () => {
-    setStage('deleting');
+    setAsking(false);
     dispatch(albumDeleteRequested({ id: albumId, withPhotos }));
   };
-  const deleting = stage === 'deleting' && !failed;
   const disabled = shots.length === 0 || deleting;
   const question = [
     album.state === 'running' && 'The time lapse stops first.',
@@ -68,7 +69,7 @@ export function Album({
             label="Delete"
             icon="delete"
             disabled={deleting}
-            onPress={() => setStage('asking')}
+            onPress={() => setAsking(true)}
           />
         </>
       }
@@ -80,18 +81,20 @@ export function Album({
         )
       }
     >
-      <AlbumBar album={album} shots={shots.length} />
-      {stage === 'asking' && (
+      <AlbumBar album={album} kept={shots.length} />
+      {asking && (
         <Dialog
           title="Delete this album?"
           message={question.filter(Boolean).join(' ')}
+          warning={warning}
           other={shots.length > 0 ? { label: 'Keep photos', onPress: remove(false) } : undefined}
           confirm={{
             label: shots.length > 0 ? 'Delete photos' : 'Delete',
             tone: 'danger',
+            disabled: !known,
             onPress: remove(shots.length > 0),
           }}
-          onCancel={() => setStage('showing')}
+          onCancel={() => setAsking(false)}
         />
       )}
     </PhotoBrowser>

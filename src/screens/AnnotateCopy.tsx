@@ -1,37 +1,46 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
-import { Button } from '../component/Button';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Dialog } from '../component/Dialog';
 import { NoticeLayer } from '../component/Notice';
-import { Screen, ScreenTitle } from '../component/Screen';
+import { BackButton, Screen, ScreenTitle } from '../component/Screen';
 import { ToolButton } from '../component/ToolButton';
 import type { ScreenProps } from '../navigation/routes';
-import { savePicture } from '../store/gallery/capture';
+import { saveCopy } from '../store/gallery/capture';
 import { selectPhoto } from '../store/gallery/gallerySlice';
 import { usePhotoPicture } from '../store/gallery/hooks';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { boardDiscarded, selectMarks } from '../store/marks/marksSlice';
+import { boardDiscarded, selectMarksUnsaved, typingEnded } from '../store/marks/marksSlice';
+import type { Photo } from '../store/model/photos/photo';
 import { MarkedStage, TextEntry, useIsTyping } from './shared/annotation';
-import { GalleryNotice } from './shared/GalleryNotice';
+import { Notices } from './shared/Notices';
+import { SavedCard } from './shared/SavedCard';
 import { UnreadablePhoto } from './shared/UnreadablePhoto';
 
 export function AnnotateCopy({ navigation, route }: ScreenProps<'AnnotateCopy'>) {
+  const { photoId, albumId } = route.params;
   const dispatch = useAppDispatch();
-  const original = useAppSelector(state => selectPhoto(state, route.params.photoId));
-  const marked = useAppSelector(state => selectMarks(state, 'copy').length > 0);
+  const original = useAppSelector(state => selectPhoto(state, photoId));
+  const unsaved = useAppSelector(state => selectMarksUnsaved(state, 'copy'));
   const typing = useIsTyping('copy');
   const { slot, error } = usePhotoPicture(original?.fileUri ?? '');
+  const [marking, setMarking] = useState(false);
   const [saving, setSaving] = useState(false);
-  const [copyId, setCopyId] = useState<string>();
+  const [copy, setCopy] = useState<Photo | null>(null);
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(marked && !copyId, ({ data }) => setLeaving(data.action));
+  usePreventRemove(unsaved, ({ data }) => setLeaving(data.action));
 
-  useEffect(() => {
-    if (copyId) {
-      navigation.popTo('PhotoViewer', { photoId: copyId });
+  // Marks that were made during the save are not in the copy, so the screen stays open with them.
+  const finish = useEffectEvent(({ id }: Photo) => {
+    if (!unsaved && !marking && !typing) {
+      navigation.popTo('PhotoViewer', albumId ? { photoId, albumId, copyId: id } : { photoId: id });
     }
-  }, [copyId, navigation]);
+  });
+  useEffect(() => {
+    if (copy) {
+      finish(copy);
+    }
+  }, [copy]);
 
   useEffect(
     () => () => {
@@ -41,11 +50,11 @@ export function AnnotateCopy({ navigation, route }: ScreenProps<'AnnotateCopy'>)
   );
 
   const save = async () => {
-    const picture = slot.hold();
+    const picture = original && slot.hold();
     if (picture) {
+      dispatch(typingEnded({ board: 'copy' }));
       setSaving(true);
-      const copy = await dispatch(savePicture(picture, 'copy', original?.sourceCameraId));
-      setCopyId(copy?.id);
+      setCopy(await dispatch(saveCopy(picture, original)));
       setSaving(false);
     }
   };
@@ -57,7 +66,7 @@ export function AnnotateCopy({ navigation, route }: ScreenProps<'AnnotateCopy'>)
           <TextEntry board="copy" />
         ) : (
           <>
-            <Button label="Back" tone="strip" icon="arrow-left" onPress={navigation.goBack} />
+            <BackButton onPress={navigation.goBack} />
             <ScreenTitle>{`Copy of ${original?.title ?? ''}`}</ScreenTitle>
           </>
         )
@@ -67,21 +76,32 @@ export function AnnotateCopy({ navigation, route }: ScreenProps<'AnnotateCopy'>)
           main
           label="Save copy"
           icon="content-save"
-          disabled={!marked || saving}
+          disabled={!unsaved || saving}
           onPress={save}
         />
       }
     >
-      <MarkedStage board="copy" name="Photo copy" picture={slot.shared} annotating>
+      <MarkedStage
+        board="copy"
+        name="Photo copy"
+        picture={slot.shared}
+        annotating
+        onMarking={setMarking}
+      >
+        {copy && <SavedCard key={copy.id} photo={copy} />}
         <NoticeLayer>
           <UnreadablePhoto error={error} />
-          <GalleryNotice />
+          <Notices />
         </NoticeLayer>
       </MarkedStage>
       {leaving && (
         <Dialog
           title="Discard your marks?"
-          message="This copy has not been saved."
+          message={
+            copy
+              ? 'Those made since the last save are in no copy.'
+              : 'This copy has not been saved.'
+          }
           confirm={{
             label: 'Discard',
             tone: 'danger',

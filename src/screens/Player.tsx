@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../component/Button';
 import { Label } from '../component/Label';
 import { NoticeLayer } from '../component/Notice';
-import { Screen, ScreenTitle } from '../component/Screen';
+import { BackButton, Screen, ScreenTitle } from '../component/Screen';
 import { Stage } from '../component/stage/Stage';
 import { ToolButton } from '../component/ToolButton';
 import { Touchable } from '../component/Touchable';
@@ -56,7 +55,7 @@ export function Player({
     <Screen
       header={
         <>
-          <Button label="Back" tone="strip" icon="arrow-left" onPress={navigation.goBack} />
+          <BackButton onPress={navigation.goBack} />
           <ScreenTitle>{title}</ScreenTitle>
           <Label {...onStrip} style={styles.position}>
             {Math.max(0, index) + 1} of {shots.length}

@@ -6,11 +6,12 @@ import { LabelledField } from '../component/LabelledField';
 import { Notice } from '../component/Notice';
 import { Sheet } from '../component/Sheet';
 import type { ScreenProps } from '../navigation/routes';
-import { selectAlbum, type GalleryProblem } from '../store/gallery/gallerySlice';
+import { selectAlbum } from '../store/gallery/gallerySlice';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { parseWholeNumber, type Range } from '../store/model/numbers';
 import { DURATION_MINUTES, INTERVAL_SECONDS, SHOT_COUNT } from '../store/model/photos/album';
-import { startTimeLapse } from '../store/timelapse/run';
+import type { Problem } from '../store/notices/noticesSlice';
+import { NO_LIVE_PICTURE, startTimeLapse } from '../store/timelapse/run';
 import { AlbumBar } from './shared/TimeLapseBar';
 import { rangeWords, STOP_CONDITIONS } from './shared/words';
 
@@ -34,7 +35,11 @@ function PlanForm({ onStarted }: { onStarted(): void }) {
   const duration = useNumberField('Duration', DURATION_MINUTES, 'minutes', 10);
   const limit = stop === 'count' ? count : duration;
   const [tried, setTried] = useState(false);
-  const [problem, setProblem] = useState<GalleryProblem | null>(null);
+  const [problem, setProblem] = useState<Problem | null>(null);
+  const live = useAppSelector(state => state.connection.status === 'connected');
+  if (live && problem === NO_LIVE_PICTURE) {
+    setProblem(null);
+  }
 
   const start = async () => {
     setTried(true);
@@ -74,11 +79,7 @@ export function TimeLapseSheet({ navigation }: ScreenProps<'TimeLapseSheet'>) {
   const close = () => navigation.popTo('Camera');
   return (
     <Sheet title="Time Lapse" onClose={close}>
-      {running ? (
-        <AlbumBar album={running} shots={running.shotCount} />
-      ) : (
-        <PlanForm onStarted={close} />
-      )}
+      {running ? <AlbumBar album={running} /> : <PlanForm onStarted={close} />}
     </Sheet>
   );
 }

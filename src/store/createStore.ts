@@ -4,12 +4,16 @@ import { connectionSlice } from './camera/connectionSlice';
 import { listenToCamera } from './camera/listeners';
 import { orientationSlice } from './camera/orientationSlice';
 import { WirelessStreams } from './camera/wirelessStreams';
+import { StoredFormat } from './format/StoredFormat';
 import { gallerySlice } from './gallery/gallerySlice';
 import { Library } from './gallery/library';
+import { listenToGallery } from './gallery/listeners';
+import { SaveQueue } from './gallery/SaveQueue';
 import { marksSlice } from './marks/marksSlice';
 import type { Device } from './model/adapters';
 import type { FrameSlot } from './model/slot';
 import { USUAL_PLACES } from './model/stream/places';
+import { noticesSlice } from './notices/noticesSlice';
 import { settingsSlice } from './settings/settingsSlice';
 import { listenToTimeLapse } from './timelapse/listeners';
 import { timeLapseSlice } from './timelapse/timeLapseSlice';
@@ -22,6 +26,7 @@ export const reducer = combineSlices(
   connectionSlice,
   gallerySlice,
   marksSlice,
+  noticesSlice,
   orientationSlice,
   settingsSlice,
   timeLapseSlice,
@@ -29,14 +34,18 @@ export const reducer = combineSlices(
 );
 
 export function createStore(device: Device, frames: FrameSlot, places = USUAL_PLACES) {
+  const format = new StoredFormat(device);
+  const guarded = { ...device, format, records: format.records };
   const services: Services = {
-    ...device,
+    ...guarded,
     frames,
-    library: new Library(device),
+    library: new Library(guarded),
+    saves: new SaveQueue(),
     streams: new WirelessStreams(device, places),
   };
   const listeners = createListenerMiddleware<RootState, AppDispatch, Services>({ extra: services });
   listenToCamera(listeners.startListening);
+  listenToGallery(listeners.startListening);
   listenToTimeLapse(listeners.startListening);
   listenToUploads(listeners.startListening);
   return configureStore({

@@ -6,14 +6,18 @@ import type {
 } from '@reduxjs/toolkit';
 import type { WirelessStreams } from './camera/wirelessStreams';
 import type { reducer } from './createStore';
+import type { StoredFormat } from './format/StoredFormat';
 import type { Library } from './gallery/library';
+import type { SaveQueue } from './gallery/SaveQueue';
 import type { Device } from './model/adapters';
 import type { FrameSlot } from './model/slot';
 
 /** What thunks and listeners are given. */
 export interface Services extends Device {
+  format: StoredFormat;
   frames: FrameSlot;
   library: Library;
+  saves: SaveQueue;
   streams: WirelessStreams;
 }
 

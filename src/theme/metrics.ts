@@ -8,14 +8,18 @@ export const size = {
   target: 48,
   field: 56,
   header: 68,
-  toolWidth: 88,
+  toolWidth: 96,
   toolHeight: 76,
   badge: 36,
   swatch: 30,
   outline: 2,
   ring: 4,
   column: 760,
-  narrowWindow: 600,
+  narrowWindow: 700,
+  wideWindow: 900,
+  shortWindow: 560,
+  /** Words beside a button get this much, or else a line of their own. */
+  words: 176,
   dialog: 520,
   sheet: 640,
   tile: 240,
@@ -32,6 +36,7 @@ export const type = {
   label: { fontSize: 17, fontWeight: '700' },
   body: { fontSize: 17, lineHeight: 24 },
   caption: { fontSize: 14, fontWeight: '700' },
+  fine: { fontSize: 12, fontWeight: '700' },
   field: { fontSize: 20, fontWeight: '600' },
 } satisfies Record<string, TextStyle>;
 

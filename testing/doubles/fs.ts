@@ -31,6 +31,9 @@ export const mkdir: typeof Library.mkdir = async folder => {
 export const readFile: typeof Library.readFile = (file, encoding) =>
   disk.readFile(file, encoding === 'base64' ? 'base64' : 'utf8');
 
+export const stat: typeof Library.stat = async file =>
+  ({ size: (await disk.stat(file)).size } as Library.StatResultT);
+
 export const writeFile: typeof Library.writeFile = (file, content, encoding) =>
   disk.writeFile(file, content, encoding === 'base64' ? 'base64' : 'utf8');
 

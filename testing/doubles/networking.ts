@@ -4,6 +4,9 @@ import { request, type ClientRequest } from 'node:http';
 import { text } from 'node:stream/consumers';
 
 export class TabletXhr {
+  /** While set, each request fails at once, with these words from the system. */
+  static systemError: string | null = null;
+
   readonly upload = new EventTarget();
   status = 0;
   responseText = '';
@@ -34,7 +37,14 @@ export class TabletXhr {
   }
 
   send(data: string | { uri: string } | null): void {
-    const fail = () => this.onerror?.({});
+    const fail = ({ message }: Error) => {
+      this.responseText = message;
+      this.onerror?.({});
+    };
+    if (TabletXhr.systemError) {
+      setImmediate(fail, new Error(TabletXhr.systemError));
+      return;
+    }
     // Android's rule.
     if (data !== null && !this.headers['content-type']) {
       throw new Error('Payload is set but no content-type header specified');

@@ -1,6 +1,7 @@
 // Stands in for google-signin and app-auth, with a teacher who answers their sheets.
 import type * as Google from '@react-native-google-signin/google-signin';
 import { createHash, randomUUID } from 'node:crypto';
+import { Platform } from 'react-native';
 import type * as AppAuth from 'react-native-app-auth';
 import { TEACHER } from '../../preview/cloud/SignIns';
 import type { StandIn } from '../../preview/cloud/standIn';
@@ -12,6 +13,10 @@ const atRest = () => ({
   answer: 'allow' as 'allow' | 'cancel' | 'untick',
   /** Runs while a sheet is open. */
   meanwhile() {},
+  /** Whom each sign-in page would let in without a password, by the browser's cookies. */
+  cookies: {} as Record<string, string>,
+  /** How often Google's SDK has asked for consent anew. The teacher declines. */
+  consentsAsked: 0,
   // What Google's SDK keeps.
   scopes: [] as string[],
   refreshToken: null as string | null,
@@ -29,21 +34,29 @@ export const authorize: typeof AppAuth.authorize = async config => {
   if (signInSheet.answer === 'cancel') {
     throw failure('authentication_error', 'User cancelled flow');
   }
+  const endpoint = config.serviceConfiguration!.authorizationEndpoint;
+  const { cookies } = signInSheet;
+  // Not every Android browser honours the request for a private session.
+  const isPrivate = Platform.OS === 'ios' && config.iosPrefersEphemeralSession;
+  if (!isPrivate && (!cookies[endpoint] || config.additionalParameters?.force_reauthentication)) {
+    cookies[endpoint] = signInSheet.email;
+  }
   const codeVerifier = randomUUID();
   const query = new URLSearchParams({
     ...config.additionalParameters,
     response_type: 'code',
     client_id: config.clientId,
     redirect_uri: config.redirectUrl,
-    scope: config.scopes.join(' '),
+    scope: signInSheet.answer === 'untick' ? '' : config.scopes.join(' '),
     code_challenge: createHash('sha256').update(codeVerifier).digest('base64url'),
     code_challenge_method: 'S256',
-    email: signInSheet.email,
+    email: isPrivate ? signInSheet.email : cookies[endpoint]!,
     answer: 'allow',
   });
-  const url = new URL(`${config.serviceConfiguration?.authorizationEndpoint}?${query}`);
+  const url = new URL(`${endpoint}?${query}`);
   const call = { method: 'GET', url, headers: {}, body: Buffer.alloc(0) };
-  const { headers } = signInSheet.cloud!.dropbox.routes[`GET ${url.pathname}`]!(call);
+  const { drive, dropbox } = signInSheet.cloud!;
+  const { headers } = { ...drive.routes, ...dropbox.routes }[`GET ${url.pathname}`]!(call);
   const authorizationCode = new URL(headers!.Location!).searchParams.get('code');
   return { authorizationCode, codeVerifier } as AppAuth.AuthorizeResult;
 };
@@ -60,6 +73,7 @@ function googleServer() {
   return signInSheet.cloud!.drive.signIns;
 }
 
+/** Android's half. */
 export const GoogleSignin: Partial<typeof Google.GoogleSignin> = {
   configure(options) {
     signInSheet.scopes = options?.scopes ?? [];
@@ -82,7 +96,9 @@ export const GoogleSignin: Partial<typeof Google.GoogleSignin> = {
   async getTokens() {
     signInSheet.cachedToken ??= googleServer().accessFor(signInSheet.refreshToken ?? '');
     if (!signInSheet.cachedToken) {
-      throw failure('-10', 'invalid_grant: Token has been expired or revoked.');
+      signInSheet.consentsAsked++;
+      signInSheet.meanwhile();
+      throw failure('getTokens', 'Failed authentication recovery attempt, probably user-rejected.');
     }
     return { accessToken: signInSheet.cachedToken, idToken: '' };
   },

@@ -1,6 +1,7 @@
 // Stands in for react-native-vision-camera and its worklets package.
 import { Skia, type SkImage } from '@shopify/react-native-skia';
 import type * as Library from 'react-native-vision-camera';
+import { createQueue } from '../../src/store/model/async';
 import { imageFromJpeg } from '../../src/store/model/images';
 
 type Device = Pick<Library.CameraDevice, 'id' | 'localizedName' | 'position'>;
@@ -11,6 +12,13 @@ const atRest = () => ({
   permission: 'not-determined' as Library.PermissionStatus,
   grants: true,
   running: false,
+  sessionsMade: 0,
+  /** Native calls run in order, each after this. */
+  nativeDelay: () => Promise.resolve(),
+  /** The thread that the frame callback is on. On iOS it changes from one frame to another. */
+  thread: 1,
+  interruption: null as Library.InterruptionReason | null,
+  interruptionListeners: new Set<(reason: Library.InterruptionReason | null) => void>(),
   connections: [] as Library.CameraSessionConnection[],
   outputOptions: null as Library.FrameOutputOptions | null,
   errorListeners: new Set<(error: Error) => void>(),
@@ -22,11 +30,27 @@ const atRest = () => ({
 const textures = new Map<unknown, SkImage>();
 Skia.Image.MakeImageFromNativeBuffer = pointer => textures.get(pointer)!;
 
+// A GPU surface belongs to the context of the thread that made it, and cannot be read on another.
+const makeOffscreen = Skia.Surface.MakeOffscreen.bind(Skia.Surface);
+Skia.Surface.MakeOffscreen = (width, height) => {
+  const [surface, thread] = [makeOffscreen(width, height)!, usb.thread];
+  const snapshot = surface.makeImageSnapshot.bind(surface);
+  surface.makeImageSnapshot = () =>
+    Object.assign(snapshot(), thread === usb.thread ? {} : { makeNonTextureImage: () => null });
+  return surface;
+};
+
 export const usb = Object.assign(atRest(), {
   reset: () => Object.assign(usb, atRest()),
 
+  /** As iOS does in Split View: no error, and no frames until it is over. */
+  interrupt(reason: Library.InterruptionReason | null) {
+    usb.interruption = reason;
+    usb.interruptionListeners.forEach(listener => listener(reason));
+  },
+
   send(jpeg: Uint8Array, isMirrored = false) {
-    if (!usb.running || !usb.onFrame) {
+    if (!usb.running || !usb.onFrame || usb.interruption) {
       return;
     }
     const image = imageFromJpeg(jpeg)!;
@@ -50,22 +74,39 @@ export const usb = Object.assign(atRest(), {
   },
 });
 
-const session: Partial<Library.CameraSession> = {
-  async configure(connections) {
-    usb.connections = connections;
-    return [];
-  },
-  async start() {
-    usb.running = true;
-  },
-  async stop() {
-    usb.running = false;
-  },
-  addOnErrorListener(listener) {
-    usb.errorListeners.add(listener);
-    return { remove: () => usb.errorListeners.delete(listener) };
-  },
-};
+const nativeQueue = createQueue();
+const natively = (work: () => void) => nativeQueue(() => usb.nativeDelay().then(work));
+
+function listen<Listener>(listeners: Set<Listener>, listener: Listener) {
+  listeners.add(listener);
+  return { remove: () => listeners.delete(listener) };
+}
+
+let bound: object | null = null;
+
+/** As on Android, configuring any session unbinds whichever one has the camera. */
+function createSession(): Partial<Library.CameraSession> {
+  usb.sessionsMade++;
+  const session: Partial<Library.CameraSession> = {
+    configure: connections =>
+      natively(() => {
+        Object.assign(usb, { connections, running: false });
+        bound = connections.length > 0 ? session : null;
+      }).then(() => []),
+    start: () =>
+      natively(() => {
+        usb.running ||= bound === session;
+        usb.interrupt(usb.interruption);
+      }),
+    stop: () => natively(() => (usb.running &&= bound !== session)),
+    addOnErrorListener: listener => listen(usb.errorListeners, listener),
+    addOnInterruptionStartedListener: listener =>
+      listen(usb.interruptionListeners, reason => reason && listener(reason)),
+    addOnInterruptionEndedListener: listener =>
+      listen(usb.interruptionListeners, reason => reason ?? listener()),
+  };
+  return session;
+}
 
 const factory: Partial<Library.CameraDeviceFactory> = {
   get cameraDevices() {
@@ -92,7 +133,7 @@ export const VisionCamera: Partial<typeof Library.VisionCamera> = {
     return usb.permission === 'authorized';
   },
   createDeviceFactory: async () => factory as Library.CameraDeviceFactory,
-  createCameraSession: async () => session as Library.CameraSession,
+  createCameraSession: async () => createSession() as Library.CameraSession,
   createFrameOutput(options) {
     usb.outputOptions = options;
     return output as Library.CameraFrameOutput;
@@ -102,5 +143,7 @@ export const VisionCamera: Partial<typeof Library.VisionCamera> = {
 export const CommonResolutions: Partial<typeof Library.CommonResolutions> = {
   UHD_16_9: { width: 2160, height: 3840 },
 };
+
+export const getCurrentThreadMarker = () => usb.thread;
 
 export const createWorkletRuntimeForThread = (thread: Library.NativeThread) => ({ thread });

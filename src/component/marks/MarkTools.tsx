@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { INK_COLORS, INK_WIDTHS, type Ink, type Tool } from '../../store/model/marks/mark';
-import { radius, size, space, themed } from '../../theme';
+import { radius, size, space, themed, useRoom } from '../../theme';
 import type { IconName } from '../Icon';
 import { ToolButton } from '../ToolButton';
 import { Touchable } from '../Touchable';
@@ -44,12 +44,25 @@ interface Props {
 
 export function MarkTools({ ink, onInk, onUndo, onRedo, onClear }: Props) {
   const styles = useStyles();
+  const { compact } = useRoom();
+  const half = [styles.half, compact && styles.tightHalf];
   const action = (label: string, icon: IconName, onPress?: () => void) => (
-    <ToolButton small label={label} icon={icon} disabled={!onPress} onPress={() => onPress?.()} />
+    <ToolButton
+      small
+      repeats
+      label={label}
+      icon={icon}
+      disabled={!onPress}
+      onPress={() => onPress?.()}
+    />
   );
   return (
-    <View role="toolbar" aria-label="Annotation" style={styles.strip}>
-      <View style={styles.half}>
+    <View
+      role="toolbar"
+      aria-label="Annotation"
+      style={[styles.strip, compact && styles.tightStrip]}
+    >
+      <View style={half}>
         <View role="radiogroup" aria-label="Tool" style={styles.group}>
           {TOOLS.map(({ tool, label, icon }) => (
             <ToolButton
@@ -70,7 +83,7 @@ export function MarkTools({ ink, onInk, onUndo, onRedo, onClear }: Props) {
           {action('Clear', 'broom', onClear)}
         </View>
       </View>
-      <View style={styles.half}>
+      <View style={half}>
         <View role="radiogroup" aria-label="Colour" style={styles.group}>
           {Object.entries(INK_COLORS).map(([name, color]) => (
             <Choice
@@ -111,6 +124,8 @@ const useStyles = themed(colors =>
       padding: space.small,
       backgroundColor: colors.toolStrip,
     },
+    tightStrip: { columnGap: space.small, rowGap: 0, padding: space.hair },
+    tightHalf: { columnGap: space.small },
     half: {
       flexShrink: 1,
       flexDirection: 'row',

@@ -5,7 +5,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 import type { Size } from '../../store/model/geometry';
 import type { Mark } from '../../store/model/marks/mark';
-import { AS_SENT, orientedSize, type Orientation } from '../../store/model/orientation';
+import { AS_SENT, orientedSize } from '../../store/model/orientation';
 import type { Scene } from '../../store/model/stage/StageController';
 import { themed } from '../../theme';
 import { MarksCanvas, PictureCanvas } from './StageCanvases';
@@ -19,7 +19,6 @@ export interface StageProps extends Omit<Scene, 'layout' | 'marks'> {
   picture: SharedValue<SkImage | null>;
   /** The zoom starts over when this changes. */
   pictureKey?: string;
-  orientation?: Orientation;
   marks?: Mark[];
   /** Under another screen: nothing is drawn, and the zoom is kept. */
   hidden?: boolean;
@@ -50,19 +49,21 @@ export function Stage({ children, ...props }: StageProps) {
 
 function SizedStage(props: StageProps & { stageSize: Size; frameSize: Size }) {
   const { name, picture, pictureKey, hidden, stageSize, frameSize, orientation = AS_SENT } = props;
-  const { marks = NO_MARKS, fonts, ink, typing, onEdit, onSwipe } = props;
+  const { marks = NO_MARKS, fonts, ink, typing, onEdit, onMarking, onSwipe } = props;
   const pictureSize = useMemo(() => orientedSize(frameSize, orientation), [frameSize, orientation]);
   const scene = useMemo(
     () => ({
       layout: { stage: stageSize, picture: pictureSize },
+      orientation,
       marks,
       fonts,
       ink,
       typing,
       onEdit,
+      onMarking,
       onSwipe,
     }),
-    [stageSize, pictureSize, marks, fonts, ink, typing, onEdit, onSwipe],
+    [stageSize, pictureSize, orientation, marks, fonts, ink, typing, onEdit, onMarking, onSwipe],
   );
   const { gesture, overlay, transform } = useStage(scene, pictureKey);
 

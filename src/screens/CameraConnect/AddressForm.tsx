@@ -6,7 +6,7 @@ import { FieldError, TextField } from '../../component/TextField';
 import { connectRequested, problemDismissed } from '../../store/camera/connectionSlice';
 import { useAppDispatch } from '../../store/hooks';
 import { parseAddress } from '../../store/model/address';
-import { space } from '../../theme';
+import { space, useRoom } from '../../theme';
 
 const NAME = 'Add by address';
 
@@ -17,6 +17,7 @@ interface Props {
 
 export function AddressForm({ text, onChange }: Props) {
   const dispatch = useAppDispatch();
+  const { narrow } = useRoom();
   const [error, setError] = useState<string>();
 
   const submit = () => {
@@ -36,7 +37,7 @@ export function AddressForm({ text, onChange }: Props) {
       <View style={styles.row}>
         <TextField
           name={NAME}
-          placeholder="For example 192.168.1.5:8080"
+          placeholder={`${narrow ? '' : 'For example '}192.168.1.5:8080`}
           value={text}
           invalid={error !== undefined}
           inputMode="url"
@@ -59,5 +60,5 @@ export function AddressForm({ text, onChange }: Props) {
 
 const styles = StyleSheet.create({
   form: { gap: space.small },
-  row: { flexDirection: 'row', gap: space.medium },
+  row: { flexDirection: 'row', gap: space.small },
 });

@@ -2,6 +2,7 @@ import { useEffect, useReducer } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../component/Button';
 import { EmptyState } from '../../component/EmptyState';
+import { Label } from '../../component/Label';
 import { selectWirelessCameras } from '../../store/camera/cameraListSlice';
 import { problemDismissed } from '../../store/camera/connectionSlice';
 import { searchWirelessCameras, watchWiredCameras } from '../../store/camera/search';
@@ -79,8 +80,22 @@ export function WiredList(props: Props) {
 export function WirelessList(props: Props) {
   const cameras = useAppSelector(selectWirelessCameras);
   const unsettled = useAppSelector(state => state.cameraList.searching);
+  const failed = useAppSelector(state => state.cameraList.discoveryFailed);
   return (
-    <CameraList {...props} cameras={cameras} unsettled={unsettled} search={searchWirelessCameras} />
+    <>
+      <CameraList
+        {...props}
+        cameras={cameras}
+        unsettled={unsettled}
+        search={searchWirelessCameras}
+      />
+      {failed && (
+        <Label role="status" color="quietText">
+          The search of the network met an error, so a camera may be missing. Retry, or use Add by
+          address.
+        </Label>
+      )}
+    </>
   );
 }
 

@@ -5,7 +5,7 @@ import { Label } from '../../component/Label';
 import { connectRequested } from '../../store/camera/connectionSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { hostOf, type CameraSource, type WirelessCamera } from '../../store/model/cameras';
-import { radius, size, space, themed, type ColorName } from '../../theme';
+import { radius, size, space, themed, useRoom, type ColorName } from '../../theme';
 
 const SIGNALS = {
   checking: { words: 'Checking…', icon: 'timer-sand', color: 'quietText' },
@@ -34,13 +34,18 @@ function WirelessDetails({ camera }: { camera: WirelessCamera }) {
 export function CameraRow({ camera }: { camera: CameraSource }) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
+  const { narrow } = useRoom();
   return (
-    <View role="listitem" aria-label={camera.name} style={styles.row}>
-      <View style={styles.sign}>
-        <Icon name={camera.kind === 'wired' ? 'usb' : 'wifi'} color="onStrip" size="large" />
+    <View role="listitem" aria-label={camera.name} style={[styles.row, narrow && styles.narrowRow]}>
+      <View style={[styles.sign, narrow && styles.narrowSign]}>
+        <Icon
+          name={camera.kind === 'wired' ? 'usb' : 'wifi'}
+          color="onStrip"
+          size={narrow ? 'medium' : 'large'}
+        />
       </View>
       <View style={styles.words}>
-        <Label kind="heading" numberOfLines={2}>
+        <Label kind={narrow ? 'label' : 'heading'} numberOfLines={2}>
           {camera.name}
         </Label>
         {camera.kind === 'wireless' && <WirelessDetails camera={camera} />}
@@ -69,6 +74,8 @@ const useStyles = themed(colors =>
       justifyContent: 'center',
       backgroundColor: colors.strip,
     },
+    narrowRow: { gap: space.small, paddingEnd: space.small },
+    narrowSign: { width: size.badge },
     words: { flex: 1, gap: space.hair, paddingVertical: space.small },
     details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.medium },
     signal: { flexDirection: 'row', alignItems: 'center', gap: space.hair },

@@ -5,7 +5,7 @@ import { Notice } from '../../component/Notice';
 import { cameraLeft, nameOf, type CameraProblem } from '../../store/camera/connectionSlice';
 import { useAppDispatch, useAppSelector, useViewServices } from '../../store/hooks';
 import { radius, space, themed, useColors } from '../../theme';
-import { problemWords } from './problemWords';
+import { problemWords } from '../shared/problemWords';
 
 const NETWORK_DENIED: CameraProblem = { cause: 'network-denied', subject: '' };
 
@@ -15,7 +15,7 @@ function Connecting({ name }: { name: string }) {
   return (
     <View role="status" aria-live="polite" style={styles.connecting}>
       <ActivityIndicator aria-hidden color={useColors().onSignal} />
-      <Label kind="heading" color="onSignal" style={styles.words}>
+      <Label kind="label" color="onSignal" style={styles.words}>
         Connecting to {name}…
       </Label>
       <Button label="Cancel" tone="key" onPress={() => dispatch(cameraLeft())} />

@@ -1,7 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../component/Button';
 import { Column } from '../../component/Column';
+import { NoticeList } from '../../component/Notice';
 import { Screen, ScreenTitle } from '../../component/Screen';
 import { Tabs } from '../../component/Tabs';
 import type { ScreenProps } from '../../navigation/routes';
@@ -9,7 +11,8 @@ import { selectLastUsedKind } from '../../store/camera/cameraListSlice';
 import { problemDismissed } from '../../store/camera/connectionSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import type { CameraSource } from '../../store/model/cameras';
-import { GalleryNotice } from '../shared/GalleryNotice';
+import { space, useRoom } from '../../theme';
+import { Notices } from '../shared/Notices';
 import { TimeLapseBar } from '../shared/TimeLapseBar';
 import { AddressForm } from './AddressForm';
 import { WiredList, WirelessList } from './CameraLists';
@@ -22,6 +25,7 @@ const TABS = [
 
 export function CameraConnect({ navigation }: ScreenProps<'Camera'>) {
   const dispatch = useAppDispatch();
+  const { narrow } = useRoom();
   const lastUsed = useAppSelector(selectLastUsedKind);
   const connecting = useAppSelector(state => state.connection.status === 'connecting');
   const [chosen, setChosen] = useState<CameraSource['kind']>();
@@ -42,12 +46,14 @@ export function CameraConnect({ navigation }: ScreenProps<'Camera'>) {
         <>
           <ScreenTitle>Connect a camera</ScreenTitle>
           <Button
+            iconOnly={narrow}
             label="Settings"
             tone="strip"
             icon="cog"
             onPress={() => navigation.navigate('Settings')}
           />
           <Button
+            iconOnly={narrow}
             label="Open Gallery"
             tone="strip"
             icon="image-multiple"
@@ -60,10 +66,17 @@ export function CameraConnect({ navigation }: ScreenProps<'Camera'>) {
       <Column>
         <Tabs tabs={TABS} selected={tab} onSelect={chooseTab} />
         {tab === 'wireless' && <AddressForm text={address} onChange={setAddress} />}
-        <ConnectStatus wireless={tab === 'wireless'} />
-        <GalleryNotice />
         <List searching={searching} />
       </Column>
+      {/* Under the list and outside it, so that it is seen however long that is, and moves no row. */}
+      <View style={styles.news}>
+        <NoticeList>
+          <ConnectStatus wireless={tab === 'wireless'} />
+          <Notices />
+        </NoticeList>
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ news: { maxHeight: '55%', padding: space.small } });

@@ -9,7 +9,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { size, space } from '../../theme';
 import { PhotoBrowser } from '../shared/PhotoBrowser';
 import { TimeLapseBar } from '../shared/TimeLapseBar';
-import { UploadsButton } from '../shared/UploadsButton';
+import { useUploadsButton } from '../shared/useUploadsButton';
 import { AlbumGrid } from './AlbumGrid';
 import { useStillPhotos } from './useStillPhotos';
 
@@ -24,6 +24,7 @@ export function Gallery({ navigation }: ScreenProps<'Gallery'>) {
   const status = useAppSelector(state => state.gallery.status);
   const openError = useAppSelector(state => state.gallery.openError);
   const [filter, setFilter] = useState<(typeof FILTERS)[number]['key']>('all');
+  const uploads = useUploadsButton();
   const openAlbum = (albumId: string) => navigation.navigate('Album', { albumId });
 
   return (
@@ -32,7 +33,7 @@ export function Gallery({ navigation }: ScreenProps<'Gallery'>) {
       key={filter}
       title="Gallery"
       photos={filter === 'all' && status !== 'failed' ? photos : []}
-      headerButtons={<UploadsButton />}
+      status={uploads}
       otherwise={
         status === 'opening' ? (
           <EmptyState message="Opening Gallery…" />

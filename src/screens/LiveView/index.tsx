@@ -1,9 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { Button } from '../../component/Button';
-import { Dialog } from '../../component/Dialog';
-import { NoticeLayer } from '../../component/Notice';
-import { Screen, ScreenTitle } from '../../component/Screen';
+import { Notice, NoticeLayer } from '../../component/Notice';
+import { BackButton, Screen, ScreenTitle } from '../../component/Screen';
 import { ToolButton } from '../../component/ToolButton';
 import { useAndroidBack } from '../../component/useAndroidBack';
 import type { ScreenProps } from '../../navigation/routes';
@@ -11,23 +9,25 @@ import { selectOrientation } from '../../store/camera/orientationSlice';
 import { useAppDispatch, useAppSelector, useViewServices } from '../../store/hooks';
 import { typingEnded } from '../../store/marks/marksSlice';
 import { MarkedStage, TextEntry, useIsTyping } from '../shared/annotation';
-import { GalleryNotice } from '../shared/GalleryNotice';
+import { Notices } from '../shared/Notices';
+import { problemWords } from '../shared/problemWords';
+import { SavedCard } from '../shared/SavedCard';
 import { TimeLapseBar } from '../shared/TimeLapseBar';
 import { useIsShowing } from '../shared/useIsShowing';
 import { LiveStatus } from './LiveStatus';
-import { SavedCard } from './SavedCard';
+import { PageQuestion } from './PageQuestion';
 import { useLivePage } from './useLivePage';
 
 export function LiveView({ navigation }: ScreenProps<'Camera'>) {
   const dispatch = useAppDispatch();
   const { frames, system } = useViewServices();
   const name = useAppSelector(state => state.connection.camera?.name ?? '');
-  const frozen = useAppSelector(state => state.connection.frozen);
+  const pause = useAppSelector(state => state.connection.pause);
   const typing = useIsTyping('live');
   const orientation = useAppSelector(selectOrientation);
   const focused = useIsFocused();
   const showing = useIsShowing();
-  const page = useLivePage();
+  const { frozen, question, ...page } = useLivePage();
   const [annotating, setAnnotating] = useState(false);
 
   useAndroidBack(focused, page.requestLeave);
@@ -54,36 +54,37 @@ export function LiveView({ navigation }: ScreenProps<'Camera'>) {
   return (
     <Screen
       header={
-        <>
-          {typing ? (
-            <TextEntry board="live" />
-          ) : (
-            <>
-              <Button label="Cameras" tone="strip" icon="arrow-left" onPress={page.requestLeave} />
-              <ScreenTitle>{name}</ScreenTitle>
-            </>
-          )}
-          <LiveStatus besideField={typing} />
-          {!typing && (
-            <>
-              <ToolButton
-                small
-                label="Rotate"
-                icon="rotate-right"
-                onPress={() => page.turn('rotate')}
-              />
-              <ToolButton
-                small
-                role="switch"
-                label="Mirror"
-                icon="flip-horizontal"
-                lit={orientation.mirrored}
-                aria-checked={orientation.mirrored}
-                onPress={() => page.turn('mirror')}
-              />
-            </>
-          )}
-        </>
+        typing ? (
+          <TextEntry board="live" />
+        ) : (
+          <>
+            <BackButton label="Cameras" onPress={page.requestLeave} />
+            <ScreenTitle>{name}</ScreenTitle>
+          </>
+        )
+      }
+      status={<LiveStatus />}
+      actions={
+        !typing && (
+          <>
+            <ToolButton
+              small
+              repeats
+              label="Rotate"
+              icon="rotate-right"
+              onPress={() => page.turn('rotate')}
+            />
+            <ToolButton
+              small
+              role="switch"
+              label="Mirror"
+              icon="flip-horizontal"
+              lit={orientation.mirrored}
+              aria-checked={orientation.mirrored}
+              onPress={() => page.turn('mirror')}
+            />
+          </>
+        )
       }
       toolbar={
         <>
@@ -100,7 +101,7 @@ export function LiveView({ navigation }: ScreenProps<'Camera'>) {
             aria-expanded={annotating}
             onPress={toggleAnnotating}
           />
-          <ToolButton main label="Capture" icon="camera" onPress={page.capture} />
+          <ToolButton main repeats label="Capture" icon="camera" onPress={page.capture} />
           <ToolButton
             label="Time Lapse"
             icon="timelapse"
@@ -123,19 +124,15 @@ export function LiveView({ navigation }: ScreenProps<'Camera'>) {
       >
         {page.lastPhoto && <SavedCard key={page.lastPhoto.id} photo={page.lastPhoto} />}
         <NoticeLayer>
-          <GalleryNotice />
+          {pause && <Notice {...problemWords({ cause: pause, subject: name })} />}
+          <Notices />
         </NoticeLayer>
       </MarkedStage>
-      {page.askingToLeave && (
-        <Dialog
-          title={page.shooting ? 'Leave and stop the time lapse?' : 'Leave without capturing?'}
-          message={[
-            page.shooting && 'Its shots so far are kept.',
-            page.wouldLosePage && 'This page and its marks are not in Gallery.',
-          ]
-            .filter(Boolean)
-            .join(' ')}
-          confirm={{ label: 'Leave', tone: 'danger', onPress: page.leave }}
+      {question && (
+        <PageQuestion
+          {...question}
+          shooting={page.shooting}
+          onConfirm={() => page.goAhead(question.before)}
           onCancel={page.stay}
         />
       )}

@@ -1,51 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { cameraLeft, freezeToggled } from '../../store/camera/connectionSlice';
 import { pictureTurned, selectOrientation } from '../../store/camera/orientationSlice';
-import { capture } from '../../store/gallery/capture';
+import { capture, isPageUnsaved } from '../../store/gallery/capture';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { boardDiscarded, selectMarks } from '../../store/marks/marksSlice';
+import { boardDiscarded } from '../../store/marks/marksSlice';
 import { turnLiveMarks } from '../../store/marks/turnLiveMarks';
-import { sameMarks, type Mark } from '../../store/model/marks/mark';
 import type { Turn } from '../../store/model/orientation';
 import type { Photo } from '../../store/model/photos/photo';
 
-/** Freezing, turning, capturing and leaving, and whether leaving would lose anything. */
+export interface Question {
+  before: 'leaving' | 'unfreezing';
+  /** The page would be lost. If not, the question is about the time lapse. */
+  unsaved: boolean;
+}
+
+/** Freezing, turning, capturing and leaving, with a question first where that would lose anything. */
 export function useLivePage() {
   const dispatch = useAppDispatch();
-  const marks = useAppSelector(state => selectMarks(state, 'live'));
-  const lost = useAppSelector(state => state.connection.status === 'lost');
+  const navigation = useNavigation();
+  const status = useAppSelector(state => state.connection.status);
+  const frozen = useAppSelector(state => state.connection.frozen);
   const cameraId = useAppSelector(state => state.connection.camera?.id ?? '');
   const orientation = useAppSelector(selectOrientation);
   const shooting = useAppSelector(state => state.timeLapse.running);
-  const [page, setPage] = useState(0);
-  const [captured, setCaptured] = useState<{ photo: Photo; page: number; marks: Mark[] }>();
-  const [askingToLeave, setAskingToLeave] = useState(false);
+  const [lastPhoto, setLastPhoto] = useState<Photo>();
+  const [question, setQuestion] = useState<Question | null>(null);
 
-  const isCaptured = captured?.page === page && sameMarks(captured.marks, marks);
-  const wouldLosePage = (marks.length > 0 || lost) && !isCaptured;
+  const goAhead = (step: Question['before']) =>
+    dispatch((_dispatch, getState) => {
+      const { connection } = getState();
+      setQuestion(null);
+      // With the camera lost, there is no live picture to go back to.
+      if (step === 'leaving' || connection.status === 'lost') {
+        dispatch(boardDiscarded({ board: 'live' }));
+        dispatch(cameraLeft());
+      } else if (connection.frozen) {
+        dispatch(freezeToggled());
+      }
+    });
 
-  const leave = () => {
-    dispatch(boardDiscarded({ board: 'live' }));
-    dispatch(cameraLeft());
-  };
-
-  const requestLeave = () => (wouldLosePage || shooting ? setAskingToLeave(true) : leave());
+  /** Captures under way are waited for, and by then the teacher may have gone on to something else. */
+  const request = (before: Question['before']) =>
+    dispatch(async (_dispatch, getState) => {
+      const unsaved = await dispatch(isPageUnsaved());
+      if (!navigation.isFocused()) {
+        return;
+      }
+      if (unsaved || (before === 'leaving' && getState().timeLapse.running)) {
+        setQuestion({ before, unsaved });
+      } else {
+        goAhead(before);
+      }
+    });
 
   return {
-    lastPhoto: captured?.photo,
+    frozen,
+    lastPhoto,
     shooting,
-    wouldLosePage,
-    askingToLeave,
-    leave,
-    requestLeave,
-    stay: () => setAskingToLeave(false),
+    question,
+    goAhead,
+    requestLeave: () => request('leaving'),
+    stay: () => setQuestion(null),
 
     toggleFreeze() {
-      // With the camera lost, there is no live picture to go back to.
-      if (lost) {
-        requestLeave();
+      // While the camera is away, the frozen page may be the last there is of it.
+      if (frozen && status !== 'connected') {
+        request(status === 'lost' ? 'leaving' : 'unfreezing');
       } else {
-        setPage(page + 1);
         dispatch(freezeToggled());
       }
     },
@@ -58,7 +80,7 @@ export function useLivePage() {
     async capture() {
       const photo = await dispatch(capture());
       if (photo) {
-        setCaptured({ photo, page, marks });
+        setLastPhoto(photo);
       }
     },
   };

@@ -1,19 +1,24 @@
 import { useEffect, useState } from 'react';
-import { Button } from '../../component/Button';
 import { Label } from '../../component/Label';
 import { NoticeLayer } from '../../component/Notice';
-import { Screen, ScreenTitle } from '../../component/Screen';
+import { BackButton, Screen, ScreenTitle } from '../../component/Screen';
 import { Stage } from '../../component/stage/Stage';
 import { ToolButton } from '../../component/ToolButton';
 import type { ScreenProps } from '../../navigation/routes';
-import { selectAlbum, selectPhotos, selectShots } from '../../store/gallery/gallerySlice';
+import {
+  selectAlbum,
+  selectPhoto,
+  selectPhotos,
+  selectShots,
+} from '../../store/gallery/gallerySlice';
 import { usePhotoPicture } from '../../store/gallery/hooks';
 import { sharePhotos } from '../../store/gallery/manage';
 import { useAppDispatch, useAppSelector, useViewServices } from '../../store/hooks';
 import type { Photo } from '../../store/model/photos/photo';
 import { STRIP_TEXT_SCALE } from '../../theme';
 import { DeleteDialog } from '../shared/DeleteDialog';
-import { GalleryNotice } from '../shared/GalleryNotice';
+import { Notices } from '../shared/Notices';
+import { SavedCard } from '../shared/SavedCard';
 import { UnreadablePhoto } from '../shared/UnreadablePhoto';
 import { useIsShowing } from '../shared/useIsShowing';
 import { RenameDialog } from './RenameDialog';
@@ -44,27 +49,20 @@ export function PhotoViewer({ navigation, route }: Props) {
 
   return (
     photo && (
-      <Viewer
-        from={
-          navigation.getState().routes.some(({ name }) => name === 'Album') ? 'Album' : 'Gallery'
-        }
-        navigation={navigation}
-        photos={photos}
-        index={index}
-        photo={photo}
-      />
+      <Viewer route={route} navigation={navigation} photos={photos} index={index} photo={photo} />
     )
   );
 }
 
-interface ViewerProps extends Pick<Props, 'navigation'> {
-  from: string;
+interface ViewerProps extends Props {
   photos: Photo[];
   index: number;
   photo: Photo;
 }
 
-function Viewer({ from, navigation, photos, index, photo }: ViewerProps) {
+function Viewer({ navigation, route, photos, index, photo }: ViewerProps) {
+  const { albumId, copyId } = route.params;
+  const copy = useAppSelector(state => (copyId ? selectPhoto(state, copyId) : undefined));
   const dispatch = useAppDispatch();
   const { fonts } = useViewServices();
   const showing = useIsShowing();
@@ -84,10 +82,15 @@ function Viewer({ from, navigation, photos, index, photo }: ViewerProps) {
     <Screen
       header={
         <>
-          <Button label={from} tone="strip" icon="arrow-left" onPress={navigation.goBack} />
+          <BackButton label={albumId ? 'Album' : 'Gallery'} onPress={navigation.goBack} />
           <ScreenTitle>{photo.title}</ScreenTitle>
+        </>
+      }
+      status={
+        <>
           <ToolButton
             small
+            repeats
             label="Previous"
             icon="chevron-left"
             disabled={index === 0}
@@ -98,6 +101,7 @@ function Viewer({ from, navigation, photos, index, photo }: ViewerProps) {
           </Label>
           <ToolButton
             small
+            repeats
             label="Next"
             icon="chevron-right"
             disabled={index === photos.length - 1}
@@ -118,7 +122,7 @@ function Viewer({ from, navigation, photos, index, photo }: ViewerProps) {
             label="Annotate"
             icon="draw"
             disabled={error !== null}
-            onPress={() => navigation.navigate('AnnotateCopy', { photoId: photo.id })}
+            onPress={() => navigation.navigate('AnnotateCopy', { photoId: photo.id, albumId })}
           />
           <ToolButton label="Rename" icon="form-textbox" onPress={() => setDialog('rename')} />
           <ToolButton
@@ -144,9 +148,10 @@ function Viewer({ from, navigation, photos, index, photo }: ViewerProps) {
         hidden={!showing}
         onSwipe={turn}
       >
+        {copy && <SavedCard key={copy.id} photo={copy} label="Copy is in All" />}
         <NoticeLayer>
           <UnreadablePhoto error={error} />
-          <GalleryNotice />
+          <Notices />
         </NoticeLayer>
       </Stage>
       {dialog === 'rename' && <RenameDialog photo={photo} onClose={closeDialog} />}

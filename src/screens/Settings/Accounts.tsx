@@ -18,13 +18,17 @@ function Account({ provider }: { provider: Provider }) {
   );
   const [asking, setAsking] = useState(false);
   const [error, setError] = useState<string>();
+  const connected = useAppSelector(state => provider in state.uploads.accounts);
+  if (connected && error) {
+    setError(undefined);
+  }
 
   const disconnect = () => {
     setAsking(false);
     dispatch(disconnectAccount(provider)).then(
-      revoked =>
+      told =>
         setError(
-          revoked
+          told
             ? undefined
             : `This tablet has forgotten the account, but ${name} could not be told. Remove DocCam from the account's connected apps.`,
         ),
@@ -47,8 +51,8 @@ function Account({ provider }: { provider: Provider }) {
           title={`Disconnect ${name}?`}
           message={`${counted(
             waiting.length,
-            'waiting upload',
-          )} will not be sent. The photos stay in Gallery.`}
+            'upload',
+          )} will wait until this same account is connected again. No other account gets them.`}
           confirm={{ label: 'Disconnect', tone: 'danger', onPress: disconnect }}
           onCancel={() => setAsking(false)}
         />

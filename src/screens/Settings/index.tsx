@@ -1,18 +1,18 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../component/Button';
 import { Choices } from '../../component/Choices';
 import { Column } from '../../component/Column';
 import { Label } from '../../component/Label';
 import { Notice } from '../../component/Notice';
-import { Screen, ScreenTitle } from '../../component/Screen';
+import { BackButton, Screen, ScreenTitle } from '../../component/Screen';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { messageOf } from '../../store/model/async';
 import { INTERVAL_SECONDS } from '../../store/model/photos/album';
 import { changeSettings, JPEG_QUALITY } from '../../store/settings/settingsSlice';
 import { space } from '../../theme';
-import { UploadsButton } from '../shared/UploadsButton';
+import { Notices } from '../shared/Notices';
+import { useUploadsButton } from '../shared/useUploadsButton';
 import { STOP_CONDITIONS } from '../shared/words';
 import { Accounts } from './Accounts';
 import { NumberSetting } from './NumberSetting';
@@ -33,6 +33,7 @@ export function Settings({ navigation }: ScreenProps<'Settings'>) {
   const dispatch = useAppDispatch();
   const settings = useAppSelector(state => state.settings);
   const [error, setError] = useState<string>();
+  const uploads = useUploadsButton();
   const change = (values: Partial<typeof settings>) =>
     dispatch(changeSettings(values)).then(
       () => setError(undefined),
@@ -43,14 +44,15 @@ export function Settings({ navigation }: ScreenProps<'Settings'>) {
     <Screen
       header={
         <>
-          <Button label="Back" tone="strip" icon="arrow-left" onPress={navigation.goBack} />
+          <BackButton onPress={navigation.goBack} />
           <ScreenTitle>Settings</ScreenTitle>
-          <UploadsButton />
         </>
       }
+      status={uploads}
     >
       <Column>
         {error !== undefined && <Notice title="The setting was not saved" detail={error} />}
+        <Notices />
         <Section title="Capture">
           <NumberSetting
             name="JPEG quality"

@@ -4,13 +4,15 @@ import { Button } from '../../component/Button';
 import { Label } from '../../component/Label';
 import { ProgressRing } from '../../component/ProgressRing';
 import { useAppSelector, useViewServices } from '../../store/hooks';
-import type { UploadJob } from '../../store/model/cloud';
+import { fileNameOf, type UploadJob } from '../../store/model/cloud';
+import { canRetry } from '../../store/uploads/jobs';
 import { space } from '../../theme';
 
 const LOOKS = {
   queued: { word: 'Queued', icon: 'clock-outline', color: 'quietText' },
   uploading: { word: 'Uploading', icon: 'arrow-up-bold', color: 'action' },
   done: { word: 'Done', icon: 'check-bold', color: 'good' },
+  cancelled: { word: 'Cancelled', icon: 'close', color: 'quietText' },
   failed: { word: 'Failed', icon: 'exclamation-thick', color: 'danger' },
 } as const;
 
@@ -26,6 +28,9 @@ export const JobRow = memo(function OneJob({ job, onRetry }: Props) {
   );
   const { word, icon, color } =
     LOOKS[job.state === 'queued' && progress !== null ? 'uploading' : job.state];
+  // A photo that is renamed after it was sent keeps its one file, under the old name.
+  const otherName = job.state === 'done' && job.remoteName !== fileNameOf(job) && job.remoteName;
+  const place = `${name}, ${job.folder}${otherName ? `, as "${otherName}"` : ''}`;
   return (
     <View role="listitem" style={styles.row}>
       <ProgressRing
@@ -35,16 +40,10 @@ export const JobRow = memo(function OneJob({ job, onRetry }: Props) {
         color={color}
       />
       <View style={styles.words}>
-        <Label kind="label" numberOfLines={1}>
-          {job.title}
-        </Label>
-        <Label color={color}>
-          {job.error ? `${word}: ${job.error}` : `${word}: ${name}, ${job.folder}`}
-        </Label>
+        <Label kind="label">{job.title}</Label>
+        <Label color={color}>{`${word}: ${job.error ?? place}`}</Label>
       </View>
-      {job.state === 'failed' && (
-        <Button label="Retry" tone="plain" onPress={() => onRetry([job])} />
-      )}
+      {canRetry(job) && <Button label="Retry" tone="plain" onPress={() => onRetry([job])} />}
     </View>
   );
 });
@@ -53,8 +52,8 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.medium,
-    paddingHorizontal: space.large,
+    gap: space.small + space.hair,
+    paddingHorizontal: space.medium,
     paddingVertical: space.small,
   },
   words: { flex: 1 },

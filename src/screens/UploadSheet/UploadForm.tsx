@@ -3,23 +3,38 @@ import { Button } from '../../component/Button';
 import { Column } from '../../component/Column';
 import { LabelledField } from '../../component/LabelledField';
 import { useAppSelector } from '../../store/hooks';
-import { DEFAULT_FOLDER, PROVIDERS, type Provider } from '../../store/model/cloud';
+import {
+  DEFAULT_FOLDER,
+  PROVIDERS,
+  type CloudAccount,
+  type Provider,
+} from '../../store/model/cloud';
 import { parseFolderName } from '../../store/model/photos/titles';
 import { AccountRow } from '../shared/AccountRow';
 
-export function UploadForm({ onUpload }: { onUpload(provider: Provider, folder: string): void }) {
+const lastUse = (account: CloudAccount) => account.lastUpload?.at ?? '';
+
+/** Offers the account and the folder that were used last. */
+export function UploadForm({
+  onUpload,
+}: {
+  onUpload(account: CloudAccount, folder: string): void;
+}) {
   const accounts = useAppSelector(state => state.uploads.accounts);
   const [choice, setChoice] = useState<Provider>();
-  const [text, setText] = useState(DEFAULT_FOLDER);
+  const [typed, setTyped] = useState<string>();
   const [error, setError] = useState<string>();
-  const working = PROVIDERS.filter(id => accounts[id] && !accounts[id].expired);
-  const provider = working.find(id => id === choice) ?? working[0];
+  const working = PROVIDERS.flatMap(id => accounts[id] ?? [])
+    .filter(({ expired }) => !expired)
+    .sort((a, b) => lastUse(b).localeCompare(lastUse(a)));
+  const account = working.find(({ id }) => id === choice) ?? working[0];
+  const text = typed ?? account?.lastUpload?.folder ?? DEFAULT_FOLDER;
 
   const upload = () => {
     const folder = parseFolderName(text);
     setError(folder.error);
-    if (provider && folder.value) {
-      onUpload(provider, folder.value);
+    if (account && folder.value) {
+      onUpload(account, folder.value);
     }
   };
 
@@ -29,17 +44,20 @@ export function UploadForm({ onUpload }: { onUpload(provider: Provider, folder: 
         <AccountRow
           key={id}
           provider={id}
-          choice={{ chosen: id === provider, onChoose: () => setChoice(id) }}
+          choice={{ chosen: id === account?.id, onChoose: () => setChoice(id) }}
         />
       ))}
       <LabelledField
         name="Folder"
         value={text}
         error={error}
-        onChangeText={setText}
+        onChangeText={next => {
+          setTyped(next);
+          setError(undefined);
+        }}
         onSubmitEditing={upload}
       />
-      <Button label="Upload" icon="cloud-upload" disabled={!provider} onPress={upload} />
+      <Button label="Upload" icon="cloud-upload" disabled={!account} onPress={upload} />
     </Column>
   );
 }

@@ -1,13 +1,11 @@
-import { useCallback, useMemo, useState } from 'react';
-import { Notice } from '../../component/Notice';
+import { useMemo, useState } from 'react';
 import { Sheet } from '../../component/Sheet';
 import type { ScreenProps, UploadSubject } from '../../navigation/routes';
 import { selectPhotos } from '../../store/gallery/gallerySlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { messageOf } from '../../store/model/async';
-import { jobId, type Provider } from '../../store/model/cloud';
+import type { CloudAccount } from '../../store/model/cloud';
 import type { Photo } from '../../store/model/photos/photo';
-import { uploadPhotos } from '../../store/uploads/jobs';
+import { destination, uploadPhotos } from '../../store/uploads/jobs';
 import { selectUnfinishedJobs } from '../../store/uploads/uploadsSlice';
 import { counted } from '../shared/words';
 import { JobList } from './JobList';
@@ -30,13 +28,12 @@ export function UploadSheet({
   const all = useAppSelector(selectPhotos);
   const unfinished = useAppSelector(selectUnfinishedJobs);
   const [jobIds, setJobIds] = useState(() => (subject ? null : unfinished.map(job => job.id)));
-  const [error, setError] = useState<string>();
+  const [failure, setFailure] = useState<unknown>();
   const photos = useMemo(() => (subject ? photosOf(subject, all) : []), [all, subject]);
-  const onError = useCallback((reason: unknown) => setError(messageOf(reason)), []);
 
-  const upload = (provider: Provider, folder: string) => {
-    dispatch(uploadPhotos(photos, provider, folder)).catch(onError);
-    setJobIds(photos.map(photo => jobId(provider, photo.id, folder)));
+  const upload = (account: CloudAccount, folder: string) => {
+    dispatch(uploadPhotos(photos, account.id, folder)).catch(setFailure);
+    setJobIds(photos.map(photo => destination(account, folder, photo).id));
   };
 
   return (
@@ -44,14 +41,13 @@ export function UploadSheet({
       title={jobIds ? 'Uploads' : `Upload ${counted(photos.length, 'photo')}`}
       onClose={navigation.goBack}
     >
-      {error !== undefined && (
-        <Notice
-          title="The list of uploads was not saved"
-          detail={`Keep DocCam open until they are done. ${error}`}
-        />
-      )}
       {jobIds ? (
-        <JobList ids={jobIds} onCancelled={navigation.goBack} onError={onError} />
+        <JobList
+          ids={jobIds}
+          failure={failure}
+          onFailure={setFailure}
+          onCancelled={navigation.goBack}
+        />
       ) : (
         <UploadForm onUpload={upload} />
       )}

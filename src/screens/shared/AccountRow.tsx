@@ -27,10 +27,13 @@ export function AccountRow({ provider, choice, children }: Props) {
   const dispatch = useAppDispatch();
   const { name, isSetUp } = useViewServices().cloud[provider];
   const account = useAppSelector(state => state.uploads.accounts[provider]);
-  const recalled = useAppSelector(state => state.uploads.recalled);
+  const recalled = useAppSelector(state => state.uploads.status === 'ready');
   const [connecting, setConnecting] = useState(false);
   const [error, setError] = useState<string>();
   const works = isSetUp && account && !account.expired;
+  if (works && error) {
+    setError(undefined);
+  }
 
   const connect = async () => {
     setConnecting(true);
@@ -106,6 +109,6 @@ const useStyles = themed(colors =>
       borderRadius: radius.block,
       backgroundColor: colors.block,
     },
-    words: { flex: 1, minWidth: size.toolWidth * 2 },
+    words: { flex: 1, minWidth: size.words },
   }),
 );

@@ -2,6 +2,7 @@ import { Dialog } from '../../component/Dialog';
 import { deletePhotos } from '../../store/gallery/manage';
 import { useAppDispatch } from '../../store/hooks';
 import type { Photo } from '../../store/model/photos/photo';
+import { useUnsentWarning } from './useUnsentWarning';
 
 interface Props {
   photos: Photo[];
@@ -10,6 +11,7 @@ interface Props {
 
 export function DeleteDialog({ photos, onClose }: Props) {
   const dispatch = useAppDispatch();
+  const { known, warning } = useUnsentWarning(photos);
   const onPress = () => {
     dispatch(deletePhotos(photos));
     onClose(true);
@@ -18,7 +20,8 @@ export function DeleteDialog({ photos, onClose }: Props) {
     <Dialog
       title={photos.length === 1 ? 'Delete this photo?' : `Delete ${photos.length} photos?`}
       message="This cannot be undone."
-      confirm={{ label: 'Delete', tone: 'danger', onPress }}
+      warning={warning}
+      confirm={{ label: 'Delete', tone: 'danger', disabled: !known, onPress }}
       onCancel={() => onClose(false)}
     />
   );

@@ -1,15 +1,17 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../component/Button';
 import { NoticeLayer } from '../../component/Notice';
-import { Screen, ScreenTitle } from '../../component/Screen';
+import { BackButton, Screen, ScreenTitle } from '../../component/Screen';
 import { ToolButton } from '../../component/ToolButton';
 import { useAndroidBack } from '../../component/useAndroidBack';
 import { sharePhotos } from '../../store/gallery/manage';
 import { useAppDispatch } from '../../store/hooks';
 import type { Photo } from '../../store/model/photos/photo';
+import { useRoom } from '../../theme';
 import { DeleteDialog } from './DeleteDialog';
-import { GalleryNotice } from './GalleryNotice';
+import { Notices } from './Notices';
 import { PhotoGrid } from './PhotoGrid';
 
 type Selection = ReadonlySet<string> | null;
@@ -27,8 +29,8 @@ interface Props {
   photos: Photo[];
   /** The album that they are the shots of. */
   albumId?: string;
-  /** These two give way to the selection's own. */
-  headerButtons?: ReactNode;
+  status?: ReactNode;
+  /** Gives way to the selection's own. */
   toolbar?: ReactNode;
   /** Takes the grid's place when there are no photos. */
   otherwise: ReactNode;
@@ -39,6 +41,7 @@ interface Props {
 /** A screen of photos that can be opened, or selected to share, upload or delete. */
 export function PhotoBrowser({ title, photos, albumId, ...slots }: Props) {
   const dispatch = useAppDispatch();
+  const { narrow } = useRoom();
   const navigation = useNavigation();
   const [selection, setSelection] = useState<Selection>(null);
   const [deleting, setDeleting] = useState(false);
@@ -69,18 +72,22 @@ export function PhotoBrowser({ title, photos, albumId, ...slots }: Props) {
           </>
         ) : (
           <>
-            <Button label="Back" tone="strip" icon="arrow-left" onPress={navigation.goBack} />
+            <BackButton onPress={navigation.goBack} />
             <ScreenTitle>{title}</ScreenTitle>
-            {slots.headerButtons}
-            {photos.length > 0 && (
-              <Button
-                label="Select"
-                tone="strip"
-                icon="check-circle-outline"
-                onPress={() => setSelection(new Set())}
-              />
-            )}
           </>
+        )
+      }
+      status={slots.status}
+      actions={
+        !selection &&
+        photos.length > 0 && (
+          <Button
+            iconOnly={narrow}
+            label="Select"
+            tone="strip"
+            icon="check-circle-outline"
+            onPress={() => setSelection(new Set())}
+          />
         )
       }
       toolbar={
@@ -107,14 +114,16 @@ export function PhotoBrowser({ title, photos, albumId, ...slots }: Props) {
       }
     >
       {slots.children}
-      {photos.length > 0 ? (
-        <PhotoGrid photos={photos} selection={selection} onOpen={open} onToggle={toggle} />
-      ) : (
-        slots.otherwise
-      )}
-      <NoticeLayer>
-        <GalleryNotice />
-      </NoticeLayer>
+      <View style={styles.grid}>
+        {photos.length > 0 ? (
+          <PhotoGrid photos={photos} selection={selection} onOpen={open} onToggle={toggle} />
+        ) : (
+          slots.otherwise
+        )}
+        <NoticeLayer>
+          <Notices />
+        </NoticeLayer>
+      </View>
       {deleting && (
         <DeleteDialog
           photos={selected}
@@ -129,3 +138,5 @@ export function PhotoBrowser({ title, photos, albumId, ...slots }: Props) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ grid: { flex: 1 } });

@@ -16,7 +16,7 @@ interface TileProps extends TileEvents {
 }
 
 /** A shot's number is at the end of a title that is too long for a tile, so it goes first. */
-const captionOf = ({ title }: Photo) => title.replace(/^(Time lapse .*) (#\d+)$/, '$2 $1');
+const captionOf = ({ title }: Photo) => title.replace(/^(Time lapse .*) (#\d+.*)$/, '$2 $1');
 
 const PhotoTile = memo(function OnePhoto({ photo, width, selected, onOpen, onToggle }: TileProps) {
   const selecting = selected !== undefined;

@@ -8,7 +8,7 @@ import { selectAlbum } from '../../store/gallery/gallerySlice';
 import { useAppDispatch, useAppSelector, useViewServices } from '../../store/hooks';
 import { shotsDue, type Album } from '../../store/model/photos/album';
 import { endDismissed, stopRequested } from '../../store/timelapse/timeLapseSlice';
-import { size, space, STRIP_TEXT_SCALE, themed } from '../../theme';
+import { size, space, STRIP_TEXT_SCALE, themed, useRoom } from '../../theme';
 import { ALBUM_STATES, albumStateWords } from './words';
 
 const TICK_MS = 250;
@@ -29,33 +29,46 @@ function Countdown() {
 
 interface AlbumBarProps {
   album: Album;
-  /** How many of its shots there are. */
-  shots: number;
+  /** How many of its shots have not been deleted. */
+  kept?: number;
   /** Buttons for an album that has ended. */
   children?: ReactNode;
 }
 
 /** An album's state and counts; while it runs, with the countdown and Stop. */
-export function AlbumBar({ album, shots, children }: AlbumBarProps) {
+export function AlbumBar({ album, kept = album.shotCount, children }: AlbumBarProps) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
+  const { compact } = useRoom();
   const running = album.state === 'running';
   const lit = running || album.state === 'interrupted';
   const words = {
     color: lit ? 'onSignal' : 'onStrip',
     maxFontSizeMultiplier: STRIP_TEXT_SCALE,
   } as const;
+  const counts = [
+    `${album.shotCount} of ${shotsDue(album)} shots taken`,
+    `${album.skippedCount} skipped`,
+    kept < album.shotCount && `${album.shotCount - kept} deleted`,
+    `every ${album.intervalSec} s`,
+  ];
   return (
-    <View role="group" aria-label="Time lapse" style={[styles.bar, lit && styles.lit]}>
-      <Icon name={ALBUM_STATES[album.state].icon} color={words.color} size="large" />
+    <View
+      role="group"
+      aria-label="Time lapse"
+      style={[styles.bar, compact && styles.tight, lit && styles.lit]}
+    >
+      {!compact && <Icon name={ALBUM_STATES[album.state].icon} color={words.color} size="large" />}
       <View style={styles.words}>
-        <Label {...words} kind="label" aria-live={running ? 'off' : 'polite'}>
+        <Label
+          {...words}
+          kind={compact ? 'caption' : 'label'}
+          aria-live={running ? 'off' : 'polite'}
+        >
           {running ? <Countdown /> : albumStateWords(album)}
         </Label>
-        <Label {...words}>
-          {`${shots} of ${shotsDue(album)} shots taken, ${album.skippedCount} skipped, every ${
-            album.intervalSec
-          } s`}
+        <Label {...words} kind={compact ? 'fine' : 'body'}>
+          {counts.filter(Boolean).join(', ')}
         </Label>
       </View>
       {running ? (
@@ -75,7 +88,7 @@ export function TimeLapseBar({ onOpen }: { onOpen(albumId: string): void }) {
   const dismiss = () => dispatch(endDismissed());
   return (
     album && (
-      <AlbumBar album={album} shots={album.shotCount}>
+      <AlbumBar album={album}>
         <Button
           label="Open"
           tone="key"
@@ -101,6 +114,7 @@ const useStyles = themed(colors =>
       paddingVertical: space.hair,
       backgroundColor: colors.toolStrip,
     },
+    tight: { minHeight: size.field, gap: space.hair, paddingStart: 0, paddingEnd: space.small },
     lit: { backgroundColor: colors.signal },
     words: { flex: 1, marginStart: space.small },
   }),

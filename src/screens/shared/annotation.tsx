@@ -23,7 +23,7 @@ interface OnBoard {
 }
 
 type MarkedStageProps = OnBoard &
-  Pick<StageProps, 'name' | 'picture' | 'orientation' | 'hidden' | 'children'> & {
+  Pick<StageProps, 'name' | 'picture' | 'orientation' | 'hidden' | 'onMarking' | 'children'> & {
     annotating: boolean;
   };
 

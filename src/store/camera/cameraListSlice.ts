@@ -13,6 +13,8 @@ export interface CameraListState {
   /** Null until the system has been asked. */
   plugged: WiredCamera[] | null;
   searching: boolean;
+  /** Discovery has reported an error, and no service since. */
+  discoveryFailed: boolean;
   networkAccess: NetworkAccess;
 }
 
@@ -22,6 +24,7 @@ const initialState: CameraListState = {
   answers: {},
   plugged: null,
   searching: true,
+  discoveryFailed: false,
   networkAccess: 'granted',
 };
 
@@ -46,7 +49,11 @@ export const cameraListSlice = createSlice({
     },
     searchStarted(state) {
       state.searching = true;
+      state.discoveryFailed = false;
       state.answers = {};
+    },
+    discoveryReported(state, { payload }: PayloadAction<{ failed: boolean }>) {
+      state.discoveryFailed = payload.failed;
     },
     searchSettled(state) {
       state.searching = false;
@@ -79,6 +86,7 @@ export const {
   cameraAnswered,
   cameraSilent,
   camerasRecalled,
+  discoveryReported,
   networkAccessLearned,
   pluggedListed,
   searchSettled,

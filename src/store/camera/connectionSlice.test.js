@@ -10,6 +10,8 @@ test('in any order of events, the state makes sense and only the teacher ends a 
     actions.connectFailed('wired-failed'),
     actions.connected(camera),
     actions.frameRateMeasured(30),
+    actions.pauseChanged('split-view'),
+    actions.pauseChanged(null),
     actions.streamDropped(),
     actions.retriesRanOut(),
     actions.retryRequested(),

@@ -1,12 +1,18 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { CameraAddress } from '../model/address';
-import type { CameraSource } from '../model/cameras';
+import type { CameraPause, CameraSource } from '../model/cameras';
 import type { StreamFailure } from '../model/stream/failure';
 
 /** A camera from a list, or an address that was typed. */
 export type ConnectTarget = CameraSource | ({ kind: 'address' } & CameraAddress);
 
-export type ConnectFailure = StreamFailure | 'wired-failed' | 'camera-denied' | 'network-denied';
+export type ConnectFailure =
+  | StreamFailure
+  | CameraPause
+  | 'undecodable'
+  | 'wired-failed'
+  | 'camera-denied'
+  | 'network-denied';
 
 export interface CameraProblem {
   cause: ConnectFailure | 'lost';
@@ -19,6 +25,8 @@ export interface ConnectionState {
   status: 'idle' | 'connecting' | 'connected' | 'reconnecting' | 'lost';
   target: ConnectTarget | null;
   camera: CameraSource | null;
+  /** While it lasts the status is `reconnecting`, and no retries are spent. */
+  pause: CameraPause | null;
   frozen: boolean;
   fps: number;
   problem: CameraProblem | null;
@@ -28,6 +36,7 @@ const idle: ConnectionState = {
   status: 'idle',
   target: null,
   camera: null,
+  pause: null,
   frozen: false,
   fps: 0,
   problem: null,
@@ -68,7 +77,15 @@ export const connectionSlice = createSlice({
         state.fps = payload;
       }
     },
+    pauseChanged(state, { payload }: PayloadAction<CameraPause | null>) {
+      if (state.status === 'connected' || state.status === 'reconnecting') {
+        state.status = 'reconnecting';
+        state.fps = 0;
+        state.pause = payload;
+      }
+    },
     streamDropped(state) {
+      state.pause = null;
       if (state.status === 'connected') {
         state.status = 'reconnecting';
         state.fps = 0;
@@ -106,6 +123,7 @@ export const {
   connectRequested,
   frameRateMeasured,
   freezeToggled,
+  pauseChanged,
   problemDismissed,
   retriesRanOut,
   retryRequested,

@@ -2,8 +2,14 @@ import type { SkImage } from '@shopify/react-native-skia';
 import type { Codec } from '../model/adapters';
 import type { CameraAddress } from '../model/address';
 import { sleep } from '../model/async';
-import { cameraAt, type CameraSource, type WirelessCamera } from '../model/cameras';
+import {
+  cameraAt,
+  type CameraPause,
+  type CameraSource,
+  type WirelessCamera,
+} from '../model/cameras';
 import type { Offer } from '../model/slot';
+import { decodeFrame } from '../model/stream/decodeFrame';
 import { FOUND_NOTHING } from '../model/stream/failure';
 import type { Services } from '../types';
 import type { ConnectFailure } from './connectionSlice';
@@ -15,9 +21,10 @@ const SECOND_TRY_DELAY_MS = 1000;
 export type Feed = (
   onFrame: (frame: Offer<SkImage>, from: CameraSource, nextHasBegun?: boolean) => void,
   signal: AbortSignal,
+  onPause: (pause: CameraPause | null) => void,
 ) => Promise<ConnectFailure>;
 
-const jpegFrame = (jpeg: Uint8Array, codec: Codec) => ({ make: () => codec.decode(jpeg) });
+const jpegFrame = (jpeg: Uint8Array, codec: Codec) => ({ make: () => decodeFrame(jpeg, codec) });
 
 export function cameraFeed(camera: CameraSource, { codec, streams, wired }: Services): Feed {
   if (camera.kind === 'wireless') {
@@ -28,8 +35,10 @@ export function cameraFeed(camera: CameraSource, { codec, streams, wired }: Serv
         signal,
       );
   }
-  return async (onFrame, signal) => {
-    await wired.play(camera.id, frame => onFrame(frame, camera), signal).catch(console.warn);
+  return async (onFrame, signal, onPause) => {
+    await wired
+      .play(camera.id, frame => onFrame(frame, camera), signal, onPause)
+      .catch(console.warn);
     return 'wired-failed';
   };
 }
@@ -54,16 +63,20 @@ export function addressFeed(
  * has not yet noticed that the check from the camera list has left.
  */
 export function withSecondTry(feed: Feed, { clock }: Services): Feed {
-  return async (onFrame, signal) => {
+  return async (onFrame, signal, onPause) => {
     let wasLive = false;
-    const failure = await feed((...frame) => {
-      wasLive = true;
-      onFrame(...frame);
-    }, signal);
+    const failure = await feed(
+      (...frame) => {
+        wasLive = true;
+        onFrame(...frame);
+      },
+      signal,
+      onPause,
+    );
     if (wasLive || ![...FOUND_NOTHING, 'busy'].includes(failure)) {
       return failure;
     }
     await sleep(clock, SECOND_TRY_DELAY_MS, signal);
-    return signal.aborted ? failure : feed(onFrame, signal);
+    return signal.aborted ? failure : feed(onFrame, signal, onPause);
   };
 }

@@ -35,12 +35,11 @@ export function listenToCamera(startListening: StartListening): void {
 
   startListening({
     actionCreator: connected,
-    effect: ({ payload }, { extra }) => rememberCamera(extra.records, payload),
+    effect: ({ payload }, { dispatch }) => dispatch(rememberCamera(payload)),
   });
 
   startListening({
     actionCreator: pictureTurned,
-    effect: (_action, { extra, getState }) =>
-      rememberOrientations(extra.records, getState().orientations),
+    effect: (_action, { dispatch }) => dispatch(rememberOrientations()),
   });
 }

@@ -7,6 +7,7 @@ import { capture, savePicture } from '../gallery/capture';
 import { edited, selectMarks, undone } from '../marks/marksSlice';
 import { turnLiveMarks } from '../marks/turnLiveMarks';
 import { INK_COLORS } from '../model/marks/mark';
+import { textBox } from '../model/marks/textLayout';
 import { turnMark } from '../model/marks/turnMark';
 import { AS_SENT, orientedSize, turned, turnPoint } from '../model/orientation';
 import { cameraLeft } from './connectionSlice';
@@ -131,4 +132,20 @@ test('it is remembered for each camera, and not applied to a copy of a photo', a
   expect(selectOrientation(next.getState())).toEqual(AS_SENT);
   await next.connect(app.camera.target);
   expect(selectOrientation(next.getState())).toEqual({ mirrored: false, turns: 1 });
+});
+
+test.each([
+  ['before', ['put', 'turn']],
+  ['after', ['turn', 'put']],
+])('a long, large text written %s Rotate is all in the photo', async (_when, steps) => {
+  const app = await live();
+  const text = `${'Wide words make many lines '.repeat(7)}___________`;
+  const mark = { ...word, size: 0.17, text, at: { x: 0.1, y: 0.4 } };
+  steps.forEach(step => (step === 'put' ? app.put(mark) : app.turn('rotate')));
+  const picture = await app.captured();
+  const [shown] = selectMarks(app.getState(), 'live');
+  const box = textBox(shown, picture, fonts);
+  expect(box.y + box.height).toBeLessThanOrEqual(picture.height);
+  expect(box.height).toBeGreaterThan(picture.height / 2);
+  expect(picture.count(GREEN)).toBeGreaterThan(1000);
 });

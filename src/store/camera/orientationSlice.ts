@@ -3,7 +3,7 @@ import { AS_SENT, turned, type Orientation, type Turn } from '../model/orientati
 import type { RootState } from '../types';
 
 /** By camera id. */
-export type Orientations = Record<string, Orientation>;
+type Orientations = Record<string, Orientation>;
 
 export const orientationSlice = createSlice({
   name: 'orientations',

@@ -1,35 +1,43 @@
-import type { Records } from '../model/adapters';
-import { isCameraSource, type CameraSource } from '../model/cameras';
+import type { CameraSource } from '../model/cameras';
 import { isOrientation } from '../model/orientation';
-import { parseJson, Table } from '../model/records';
+import { parseJson } from '../model/records';
 import type { AppThunk } from '../types';
 import { camerasRecalled } from './cameraListSlice';
-import { orientationsRecalled, type Orientations } from './orientationSlice';
-
-const cameraTable = new Table('camera/', isCameraSource);
-const ORIENTATIONS_KEY = 'orientations';
+import { ORIENTATIONS_KEY, readCameras, storeCamera } from './cameraRecords';
+import { orientationsRecalled } from './orientationSlice';
 
 // If one of these fails, the teacher types the address or taps Rotate again; that is not worth
 // interrupting a lesson.
 
-export const rememberCamera = (records: Records, camera: CameraSource) =>
-  cameraTable.write(records, [camera]).catch(console.warn);
+export const rememberCamera =
+  (camera: CameraSource): AppThunk<Promise<void>> =>
+  (_dispatch, _getState, services) =>
+    storeCamera(services, camera).catch(console.warn);
 
-export const rememberOrientations = (records: Records, orientations: Orientations) =>
-  records.setItem(ORIENTATIONS_KEY, JSON.stringify(orientations)).catch(console.warn);
-
-export const recallCameras =
+/** They share one record, so none is stored until the others have been read. */
+export const rememberOrientations =
   (): AppThunk<Promise<void>> =>
   async (dispatch, getState, { records }) => {
+    await dispatch(recallCameras());
+    const { cameraList, orientations } = getState();
+    if (cameraList.recalled) {
+      await records.setItem(ORIENTATIONS_KEY, JSON.stringify(orientations)).catch(console.warn);
+    }
+  };
+
+export const recallCameras =
+  (): AppThunk<Promise<void>> => async (dispatch, getState, services) => {
     if (getState().cameraList.recalled) {
       return;
     }
     try {
-      const stored = Object.entries(parseJson(await records.getItem(ORIENTATIONS_KEY)) ?? {});
+      await services.format.upgraded();
+      const text = await services.records.getItem(ORIENTATIONS_KEY);
+      const stored = Object.entries(parseJson(text) ?? {});
       dispatch(
         orientationsRecalled(Object.fromEntries(stored.filter(([, o]) => isOrientation(o)))),
       );
-      dispatch(camerasRecalled(await cameraTable.read(records)));
+      dispatch(camerasRecalled(await readCameras(services)));
     } catch (error) {
       console.warn(error);
     }

@@ -1,9 +1,13 @@
+import { DeviceEventEmitter } from 'react-native';
+import { secrets } from '../../../testing/doubles/keychain';
 import { usb } from '../../../testing/doubles/visionCamera';
 import { RNZeroconf } from '../../../testing/doubles/zeroconf';
-import { launch, testController, wirelessCamera } from '../../../testing/tablet';
+import { allRecords, launch, testController, wirelessCamera } from '../../../testing/tablet';
 import { eventually } from '../../../testing/time';
+import { capture } from '../gallery/capture';
 import { selectWirelessCameras } from './cameraListSlice';
 import { cameraLeft } from './connectionSlice';
+import { pictureTurned } from './orientationSlice';
 import { searchWirelessCameras, watchWiredCameras } from './search';
 
 const places = [{ port: 0, paths: ['/', '/stream'] }];
@@ -76,4 +80,37 @@ test('the wired list follows plugging and unplugging, and leaves out built-in ca
   usb.devices.pop();
   await app.clock.advance(1000);
   expect(names()).toEqual([]);
+});
+
+test('a scan that meets an error says so, until a service is found', async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const [app, camera] = await Promise.all([launch({ places }), wirelessCamera()]);
+  const failed = () => app.getState().cameraList.discoveryFailed;
+  search(app);
+  await eventually(() => expect(RNZeroconf.scanning).not.toBeNull());
+  DeviceEventEmitter.emit('RNZeroconfError', 'DNS-SD Error -65563');
+  expect(failed()).toBe(true);
+  DeviceEventEmitter.emit('RNZeroconfResolved', service('Lab', camera));
+  expect(failed()).toBe(false);
+  await lists(app, [['Lab', camera.port, true]]);
+});
+
+test('a password in an address is kept in the keychain alone, and works after a restart', async () => {
+  const camera = await wirelessCamera('/videostream.cgi?user=a&pwd=s3cret');
+  const first = await launch();
+  await first.connect(camera.target);
+  await first.shows(1);
+  const { id } = first.connection().camera;
+  first.dispatch(pictureTurned({ cameraId: id, turn: 'mirror' }));
+  expect((await first.dispatch(capture())).sourceCameraId).toBe(id);
+  first.dispatch(cameraLeft());
+  const stored = JSON.stringify(await allRecords(first.device));
+  expect([stored.includes(id), stored.includes('s3cret')]).toEqual([true, false]);
+  expect([...secrets.values()]).toMatchObject([{ password: camera.target.path }]);
+
+  const app = await launch({ device: first.device, opened: false });
+  await app.connect(camera.target);
+  expect(selectWirelessCameras(app.getState())).toMatchObject([{ id }]);
+  await app.connect(selectWirelessCameras(app.getState())[0]);
+  expect(new Set(camera.paths())).toEqual(new Set([camera.target.path]));
 });

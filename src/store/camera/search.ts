@@ -13,6 +13,7 @@ import type { AppThunk, Services } from '../types';
 import {
   cameraAnswered,
   cameraSilent,
+  discoveryReported,
   networkAccessLearned,
   pluggedListed,
   searchSettled,
@@ -88,7 +89,9 @@ export const searchWirelessCameras =
       const endpoint =
         !(known && answerOf(known)) && (await check(known ?? service, services, signal));
       if (endpoint && !signal.aborted) {
-        const camera = known ? { ...known, ...endpoint } : announcedCamera(service.name, endpoint);
+        const camera = known
+          ? { ...known, ...endpoint }
+          : announcedCamera(service.name, endpoint, cameras());
         dispatch(cameraAnswered(camera));
       }
     };
@@ -96,15 +99,21 @@ export const searchWirelessCameras =
     const seen = new Set<string>();
     const inTurn = createQueue();
     const onAnnounced = (service: AnnouncedService) => {
+      dispatch(discoveryReported({ failed: false }));
       if (!seen.has(hostOf(service))) {
         seen.add(hostOf(service));
         inTurn(() => checkAnnounced(service));
       }
     };
 
+    const onError = (error: unknown) => {
+      console.warn(error);
+      dispatch(discoveryReported({ failed: true }));
+    };
+
     checkRemembered();
     if (access !== 'denied') {
-      services.discovery.scan(onAnnounced, signal).catch(console.warn);
+      services.discovery.scan(onAnnounced, signal, onError).catch(onError);
       await sleep(services.clock, SETTLE_MS, signal);
     }
     if (!signal.aborted) {

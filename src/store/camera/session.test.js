@@ -193,6 +193,25 @@ describe('once live', () => {
     camera.mode = 'working';
     await app.clock.advance(3000);
     await app.reaches('connected');
+    expect(app.notices()).toEqual([]);
+  });
+
+  test('a camera that needs 3.5 s for its first picture reconnects at the first try', async () => {
+    const app = await launch();
+    const slow = await server(socket =>
+      app.clock.after(3500, () => {
+        socket.write(STREAM_HEAD);
+        socket.write(mjpegPart(numberedJpeg(slow.requests.length, 160, 96)));
+      }),
+    );
+    app.dispatch(connectRequested(targetOf(slow)));
+    for (const tries of [1, 2, 3]) {
+      await asked(slow, tries);
+      await app.clock.advance(3500);
+      await app.shows(tries);
+      await app.reaches('connected');
+      slow.sockets.forEach(socket => socket.destroy());
+    }
   });
 
   test('after five retries the app is back at Camera Connect with a message', async () => {
@@ -243,7 +262,9 @@ describe('once live', () => {
       await asked(camera, retry + 1);
       await eventually(() => expect(camera.sockets.size).toBe(1));
     }
-    await app.clock.advance(3000);
+    await app.clock.advance(8999);
+    expect(app.connection().status).toBe('reconnecting');
+    await app.clock.advance(1);
     expect(app.connection()).toMatchObject({ status: 'idle', problem: { cause: 'lost' } });
     await eventually(() => expect(camera.sockets.size).toBe(0));
   });
@@ -301,6 +322,32 @@ describe('a wired camera', () => {
   test('is refused without permission', async () => {
     usb.grants = false;
     expect(await failureOf(await launch(), target)).toBe('camera-denied');
+  });
+
+  const SPLIT_VIEW = 'video-device-not-available-with-multiple-foreground-apps';
+
+  test('that is paused by Split View says so, and spends no retries however long that lasts', async () => {
+    usb.devices = [device];
+    const app = await launch();
+    app.dispatch(connectRequested(target));
+    await started();
+    usb.send(numberedJpeg(5));
+    await app.shows(5);
+
+    usb.interrupt(SPLIT_VIEW);
+    await app.clock.advance(60_000);
+    expect(app.connection()).toMatchObject({ status: 'reconnecting', pause: 'split-view' });
+    usb.interrupt(null);
+    usb.send(numberedJpeg(6));
+    await app.shows(6);
+    expect(app.connection()).toMatchObject({ status: 'connected', pause: null });
+    expect(usb.sessionsMade).toBe(1);
+  });
+
+  test('that cannot start in Split View says so at once', async () => {
+    usb.devices = [device];
+    usb.interrupt(SPLIT_VIEW);
+    expect(await failureOf(await launch(), target)).toBe('split-view');
   });
 
   test('is shown, survives a pulled cable, and comes back when plugged in again', async () => {

@@ -1,100 +1,30 @@
-import type { SkImage } from '@shopify/react-native-skia';
-import { childOf, onAbort, sleep, until } from '../model/async';
-import type { CameraSource } from '../model/cameras';
-import type { Offer } from '../model/slot';
-import { BacklogGate } from '../model/stream/BacklogGate';
+import { sleep, until } from '../model/async';
+import { clamp } from '../model/geometry';
 import type { Task } from '../types';
 import { networkAccessLearned, selectWirelessCameras } from './cameraListSlice';
 import {
-  connected,
   connectFailed,
-  frameRateMeasured,
   retriesRanOut,
   streamDropped,
   type ConnectFailure,
   type ConnectTarget,
 } from './connectionSlice';
 import { addressFeed, cameraFeed, withSecondTry, type Feed } from './feeds';
+import { recallCameras } from './remembered';
+import { show, STALL_MS, type Showing } from './show';
 
 const CONNECT_DEADLINE_MS = 9000;
-const STALL_MS = 3000;
 const RETRIES = 5;
 const RETRY_SPACING_MS = 2000;
 
 /** One camera's connection, from Connect until its signal aborts or the camera is lost. */
 type Session = Task;
 
-interface Showing {
-  wasLive: boolean;
-  /** Absent if the feed went quiet rather than ending. */
-  failure?: ConnectFailure;
-}
-
-async function reportFrameRate({ dispatch, extra, signal }: Session, takeCount: () => number) {
-  while (!signal.aborted) {
-    const start = extra.clock.elapsed();
-    await sleep(extra.clock, 1000, signal);
-    if (!signal.aborted) {
-      const seconds = Math.max(extra.clock.elapsed() - start, 1000) / 1000;
-      dispatch(frameRateMeasured(Math.round(takeCount() / seconds)));
-    }
-  }
-}
-
-/** Shows a feed until it ends, stalls, or the app goes to the background. */
-function show(session: Session, feed: Feed, firstFrameMs: number): Promise<Showing> {
-  const { clock, frames, system } = session.extra;
-  const running = childOf(session.signal);
-  const stop = () => running.abort();
-  const showing: Showing = { wasLive: false };
-  let stopWatchdog = clock.after(firstFrameMs, stop);
-  let count = 0;
-  const gate = new BacklogGate(clock, (frame: Offer<SkImage>) => frames.offer(frame));
-
-  const goLive = (camera: CameraSource) => {
-    showing.wasLive = true;
-    const lastConnectedAt = new Date(clock.now()).toISOString();
-    session.dispatch(connected({ ...camera, lastConnectedAt }));
-    reportFrameRate({ ...session, signal: running.signal }, () => {
-      const counted = count;
-      count = 0;
-      return counted;
-    });
-  };
-
-  feed((frame, camera, nextHasBegun = false) => {
-    if (running.signal.aborted) {
-      frame.drop?.();
-      return;
-    }
-    gate.pass(frame, nextHasBegun);
-    stopWatchdog();
-    stopWatchdog = clock.after(STALL_MS, stop);
-    if (showing.wasLive) {
-      count++;
-    } else {
-      goLive(camera);
-    }
-    if (system.isInBackground()) {
-      stop();
-    }
-  }, running.signal).then(failure => {
-    showing.failure = failure;
-    stop();
-  });
-
-  // Not waiting for the feed to wind down: a camera whose cable was pulled may never.
-  return new Promise(resolve =>
-    onAbort(running.signal, () => {
-      stopWatchdog();
-      gate.close();
-      resolve({ ...showing });
-    }),
-  );
-}
-
-/** Retries until five in a row have failed. Time in the background spends none. */
-export async function reconnect(session: Session): Promise<void> {
+/**
+ * Retries until five in a row have failed. Time in the background spends none. A try waits twice as
+ * long as the camera last needed for its first picture, and the final one as long as Connect does.
+ */
+export async function reconnect(session: Session, neededMs = 0): Promise<void> {
   const { dispatch, getState, extra, signal } = session;
   const { camera } = getState().connection;
   let failures = 0;
@@ -105,12 +35,17 @@ export async function reconnect(session: Session): Promise<void> {
       continue;
     }
     const spacing = sleep(extra.clock, RETRY_SPACING_MS, signal);
-    const { wasLive } = await show(session, cameraFeed(camera, extra), STALL_MS);
+    const patienceMs =
+      failures === RETRIES - 1
+        ? CONNECT_DEADLINE_MS
+        : clamp(2 * neededMs, STALL_MS, CONNECT_DEADLINE_MS);
+    const { firstPictureMs } = await show(session, cameraFeed(camera, extra), patienceMs);
     if (signal.aborted) {
       return;
     }
     dispatch(streamDropped());
-    failures = wasLive || extra.system.isInBackground() ? 0 : failures + 1;
+    neededMs = firstPictureMs ?? neededMs;
+    failures = firstPictureMs !== undefined || extra.system.isInBackground() ? 0 : failures + 1;
     if (failures < RETRIES) {
       await spacing;
     }
@@ -138,21 +73,27 @@ function firstFeed({ getState, extra }: Session, target: ConnectTarget): Feed {
 }
 
 export async function connect(session: Session, target: ConnectTarget): Promise<void> {
-  const { dispatch, signal } = session;
+  const { dispatch, extra, signal } = session;
+  // A connect that was cancelled may have left a frame.
+  extra.frames.clear();
   const silence = target.kind === 'wired' ? 'wired-failed' : 'unreachable';
-  const refused = await refusal(session, target).catch(() => silence as ConnectFailure);
+  const [refused] = await Promise.all([
+    refusal(session, target).catch(() => silence as ConnectFailure),
+    // So that a typed address is known again, and the first picture is the right way up.
+    dispatch(recallCameras()),
+  ]);
   if (signal.aborted) {
     return;
   }
-  const { wasLive, failure = silence } = refused
-    ? { wasLive: false, failure: refused }
+  const { firstPictureMs, failure = silence }: Showing = refused
+    ? { failure: refused }
     : await show(session, firstFeed(session, target), CONNECT_DEADLINE_MS);
   if (signal.aborted) {
     return;
   }
-  if (wasLive) {
+  if (firstPictureMs !== undefined) {
     dispatch(streamDropped());
-    await reconnect(session);
+    await reconnect(session, firstPictureMs);
   } else {
     dispatch(connectFailed(failure));
   }

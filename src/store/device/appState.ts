@@ -1,7 +1,17 @@
 import { AppState, Platform } from 'react-native';
 import type { System } from '../model/adapters';
 
-const isInBackground = () => AppState.currentState === 'background';
+/** A teacher who shares a photo may go on to other apps, and the camera must not stream all day. */
+const MAX_EXCUSED_MS = 5 * 60_000;
+
+let ownSheets = 0;
+let excusedUntil = 0;
+
+const isUnderOwnSheet = () => Platform.OS === 'android' && ownSheets > 0;
+
+const isCovered = () => AppState.currentState === 'background';
+
+const isInBackground = () => isCovered() && !isUnderOwnSheet() && performance.now() >= excusedUntil;
 
 function onChange(toBackground: boolean, listener: () => void): () => void {
   const subscription = AppState.addEventListener('change', state => {
@@ -12,14 +22,27 @@ function onChange(toBackground: boolean, listener: () => void): () => void {
   return () => subscription.remove();
 }
 
-let ownSheets = 0;
+/** A sheet answers before the app is in front again: a share does as soon as an app is chosen. */
+function excuseUntilBack(): void {
+  excusedUntil = performance.now() + MAX_EXCUSED_MS;
+  const unlisten = onChange(false, () => {
+    excusedUntil = 0;
+    unlisten();
+  });
+}
 
 /** Android reports `background` under a share sheet or a sign-in, though nobody has left the app. */
 export async function underOwnSheet<T>(open: () => Promise<T>): Promise<T> {
+  if (isCovered()) {
+    return open();
+  }
   ownSheets++;
   try {
     return await open();
   } finally {
+    if (isUnderOwnSheet() && isCovered()) {
+      excuseUntilBack();
+    }
     ownSheets--;
   }
 }
@@ -28,10 +51,5 @@ export async function underOwnSheet<T>(open: () => Promise<T>): Promise<T> {
 export const appState: Pick<System, 'isInBackground' | 'onForeground' | 'onLeave'> = {
   isInBackground,
   onForeground: listener => onChange(false, listener),
-  onLeave: listener =>
-    onChange(true, () => {
-      if (Platform.OS !== 'android' || ownSheets === 0) {
-        listener();
-      }
-    }),
+  onLeave: listener => onChange(true, () => isUnderOwnSheet() || listener()),
 };

@@ -13,7 +13,7 @@ const ANDROID_IMPLEMENTATION = 'DNSSD';
 const inTurn = createQueue();
 
 export const discovery: Discovery = {
-  scan: (onFound, signal) =>
+  scan: (onFound, signal, onError) =>
     inTurn(async () => {
       const zeroconf = new Zeroconf();
       zeroconf.on('resolved', ({ name, addresses, port }: Service) => {
@@ -22,6 +22,7 @@ export const discovery: Discovery = {
           onFound({ name, address, port });
         }
       });
+      zeroconf.on('error', error => signal.aborted || onError(error));
       try {
         for (let turn = 0; !signal.aborted; turn++) {
           const type = SERVICE_TYPES[turn % SERVICE_TYPES.length];

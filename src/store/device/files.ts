@@ -5,6 +5,7 @@ import {
   moveFile,
   readdir,
   readFile,
+  stat,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import { fromByteArray, toByteArray } from 'react-native-quick-base64';
@@ -17,6 +18,8 @@ export const files: Files = {
   list: async folder => ((await exists(absolutePath(folder))) ? readdir(absolutePath(folder)) : []),
 
   read: async path => toByteArray(await readFile(absolutePath(path), 'base64')),
+
+  size: async path => (await stat(absolutePath(path))).size,
 
   async write(path, bytes) {
     await makeFolderFor(path);

@@ -31,6 +31,8 @@ export const files: Files = {
 
   read: async path => new Uint8Array(await (await (await fileAt(path)).getFile()).arrayBuffer()),
 
+  size: async path => (await (await fileAt(path)).getFile()).size,
+
   async write(path, bytes) {
     const stream = await (await fileAt(path, { create: true })).createWritable();
     await stream.write(bytes as Uint8Array<ArrayBuffer>);

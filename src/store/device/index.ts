@@ -7,6 +7,7 @@ import { codec } from './codec';
 import { discovery } from './discovery';
 import { files } from './files';
 import { fonts } from './fonts';
+import { keychain } from './keychain';
 import { network } from './network';
 import { sharing } from './sharing';
 import { system } from './system';
@@ -15,11 +16,12 @@ import { wired } from './wired';
 /** The bundler picks an adapter's `.web.ts` twin for the browser. */
 export const createDevice = (): Device => ({
   clock,
-  cloud: createCloud(cloudHosts, clock),
+  cloud: createCloud(cloudHosts, { clock, keychain }),
   codec,
   discovery,
   files,
   fonts,
+  keychain,
   network,
   records: createAsyncStorage('doccam'),
   sharing,

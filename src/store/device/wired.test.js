@@ -11,7 +11,12 @@ async function play() {
   usb.devices = [{ id: 'usb', localizedName: 'Doc cam', position: 'external' }];
   const controller = testController();
   const frames = [];
-  const ended = wired.play('usb', frame => frames.push(frame), controller.signal);
+  const ended = wired.play(
+    'usb',
+    frame => frames.push(frame),
+    controller.signal,
+    () => {},
+  );
   await eventually(() => expect(usb.running).toBe(true));
   return { controller, ended, frames };
 }
@@ -61,6 +66,49 @@ test('one surface serves every frame, and is disposed of at the end', async () =
   expect(dispose).toHaveBeenCalledTimes(1);
 });
 
+test('frames come through on every thread, with a bounded number of surfaces', async () => {
+  const alive = new Set();
+  const { MakeOffscreen } = Skia.Surface;
+  const make = jest.spyOn(Skia.Surface, 'MakeOffscreen').mockImplementation((...size) => {
+    const surface = MakeOffscreen(...size);
+    jest.spyOn(surface, 'dispose').mockImplementation(() => alive.delete(surface));
+    alive.add(surface);
+    return surface;
+  });
+  const { controller, ended, frames } = await play();
+  for (const [sent, thread] of [1, 2, 1, 3, 2, 4, 5, 6, 7].entries()) {
+    usb.thread = thread;
+    usb.send(PAGE);
+    await eventually(() => expect(frames).toHaveLength(sent + 1));
+  }
+  expect([make.mock.calls.length, alive.size]).toEqual([7, 4]);
+  controller.abort();
+  await ended;
+  expect(alive.size).toBe(0);
+});
+
+test('a session that is slow to stop does not unbind the next one', async () => {
+  const first = await play();
+  const slow = Promise.withResolvers();
+  usb.nativeDelay = () => slow.promise;
+  first.controller.abort();
+  const frames = [];
+  wired.play(
+    'usb',
+    frame => frames.push(frame),
+    testController().signal,
+    () => {},
+  );
+  await eventually(() => expect(usb.sessionsMade).toBe(2));
+  slow.resolve();
+  await first.ended;
+  await eventually(() => {
+    usb.send(PAGE);
+    expect(frames).not.toEqual([]);
+  });
+  expect(usb).toMatchObject({ running: true, connections: [{ input: { id: 'usb' } }] });
+});
+
 test.each([
   ['an abort', controller => controller.abort()],
   ['an error', () => usb.errorListeners.forEach(listener => listener(new Error('Gone')))],
@@ -69,6 +117,8 @@ test.each([
   const { controller, ended } = await play();
   end(controller);
   await ended;
-  expect(usb).toMatchObject({ running: false, connections: [], onFrame: undefined });
+  await eventually(() =>
+    expect(usb).toMatchObject({ running: false, connections: [], onFrame: undefined }),
+  );
   expect(usb.errorListeners.size).toBe(0);
 });

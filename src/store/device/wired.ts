@@ -3,13 +3,22 @@ import {
   CommonResolutions,
   VisionCamera,
   type CameraDeviceFactory,
+  type InterruptionReason,
 } from 'react-native-vision-camera';
 import type { WiredCameras } from '../model/adapters';
-import { childOf, sleep } from '../model/async';
+import { childOf, onAbort, sleep } from '../model/async';
+import type { CameraPause } from '../model/cameras';
 import { clock } from './clock';
 import { forwardFrames } from './wiredFrames';
 
 const UNPLUG_POLL_MS = 1000;
+
+/** Android gives no reason, and interrupts for faults too, so there the stall is left to tell. */
+const PAUSES: Partial<Record<InterruptionReason, CameraPause>> = {
+  'video-device-not-available-with-multiple-foreground-apps': 'split-view',
+  'video-device-in-use-by-another-client': 'other-app',
+  'video-device-not-available-due-to-system-pressure': 'too-hot',
+};
 
 let factory: CameraDeviceFactory | undefined;
 
@@ -39,18 +48,32 @@ export const wired: WiredCameras = {
   list: async () =>
     (await externalCameras()).map(({ id, localizedName: name }) => ({ kind: 'wired', id, name })),
 
-  async play(id, onFrame, signal) {
+  async play(id, onFrame, signal, onPause) {
     const input = await cameraWithId(id);
     if (!input) {
       return;
     }
     const session = await VisionCamera.createCameraSession(false);
+    if (signal.aborted) {
+      return;
+    }
     const output = createOutput();
     const playing = childOf(signal);
-    const errors = session.addOnErrorListener(() => playing.abort());
+    const listeners = [
+      session.addOnErrorListener(() => playing.abort()),
+      session.addOnInterruptionStartedListener(reason => onPause(PAUSES[reason] ?? null)),
+      session.addOnInterruptionEndedListener(() => onPause(null)),
+    ];
     const stopFrames = forwardFrames(output, image =>
       onFrame({ make: () => image, drop: () => image.dispose() }),
     );
+    // On Android, configuring any session unbinds them all. Native calls run in the order that they
+    // are made, so these are made at the abort itself, before the next session can be configured.
+    onAbort(playing.signal, () => {
+      listeners.forEach(listener => listener.remove());
+      stopFrames();
+      Promise.all([session.stop(), session.configure([])]).catch(console.warn);
+    });
     try {
       await session.configure([
         {
@@ -68,10 +91,6 @@ export const wired: WiredCameras = {
       }
     } finally {
       playing.abort();
-      errors.remove();
-      stopFrames();
-      await session.stop();
-      await session.configure([]);
     }
   },
 };

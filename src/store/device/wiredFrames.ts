@@ -1,28 +1,48 @@
 import { Skia, type SkImage, type SkSurface } from '@shopify/react-native-skia';
 import type { CameraFrameOutput, Frame } from 'react-native-vision-camera';
-import { createWorkletRuntimeForThread } from 'react-native-vision-camera-worklets';
+import {
+  createWorkletRuntimeForThread,
+  getCurrentThreadMarker,
+} from 'react-native-vision-camera-worklets';
 import { createSynchronizable, scheduleOnRN, scheduleOnRuntime } from 'react-native-worklets';
 
+/** The system's threads come and go, and a 4K surface takes 33 MB. */
+const MAX_SURFACES = 4;
+
 declare global {
-  /** Only on the camera's runtime: a GPU surface belongs to its thread, and worklets share no closure. */
-  var cameraSurface: SkSurface | null | undefined;
+  /**
+   * Only on the camera's runtime, since worklets share no closure. By thread, the last used last:
+   * on iOS the runtime moves among threads, and a GPU surface works only on the one that made it.
+   */
+  var cameraSurfaces: Map<number, SkSurface> | undefined;
 }
 
-function disposeSurface(): void {
+function keepSurfaces(count: number): void {
   'worklet';
-  globalThis.cameraSurface?.dispose();
-  globalThis.cameraSurface = null;
+  globalThis.cameraSurfaces?.forEach((surface, thread, surfaces) => {
+    if (surfaces.size > count) {
+      surface.dispose();
+      surfaces.delete(thread);
+    }
+  });
 }
 
 function surfaceOfSize(width: number, height: number): SkSurface | null {
   'worklet';
-  const kept = globalThis.cameraSurface;
-  if (kept?.width() === width && kept.height() === height) {
-    return kept;
+  const surfaces = globalThis.cameraSurfaces ?? new Map<number, SkSurface>();
+  globalThis.cameraSurfaces = surfaces;
+  const thread = getCurrentThreadMarker();
+  let surface = surfaces.get(thread) ?? null;
+  surfaces.delete(thread);
+  if (surface?.width() !== width || surface.height() !== height) {
+    surface?.dispose();
+    keepSurfaces(MAX_SURFACES - 1);
+    surface = Skia.Surface.MakeOffscreen(width, height);
   }
-  disposeSurface();
-  globalThis.cameraSurface = Skia.Surface.MakeOffscreen(width, height);
-  return globalThis.cameraSurface;
+  if (surface) {
+    surfaces.set(thread, surface);
+  }
+  return surface;
 }
 
 /**
@@ -91,6 +111,6 @@ export function forwardFrames(output: CameraFrameOutput, onImage: (image: SkImag
     scheduleOnRuntime(runtime, () => {
       'worklet';
       output.setOnFrameCallback(undefined);
-      disposeSurface();
+      keepSurfaces(0);
     });
 }

@@ -1,42 +1,21 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import { selectOrientation } from '../camera/orientationSlice';
-import { selectMarks, type BoardName } from '../marks/marksSlice';
+import { boardSaved, selectMarks, selectMarksUnsaved, type BoardName } from '../marks/marksSlice';
 import type { Files } from '../model/adapters';
-import { allEnded, messageOf } from '../model/async';
+import { allEnded } from '../model/async';
 import { newId } from '../model/ids';
+import { sizeOf } from '../model/images';
 import { AS_SENT } from '../model/orientation';
 import { flatten, type Finish } from '../model/photos/flatten';
 import { labelPhoto, type Photo, type PhotoLabel } from '../model/photos/photo';
+import { copyTitle } from '../model/photos/titles';
 import type { Held } from '../model/slot';
+import { problemArose, problemEnded } from '../notices/noticesSlice';
 import type { AppThunk } from '../types';
-import { photoStored, problemChanged, type GalleryProblem } from './gallerySlice';
-import { UnlistedPhotoError } from './library';
+import { photoStored } from './gallerySlice';
+import { NO_PICTURE, saveProblem, storageFreed, StorageFullError } from './saveProblems';
 
 const MIN_FREE_BYTES = 50 * 1024 * 1024;
-
-export class StorageFullError extends Error {}
-
-export const STORAGE_FULL: GalleryProblem = {
-  title: 'Storage full',
-  detail: 'Less than 50 MB is free, so nothing was saved. Delete some photos and try again.',
-};
-
-const NO_PICTURE: GalleryProblem = {
-  title: 'Nothing was captured',
-  detail: 'The camera is not sending a picture. Wait for it, or Freeze to keep the one shown.',
-};
-
-function problemFor(error: unknown): GalleryProblem {
-  if (error instanceof StorageFullError) {
-    return STORAGE_FULL;
-  }
-  return error instanceof UnlistedPhotoError
-    ? {
-        title: 'The picture is saved but not listed yet',
-        detail: `It will be in Gallery when the app next starts. ${error.message}`,
-      }
-    : { title: 'The picture was not saved', detail: messageOf(error) };
-}
 
 export const isStorageFull = async (files: Files) => (await files.freeBytes()) < MIN_FREE_BYTES;
 
@@ -56,6 +35,7 @@ export const storePicture =
     if (full) {
       throw new StorageFullError();
     }
+    dispatch(storageFreed());
     const photo: Photo = {
       ...label,
       width: flat.width,
@@ -68,24 +48,41 @@ export const storePicture =
     return photo;
   };
 
-/** Saves a picture with a board's marks as a new photo, and releases it. Null if that failed. */
+/**
+ * Saves a picture with a board's marks as a new photo, and releases it. Null if that failed.
+ * With a `subject`, a failure's notice goes when a later save of that subject succeeds.
+ */
 export const savePicture =
-  (picture: Held<SkImage>, board: BoardName, cameraId?: string): AppThunk<Promise<Photo | null>> =>
-  async (dispatch, getState, { clock }) => {
+  (
+    picture: Held<SkImage>,
+    board: BoardName,
+    { subject, ...details }: Partial<PhotoLabel> & { subject?: string } = {},
+  ): AppThunk<Promise<Photo | null>> =>
+  async (dispatch, getState, { clock, saves }) => {
     const time = clock.now();
-    const label = { ...labelPhoto(newId(time), time), sourceCameraId: cameraId };
+    const label = { ...labelPhoto(newId(time), time), ...details };
     const marks = selectMarks(getState(), board);
     const orientation = board === 'live' ? selectOrientation(getState()) : AS_SENT;
-    dispatch(problemChanged(null));
     try {
-      return await dispatch(storePicture(picture.value, { marks, orientation }, label));
+      return await saves.add(sizeOf(picture.value), async () => {
+        const photo = await dispatch(storePicture(picture.value, { marks, orientation }, label));
+        dispatch(
+          boardSaved({ board, saved: { marks, picture: picture.number, photoId: photo.id } }),
+        );
+        dispatch(problemEnded(subject ?? label.id));
+        return photo;
+      });
     } catch (error) {
-      dispatch(problemChanged(problemFor(error)));
+      dispatch(problemArose({ ...saveProblem(error, time), subject: subject ?? label.id }));
       return null;
     } finally {
       picture.release();
     }
   };
+
+/** The copy is named after its original, and joins no album. */
+export const saveCopy = (picture: Held<SkImage>, { id, title, sourceCameraId }: Photo) =>
+  savePicture(picture, 'copy', { title: copyTitle(title), sourceCameraId, subject: `copy/${id}` });
 
 /** Saves the frame that is on the screen at the moment of the call. */
 export const capture =
@@ -94,8 +91,20 @@ export const capture =
     const { camera, frozen, status } = getState().connection;
     const picture = frozen || status === 'connected' ? frames.hold() : null;
     if (!picture) {
-      dispatch(problemChanged(NO_PICTURE));
+      dispatch(problemArose(NO_PICTURE));
       return null;
     }
-    return dispatch(savePicture(picture, 'live', camera?.id));
+    return dispatch(savePicture(picture, 'live', { sourceCameraId: camera?.id }));
+  };
+
+/** Whether Live View has marks or a frozen page that no photo has. Waits for captures under way. */
+export const isPageUnsaved =
+  (): AppThunk<Promise<boolean>> =>
+  async (_dispatch, getState, { frames, saves }) => {
+    await saves.idle();
+    const { connection, marks } = getState();
+    return (
+      selectMarksUnsaved(getState(), 'live') ||
+      (connection.frozen && marks.live.saved.picture !== frames.shownNumber)
+    );
   };

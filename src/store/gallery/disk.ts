@@ -1,14 +1,21 @@
-import type { Device, Files } from '../model/adapters';
+import type { Files } from '../model/adapters';
 import { isAlbum } from '../model/photos/album';
 import { isPhoto, type Photo } from '../model/photos/photo';
 import { batchesOf, Table } from '../model/records';
+import type { Services } from '../types';
 
 export const TEMPORARY_FOLDER = 'tmp';
 
-export type Disk = Pick<Device, 'clock' | 'codec' | 'files' | 'records'>;
+export type Disk = Pick<Services, 'clock' | 'codec' | 'files' | 'format' | 'records'>;
 
-/** `deleted` marks a delete that has begun; the next launch finishes it. */
-export const photoTable = new Table<Photo & { deleted?: true }>('photo/', isPhoto);
+export interface StoredPhoto extends Photo {
+  /** A delete has begun. The next launch finishes it. */
+  deleted?: true;
+  /** Its picture was found to be cut short. */
+  damaged?: true;
+}
+
+export const photoTable = new Table<StoredPhoto>('photo/', isPhoto);
 
 export const albumTable = new Table('album/', isAlbum);
 

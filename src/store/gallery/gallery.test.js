@@ -6,13 +6,23 @@ import { shareSheet } from '../../../testing/doubles/share';
 import { RED } from '../../../testing/pixels';
 import { launch, wirelessCamera } from '../../../testing/tablet';
 import { eventually } from '../../../testing/time';
+import { freezeToggled, retriesRanOut, streamDropped } from '../camera/connectionSlice';
 import { edited } from '../marks/marksSlice';
+import { turnLiveMarks } from '../marks/turnLiveMarks';
 import { INK_COLORS } from '../model/marks/mark';
-import { capture } from './capture';
-import { renamePhoto, sharePhotos } from './manage';
+import { AS_SENT } from '../model/orientation';
+import { noticeDismissed } from '../notices/noticesSlice';
+import { capture, isPageUnsaved, saveCopy } from './capture';
+import { deletePhotos, renamePhoto, sharePhotos } from './manage';
+import { SaveQueue } from './SaveQueue';
 
 let app;
 let camera;
+
+function putDot(id = 'dot') {
+  const mark = { id, tool: 'pen', color: INK_COLORS.Red, size: 0.1, points: [{ x: 0.5, y: 0.5 }] };
+  app.dispatch(edited({ board: 'live', edit: { kind: 'put', mark } }));
+}
 
 beforeEach(async () => {
   [app, camera] = await Promise.all([launch(), wirelessCamera()]);
@@ -38,13 +48,6 @@ test('a capture has its files, and a record that describes them', async () => {
 });
 
 test('captures in one second each keep the frame and the marks of their own moment', async () => {
-  const dot = {
-    id: 'dot',
-    tool: 'pen',
-    color: INK_COLORS.Red,
-    size: 0.1,
-    points: [{ x: 0.5, y: 0.5 }],
-  };
   const { freeBytes } = app.device.files;
   const slowDisk = Promise.withResolvers();
   jest
@@ -57,7 +60,7 @@ test('captures in one second each keep the frame and the marks of their own mome
     await app.shows(n);
     await app.clock.advance(100);
     saving.push(app.dispatch(capture()));
-    app.dispatch(edited({ board: 'live', edit: { kind: 'put', mark: dot } }));
+    putDot();
   }
   slowDisk.resolve();
   await Promise.all(saving);
@@ -77,7 +80,103 @@ test('under 50 MB free, a capture is refused', async () => {
 
   tabletDisk.freeSpace++;
   await app.dispatch(capture());
-  expect([app.photos().length, app.problem()]).toEqual([1, null]);
+  expect([app.photos().length, app.notices()]).toEqual([1, ['The picture was not saved']]);
+});
+
+test('a warning outlasts later captures and other warnings, until it is dismissed', async () => {
+  jest.spyOn(app.device.files, 'write').mockRejectedValueOnce(new Error('Disk error'));
+  await app.dispatch(capture());
+  const photo = await app.dispatch(capture());
+  await app.dispatch(sharePhotos([{ ...photo, fileUri: 'photos/gone.jpg' }]));
+  expect(app.notices()).toEqual(['The picture was not saved', 'Sharing failed']);
+  await app.dispatch(sharePhotos([photo]));
+  expect(app.notices()).toEqual(['The picture was not saved']);
+  expect(app.problem().detail).toBe('It was taken at 09:14:07. Disk error');
+  app.dispatch(noticeDismissed('The picture was not saved'));
+  expect(app.notices()).toEqual([]);
+});
+
+test('of a burst of huge captures few wait and one is worked on, and the rest are refused', async () => {
+  // Only the queue is to take these for 13 megapixels.
+  const { add } = SaveQueue.prototype;
+  jest.spyOn(SaveQueue.prototype, 'add').mockImplementation(function (_size, save) {
+    return add.call(this, { width: 4160, height: 3120 }, save);
+  });
+  const slowDisk = Promise.withResolvers();
+  const begun = jest.spyOn(app.device.files, 'freeBytes').mockReturnValue(slowDisk.promise);
+  const taps = Array.from({ length: 20 }, () => app.dispatch(capture()));
+  await eventually(() => expect(app.problem()?.subjects).toHaveLength(17));
+  expect(begun).toHaveBeenCalledTimes(1);
+  slowDisk.resolve(2 ** 30);
+  await Promise.all(taps);
+  expect(await app.dispatch(capture())).not.toBeNull();
+  expect([app.photos().length, app.notices()]).toEqual([4, ['Too many captures at once']]);
+});
+
+describe('the page counts as unsaved', () => {
+  const unsaved = () => app.dispatch(isPageUnsaved());
+
+  test('while it is frozen, until that frame is captured', async () => {
+    expect(await unsaved()).toBe(false);
+    app.dispatch(freezeToggled());
+    expect(await unsaved()).toBe(true);
+    app.dispatch(capture());
+    expect(await unsaved()).toBe(false);
+
+    app.dispatch(freezeToggled());
+    camera.send(2);
+    await app.shows(2);
+    app.dispatch(freezeToggled());
+    expect(await unsaved()).toBe(true);
+  });
+
+  test('while it has marks that no photo has, whatever Unfreeze and Rotate do', async () => {
+    app.dispatch(freezeToggled());
+    putDot();
+    await app.dispatch(capture());
+    app.dispatch(freezeToggled());
+    app.dispatch(turnLiveMarks('rotate', AS_SENT));
+    expect(await unsaved()).toBe(false);
+    putDot('another');
+    expect(await unsaved()).toBe(true);
+  });
+
+  test('again when its photo is deleted', async () => {
+    app.dispatch(freezeToggled());
+    await app.dispatch(deletePhotos([await app.dispatch(capture())]));
+    expect(await unsaved()).toBe(true);
+  });
+
+  test('when its capture fails', async () => {
+    app.dispatch(freezeToggled());
+    tabletDisk.freeSpace = 0;
+    app.dispatch(capture());
+    expect(await unsaved()).toBe(true);
+  });
+});
+
+test("a lost camera's marks come back with it, and never go onto another camera", async () => {
+  const lose = () => [streamDropped, retriesRanOut].forEach(event => app.dispatch(event()));
+  const capturesMarks = async ({ target }) => {
+    await app.connect(target);
+    await app.shows(1);
+    return (await app.dispatch(capture())).annotated;
+  };
+  putDot();
+  lose();
+  expect(await capturesMarks(camera)).toBe(true);
+  lose();
+  expect(await capturesMarks(await wirelessCamera())).toBe(false);
+});
+
+test.each([
+  ['Leaf', 'Leaf (copy)'],
+  ['Leaf (copy)', 'Leaf (copy)'],
+  ['🐸'.repeat(60), `${'🐸'.repeat(53)} (copy)`],
+])('a copy of %s is titled after it, and joins no album', async (title, expected) => {
+  const original = { ...(await app.dispatch(capture())), title, albumId: 'album' };
+  const copy = await app.dispatch(saveCopy(app.frames.hold(), original));
+  expect([copy.title, copy.albumId]).toEqual([expected, undefined]);
 });
 
 test('a new title lasts, and moves no file', async () => {

@@ -9,19 +9,12 @@ import type { Album } from '../model/photos/album';
 import { withItem, withItems, type Photo } from '../model/photos/photo';
 import type { Contents } from './recovery';
 
-export interface GalleryProblem {
-  title: string;
-  detail: string;
-}
-
-export interface GalleryState extends Contents {
+export interface GalleryState extends Pick<Contents, 'photos' | 'albums'> {
   /** While it is opening, only the newest photos are listed, and only new albums. */
   status: 'opening' | 'open' | 'failed';
   /** The ids of photos that are listed before their files have been seen. */
   unchecked: string[];
   openError: string;
-  /** Kept here, not in a screen, so that a save that fails late is still seen. */
-  problem: GalleryProblem | null;
 }
 
 const initialState: GalleryState = {
@@ -30,7 +23,6 @@ const initialState: GalleryState = {
   status: 'opening',
   unchecked: [],
   openError: '',
-  problem: null,
 };
 
 const NO_SHOTS: Photo[] = [];
@@ -80,6 +72,10 @@ export const gallerySlice = createSlice({
     photoStored(state, { payload }: PayloadAction<Photo>) {
       state.photos = freeze(withItem(original(state)!.photos, payload));
     },
+    photoRenamed(state, { payload: { id, title } }: PayloadAction<Pick<Photo, 'id' | 'title'>>) {
+      const { photos } = original(state)!;
+      state.photos = freeze(photos.map(photo => (photo.id === id ? { ...photo, title } : photo)));
+    },
     photosDeleted(state, { payload }: PayloadAction<string[]>) {
       const gone = new Set(payload);
       state.photos = freeze(original(state)!.photos.filter(photo => !gone.has(photo.id)));
@@ -89,9 +85,6 @@ export const gallerySlice = createSlice({
     },
     albumDeleted(state, { payload: id }: PayloadAction<string>) {
       state.albums = state.albums.filter(album => album.id !== id);
-    },
-    problemChanged(state, { payload }: PayloadAction<GalleryProblem | null>) {
-      state.problem = payload;
     },
   },
   selectors: {
@@ -119,9 +112,9 @@ export const {
   libraryFailed,
   libraryOpened,
   newestListed,
+  photoRenamed,
   photosDeleted,
   photoStored,
-  problemChanged,
 } = gallerySlice.actions;
 
 export const {

@@ -2,7 +2,7 @@ import { allEnded, createQueue, messageOf } from '../model/async';
 import type { Album } from '../model/photos/album';
 import type { FlatPicture } from '../model/photos/flatten';
 import type { Photo } from '../model/photos/photo';
-import { batchesOf, claimFormat } from '../model/records';
+import { batchesOf } from '../model/records';
 import { albumTable, finishDeleting, photoTable, putFile, temporaryFor, type Disk } from './disk';
 import { recover, type Contents } from './recovery';
 
@@ -23,12 +23,14 @@ export class Library {
   constructor(private readonly disk: Disk) {}
 
   open(onNewest: (photos: Photo[]) => void): Promise<Contents> {
-    const { records } = this.disk;
+    const { format, records } = this.disk;
     const arriving = new Set<string>();
     return this.afterOpening(async () => {
       try {
-        const keys = await this.inTurn(async () => {
-          await claimFormat(records);
+        // Photos read the same in every format so far, so a full disk does not keep them from view.
+        await format.upgraded().catch(console.warn);
+        await format.checkWritable();
+        const keys = await this.inTurn(() => {
           this.arriving = arriving;
           return records.getAllKeys();
         });
@@ -41,8 +43,9 @@ export class Library {
 
   /** Once the picture is there the photo cannot be lost: a launch can make all else from it. */
   add(photo: Photo, { jpeg, thumbnail }: FlatPicture): Promise<void> {
-    const { files, records } = this.disk;
+    const { files, format, records } = this.disk;
     return this.inTurn(async () => {
+      await format.checkWritable();
       for (const path of [photo.fileUri, photo.thumbUri]) {
         this.arriving?.add(path).add(temporaryFor(path));
       }
@@ -57,8 +60,16 @@ export class Library {
     });
   }
 
-  update(photo: Photo): Promise<void> {
-    return this.alter(() => photoTable.write(this.disk.records, [photo]));
+  /** Starts from what is stored, since the photo may have been deleted while this waited. */
+  rename(id: string, title: string): Promise<void> {
+    const { records } = this.disk;
+    return this.alter(async () => {
+      const stored = await photoTable.find(records, id);
+      if (!stored || stored.deleted) {
+        throw new Error('The photo has been deleted.');
+      }
+      await photoTable.write(records, [{ ...stored, title }]);
+    });
   }
 
   /**

@@ -69,6 +69,21 @@ test('a rename and a delete wait for the checks, and are not undone by them', as
   expect((await launch(before)).photos()).toEqual(app.photos());
 });
 
+test('a rename brings back no photo that was deleted, or lost its picture, while it waited', async () => {
+  const before = await launch();
+  const [deleted, gone] = [await save(before, 1), await save(before, 2)];
+  await before.device.files.remove(gone.fileUri);
+  const app = await restartSlowly(before);
+  const changes = Promise.allSettled([
+    app.dispatch(deletePhotos([deleted])),
+    app.dispatch(renamePhoto(deleted, 'Leaf')),
+    app.dispatch(renamePhoto(gone, 'Twig')),
+  ]);
+  await app.goOn();
+  expect((await changes)[1].reason.message).toBe('The photo has been deleted.');
+  expect([app.photos(), (await launch(before)).photos()]).toEqual([[], []]);
+});
+
 test('however the steps of the checks and of captures interleave, each photo is there once', () =>
   fc.assert(
     fc.asyncProperty(fc.scheduler(), async scheduler => {

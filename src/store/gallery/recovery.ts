@@ -19,12 +19,15 @@ import {
   putFile,
   TEMPORARY_FOLDER,
   type Disk,
+  type StoredPhoto,
 } from './disk';
 
 /** Each is newest first. */
 export interface Contents {
   photos: Photo[];
   albums: Album[];
+  /** Photos that have just been found to be cut short, and are not listed. */
+  damaged: Photo[];
 }
 
 /** What was stored when the opening began, and the files that have been added since. */
@@ -68,7 +71,23 @@ async function adopt(disk: Disk, id: string, albums: Album[]): Promise<Photo | n
   return photo;
 }
 
-async function recoverPhotos(disk: Disk, survey: Survey, albums: Album[]): Promise<Photo[]> {
+/**
+ * A power cut can leave a picture empty or short under its final name. That befalls the last ones
+ * written, so only the newest are measured, and what is found is noted for later launches.
+ */
+async function findDamaged({ files, records }: Disk, newest: StoredPhoto[]): Promise<Photo[]> {
+  const sizes = await Promise.all(newest.map(photo => files.size(photo.fileUri).catch(() => NaN)));
+  const damaged = newest.filter((photo, i) => sizes[i]! < photo.sizeBytes);
+  await repair(
+    photoTable.write(
+      records,
+      damaged.map(photo => ({ ...photo, damaged: true })),
+    ),
+  );
+  return damaged;
+}
+
+async function recoverPhotos(disk: Disk, survey: Survey, albums: Album[]) {
   const { files, records } = disk;
   // Before the folders are listed, which keeps the disk from Gallery's first thumbnails.
   const stored = await photoTable.read(records, survey.keys);
@@ -82,7 +101,10 @@ async function recoverPhotos(disk: Disk, survey: Survey, albums: Album[]): Promi
   const marked = stored.filter(photo => photo.deleted);
   await repair(finishDeleting(disk, marked));
 
-  const photos = stored.filter(photo => !photo.deleted && pictures.has(photo.fileUri));
+  const present = stored.filter(photo => !photo.deleted && pictures.has(photo.fileUri));
+  const unmarked = present.filter(photo => !photo.damaged);
+  const damaged = await findDamaged(disk, unmarked.slice(0, BATCH_SIZE));
+  const photos = unmarked.filter(photo => !damaged.includes(photo));
   for (const photo of photos.filter(({ thumbUri }) => !thumbnails.has(thumbUri))) {
     await repair(rebuild(disk, photo));
   }
@@ -96,19 +118,22 @@ async function recoverPhotos(disk: Disk, survey: Survey, albums: Album[]): Promi
     }
   }
 
-  photos.forEach(photo => thumbnails.delete(photo.thumbUri));
+  // A damaged photo keeps its thumbnail, which is all that is left of it.
+  present.concat(photos).forEach(photo => thumbnails.delete(photo.thumbUri));
   await Promise.all([...thumbnails].map(path => repair(files.remove(path))));
-  return photos.sort(newestFirst);
+  return { photos: photos.sort(newestFirst), damaged };
 }
 
-/** Counts each album's shots, and ends one that was running when the app was killed. */
+/** Counts a shot that its album's record missed, and ends an album that was running at a kill. */
 function recoverAlbums(albums: Album[], photos: Photo[]): Album[] {
-  const counts = new Map<string | undefined, number>();
-  photos.forEach(({ albumId }) => counts.set(albumId, (counts.get(albumId) ?? 0) + 1));
+  const lastShots = new Map<string | undefined, number>();
+  for (const { albumId, sequenceIndex = 0 } of photos) {
+    lastShots.set(albumId, Math.max(sequenceIndex, lastShots.get(albumId) ?? 0));
+  }
   return albums.sort(newestFirst).map(album => ({
     ...album,
     ...(album.state === 'running' && { state: 'interrupted', interruption: 'app-closed' }),
-    shotCount: counts.get(album.id) ?? 0,
+    shotCount: Math.max(album.shotCount, lastShots.get(album.id) ?? 0),
   }));
 }
 
@@ -125,9 +150,9 @@ export async function recover(
   // An id begins with its time.
   const keys = photoTable.ownKeys(survey.keys).sort().reverse();
   const newest = await photoTable.read(records, keys.slice(0, BATCH_SIZE));
-  onNewest(newest.filter(photo => !photo.deleted).sort(newestFirst));
+  onNewest(newest.filter(photo => !photo.deleted && !photo.damaged).sort(newestFirst));
 
   const albums = await albumTable.read(records, survey.keys);
-  const photos = await recoverPhotos(disk, { ...survey, keys }, albums);
-  return { photos, albums: recoverAlbums(albums, photos) };
+  const { photos, damaged } = await recoverPhotos(disk, { ...survey, keys }, albums);
+  return { photos, damaged, albums: recoverAlbums(albums, photos) };
 }

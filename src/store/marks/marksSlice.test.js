@@ -15,8 +15,8 @@ import {
 const board = 'live';
 const put = id => edited({ board, edit: { kind: 'put', mark: { id, tool: 'pen' } } });
 const erase = ids => edited({ board, edit: { kind: 'erase', ids } });
-const type = (id, text = '') =>
-  edited({ board, edit: { kind: 'type', mark: { id, text, tool: 'text', size: 1 } } });
+const type = (id, text = '', width = 4) =>
+  edited({ board, edit: { kind: 'type', mark: { id, text, tool: 'text', size: 1, width } } });
 const typed = text => textTyped({ board, text });
 
 function after(actions, name = board) {
@@ -53,6 +53,12 @@ test('a new colour or width restyles the text being typed', () => {
     inkChosen({ width: 2 }),
   ]);
   expect(mark).toMatchObject({ color: 'x', size: 24 / 36 });
+});
+
+test('a reopened text is sized from its own width, not from what the pen last had', () => {
+  const reopened = [inkChosen({ width: 2 }), type('t', 'Hi', 8)];
+  expect(after([...reopened, inkChosen({ width: 8 })])[0].size).toBe(1);
+  expect(after([...reopened, inkChosen({ width: 4 })])[0].size).toBe(36 / 56);
 });
 
 test("Live View's marks are not on a photo's copy", () => {

@@ -4,6 +4,7 @@ import {
   eraseMarks,
   INK_COLORS,
   putMark,
+  sameMarks,
   TEXT_SIZES,
   type Ink,
   type Mark,
@@ -18,16 +19,25 @@ export interface Board {
   history: History;
   /** Text that is being typed. It enters the history, as one step, when typing ends. */
   typing: TextMark | null;
+  /** What the last save had in it. `picture` is the frame's number in its slot. */
+  saved: { marks: Mark[]; picture?: number; photoId?: string };
 }
 
 export interface MarksState extends Record<BoardName, Board> {
   ink: Ink;
+  /** The camera whose page the live marks are on. */
+  cameraId: string | null;
 }
 
-const emptyBoard: Board = { history: emptyHistory, typing: null };
+const emptyBoard: Board = {
+  history: emptyHistory,
+  typing: null,
+  saved: { marks: [] },
+};
 
 const initialState: MarksState = {
   ink: { tool: 'pen', color: INK_COLORS.Red, width: 4 },
+  cameraId: null,
   live: emptyBoard,
   copy: emptyBoard,
 };
@@ -36,9 +46,9 @@ const initialState: MarksState = {
 const settle = ({ history, typing }: Board) =>
   typing ? record(history, putMark(history.present, typing)) : history;
 
-const atRest = (history: History): Board => ({ history, typing: null });
+const atRest = (history: History) => ({ history, typing: null });
 
-function applyEdit(board: Board, edit: MarkEdit): Board {
+function applyEdit(board: Board, edit: MarkEdit): Partial<Board> {
   const history = settle(board);
   if (edit.kind === 'type') {
     return { history, typing: edit.mark };
@@ -51,21 +61,22 @@ function applyEdit(board: Board, edit: MarkEdit): Board {
 }
 
 /** A new colour or width restyles the text being typed; a new tool ends it. */
-function applyInk(board: Board, from: Ink, change: Partial<Ink>): Board {
+function applyInk(board: Board, change: Partial<Ink>): Board {
   const { typing } = board;
   if (!typing || (change.tool && change.tool !== 'text')) {
-    return atRest(settle(board));
+    return { ...board, ...atRest(settle(board)) };
   }
-  const growth = TEXT_SIZES[change.width ?? from.width] / TEXT_SIZES[from.width];
-  const color = change.color ?? typing.color;
-  return { ...board, typing: { ...typing, color, size: typing.size * growth } };
+  const { color = typing.color, width = typing.width } = change;
+  const size = (typing.size * TEXT_SIZES[width]) / TEXT_SIZES[typing.width];
+  return { ...board, typing: { ...typing, color, width, size } };
 }
 
 /** Works on plain values, because the history compares marks by identity. */
 const onBoard =
-  <Payload>(change: (board: Board, payload: Payload) => Board) =>
+  <Payload>(change: (board: Board, payload: Payload) => Partial<Board>) =>
   (state: MarksState, { payload }: PayloadAction<Payload & { board: BoardName }>) => {
-    state[payload.board] = change(original(state)![payload.board], payload);
+    const board = original(state)![payload.board];
+    state[payload.board] = { ...board, ...change(board, payload) };
   };
 
 /** Counts text that is still being typed. */
@@ -76,41 +87,58 @@ export const marksSlice = createSlice({
   initialState,
   reducers: {
     inkChosen(state, { payload }: PayloadAction<Partial<Ink>>): MarksState {
-      const { ink, live, copy } = original(state)!;
+      const { ink, cameraId, live, copy } = original(state)!;
       return {
+        cameraId,
         ink: { ...ink, ...payload },
-        live: applyInk(live, ink, payload),
-        copy: applyInk(copy, ink, payload),
+        live: applyInk(live, payload),
+        copy: applyInk(copy, payload),
       };
+    },
+    /** Marks outlast a lost camera, for its return, but never go onto another's picture. */
+    cameraShown(state, { payload: cameraId }: PayloadAction<string>) {
+      if (cameraId !== state.cameraId) {
+        state.cameraId = cameraId;
+        state.live = emptyBoard;
+      }
     },
     edited: onBoard<{ edit: MarkEdit }>((board, { edit }) => applyEdit(board, edit)),
     textTyped: onBoard<{ text: string }>((board, { text }) => ({
-      ...board,
       typing: board.typing && { ...board.typing, text },
     })),
     typingEnded: onBoard(board => atRest(settle(board))),
     undone: onBoard(board => atRest(undo(settle(board)))),
     redone: onBoard(board => atRest(redo(settle(board)))),
     cleared: onBoard(board => atRest(record(settle(board), []))),
-    historyReplaced: onBoard<{ history: History }>((_board, { history }) => atRest(history)),
+    marksTurned: onBoard<Pick<Board, 'history' | 'saved'>>((_board, { history, saved }) => ({
+      ...atRest(history),
+      saved,
+    })),
+    boardSaved: onBoard<Pick<Board, 'saved'>>((_board, { saved }) => ({ saved })),
     boardDiscarded: onBoard(() => emptyBoard),
   },
   selectors: {
     selectHistory: selectSettled,
     selectMarks: (state, board: BoardName): Mark[] => selectSettled(state, board).present,
+    selectMarksUnsaved(state, board: BoardName): boolean {
+      const { present } = selectSettled(state, board);
+      return present.length > 0 && !sameMarks(present, state[board].saved.marks);
+    },
   },
 });
 
 export const {
   boardDiscarded,
+  boardSaved,
+  cameraShown,
   cleared,
   edited,
-  historyReplaced,
   inkChosen,
+  marksTurned,
   redone,
   textTyped,
   typingEnded,
   undone,
 } = marksSlice.actions;
 
-export const { selectHistory, selectMarks } = marksSlice.selectors;
+export const { selectHistory, selectMarks, selectMarksUnsaved } = marksSlice.selectors;

@@ -4,7 +4,7 @@ import type { Mark } from '../model/marks/mark';
 import { turnMark } from '../model/marks/turnMark';
 import { orientedSize, type Orientation, type Turn } from '../model/orientation';
 import type { AppThunk } from '../types';
-import { historyReplaced, selectHistory } from './marksSlice';
+import { marksTurned, selectHistory } from './marksSlice';
 
 /** Turns every step of the history with the picture, so that Undo and Redo stay true as well. */
 export const turnLiveMarks =
@@ -20,9 +20,11 @@ export const turnLiveMarks =
     const turnOne = weakMapMemoize((mark: Mark) => turnMark(mark, turn, size, fonts));
     const turnAll = (marks: Mark[]) => marks.map(mark => turnOne(mark));
     const { past, present, future } = selectHistory(getState(), 'live');
+    const { saved } = getState().marks.live;
     dispatch(
-      historyReplaced({
+      marksTurned({
         board: 'live',
+        saved: { ...saved, marks: turnAll(saved.marks) },
         history: {
           past: past.map(turnAll),
           present: turnAll(present),

@@ -1,6 +1,6 @@
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import type { SkImage } from '@shopify/react-native-skia';
-import type { AnnouncedService, WiredCamera } from './cameras';
+import type { AnnouncedService, CameraPause, WiredCamera } from './cameras';
 import type { Cloud } from './cloud';
 import type { MarkFonts } from './marks/textLayout';
 import type { Offer } from './slot';
@@ -44,15 +44,27 @@ export interface Network {
 }
 
 export interface Discovery {
-  /** Reports services, perhaps repeatedly, until `signal` aborts. */
-  scan(onFound: (service: AnnouncedService) => void, signal: AbortSignal): Promise<void>;
+  /** Reports services, perhaps repeatedly, until `signal` aborts. It goes on after an error. */
+  scan(
+    onFound: (service: AnnouncedService) => void,
+    signal: AbortSignal,
+    onError: (error: unknown) => void,
+  ): Promise<void>;
 }
 
 export interface WiredCameras {
   requestAccess(): Promise<boolean>;
   list(): Promise<WiredCamera[]>;
-  /** Resolves when the camera goes away or `signal` aborts; rejects if it cannot be started. */
-  play(id: string, onFrame: (frame: Offer<SkImage>) => void, signal: AbortSignal): Promise<void>;
+  /**
+   * Resolves when the camera goes away or `signal` aborts; rejects if it cannot be started.
+   * `onPause` gets null when a pause is over.
+   */
+  play(
+    id: string,
+    onFrame: (frame: Offer<SkImage>) => void,
+    signal: AbortSignal,
+    onPause: (pause: CameraPause | null) => void,
+  ): Promise<void>;
 }
 
 /** Paths are `folder/name`, relative to the app's own folder, which iOS moves on update. */
@@ -60,6 +72,7 @@ export interface Files {
   /** The names in a folder; none if it does not exist. */
   list(folder: string): Promise<string[]>;
   read(path: string): Promise<Uint8Array>;
+  size(path: string): Promise<number>;
   write(path: string, bytes: Uint8Array): Promise<void>;
   /** The target must not exist. */
   move(from: string, to: string): Promise<void>;
@@ -75,6 +88,12 @@ export type Records = Pick<
   'getItem' | 'setItem' | 'getAllKeys' | 'getMany' | 'setMany' | 'removeMany'
 >;
 
+export interface Keychain {
+  read(key: string): Promise<string | null>;
+  write(key: string, secret: string): Promise<void>;
+  remove(key: string): Promise<void>;
+}
+
 export interface SharedFile {
   path: string;
   /** The file name that the receiver sees. */
@@ -89,10 +108,11 @@ export interface Sharing {
 }
 
 export interface System {
+  /** A share sheet or sign-in of the app's does not count, here or for `onLeave`. */
   isInBackground(): boolean;
   /** Returns a function that unsubscribes. */
   onForeground(listener: () => void): () => void;
-  /** As `onForeground`, for the background. A share sheet or sign-in of the app's does not count. */
+  /** As `onForeground`, for the background. */
   onLeave(listener: () => void): () => void;
   /** As `onForeground`, for joining a network, which may or may not have internet. */
   onNetworkChange(listener: () => void): () => void;
@@ -109,6 +129,7 @@ export interface Device {
   discovery: Discovery;
   files: Files;
   fonts: MarkFonts;
+  keychain: Keychain;
   network: Network;
   records: Records;
   sharing: Sharing;

@@ -1,3 +1,5 @@
+import { randomId } from './ids';
+
 export interface Endpoint {
   address: string;
   port: number;
@@ -13,12 +15,18 @@ export interface WiredCamera {
 
 export interface WirelessCamera extends Endpoint {
   kind: 'wireless';
+  /** Random: photos carry it, and it must tell nothing of the address. */
   id: string;
   name: string;
+  /** It was found by discovery, under this name. */
+  announced?: boolean;
   lastConnectedAt?: string;
 }
 
 export type CameraSource = WiredCamera | WirelessCamera;
+
+/** Why an iPad has taken a wired camera away from the app, for the time being. */
+export type CameraPause = 'split-view' | 'other-app' | 'too-hot';
 
 export interface AnnouncedService {
   name: string;
@@ -30,37 +38,29 @@ export const hostOf = ({ address, port }: Omit<Endpoint, 'path'>) => `${address}
 
 const urlOf = (endpoint: Endpoint) => hostOf(endpoint) + endpoint.path;
 
-const ANNOUNCED = 'service:';
-
-/** Known by its announced name, so that it stays one camera when its address changes. */
-export const announcedCamera = (name: string, endpoint: Endpoint): WirelessCamera => ({
+const newCamera = (name: string, endpoint: Endpoint): WirelessCamera => ({
   kind: 'wireless',
-  id: ANNOUNCED + name,
+  id: randomId(),
   name,
   ...endpoint,
 });
 
+/** Known by its announced name, so that it stays one camera when its address changes. */
+export const announcedCamera = (
+  name: string,
+  endpoint: Endpoint,
+  known: WirelessCamera[],
+): WirelessCamera => ({
+  ...(known.find(camera => camera.announced && camera.name === name) ?? newCamera(name, endpoint)),
+  ...endpoint,
+  announced: true,
+});
+
 /** False for another announced camera that once had the service's address. */
 export const isCameraOf = (service: AnnouncedService, camera: WirelessCamera) =>
-  hostOf(camera) === hostOf(service) &&
-  (camera.id === ANNOUNCED + service.name || !camera.id.startsWith(ANNOUNCED));
+  hostOf(camera) === hostOf(service) && (!camera.announced || camera.name === service.name);
 
 /** The known camera at a typed address, or a new one. */
-export function cameraAt(endpoint: Endpoint, known: WirelessCamera[]): WirelessCamera {
-  const id = urlOf(endpoint);
-  const name = `Camera ${endpoint.address}`;
-  return known.find(camera => urlOf(camera) === id) ?? { kind: 'wireless', id, name, ...endpoint };
-}
-
-export function isCameraSource(value: unknown): value is CameraSource {
-  const camera = value as Partial<Record<keyof WirelessCamera, unknown>> | null;
-  return (
-    typeof camera?.id === 'string' &&
-    typeof camera.name === 'string' &&
-    (camera.kind === 'wired' ||
-      (camera.kind === 'wireless' &&
-        typeof camera.address === 'string' &&
-        typeof camera.port === 'number' &&
-        typeof camera.path === 'string'))
-  );
-}
+export const cameraAt = (endpoint: Endpoint, known: WirelessCamera[]): WirelessCamera =>
+  known.find(camera => urlOf(camera) === urlOf(endpoint)) ??
+  newCamera(`Camera ${endpoint.address}`, endpoint);

@@ -1,11 +1,12 @@
-import { v7 } from 'uuid';
+import { v4, v7 } from 'uuid';
 
-/**
- * A version 7 UUID begins with its time, so a file that loses its record still has its date.
- * Hermes has no `crypto`, and the id guards no secret.
- */
-export const newId = (time: number) =>
-  v7({ msecs: time, random: Uint8Array.from({ length: 16 }, () => Math.random() * 256) });
+/** Hermes has no `crypto`, and an id guards no secret. */
+const randomBytes = () => Uint8Array.from({ length: 16 }, () => Math.random() * 256);
+
+export const randomId = () => v4({ random: randomBytes() });
+
+/** A version 7 UUID begins with its time, so a file that loses its record still has its date. */
+export const newId = (time: number) => v7({ msecs: time, random: randomBytes() });
 
 export function timeOfId(id: string): number | null {
   const [, high, low] = /^([0-9a-f]{8})-([0-9a-f]{4})-7/.exec(id) ?? [];

@@ -21,19 +21,26 @@ export const turned = ({ mirrored, turns }: Orientation, turn: Turn): Orientatio
 export const turnPoint = ({ x, y }: Point, turn: Turn): Point =>
   turn === 'rotate' ? { x: 1 - y, y: x } : { x: 1 - x, y };
 
+const rotated = (point: Point, turns: number): Point =>
+  turns === 0 ? point : rotated(turnPoint(point, 'rotate'), turns - 1);
+
+const mirroredIf = (mirrored: boolean, point: Point) =>
+  mirrored ? turnPoint(point, 'mirror') : point;
+
+const orientPoint = (point: Point, { mirrored, turns }: Orientation) =>
+  rotated(mirroredIf(mirrored, point), turns);
+
+/** Where a point of the picture in one orientation is in another. */
+export const reorientPoint = (point: Point, from: Orientation, to: Orientation) =>
+  orientPoint(mirroredIf(from.mirrored, rotated(point, 4 - from.turns)), to);
+
 export const orientedSize = ({ width, height }: Size, { turns }: Orientation): Size =>
   turns % 2 === 0 ? { width, height } : { width: height, height: width };
 
 /** The 3 × 3 matrix, row by row, from a frame's own pixels to the oriented picture's. */
 export function orientingMatrix(frame: Size, orientation: Orientation): number[] {
   const { width, height } = orientedSize(frame, orientation);
-  const corner = (x: number, y: number) => {
-    let point = orientation.mirrored ? turnPoint({ x, y }, 'mirror') : { x, y };
-    for (let turn = 0; turn < orientation.turns; turn++) {
-      point = turnPoint(point, 'rotate');
-    }
-    return point;
-  };
+  const corner = (x: number, y: number) => orientPoint({ x, y }, orientation);
   const [origin, right, down] = [corner(0, 0), corner(1, 0), corner(0, 1)];
   return [
     [right.x - origin.x, down.x - origin.x, origin.x * width],

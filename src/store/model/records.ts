@@ -1,8 +1,5 @@
 import type { Records } from './adapters';
 
-const FORMAT_KEY = 'format';
-const FORMAT_VERSION = 1;
-
 /** SQLite, under AsyncStorage, takes at most 999 keys in a statement. */
 export const BATCH_SIZE = 500;
 
@@ -21,8 +18,10 @@ export function parseJson(text: string | null | undefined): unknown {
   }
 }
 
-/** Makes a test for a stored record, from the types of the fields that it cannot do without. */
-export function hasFields<T>(types: { [Field in keyof T]?: 'string' | 'number' | 'boolean' }) {
+/** Makes a test for a record or a reply, from the types of the fields that it cannot do without. */
+export function hasFields<T>(types: {
+  [Field in keyof T]?: 'string' | 'number' | 'boolean' | 'object';
+}) {
   const fields = Object.entries(types);
   return (value: unknown): value is T =>
     fields.every(([name, type]) => typeof (value as Record<string, unknown>)?.[name] === type);
@@ -49,6 +48,10 @@ export class Table<T extends { id: string }> {
     return found;
   }
 
+  async find(records: Records, id: string): Promise<T | undefined> {
+    return (await this.read(records, [this.prefix + id]))[0];
+  }
+
   async write(records: Records, items: T[]): Promise<void> {
     for (const batch of batchesOf(items)) {
       await records.setMany(
@@ -61,16 +64,5 @@ export class Table<T extends { id: string }> {
     for (const batch of batchesOf(items)) {
       await records.removeMany(batch.map(item => this.prefix + item.id));
     }
-  }
-}
-
-/** Stamps a new store with the format's version, and refuses one from a later release. */
-export async function claimFormat(records: Records): Promise<void> {
-  const version = Number(await records.getItem(FORMAT_KEY));
-  if (version > FORMAT_VERSION) {
-    throw new Error('The photos were saved by a newer version of DocCam. Update the app.');
-  }
-  if (version !== FORMAT_VERSION) {
-    await records.setItem(FORMAT_KEY, String(FORMAT_VERSION));
   }
 }

@@ -15,6 +15,8 @@ export interface Offer<T> {
 
 export interface Held<T> {
   value: T;
+  /** Which offer it was, counted from 1. */
+  number: number;
   release(): void;
 }
 
@@ -23,7 +25,7 @@ class Entry<T extends SkiaObject> {
   private users = 1;
   private making?: Promise<T | null>;
 
-  constructor(private readonly offer: Offer<T>) {}
+  constructor(private readonly offer: Offer<T>, readonly number: number) {}
 
   async hold(): Promise<Held<T> | null> {
     this.users++;
@@ -31,13 +33,13 @@ class Entry<T extends SkiaObject> {
     if (!value) {
       this.release();
     }
-    return value && { value, release: this.release };
+    return value && { value, number: this.number, release: this.release };
   }
 
   /** For one who holds it already, so nothing is waited for. */
   holdAgain(value: T): Held<T> {
     this.users++;
-    return { value, release: this.release };
+    return { value, number: this.number, release: this.release };
   }
 
   readonly release = () => {
@@ -86,11 +88,14 @@ export class Slot<T extends SkiaObject, Blank = null> {
     this.shared = makeMutable<T | Blank>(blank);
   }
 
+  get shownNumber(): number | undefined {
+    return this.shown?.entry.number;
+  }
+
   /** Resolves when the slot is next at rest, so one who waits for it has no offer dropped. */
   offer(offer: Offer<T>): Promise<void> {
     this.newest?.release();
-    this.newest = new Entry(offer);
-    this.offered++;
+    this.newest = new Entry(offer, ++this.offered);
     return this.advance();
   }
 
@@ -108,6 +113,13 @@ export class Slot<T extends SkiaObject, Blank = null> {
   /** As `hold`, for the newest offer, whether or not it is ever shown. */
   async holdNewest(): Promise<Held<T> | null> {
     return this.newest?.hold() ?? null;
+  }
+
+  /** Makes the newest offer, even during a pause, and says whether it could be made. */
+  async tryNewest(): Promise<boolean> {
+    const held = await this.newest?.hold();
+    held?.release();
+    return Boolean(held);
   }
 
   clear(): void {

@@ -1,7 +1,8 @@
 import { selectOrientation } from '../camera/orientationSlice';
-import { StorageFullError, storePicture } from '../gallery/capture';
+import { storePicture } from '../gallery/capture';
 import { albumChanged } from '../gallery/gallerySlice';
 import { UnlistedPhotoError } from '../gallery/library';
+import { StorageFullError } from '../gallery/saveProblems';
 import { createQueue } from '../model/async';
 import { labelShot, type Album, type Ending } from '../model/photos/album';
 import type { Task } from '../types';
@@ -44,6 +45,7 @@ export class Shooter {
           const label = { ...labelShot(this.album, shotCount, time), sourceCameraId: camera?.id };
           await dispatch(storePicture(picture.value, finish, label));
           this.change({ shotCount });
+          this.record().catch(console.warn);
         } else {
           this.skip(1);
         }
@@ -79,7 +81,6 @@ export class Shooter {
     this.task.dispatch(albumChanged(this.album));
   }
 
-  /** Not after each shot: a launch counts the shots that are there. */
   private record(): Promise<void> {
     return this.task.extra.library.putAlbum(this.album);
   }

@@ -3,7 +3,13 @@ import { deleteAlbum } from '../gallery/manage';
 import { childOf } from '../model/async';
 import type { StartListening } from '../types';
 import { runTimeLapse } from './run';
-import { albumDeleteRequested, runInterrupted, runStarted, stopRequested } from './timeLapseSlice';
+import {
+  albumDeleteEnded,
+  albumDeleteRequested,
+  runInterrupted,
+  runStarted,
+  stopRequested,
+} from './timeLapseSlice';
 
 export function listenToTimeLapse(startListening: StartListening): void {
   startListening({
@@ -20,7 +26,10 @@ export function listenToTimeLapse(startListening: StartListening): void {
     actionCreator: streamDropped,
     effect: async (_action, { dispatch, getState, extra }) => {
       const { connection, timeLapse } = getState();
-      if (timeLapse.running && connection.camera?.kind === 'wired') {
+      if (extra.system.isInBackground()) {
+        // The teacher went on to another app from a share sheet, which `onLeave` does not tell.
+        dispatch(runInterrupted('background'));
+      } else if (timeLapse.running && connection.camera?.kind === 'wired') {
         const plugged = await extra.wired.list().catch(() => []);
         if (!plugged.some(({ id }) => id === connection.camera?.id)) {
           dispatch(runInterrupted('unplugged'));
@@ -39,6 +48,7 @@ export function listenToTimeLapse(startListening: StartListening): void {
         await ended;
       }
       await dispatch(deleteAlbum(id, withPhotos));
+      dispatch(albumDeleteEnded(id));
     },
   });
 }

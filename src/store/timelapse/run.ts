@@ -1,26 +1,34 @@
-import { isStorageFull, STORAGE_FULL } from '../gallery/capture';
-import type { GalleryProblem } from '../gallery/gallerySlice';
-import { sleep } from '../model/async';
+import { isStorageFull } from '../gallery/capture';
+import { STORAGE_FULL } from '../gallery/saveProblems';
+import { messageOf, sleep } from '../model/async';
 import { newAlbum, shotsDue, type Album, type Plan } from '../model/photos/album';
+import type { Problem } from '../notices/noticesSlice';
 import type { AppThunk, Task } from '../types';
 import { Shooter } from './Shooter';
 import { runEnded, runInterrupted, runStarted, shotAwaited } from './timeLapseSlice';
 
-const NO_PICTURE: GalleryProblem = {
+const FRAME_POLL_MS = 50;
+
+export const NO_LIVE_PICTURE: Problem = {
   title: 'No live picture',
   detail: 'The camera is not sending a picture. Start when it is back.',
 };
 
 /** Resolves with the reason if it cannot start. While one is running, it does nothing. */
 export const startTimeLapse =
-  (plan: Plan): AppThunk<Promise<GalleryProblem | null>> =>
-  async (dispatch, getState, { clock, files }) => {
+  (plan: Plan): AppThunk<Promise<Problem | null>> =>
+  async (dispatch, getState, { clock, files, format }) => {
+    try {
+      await format.checkWritable();
+    } catch (error) {
+      return { title: 'No shot can be saved', detail: messageOf(error) };
+    }
     // If the disk cannot tell, the first shot finds out what is wrong with it.
     if (await isStorageFull(files).catch(() => false)) {
       return STORAGE_FULL;
     }
     if (getState().connection.status !== 'connected') {
-      return NO_PICTURE;
+      return NO_LIVE_PICTURE;
     }
     if (!getState().timeLapse.running) {
       dispatch(runStarted(newAlbum(plan, clock.now())));
@@ -56,6 +64,17 @@ async function keepSchedule(
   }
 }
 
+/** A camera counts as connected for 3 s after its last picture, so only its next one shows that it is. */
+async function awaitNextPicture({ getState, extra: { clock, frames }, signal }: Task) {
+  const last = frames.offered;
+  while (!signal.aborted && getState().connection.status === 'connected') {
+    if (frames.offered > last && (await frames.tryNewest())) {
+      return;
+    }
+    await sleep(clock, FRAME_POLL_MS, signal);
+  }
+}
+
 /** `task.signal` aborts when the run has an `ending`. */
 export async function runTimeLapse(task: Task, album: Album): Promise<void> {
   const { dispatch, getState, extra } = task;
@@ -64,6 +83,7 @@ export async function runTimeLapse(task: Task, album: Album): Promise<void> {
   const shooter = new Shooter(task, album);
 
   await keepSchedule(task, album, shooter);
+  await awaitNextPicture(task);
   unlisten();
   if (getState().connection.status !== 'connected') {
     dispatch(runInterrupted('camera-lost'));

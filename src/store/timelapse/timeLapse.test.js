@@ -114,6 +114,8 @@ test('check 7: five shots, 2 s apart, are done after 8 s, with the screen awake 
   expect([app.album().state, app.album().shotCount, display.awake]).toEqual(['running', 4, true]);
   expect(app.getState().timeLapse.nextShotAt).toBe(8000);
   await pass(2);
+  expect(app.album().shotCount).toBe(5);
+  await pass(FRAME_MS);
   await expectAlbum(app, { state: 'completed', shotCount: 5, skippedCount: 0 });
   expect(await app.numbers()).toEqual([0, 4, 8, 12, 16]);
   expect(app.shots().map(shot => shot.title)).toEqual(
@@ -124,7 +126,7 @@ test('check 7: five shots, 2 s apart, are done after 8 s, with the screen awake 
 test('a duration has a shot at each end', async () => {
   const { app, pass, start } = await lesson();
   await start({ intervalSec: 20, plannedMinutes: 1 });
-  await pass(60_000);
+  await pass(60_000 + FRAME_MS);
   await expectAlbum(app, { state: 'completed', shotCount: 4 });
   expect(shotsDue({ intervalSec: 1, plannedMinutes: 480 })).toBe(28_801);
   expect(shotsDue({ intervalSec: 3600, plannedMinutes: 1 })).toBe(1);
@@ -197,9 +199,34 @@ test('a shot with no new frame is skipped, and leaves no gap in the numbers', as
   camera.sending = false;
   await pass(2000);
   camera.sending = true;
-  await pass(1000);
+  await pass(1000 + FRAME_MS);
   await expectAlbum(app, { state: 'completed', shotCount: 3, skippedCount: 2 });
   expect(await app.numbers()).toEqual([0, 2, 8]);
+});
+
+test.each([
+  [1500, 4],
+  [500, 5],
+])('a camera that goes silent %i ms before the last shot interrupts it', async (ms, shots) => {
+  const { app, camera, pass, start } = await lesson();
+  await start({ intervalSec: 1, plannedShots: 5 });
+  await pass(4000 - ms);
+  camera.sending = false;
+  await pass(3100);
+  await expectAlbum(app, interrupted('camera-lost', shots));
+});
+
+test('a shot that is deleted has still been taken, also after a restart', async () => {
+  const { app, pass, start } = await lesson();
+  await start({ intervalSec: 1, plannedShots: 9 });
+  await pass(4000);
+  await app.dispatch(deletePhotos(app.shots().slice(-2)));
+  const afterKill = await restart(app);
+  app.dispatch(stopRequested());
+  await app.ends();
+  for (const opened of [afterKill, app, await restart(app)]) {
+    expect([opened.album().shotCount, opened.shots().length]).toEqual([5, 3]);
+  }
 });
 
 test('Freeze, marks, Capture, Gallery and a delete do not disturb it, nor it them', async () => {
@@ -218,7 +245,7 @@ test('Freeze, marks, Capture, Gallery and a delete do not disturb it, nor it the
   const [page, spare] = [await app.dispatch(capture()), await app.dispatch(capture())];
   app.frames.setPaused('hidden', true);
   await app.dispatch(deletePhotos([spare]));
-  await pass(2000);
+  await pass(2000 + FRAME_MS);
 
   await expectAlbum(app, { state: 'completed', shotCount: 4, skippedCount: 0 });
   expect(await app.numbers()).toEqual([0, 2, 4, 6]);
@@ -232,6 +259,7 @@ test("shots are turned as the camera's picture is", async () => {
   app.dispatch(pictureTurned({ cameraId: 'usb', turn: 'mirror' }));
   await pass(500);
   await start({ intervalSec: 1, plannedShots: 1 });
+  await pass(FRAME_MS);
   await expectAlbum(app, { state: 'completed' });
   expect(await app.numbers()).toEqual([0b10000000]);
 });
@@ -282,7 +310,7 @@ describe('after three shots', () => {
     await pass(4000);
     expect(app.connection().status).toBe('reconnecting');
     camera.sending = true;
-    await pass(53_000);
+    await pass(53_000 + FRAME_MS);
     await expectAlbum(app, { state: 'completed' });
     expect(app.album().skippedCount).toBeGreaterThanOrEqual(4);
   });
@@ -304,6 +332,35 @@ describe('after three shots', () => {
     setAppState('active');
     await pass(1000);
     expect(app.album().state).toBe(state);
+  });
+
+  test('on Android the camera is kept under a share sheet, and let go after that', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    jest.spyOn(Share, 'open').mockImplementation(async () => {
+      setAppState('background');
+      await pass(1000);
+    });
+    await app.dispatch(sharePhotos(app.shots()));
+    await pass(1000);
+    setAppState('active');
+    expect([app.album().shotCount, app.connection().status]).toEqual([5, 'connected']);
+
+    setAppState('background');
+    await pass(FRAME_MS);
+    await expectAlbum(app, interrupted('background', 5));
+    await eventually(() => expect(usb.running).toBe(false));
+  });
+
+  test('on Android, staying long in the app that was shared to interrupts it', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    jest.spyOn(Share, 'open').mockImplementation(async () => setAppState('background'));
+    await app.dispatch(sharePhotos(app.shots()));
+    const { now } = performance;
+    performance.now = () => now() + 5 * 60_000;
+    await pass(FRAME_MS).finally(() => (performance.now = now));
+    await expectAlbum(app, interrupted('background', 3));
+    app.dispatch(cameraLeft());
+    setAppState('active');
   });
 
   test('a full disk interrupts it', async () => {

@@ -10,9 +10,13 @@ export interface TimeLapseState {
   ending: Ending | null;
   /** On the clock's `elapsed`. */
   nextShotAt: number;
+  /** The ids of albums whose delete is under way. */
+  deleting: string[];
 }
 
-const idle: TimeLapseState = { albumId: null, running: false, ending: null, nextShotAt: 0 };
+const idle = { albumId: null, running: false, ending: null, nextShotAt: 0 };
+
+const initialState: TimeLapseState = { ...idle, deleting: [] };
 
 function end(state: TimeLapseState, ending: Ending): void {
   if (state.running) {
@@ -24,9 +28,10 @@ const stop = (state: TimeLapseState) => end(state, { state: 'stopped' });
 
 export const timeLapseSlice = createSlice({
   name: 'timeLapse',
-  initialState: idle,
+  initialState,
   reducers: {
-    runStarted: (_state, { payload }: PayloadAction<Album>) => ({
+    runStarted: (state, { payload }: PayloadAction<Album>) => ({
+      ...state,
       ...idle,
       albumId: payload.id,
       running: true,
@@ -37,9 +42,14 @@ export const timeLapseSlice = createSlice({
     stopRequested: stop,
     runInterrupted: (state, { payload }: PayloadAction<Interruption>) =>
       end(state, { state: 'interrupted', interruption: payload }),
-    runEnded: state => ({ ...idle, albumId: state.albumId }),
-    endDismissed: state => (state.running ? state : idle),
-    albumDeleteRequested(_state, _action: PayloadAction<{ id: string; withPhotos: boolean }>) {},
+    runEnded: state => ({ ...state, ...idle, albumId: state.albumId }),
+    endDismissed: state => (state.running ? state : { ...state, ...idle }),
+    albumDeleteRequested(state, { payload }: PayloadAction<{ id: string; withPhotos: boolean }>) {
+      state.deleting.push(payload.id);
+    },
+    albumDeleteEnded(state, { payload }: PayloadAction<string>) {
+      state.deleting = state.deleting.filter(id => id !== payload);
+    },
   },
   extraReducers: builder =>
     builder
@@ -51,6 +61,7 @@ export const timeLapseSlice = createSlice({
 });
 
 export const {
+  albumDeleteEnded,
   albumDeleteRequested,
   endDismissed,
   runEnded,

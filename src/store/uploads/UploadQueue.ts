@@ -1,17 +1,17 @@
 import { messageOf, sleep } from '../model/async';
 import {
   CloudError,
-  RECONNECT,
-  type CloudAccount,
+  PROVIDERS,
+  signedOut,
   type Provider,
   type Uploader,
   type UploadJob,
 } from '../model/cloud';
 import type { RootState, Task } from '../types';
-import { DISCONNECTED, expireAccount } from './accounts';
-import { changeJobs, failWaitingJobs } from './jobs';
-import { sendJob } from './sendJob';
-import { reachLearned, selectJobs } from './uploadsSlice';
+import { expireAccount } from './accounts';
+import { changeJobs } from './jobs';
+import { queuedJob, sendJob } from './sendJob';
+import { holdupChanged, holdupOf, selectJobs } from './uploadsSlice';
 
 const FIRST_BACKOFF_MS = 5000;
 const MAX_BACKOFF_MS = 120_000;
@@ -19,17 +19,17 @@ const MAX_BACKOFF_MS = 120_000;
 const nextJob = (state: RootState, skipping: Provider[] = []) =>
   selectJobs(state).find(job => job.state === 'queued' && !skipping.includes(job.provider));
 
-const queuedJob = (state: RootState, id: string) =>
-  selectJobs(state).find(job => job.id === id && job.state === 'queued');
+/** How the job ends, or a trouble that is not this one job's. */
+type Outcome = Partial<UploadJob> | CloudError;
 
-type Outcome = Partial<UploadJob> | 'offline' | 'signed-out' | 'cancelled';
+const isUnreachable = ({ trouble }: CloudError) => trouble === 'offline' || trouble === 'blocked';
 
 const outcomeOf = (error: unknown): Outcome =>
-  error instanceof CloudError && (error.trouble === 'offline' || error.trouble === 'signed-out')
-    ? error.trouble
+  error instanceof CloudError && (error.trouble === 'signed-out' || isUnreachable(error))
+    ? error
     : { state: 'failed', error: messageOf(error) };
 
-/** Sends the queued jobs one at a time, and waits out a provider that cannot be reached. */
+/** Sends the connected accounts' jobs one at a time, and waits out a provider that cannot be reached. */
 export class UploadQueue {
   /** While it runs. Aborting it ends the wait that is under way, or the next. */
   private alarm: AbortController | null = null;
@@ -53,11 +53,15 @@ export class UploadQueue {
       }
     }
     this.alarm = null;
+    PROVIDERS.forEach(provider => task.dispatch(holdupChanged({ provider })));
     subscriptions.forEach(unsubscribe => unsubscribe());
   }
 
-  /** Stops the upload that is under way, if its job has been cancelled or failed. */
+  /** Stops the upload that is under way, if its job has been cancelled or its account has gone. */
   review(state: RootState): void {
+    if (!nextJob(state)) {
+      this.alarm?.abort();
+    }
     if (this.current && !queuedJob(state, this.current.id)) {
       this.current.sending.abort();
     }
@@ -66,41 +70,39 @@ export class UploadQueue {
   /** One provider that is blocked at school does not hold up the other. */
   private async sendAll(task: Task): Promise<void> {
     const { dispatch, getState, extra } = task;
-    const offline: Provider[] = [];
-    // By account, since a new sign-in has other folders.
-    const uploaders = new Map<CloudAccount, Uploader>();
-    for (let job; (job = nextJob(getState(), offline)); ) {
-      const { provider } = job;
-      const account = getState().uploads.accounts[provider];
+    const unreachable: Provider[] = [];
+    const uploaders = new Map<string, Uploader>();
+    for (let job; (job = nextJob(getState(), unreachable)); ) {
+      const { provider, owner } = job;
+      const account = () => getState().uploads.accounts[provider]!;
+      const key = `${provider}/${owner}`;
+      const uploader = uploaders.get(key) ?? extra.cloud[provider].newUploader(owner);
+      uploaders.set(key, uploader);
+      const outcome = account().expired ? signedOut() : await this.send(task, job, uploader);
+      const latest = queuedJob(getState(), job.id);
+      const holdup =
+        outcome instanceof CloudError && isUnreachable(outcome) ? holdupOf(outcome) : undefined;
+      dispatch(holdupChanged({ provider, holdup }));
       // If an outcome cannot be stored, the next launch repeats the job, which is safe.
-      if (!account || account.expired) {
-        const reason = account ? RECONNECT : DISCONNECTED;
-        await dispatch(failWaitingJobs(provider, reason)).catch(console.warn);
-        continue;
-      }
-      const uploader = uploaders.get(account) ?? extra.cloud[provider].newUploader();
-      uploaders.set(account, uploader);
-      const outcome = await this.send(task, job, uploader);
-      dispatch(reachLearned({ provider, offline: outcome === 'offline' }));
-      if (outcome === 'offline') {
-        offline.push(provider);
-      } else if (outcome === 'signed-out') {
-        await dispatch(expireAccount(account)).catch(console.warn);
-      } else if (outcome !== 'cancelled') {
-        const latest = queuedJob(getState(), job.id);
-        await dispatch(changeJobs(latest ? [latest] : [], outcome)).catch(console.warn);
+      if (holdup) {
+        unreachable.push(provider);
+      } else if (latest && outcome) {
+        await dispatch(
+          outcome instanceof CloudError ? expireAccount(account()) : changeJobs([latest], outcome),
+        ).catch(console.warn);
       }
     }
   }
 
-  private async send(task: Task, job: UploadJob, uploader: Uploader): Promise<Outcome> {
+  /** Null if it was stopped. */
+  private async send(task: Task, job: UploadJob, uploader: Uploader): Promise<Outcome | null> {
     const sending = new AbortController();
     this.current = { id: job.id, sending };
     const outcome = await sendJob({ ...task, signal: sending.signal }, job, uploader).then(
-      (remoteId): Outcome => ({ state: 'done', remoteId }),
+      (file): Outcome => ({ state: 'done', ...file }),
       outcomeOf,
     );
     this.current = null;
-    return sending.signal.aborted ? 'cancelled' : outcome;
+    return sending.signal.aborted ? null : outcome;
   }
 }

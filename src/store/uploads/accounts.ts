@@ -1,18 +1,18 @@
-import {
-  CloudError,
-  isCloudAccount,
-  RECONNECT,
-  type CloudAccount,
-  type Provider,
-} from '../model/cloud';
-import { Table } from '../model/records';
+import { RECONNECT, type CloudAccount, type Provider } from '../model/cloud';
 import type { AppThunk } from '../types';
-import { failWaitingJobs, retryJobs } from './jobs';
+import { changeJobs, retryJobs } from './jobs';
+import { accountTable } from './tables';
 import { accountChanged, accountRemoved, selectJobs } from './uploadsSlice';
 
-export const DISCONNECTED = 'The account was disconnected.';
-
-export const accountTable = new Table('account/', isCloudAccount);
+/** Queues the jobs that failed for want of a sign-in, if their account now has one. */
+export const resumeHeldJobs = (): AppThunk<Promise<void>> => (dispatch, getState) => {
+  const { accounts } = getState().uploads;
+  const held = selectJobs(getState()).filter(
+    job => job.error === RECONNECT && !accounts[job.provider]?.expired,
+  );
+  // If that is not stored, the next launch does it again.
+  return dispatch(retryJobs(held)).catch(console.warn);
+};
 
 /** Resolves with false if the teacher cancelled, and rejects with what went wrong. */
 export const connectAccount =
@@ -22,53 +22,45 @@ export const connectAccount =
     if (displayLabel === null) {
       return false;
     }
-    const isSamePerson = getState().uploads.accounts[provider]?.displayLabel === displayLabel;
+    const before = getState().uploads.accounts[provider];
     const account = {
       id: provider,
       displayLabel,
       connectedAt: new Date(clock.now()).toISOString(),
+      lastUpload: before?.displayLabel === displayLabel ? before.lastUpload : undefined,
     };
-    if (!isSamePerson) {
-      await dispatch(failWaitingJobs(provider, DISCONNECTED));
-    }
     await accountTable.write(records, [account]);
     dispatch(accountChanged(account));
-    if (isSamePerson) {
-      const held = selectJobs(getState()).filter(
-        job => job.provider === provider && job.error === RECONNECT,
-      );
-      await dispatch(retryJobs(held));
-    }
+    await dispatch(resumeHeldJobs());
     return true;
   };
 
+/** Fails the account's waiting jobs, until its owner reconnects. */
 export const expireAccount =
   (account: CloudAccount): AppThunk<Promise<unknown>> =>
-  (dispatch, _getState, { records }) => {
+  (dispatch, getState, { records }) => {
     const expired = { ...account, expired: true };
     dispatch(accountChanged(expired));
+    const waiting = selectJobs(getState()).filter(
+      job => job.provider === account.id && job.state === 'queued',
+    );
     return Promise.all([
-      dispatch(failWaitingJobs(account.id, RECONNECT)),
+      dispatch(changeJobs(waiting, { state: 'failed', error: RECONNECT })),
       accountTable.write(records, [expired]),
     ]);
   };
 
 /**
- * Fails the waiting jobs, so that none reaches the next person's account. Resolves with whether
- * the provider knows that the sign-in is over; the tablet has forgotten it either way.
+ * Its jobs wait, unseen, until the same account is connected again. Resolves with false if the
+ * provider could not be told; the tablet has forgotten the sign-in either way.
  */
 export const disconnectAccount =
   (provider: Provider): AppThunk<Promise<boolean>> =>
   async (dispatch, _getState, { cloud, records }) => {
-    const failing = dispatch(failWaitingJobs(provider, DISCONNECTED));
     dispatch(accountRemoved(provider));
-    const [revoked] = await Promise.all([
-      cloud[provider].signOut().then(
-        () => true,
-        error => error instanceof CloudError && error.trouble === 'signed-out',
-      ),
-      failing,
+    const [told] = await Promise.all([
+      cloud[provider].signOut(),
       accountTable.remove(records, [{ id: provider }]),
     ]);
-    return revoked;
+    return told;
   };

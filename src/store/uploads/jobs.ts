@@ -1,13 +1,39 @@
-import { isUploadJob, jobId, type Provider, type UploadJob } from '../model/cloud';
+import { messageOf } from '../model/async';
+import {
+  jobId,
+  nameAt,
+  UNKNOWN_OWNER,
+  type CloudAccount,
+  type Provider,
+  type UploadJob,
+} from '../model/cloud';
 import type { Photo } from '../model/photos/photo';
-import { Table } from '../model/records';
+import { problemArose, problemEnded } from '../notices/noticesSlice';
 import type { AppThunk } from '../types';
-import { jobsChanged, jobsQueued, jobsRemoved, selectJobs } from './uploadsSlice';
-
-export const jobTable = new Table('upload/', isUploadJob);
+import { accountTable, jobTable } from './tables';
+import {
+  accountChanged,
+  jobsChanged,
+  jobsQueued,
+  jobsRemoved,
+  selectJobs,
+  selectUnfinishedJobs,
+} from './uploadsSlice';
 
 export const inSendingOrder = (a: UploadJob, b: UploadJob) =>
   a.queuedAt < b.queuedAt || (a.queuedAt === b.queuedAt && a.photoId < b.photoId) ? -1 : 1;
+
+export const canRetry = (job: UploadJob) => job.state === 'failed' && job.owner !== UNKNOWN_OWNER;
+
+/** The job that takes a photo to an account's folder, as far as those three tell. */
+export function destination(account: CloudAccount, folder: string, { id: photoId }: Photo) {
+  const { id: provider, displayLabel: owner } = account;
+  const job = { provider, owner, photoId, folder: nameAt(provider, folder) };
+  return { ...job, id: jobId(job) };
+}
+
+/** A notice about some jobs is known by the first of them. */
+const subjectOf = (jobs: UploadJob[]) => `uploads/${jobs[0]?.id}`;
 
 // Each of these changes the state at once, and rejects if the change could not be stored.
 
@@ -22,45 +48,69 @@ const queue =
     const queued = jobs.map(job => ({ ...job, ...change })).sort(inSendingOrder);
     const storing = jobTable.write(records, queued);
     dispatch(jobsQueued(queued));
+    dispatch(problemEnded(subjectOf(queued)));
     return storing;
   };
-
-export const uploadPhotos =
-  (photos: Photo[], provider: Provider, folder: string): AppThunk<Promise<void>> =>
-  (dispatch, getState) => {
-    const known = new Map(selectJobs(getState()).map(job => [job.id, job]));
-    const jobs = photos.flatMap(({ id: photoId, title }) => {
-      const id = jobId(provider, photoId, folder);
-      const earlier = known.get(id);
-      return earlier?.state === 'queued'
-        ? []
-        : { ...earlier, id, photoId, provider, folder, title };
-    });
-    return dispatch(queue(jobs));
-  };
-
-export const retryJobs = (jobs: UploadJob[]) => queue(jobs);
 
 export const changeJobs =
   (jobs: UploadJob[], change: Partial<UploadJob>): AppThunk<Promise<void>> =>
   (dispatch, _getState, { records }) => {
     const changed = jobs.map(job => ({ ...job, ...change }));
+    const storing = jobTable.write(records, changed);
     dispatch(jobsChanged(changed));
-    return jobTable.write(records, changed);
+    return storing;
   };
 
-export const failWaitingJobs =
-  (provider: Provider, error: string): AppThunk<Promise<void>> =>
-  (dispatch, getState) => {
-    const waiting = selectJobs(getState()).filter(
-      job => job.provider === provider && job.state === 'queued',
+export const uploadPhotos =
+  (photos: Photo[], provider: Provider, folder: string): AppThunk<Promise<unknown>> =>
+  async (dispatch, getState, { clock, records }) => {
+    const account = getState().uploads.accounts[provider];
+    if (!account) {
+      throw new Error('No account is connected.');
+    }
+    const known = new Map(getState().uploads.jobs.map(job => [job.id, job]));
+    const jobs = photos.map(photo => {
+      const job = destination(account, folder, photo);
+      // An earlier release may have sent it to this very account.
+      const earlier = known.get(job.id) ?? known.get(jobId({ ...job, owner: UNKNOWN_OWNER }));
+      return { ...earlier, ...job, folder: earlier?.folder ?? job.folder, title: photo.title };
+    });
+    const photoIds = new Set(photos.map(({ id }) => id));
+    const replaced = selectJobs(getState()).filter(
+      job => job.owner === UNKNOWN_OWNER && photoIds.has(job.photoId),
     );
-    return dispatch(changeJobs(waiting, { state: 'failed', error }));
+    const used = { ...account, lastUpload: { folder, at: new Date(clock.now()).toISOString() } };
+    dispatch(accountChanged(used));
+    accountTable.write(records, [used]).catch(console.warn);
+    return Promise.all([
+      dispatch(queue(jobs)),
+      dispatch(changeJobs(replaced, { state: 'cancelled' })),
+    ]);
   };
 
-export const cancelJobs =
+/** Of these, only the failed jobs of an account that is connected. */
+export const retryJobs =
+  (jobs: UploadJob[]): AppThunk<Promise<void>> =>
+  (dispatch, getState) => {
+    const ids = new Set(jobs.map(({ id }) => id));
+    return dispatch(queue(selectJobs(getState()).filter(job => ids.has(job.id) && canRetry(job))));
+  };
+
+export const removeJobs =
   (jobs: UploadJob[]): AppThunk<Promise<void>> =>
   (dispatch, _getState, { records }) => {
     dispatch(jobsRemoved(jobs.map(job => job.id)));
     return jobTable.remove(records, jobs);
+  };
+
+/** They are kept, unseen: one may have arrived already, and only its job knows as which file. */
+export const cancelJobs =
+  (jobs: UploadJob[]): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    const ids = new Set(jobs.map(({ id }) => id));
+    const latest = selectUnfinishedJobs(getState()).filter(job => ids.has(job.id));
+    await dispatch(changeJobs(latest, { state: 'cancelled', error: undefined })).catch(error => {
+      const detail = `The uploads may go on when DocCam next starts. ${messageOf(error)}`;
+      dispatch(problemArose({ title: 'Cancel was not saved', detail, subject: subjectOf(latest) }));
+    });
   };

@@ -1,10 +1,17 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { libraryOpened, photosDeleted } from '../gallery/gallerySlice';
 import type { StartListening } from '../types';
-import { cancelJobs } from './jobs';
+import { removeJobs } from './jobs';
 import { recallUploads } from './recall';
 import { UploadQueue } from './UploadQueue';
-import { jobsChanged, jobsQueued, jobsRemoved, selectJobs, uploadsRecalled } from './uploadsSlice';
+import {
+  accountChanged,
+  accountRemoved,
+  jobsChanged,
+  jobsQueued,
+  jobsRemoved,
+  uploadsRecalled,
+} from './uploadsSlice';
 
 export function listenToUploads(startListening: StartListening): void {
   const queue = new UploadQueue();
@@ -15,12 +22,12 @@ export function listenToUploads(startListening: StartListening): void {
   });
 
   startListening({
-    matcher: isAnyOf(uploadsRecalled, jobsQueued),
+    matcher: isAnyOf(uploadsRecalled, accountChanged, jobsQueued),
     effect: (_action, task) => queue.run(task),
   });
 
   startListening({
-    matcher: isAnyOf(jobsChanged, jobsRemoved),
+    matcher: isAnyOf(accountChanged, accountRemoved, jobsChanged, jobsRemoved),
     effect: (_action, { getState }) => queue.review(getState()),
   });
 
@@ -28,9 +35,9 @@ export function listenToUploads(startListening: StartListening): void {
     actionCreator: photosDeleted,
     effect: ({ payload }, { dispatch, getState }) => {
       const gone = new Set(payload);
-      const jobs = selectJobs(getState()).filter(job => gone.has(job.photoId));
+      const jobs = getState().uploads.jobs.filter(job => gone.has(job.photoId));
       // If their records stay, the next launch removes them.
-      return dispatch(cancelJobs(jobs)).catch(console.warn);
+      return dispatch(removeJobs(jobs)).catch(console.warn);
     },
   });
 }

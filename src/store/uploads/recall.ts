@@ -1,15 +1,17 @@
-import { problemChanged } from '../gallery/gallerySlice';
 import { messageOf } from '../model/async';
+import { problemArose } from '../notices/noticesSlice';
 import type { AppThunk } from '../types';
-import { accountTable } from './accounts';
-import { inSendingOrder, jobTable } from './jobs';
-import { uploadsRecalled } from './uploadsSlice';
+import { resumeHeldJobs } from './accounts';
+import { inSendingOrder } from './jobs';
+import { accountTable, jobTable } from './tables';
+import { recallFailed, uploadsRecalled } from './uploadsSlice';
 
 /** After the library has opened, since the job of a photo that is gone must not run. */
 export const recallUploads =
   (): AppThunk<Promise<void>> =>
-  async (dispatch, getState, { records }) => {
+  async (dispatch, getState, { format, records }) => {
     try {
+      await format.upgraded();
       const keys = await records.getAllKeys();
       const accounts = await accountTable.read(records, keys);
       const stored = await jobTable.read(records, keys);
@@ -18,11 +20,15 @@ export const recallUploads =
       );
       const jobs = stored.filter(job => photoIds.has(job.photoId)).sort(inSendingOrder);
       dispatch(uploadsRecalled({ accounts, jobs }));
+      await dispatch(resumeHeldJobs());
       const strays = stored.filter(job => !photoIds.has(job.photoId));
       await jobTable.remove(records, strays).catch(console.warn);
     } catch (error) {
-      dispatch(uploadsRecalled({ accounts: [], jobs: [] }));
+      // No account can be used meanwhile: a new job would overwrite what the stored one knows.
+      dispatch(recallFailed());
       const detail = `They will go on when the app next starts. ${messageOf(error)}`;
-      dispatch(problemChanged({ title: 'Waiting uploads could not be read', detail }));
+      dispatch(
+        problemArose({ title: 'Waiting uploads could not be read', detail, subject: 'jobs' }),
+      );
     }
   };

@@ -1,9 +1,17 @@
 import { messageOf, sleep } from '../model/async';
-import { CloudError, type Uploader, type UploadJob } from '../model/cloud';
+import {
+  CloudError,
+  fileNameOf,
+  type RemoteFile,
+  type Upload,
+  type Uploader,
+  type UploadJob,
+} from '../model/cloud';
 import { picturePath } from '../model/photos/photo';
-import type { Task } from '../types';
+import { isWholeJpeg } from '../model/stream/JpegScanner';
+import type { RootState, Task } from '../types';
 import { changeJobs } from './jobs';
-import { progressed, selectJobs } from './uploadsSlice';
+import { holdupChanged, holdupOf, progressed, selectJobs } from './uploadsSlice';
 
 const ATTEMPTS = 2;
 const RETRY_PAUSE_MS = 2000;
@@ -12,49 +20,61 @@ const RETRY_PAUSE_MS = 2000;
 const MAX_WAITS = 6;
 const MAX_WAIT_MS = 15 * 60_000;
 
-/** Resolves with the file's id, and rejects with the trouble that there is no use waiting out. */
-export async function sendJob(task: Task, job: UploadJob, uploader: Uploader): Promise<string> {
-  const { dispatch, getState, extra, signal } = task;
+/** Undefined once the job has ended, or its account has gone. */
+export const queuedJob = (state: RootState, id: string) =>
+  selectJobs(state).find(job => job.id === id && job.state === 'queued');
+
+async function uploadFor({ dispatch, getState, extra, signal }: Task, job: UploadJob) {
   const jpeg = await extra.files.read(picturePath(job.photoId)).catch(error => {
     throw new Error(`The photo could not be read. ${messageOf(error)}`);
   });
-  const upload = {
+  if (!isWholeJpeg(jpeg)) {
+    throw new Error("The photo's file is damaged.");
+  }
+  const upload: Upload = {
     ...job,
+    name: fileNameOf(job),
     jpeg,
     signal,
-    onProgress: (progress: number) => dispatch(progressed({ id: job.id, progress })),
-    isAnothers: (remoteId: string) =>
+    onProgress: progress => dispatch(progressed({ id: job.id, progress })),
+    isAnothers: remoteId =>
       selectJobs(getState()).some(
         other => other.remoteId === remoteId && other.photoId !== job.photoId,
       ),
-    async keepId(remoteId: string) {
-      upload.remoteId = remoteId;
-      if (!signal.aborted) {
-        await dispatch(changeJobs([job], { remoteId }));
-      }
+    async keep(file) {
+      Object.assign(upload, file);
+      // The provider has answered, so whatever held it up is over.
+      dispatch(holdupChanged({ provider: job.provider }));
+      const latest = queuedJob(getState(), job.id);
+      await dispatch(changeJobs(latest ? [latest] : [], file));
     },
   };
+  return upload;
+}
+
+/** Resolves with the file, and rejects with the trouble that there is no use waiting out. */
+export async function sendJob(task: Task, job: UploadJob, uploader: Uploader): Promise<RemoteFile> {
+  const { dispatch, extra, signal } = task;
+  const upload = await uploadFor(task, job);
 
   let [attempts, waits] = [0, 0];
-  const pauseAfter = (error: unknown): number | null => {
-    if (!(error instanceof CloudError) || signal.aborted) {
-      return null;
-    }
-    if (error.trouble === 'busy') {
-      const pause = error.retryAfterMs ?? RETRY_PAUSE_MS * 2 ** waits;
+  const pauseAfter = ({ trouble, retryAfterMs }: CloudError): number | null => {
+    if (trouble === 'busy') {
+      const pause = retryAfterMs ?? RETRY_PAUSE_MS * 2 ** waits;
       return ++waits <= MAX_WAITS && pause <= MAX_WAIT_MS ? pause : null;
     }
-    return error.trouble === 'temporary' && ++attempts < ATTEMPTS ? RETRY_PAUSE_MS : null;
+    return trouble === 'temporary' && ++attempts < ATTEMPTS ? RETRY_PAUSE_MS : null;
   };
 
   for (;;) {
     try {
       return await uploader(upload).finally(() => dispatch(progressed(null)));
     } catch (error) {
-      const pause = pauseAfter(error);
+      const pause = error instanceof CloudError && !signal.aborted ? pauseAfter(error) : null;
       if (pause === null) {
         throw error;
       }
+      dispatch(holdupChanged({ provider: job.provider, holdup: holdupOf(error as CloudError) }));
       await sleep(extra.clock, pause, signal);
     }
   }

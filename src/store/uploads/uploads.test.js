@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { DeviceEventEmitter } from 'react-native';
 import { RETRY_AFTER_SECONDS } from '../../../preview/cloud/provider';
+import { TabletXhr } from '../../../testing/doubles/networking';
 import { savePhoto, setAppState } from '../../../testing/tablet';
 import { breathe, eventually } from '../../../testing/time';
 import { forEachProvider, NAMES, signedIn } from '../../../testing/uploading';
@@ -34,8 +35,7 @@ forEachProvider('%s', provider => {
   });
 
   const arrived = count => eventually(() => expect(app.attempts()).toBe(count));
-  const isOffline = () =>
-    eventually(() => expect(app.getState().uploads.offline[provider]).toBe(true));
+  const isOffline = () => eventually(() => expect(app.holdup()).toBe('offline'));
 
   test('a photo arrives in its folder under its title, with progress on the way', async () => {
     const progress = [];
@@ -46,7 +46,7 @@ forEachProvider('%s', provider => {
     expect(app.remote.files[0]).toMatchObject({
       id: app.jobs()[0].remoteId,
       folder: 'DocCam',
-      name: 'IMG 2027-01-05 09:14:07.jpg',
+      name: `IMG 2027-01-05 ${provider === 'drive' ? '09:14:07' : '09.14.07'}.jpg`,
     });
     expect([progress.includes(1), progress.at(-1)]).toEqual([true, undefined]);
     expect((await app.restart()).jobs()).toEqual(app.jobs());
@@ -103,6 +103,7 @@ forEachProvider('%s', provider => {
     await app.upload([photo]);
     for (const count of [1, 2, 3]) {
       await arrived(count);
+      await eventually(() => expect(app.holdup()).toBe('busy'));
       await app.sleeps(RETRY_AFTER_SECONDS * 1000);
     }
     await app.endsAs('done');
@@ -116,6 +117,121 @@ forEachProvider('%s', provider => {
       await app.sleeps(RETRY_AFTER_SECONDS * 1000);
     }
     await app.endsAs(`${name} is too busy. Try again later.`);
+  });
+
+  test('a request to wait that comes under another status is waited out too', async () => {
+    app.cloud.faults.push('contended', 'contended');
+    await app.upload([photo]);
+    await app.sleeps(PAUSE_MS);
+    await app.sleeps(2 * PAUSE_MS);
+    await app.endsAs('done');
+  });
+
+  test.each([
+    ['a page for the upload alone', () => app.cloud.faults.push('filtered'), 'web filter'],
+    ['a page for every call', () => (app.cloud.filtered = 200), 'web filter'],
+    ['a page with status 403', () => (app.cloud.filtered = 403), 'web filter'],
+    ...[
+      'The certificate for this server is invalid.',
+      'An SSL error has occurred and a secure connection to the server cannot be made.',
+      'java.security.cert.CertPathValidatorException: Trust anchor for certification path not found.',
+    ].map(words => [words, () => (TabletXhr.systemError = words), 'No secure connection']),
+  ])('a blocked job says why, and waits for another network: %s', async (_how, block, cause) => {
+    block();
+    await app.upload([photo]);
+    await eventually(() => expect(app.holdup()).toBe('blocked'));
+    expect(app.getState().uploads.holdups[provider].message).toContain(cause);
+    await app.endsAs('queued');
+    await app.holds();
+    app.cloud.filtered = TabletXhr.systemError = null;
+    joinWifi();
+    await app.endsAs('done');
+    await app.holds(photo);
+  });
+
+  test('"cannot be reached" ends when the provider answers, and when the job is cancelled', async () => {
+    app.cloud.offline = true;
+    await app.upload([photo]);
+    await isOffline();
+    await app.dispatch(cancelJobs(app.jobs()));
+    await eventually(() => expect(app.holdup()).toBeUndefined());
+
+    await app.upload([photo]);
+    await isOffline();
+    app.cloud.offline = false;
+    app.cloud.faults.push('silence');
+    joinWifi();
+    await arrived(1);
+    expect(app.holdup()).toBeUndefined();
+  });
+
+  test('an upload that arrived as it was cancelled is not sent a second time', async () => {
+    app.cloud.faults.push('stored-silence');
+    await app.upload([photo]);
+    await arrived(1);
+    await app.dispatch(cancelJobs(app.jobs()));
+    const next = await app.restart();
+    expect(next.jobs()).toEqual([]);
+    await next.upload([{ ...photo, title: 'Renamed' }]);
+    await next.endsAs('done');
+    await next.holds(photo);
+  });
+
+  test('a renamed photo keeps its one file, and its job tells the name that the file has', async () => {
+    await app.upload([photo]);
+    await app.endsAs('done');
+    const [{ name: first }] = app.remote.files;
+    await app.upload([{ ...photo, title: 'Renamed' }], provider === 'drive' ? 'DocCam' : 'doccam');
+    await app.endsAs('done');
+    await app.holds(photo);
+    expect(app.jobs()).toMatchObject([{ title: 'Renamed', remoteName: first }]);
+  });
+
+  test('a photo that was renamed before it ever went arrives under its new title', async () => {
+    app.cloud.offline = true;
+    await app.upload([photo]);
+    await isOffline();
+    app.cloud.offline = false;
+    await app.upload([{ ...photo, title: 'Renamed' }]);
+    await app.endsAs('done');
+    expect(app.remote.files).toMatchObject([{ name: 'Renamed.jpg' }]);
+  });
+
+  test('a photo that was refused, and then renamed, arrives under its new title', async () => {
+    app.cloud.faults.push('full');
+    await app.upload([photo]);
+    await app.endsAs(`${name} is full.`);
+    await app.upload([{ ...photo, title: 'Renamed' }]);
+    await app.endsAs('done');
+    expect(app.remote.files).toMatchObject([{ name: 'Renamed.jpg' }]);
+  });
+
+  test('a cancel that could not be stored says so, until the photo is queued again', async () => {
+    app.cloud.offline = true;
+    await app.upload([photo]);
+    await isOffline();
+    jest.spyOn(app.device.records, 'setMany').mockRejectedValueOnce(new Error('Disk error'));
+    await app.dispatch(cancelJobs(app.jobs()));
+    expect(app.notices()).toEqual(['Cancel was not saved']);
+    await app.upload([photo]);
+    expect(app.notices()).toEqual([]);
+  });
+
+  test('a file that was deleted for good can be sent again', async () => {
+    await app.upload([photo]);
+    await app.endsAs('done');
+    (app.remote.items ?? app.remote.files).pop();
+    await app.upload([photo]);
+    await app.endsAs('done');
+    await app.holds(photo);
+  });
+
+  test.each([0, 300])('a picture cut to %i bytes is not sent', async length => {
+    const jpeg = await app.device.files.read(photo.fileUri);
+    await app.device.files.write(photo.fileUri, jpeg.slice(0, length));
+    await app.upload([photo]);
+    await app.endsAs("The photo's file is damaged.");
+    await app.holds();
   });
 
   test('an expired token is renewed unseen', async () => {
@@ -185,7 +301,7 @@ forEachProvider('%s', provider => {
     app.cloud.offline = false;
     wake();
     await app.endsAs('done');
-    expect(app.getState().uploads.offline[provider]).toBe(false);
+    expect(app.holdup()).toBeUndefined();
   });
 
   test('asking again, while it waits or when it is done, makes no second file', async () => {
@@ -219,8 +335,8 @@ forEachProvider('%s', provider => {
   });
 
   test.each([
-    [`Léa's "best" \\ work`, `Léa's "best" _ work`],
-    ['../a/b #1 50% + ?&', '.._a_b #1 50% + ?&'],
+    [`Léa's "best" \\ work`, `Léa's _best_ _ work`],
+    ['../a/b #1 50% + ?&', '.._a_b #1 50% + _&'],
     ['实验 تجربة', '实验 تجربة'],
     ['Frogs 🐸', 'Frogs _'],
     ["x' or name='y", "x' or name='y"],
@@ -229,6 +345,7 @@ forEachProvider('%s', provider => {
     await app.endsAs('done');
     const expected = provider === 'drive' ? text : inDropbox;
     expect(app.remote.files).toMatchObject([{ folder: expected, name: `${expected}.jpg` }]);
+    expect(app.jobs()).toMatchObject([{ folder: expected, remoteName: `${expected}.jpg` }]);
   });
 
   test('photos with one title each get a file, though a reply is lost or they are alike', async () => {
@@ -244,8 +361,8 @@ forEachProvider('%s', provider => {
   });
 
   test('a file over 5 MB arrives once, though its reply is lost', async () => {
-    await app.device.files.remove(photo.fileUri);
-    await app.device.files.write(photo.fileUri, randomBytes(6_000_000));
+    const jpeg = await app.device.files.read(photo.fileUri);
+    await app.device.files.write(photo.fileUri, Buffer.concat([jpeg, randomBytes(6_000_000)]));
     app.cloud.faults.push(...(provider === 'drive' ? [null] : []), 'stored-dropped');
     await app.upload([photo]);
     await app.sleeps(PAUSE_MS);

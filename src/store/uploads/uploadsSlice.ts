@@ -5,27 +5,49 @@ import {
   original,
   type PayloadAction,
 } from '@reduxjs/toolkit';
-import type { CloudAccount, Provider, UploadJob } from '../model/cloud';
+import {
+  isUnfinished,
+  UNKNOWN_OWNER,
+  type CloudAccount,
+  type CloudError,
+  type Provider,
+  type UploadJob,
+} from '../model/cloud';
+
+/** Why a provider's next job is not going out just now. */
+export type Holdup = Pick<CloudError, 'trouble' | 'message'>;
+
+export const holdupOf = ({ trouble, message }: CloudError): Holdup => ({ trouble, message });
 
 export interface UploadsState {
-  /** The accounts and jobs have been read from storage. */
-  recalled: boolean;
+  /** Of reading the accounts and jobs from storage. */
+  status: 'reading' | 'ready' | 'failed';
   accounts: Partial<Record<Provider, CloudAccount>>;
-  /** In the order they are sent. */
+  /** Every account's, in the order they are sent. Screens and the queue use `selectJobs`. */
   jobs: UploadJob[];
   /** The job whose bytes are going out. */
   sending: { id: string; progress: number } | null;
-  /** Providers that could not be reached when they were last tried. */
-  offline: Partial<Record<Provider, boolean>>;
+  holdups: Partial<Record<Provider, Holdup>>;
 }
 
 const initialState: UploadsState = {
-  recalled: false,
+  status: 'reading',
   accounts: {},
   jobs: [],
   sending: null,
-  offline: {},
+  holdups: {},
 };
+
+const selectOwnJobs = createSelector(
+  (state: UploadsState) => state.jobs,
+  (state: UploadsState) => state.accounts,
+  (jobs, accounts) =>
+    jobs.filter(({ provider, owner, state }) =>
+      owner === UNKNOWN_OWNER
+        ? state === 'failed'
+        : owner === accounts[provider]?.displayLabel && state !== 'cancelled',
+    ),
+);
 
 // As with photos, the jobs are kept clear of Immer: an album can make tens of thousands.
 export const uploadsSlice = createSlice({
@@ -38,7 +60,10 @@ export const uploadsSlice = createSlice({
     ) {
       payload.accounts.forEach(account => (state.accounts[account.id] = account));
       state.jobs = freeze(payload.jobs);
-      state.recalled = true;
+      state.status = 'ready';
+    },
+    recallFailed(state) {
+      state.status = 'failed';
     },
     accountChanged(state, { payload }: PayloadAction<CloudAccount>) {
       state.accounts[payload.id] = payload;
@@ -65,15 +90,18 @@ export const uploadsSlice = createSlice({
     progressed(state, { payload }: PayloadAction<UploadsState['sending']>) {
       state.sending = payload;
     },
-    reachLearned(state, { payload }: PayloadAction<{ provider: Provider; offline: boolean }>) {
-      state.offline[payload.provider] = payload.offline;
+    holdupChanged(state, { payload }: PayloadAction<{ provider: Provider; holdup?: Holdup }>) {
+      state.holdups[payload.provider] = payload.holdup;
     },
   },
   selectors: {
-    selectJobs: state => state.jobs,
-    selectUnfinishedJobs: createSelector(
+    /** Those of the connected accounts, and those that an earlier release left unsent. */
+    selectJobs: selectOwnJobs,
+    selectUnfinishedJobs: createSelector(selectOwnJobs, jobs => jobs.filter(isUnfinished)),
+    /** Photos that some account, connected or not, is still to get. */
+    selectUnsentPhotoIds: createSelector(
       (state: UploadsState) => state.jobs,
-      jobs => jobs.filter(job => job.state !== 'done'),
+      jobs => new Set(jobs.filter(isUnfinished).map(job => job.photoId)),
     ),
   },
 });
@@ -81,12 +109,13 @@ export const uploadsSlice = createSlice({
 export const {
   accountChanged,
   accountRemoved,
+  holdupChanged,
   jobsChanged,
   jobsQueued,
   jobsRemoved,
   progressed,
-  reachLearned,
+  recallFailed,
   uploadsRecalled,
 } = uploadsSlice.actions;
 
-export const { selectJobs, selectUnfinishedJobs } = uploadsSlice.selectors;
+export const { selectJobs, selectUnfinishedJobs, selectUnsentPhotoIds } = uploadsSlice.selectors;

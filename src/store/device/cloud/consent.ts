@@ -2,15 +2,12 @@ import { authorize, type AppAuthError } from 'react-native-app-auth';
 import { underOwnSheet } from '../appState';
 import type { OAuthApp } from './hosts';
 
-/** Its scheme is also in Info.plist and android/app/build.gradle. */
-export const REDIRECT_URI = 'com.doccam.capture://signed-in';
-
 /** AppAuth has no code for it: Android says so in words, and iOS gives its error number. */
 const isCancellation = ({ code, message }: AppAuthError) =>
   code === 'access_denied' || /cancelled|intent is null|appauth\.general error -3\b/i.test(message);
 
 /** Asks the teacher in the system's browser. Null if they cancel. */
-export async function askConsent(app: OAuthApp, parameters: Record<string, string>) {
+export async function askConsent(app: OAuthApp) {
   try {
     const { authorizationCode, codeVerifier = '' } = await underOwnSheet(() =>
       authorize({
@@ -19,9 +16,9 @@ export async function askConsent(app: OAuthApp, parameters: Record<string, strin
           tokenEndpoint: app.tokenUrl,
         },
         clientId: app.clientId,
-        redirectUrl: REDIRECT_URI,
+        redirectUrl: app.redirectUri,
         scopes: app.scopes,
-        additionalParameters: parameters,
+        additionalParameters: app.parameters,
         useNonce: false,
         usePKCE: true,
         skipCodeExchange: true,
@@ -30,7 +27,11 @@ export async function askConsent(app: OAuthApp, parameters: Record<string, strin
         androidPrefersEphemeralSession: true,
       }),
     );
-    return { code: authorizationCode, code_verifier: codeVerifier, redirect_uri: REDIRECT_URI };
+    return {
+      code: authorizationCode,
+      code_verifier: codeVerifier,
+      redirect_uri: app.redirectUri as string,
+    };
   } catch (error) {
     if (isCancellation(error as AppAuthError)) {
       return null;

@@ -17,12 +17,12 @@ function answerIn(popup: Window): URLSearchParams | null {
   }
 }
 
-export const askConsent: typeof Native.askConsent = async (app, parameters) => {
+export const askConsent: typeof Native.askConsent = async app => {
   const [verifier, state] = [randomText(), randomText()];
   const digest = await crypto.subtle.digest('SHA-256', new TextEncoder().encode(verifier));
   const redirect = `${location.origin}/preview/signed-in`;
   const query = new URLSearchParams({
-    ...parameters,
+    ...app.parameters,
     response_type: 'code',
     client_id: app.clientId,
     redirect_uri: redirect,

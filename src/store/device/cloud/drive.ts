@@ -1,8 +1,15 @@
 import { nanoid } from '@reduxjs/toolkit';
 import type { AxiosResponse } from 'axios';
-import type { Clock } from '../../model/adapters';
-import { CloudError, type CloudClient, type Upload } from '../../model/cloud';
-import { Api, signedOut, uncancelled, type Request } from './Api';
+import type { Device } from '../../model/adapters';
+import {
+  CloudError,
+  signedOut,
+  type CloudClient,
+  type Upload,
+  type Uploader,
+} from '../../model/cloud';
+import { hasFields } from '../../model/records';
+import { Api, onlyOf, uncancelled, type Credentials, type Request } from './Api';
 import { googleCredentials } from './google';
 import type { CloudHosts } from './hosts';
 
@@ -12,12 +19,23 @@ const MAX_MULTIPART_BYTES = 5_000_000;
 const IDS_AT_ONCE = 100;
 
 const JSON_TYPE = 'application/json; charset=UTF-8';
-const fields = 'id,trashed';
+const fields = 'id,name,trashed';
 
-interface DriveFile {
-  id: string;
-  trashed: boolean;
-}
+/** What Drive says of an id that it will not take, such as that of a file deleted for good. */
+const SPENT_ID = ['invalid', 'fileIdNotUsable'];
+
+const isFile = hasFields<{ id: string; name: string; trashed?: boolean }>({
+  id: 'string',
+  name: 'string',
+});
+const isAbout = hasFields<{ user: { emailAddress: string } }>({ user: 'object' });
+const isIds = hasFields<{ ids: string[] }>({ ids: 'object' });
+const isPage = hasFields<{ files: { id: string }[]; nextPageToken?: string }>({ files: 'object' });
+
+const errorOf = (response: AxiosResponse): { reason: string; message?: string } => {
+  const { errors, message } = Object(Object(response.data).error);
+  return { reason: errors?.[0]?.reason ?? '', message };
+};
 
 const quoted = (text: string) => `'${text.replace(/[\\']/g, '\\$&')}'`;
 
@@ -36,47 +54,58 @@ function multipart(metadata: object, jpeg: Uint8Array): Pick<Request, 'headers' 
   return { bytes, headers: { 'Content-Type': `multipart/related; boundary=${boundary}` } };
 }
 
-export function createDrive(host: CloudHosts['drive'], clock: Clock): CloudClient {
-  const api = new Api(host.name, host.api, clock);
-  const credentials = googleCredentials(host, SCOPE, api);
-  const files = `${host.api}/drive/v3/files`;
-  const send = (request: Request, signal: AbortSignal) => api.sendAs(credentials, request, signal);
+const succeeded = ({ status }: AxiosResponse) => status === 200 || status === 201;
 
-  function bodyOf<Body>(response: AxiosResponse<Body>): Body {
-    if (response.status === 200) {
-      return response.data;
-    }
-    const { errors, message } = Object(Object(response.data).error);
-    switch (errors?.[0]?.reason) {
-      case 'storageQuotaExceeded':
-        throw new CloudError('refused', `${host.name} is full.`);
-      case 'insufficientPermissions':
-        throw signedOut();
-      case 'rateLimitExceeded':
-      case 'userRateLimitExceeded':
-        throw api.failure(response, message, true);
-      default:
-        throw api.failure(response, message);
-    }
+function bodyOf<Body>(
+  api: Api,
+  response: AxiosResponse,
+  isExpected: (data: unknown) => data is Body,
+) {
+  if (succeeded(response)) {
+    return api.bodyOf(response, isExpected);
   }
+  const { reason, message } = errorOf(response);
+  switch (reason) {
+    case 'storageQuotaExceeded':
+      throw new CloudError('refused', `${api.name} is full.`);
+    case 'insufficientPermissions':
+      throw signedOut();
+    default:
+      throw api.failure(response, message, /^(user)?rateLimitExceeded$/i.test(reason));
+  }
+}
+
+function createUploader(home: string, api: Api, credentials: Credentials): Uploader {
+  const files = `${home}/drive/v3/files`;
+  const send = (request: Request, signal: AbortSignal) => api.sendAs(credentials, request, signal);
+  const folders = new Map<string, string>();
+  let spareIds: string[] = [];
 
   async function findOrMakeFolder(name: string, signal: AbortSignal): Promise<string> {
     const q = `name=${quoted(name)} and mimeType=${quoted(FOLDER_TYPE)} and trashed=false`;
     let pageToken: string | undefined;
     do {
       const params = { q, pageToken, orderBy: 'createdTime', fields: 'nextPageToken,files(id)' };
-      const page = bodyOf(await send({ url: files, params }, signal));
-      if (page.files.length > 0) {
+      const page = bodyOf(api, await send({ url: files, params }, signal), isPage);
+      if (page.files[0]) {
         return page.files[0].id;
       }
       pageToken = page.nextPageToken;
     } while (pageToken);
     const data = { name, mimeType: FOLDER_TYPE };
-    return bodyOf(await send({ method: 'POST', url: files, data }, signal)).id;
+    return bodyOf(api, await send({ method: 'POST', url: files, data }, signal), isFile).id;
+  }
+
+  async function newFileId(signal: AbortSignal): Promise<string> {
+    if (spareIds.length === 0) {
+      const request = { url: `${files}/generateIds`, params: { count: IDS_AT_ONCE } };
+      spareIds = bodyOf(api, await send(request, signal), isIds).ids;
+    }
+    return spareIds.pop()!;
   }
 
   async function transfer(metadata: object, { jpeg, onProgress, signal }: Upload) {
-    const upload = { method: 'POST', url: `${host.api}/upload/drive/v3/files` };
+    const upload = { method: 'POST', url: `${home}/upload/drive/v3/files` };
     if (jpeg.length <= MAX_MULTIPART_BYTES) {
       const params = { uploadType: 'multipart', fields };
       return send({ ...upload, params, ...multipart(metadata, jpeg), onProgress }, signal);
@@ -84,7 +113,7 @@ export function createDrive(host: CloudHosts['drive'], clock: Clock): CloudClien
     const params = { uploadType: 'resumable', fields };
     const headers = { 'Content-Type': JSON_TYPE, 'X-Upload-Content-Type': 'image/jpeg' };
     const session = await send({ ...upload, params, headers, data: metadata }, signal);
-    if (session.status !== 200) {
+    if (!succeeded(session) || !session.headers.location) {
       return session;
     }
     const put = { method: 'PUT', url: session.headers.location, bytes: jpeg, onProgress };
@@ -92,57 +121,53 @@ export function createDrive(host: CloudHosts['drive'], clock: Clock): CloudClien
   }
 
   /** Null if the file, or its folder, has been trashed or deleted. */
-  async function store(id: string, parent: string, upload: Upload): Promise<DriveFile | null> {
-    let response = await transfer({ id, name: `${upload.title}.jpg`, parents: [parent] }, upload);
+  async function store(knownId: string | undefined, parent: string, upload: Upload) {
+    const id = knownId ?? (await newFileId(upload.signal));
+    await upload.keep({ remoteId: id });
+    let response = await transfer({ id, name: upload.name, parents: [parent] }, upload);
     if (response.status === 409) {
       // The id is taken, so an earlier try got through.
       const url = `${files}/${encodeURIComponent(id)}`;
       response = await send({ url, params: { fields } }, upload.signal);
     }
-    const file = response.status === 404 ? null : bodyOf<DriveFile>(response);
+    const isSpent =
+      knownId && response.status === 400 && SPENT_ID.includes(errorOf(response).reason);
+    const file = isSpent || response.status === 404 ? null : bodyOf(api, response, isFile);
     return file?.trashed ? null : file;
+  }
+
+  return async upload => {
+    const { folder, signal } = upload;
+    for (const knownId of [upload.remoteId, undefined]) {
+      const parent = folders.get(folder) ?? (await findOrMakeFolder(folder, signal));
+      folders.set(folder, parent);
+      const file = await store(knownId, parent, upload);
+      if (file) {
+        return { remoteId: file.id, remoteName: file.name };
+      }
+      folders.delete(folder);
+    }
+    throw new CloudError('temporary', `${api.name} lost the folder "${folder}".`);
+  };
+}
+
+export function createDrive(
+  host: CloudHosts['drive'],
+  { clock, keychain }: Pick<Device, 'clock' | 'keychain'>,
+): CloudClient {
+  const api = new Api(host.name, host.api, clock);
+  const credentials = googleCredentials(host, SCOPE, api, keychain);
+
+  async function whoIsSignedIn(signal: AbortSignal): Promise<string> {
+    const about = { url: `${host.api}/drive/v3/about`, params: { fields: 'user(emailAddress)' } };
+    return bodyOf(api, await api.sendAs(credentials, about, signal), isAbout).user.emailAddress;
   }
 
   return {
     name: host.name,
     isSetUp: host.clientId !== '',
+    signIn: async () => ((await credentials.signIn()) ? whoIsSignedIn(uncancelled()) : null),
     signOut: credentials.signOut,
-
-    async signIn() {
-      if (!(await credentials.signIn())) {
-        return null;
-      }
-      const about = { url: `${host.api}/drive/v3/about`, params: { fields: 'user(emailAddress)' } };
-      return bodyOf(await send(about, uncancelled())).user.emailAddress;
-    },
-
-    newUploader() {
-      const folders = new Map<string, string>();
-      let spareIds: string[] = [];
-
-      async function reserveId({ keepId, signal }: Upload): Promise<string> {
-        if (spareIds.length === 0) {
-          const request = { url: `${files}/generateIds`, params: { count: IDS_AT_ONCE } };
-          spareIds = bodyOf(await send(request, signal)).ids;
-        }
-        const id = spareIds.pop()!;
-        await keepId(id);
-        return id;
-      }
-
-      return async upload => {
-        const { folder, signal } = upload;
-        for (const knownId of [upload.remoteId, undefined]) {
-          const parent = folders.get(folder) ?? (await findOrMakeFolder(folder, signal));
-          folders.set(folder, parent);
-          const file = await store(knownId ?? (await reserveId(upload)), parent, upload);
-          if (file) {
-            return file.id;
-          }
-          folders.delete(folder);
-        }
-        throw new CloudError('temporary', `${host.name} lost the folder "${folder}".`);
-      };
-    },
+    newUploader: owner => createUploader(host.api, api, onlyOf(owner, credentials, whoIsSignedIn)),
   };
 }

@@ -1,16 +1,18 @@
 import type { AxiosResponse } from 'axios';
-import type { Clock } from '../../model/adapters';
+import type { Device } from '../../model/adapters';
 import { CloudError, type CloudClient, type Upload } from '../../model/cloud';
-import { Api, uncancelled } from './Api';
-import type { CloudHosts } from './hosts';
+import { hasFields } from '../../model/records';
+import { Api, onlyOf, uncancelled, type Credentials } from './Api';
+import type { CloudHosts, OAuthApp } from './hosts';
 import { callWithoutArguments, oauthCredentials } from './oauth';
 
-/** The second is to show whose account it is. */
+/** The second is to know whose account it is. */
 const SCOPES = ['files.content.write', 'account_info.read'];
 
-/** One step of a path. Dropbox has refused emoji, and drops a last space or dot. */
-const safeName = (text: string) =>
-  text.replace(/[/\\\p{Cc}\p{Cs}\u{10000}-\u{10ffff}]/gu, '_').replace(/[. ]$/, '_');
+const NAMES_TO_TRY = 3;
+
+const isAccount = hasFields<{ email: string }>({ email: 'string' });
+const isFile = hasFields<{ id: string; name: string }>({ id: 'string', name: 'string' });
 
 /** A header is ASCII. */
 const headerJson = (value: object) =>
@@ -22,20 +24,26 @@ const headerJson = (value: object) =>
 const summaryOf = (response: AxiosResponse): string =>
   Object(response.data).error_summary ?? (response.status === 400 ? String(response.data) : '');
 
-export function createDropbox(host: CloudHosts['dropbox'], clock: Clock): CloudClient {
+export function createDropbox(
+  host: CloudHosts['dropbox'],
+  { clock, keychain }: Pick<Device, 'clock' | 'keychain'>,
+): CloudClient {
   const api = new Api(host.name, host.content, clock);
-  const app = {
+  const app: OAuthApp = {
     authorizeUrl: `${host.www}/oauth2/authorize`,
     tokenUrl: `${host.api}/oauth2/token`,
     revokeUrl: `${host.api}/2/auth/token/revoke`,
+    redirectUri: 'com.doccam.capture://signed-in',
     clientId: host.clientId,
     scopes: SCOPES,
+    // Not every Android browser has private sessions, so Dropbox must ask for the password itself.
+    parameters: { token_access_type: 'offline', force_reauthentication: 'true' },
   };
-  const credentials = oauthCredentials('dropbox', app, api);
+  const credentials = oauthCredentials('dropbox', app, api, keychain);
 
-  function bodyOf<Body>(response: AxiosResponse<Body>): Body {
+  function bodyOf<Body>(response: AxiosResponse, isExpected: (data: unknown) => data is Body) {
     if (response.status === 200) {
-      return response.data;
+      return api.bodyOf(response, isExpected);
     }
     const summary = summaryOf(response);
     if (summary.includes('insufficient_space')) {
@@ -44,50 +52,74 @@ export function createDropbox(host: CloudHosts['dropbox'], clock: Clock): CloudC
     if (/malformed_path|disallowed_name/.test(summary)) {
       throw new CloudError('refused', `${host.name} does not allow this title or folder name.`);
     }
-    throw api.failure(response, summary || undefined);
+    throw api.failure(
+      response,
+      summary || undefined,
+      summary.includes('too_many_write_operations'),
+    );
   }
 
-  function add(name: string, autorename: boolean, { folder, jpeg, onProgress, signal }: Upload) {
-    const path = `/${safeName(folder)}/${safeName(`${name}.jpg`)}`;
+  async function whoIsSignedIn(signal: AbortSignal): Promise<string> {
+    const request = callWithoutArguments(`${host.api}/2/users/get_current_account`);
+    return bodyOf(await api.sendAs(credentials, request, signal), isAccount).email;
+  }
+
+  /** Null if another file has the name. */
+  async function add(own: Credentials, name: string, upload: Upload) {
+    const path = `/${upload.folder}/${name}`;
     const request = {
       method: 'POST',
       url: `${host.content}/2/files/upload`,
       headers: {
         'Content-Type': 'application/octet-stream',
-        'Dropbox-API-Arg': headerJson({ path, mode: 'add', autorename }),
+        'Dropbox-API-Arg': headerJson({ path, mode: 'add', autorename: false }),
       },
-      bytes: jpeg,
-      onProgress,
+      bytes: upload.jpeg,
+      onProgress: upload.onProgress,
     };
-    return api.sendAs(credentials, request, signal);
+    const response = await api.sendAs(own, request, upload.signal);
+    if (/conflict\/(file|folder)(\/|$)/.test(summaryOf(response))) {
+      return null;
+    }
+    const file = bodyOf(response, isFile);
+    return upload.isAnothers(file.id) ? null : file;
   }
 
   /**
-   * Adding the same bytes at the same path writes nothing, so a repeat is safe. Dropbox's own
-   * renaming would pick a new path at each repeat, so a taken name gets an ending from the photo.
+   * Adding the same bytes at the same path writes nothing, so a repeat keeps the name that was last
+   * tried. Dropbox's own renaming would pick a new path each time, so a taken name gets an ending here.
    */
-  async function upload(file: Upload): Promise<string> {
-    const first = await add(file.title, false, file);
-    const isTaken =
-      first.status === 200
-        ? file.isAnothers(first.data.id)
-        : /conflict\/(file|folder)(\/|$)/.test(summaryOf(first));
-    const ending = file.photoId.slice(-8);
-    return bodyOf(isTaken ? await add(`${file.title} (${ending})`, true, file) : first).id;
+  async function store(own: Credentials, upload: Upload) {
+    // No name is settled on while Dropbox cannot be reached.
+    await own.token(upload.signal);
+    const mayBeThere = upload.remoteName !== undefined;
+    let name = upload.remoteName ?? upload.name;
+    for (let tries = 0; tries < NAMES_TO_TRY; tries++) {
+      await upload.keep({ remoteName: name });
+      const file = await add(own, name, upload).catch(async error => {
+        // Nothing has arrived, so the next try is free to take a new title.
+        if (!mayBeThere && error instanceof CloudError && error.trouble === 'refused') {
+          await upload.keep({ remoteName: undefined });
+        }
+        throw error;
+      });
+      if (file) {
+        return { remoteId: file.id, remoteName: file.name };
+      }
+      name = name.replace(/\.\w+$/, ` (${upload.photoId.slice(-8)})$&`);
+    }
+    throw new CloudError('refused', `${host.name} has other files under this photo's name.`);
   }
 
   return {
     name: host.name,
     isSetUp: host.clientId !== '',
+    signIn: async () => ((await credentials.signIn()) ? whoIsSignedIn(uncancelled()) : null),
     signOut: credentials.signOut,
-    newUploader: () => upload,
 
-    async signIn() {
-      if (!(await credentials.signIn())) {
-        return null;
-      }
-      const request = callWithoutArguments(`${host.api}/2/users/get_current_account`);
-      return bodyOf(await api.sendAs(credentials, request, uncancelled())).email;
+    newUploader(owner) {
+      const own = onlyOf(owner, credentials, whoIsSignedIn);
+      return upload => store(own, upload);
     },
   };
 }

@@ -1,11 +1,21 @@
-import type { Provider } from '../../model/cloud';
-import { signedOut, uncancelled, type Api, type Credentials } from './Api';
+import type { Keychain } from '../../model/adapters';
+import { CloudError, signedOut, type Provider } from '../../model/cloud';
+import { hasFields } from '../../model/records';
+import { notAllowed, uncancelled, type Api, type Credentials } from './Api';
 import { askConsent } from './consent';
 import type { OAuthApp } from './hosts';
-import { keychain } from './keychain';
+
+const isGrant = hasFields<{ access_token: string; refresh_token: string; scope?: string }>({
+  access_token: 'string',
+});
 
 /** OAuth with PKCE and no client secret. The refresh token is in the keychain, the other in memory. */
-export function oauthCredentials(provider: Provider, app: OAuthApp, api: Api): Credentials {
+export function oauthCredentials(
+  provider: Provider,
+  app: OAuthApp,
+  api: Api,
+  keychain: Keychain,
+): Credentials {
   let accessToken: string | null = null;
 
   async function grant(form: Record<string, string>, signal: AbortSignal) {
@@ -19,7 +29,7 @@ export function oauthCredentials(provider: Provider, app: OAuthApp, api: Api): C
       signal,
     );
     if (response.status === 200) {
-      return response.data as { access_token: string; refresh_token: string };
+      return api.bodyOf(response, isGrant);
     }
     const { error, error_description: detail } = Object(response.data);
     throw error === 'invalid_grant' && form.refresh_token
@@ -35,11 +45,23 @@ export function oauthCredentials(provider: Provider, app: OAuthApp, api: Api): C
     return (await grant(form, signal)).access_token;
   }
 
+  async function revoke(url: string, refreshToken: string | null): Promise<boolean> {
+    try {
+      const headers = { Authorization: `Bearer ${await refresh(refreshToken, uncancelled())}` };
+      return (await api.send(callWithoutArguments(url, headers), uncancelled())).status === 200;
+    } catch (error) {
+      return error instanceof CloudError && error.trouble === 'signed-out';
+    }
+  }
+
   return {
     async signIn() {
-      const consent = await askConsent(app, { token_access_type: 'offline' });
+      const consent = await askConsent(app);
       if (consent) {
         const tokens = await grant({ grant_type: 'authorization_code', ...consent }, uncancelled());
+        if (app.scopes.some(scope => tokens.scope?.split(' ').includes(scope) === false)) {
+          throw notAllowed(api);
+        }
         await keychain.write(provider, tokens.refresh_token);
         accessToken = tokens.access_token;
       }
@@ -54,13 +76,9 @@ export function oauthCredentials(provider: Provider, app: OAuthApp, api: Api): C
 
     async signOut() {
       // Forgotten first: revoking may take long, and the next teacher may sign in meanwhile.
-      const refreshToken = await keychain.read(provider).finally(() => keychain.remove(provider));
       accessToken = null;
-      const headers = { Authorization: `Bearer ${await refresh(refreshToken, uncancelled())}` };
-      const response = await api.send(callWithoutArguments(app.revokeUrl, headers), uncancelled());
-      if (response.status !== 200) {
-        throw api.failure(response);
-      }
+      const refreshToken = await keychain.read(provider).finally(() => keychain.remove(provider));
+      return !app.revokeUrl || revoke(app.revokeUrl, refreshToken);
     },
   };
 }

@@ -6,6 +6,8 @@ export const cloudHosts: CloudHosts = {
   drive: {
     name: 'Google Drive',
     api: 'https://www.googleapis.com',
+    authorizeUrl: 'https://accounts.google.com/o/oauth2/v2/auth',
+    tokenUrl: 'https://oauth2.googleapis.com/token',
     clientId: (Platform.OS === 'ios' ? ids.googleIosClientId : ids.googleAndroidClientId).trim(),
   },
   dropbox: {

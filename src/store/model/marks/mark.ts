@@ -46,6 +46,8 @@ export interface TextMark extends MarkBase {
   /** The top left corner. */
   at: Point;
   text: string;
+  /** The setting that gave it its size. */
+  width: InkWidth;
 }
 
 export type Mark = LineMark | TextMark;

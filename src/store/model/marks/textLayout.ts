@@ -16,6 +16,7 @@ export interface MarkFonts {
 }
 
 const WRAP_AT = 0.9;
+const SHRINK_STEP = 0.9;
 
 /** The first letter is Hebrew or Arabic. */
 const RIGHT_TO_LEFT = /^[^A-Za-z\u00c0-\u058f\u0900-\u1fff\u3040-\ud7ff]*[\u0590-\u08ff]/;
@@ -35,15 +36,25 @@ function buildParagraph(mark: TextMark, picture: Size, fonts: MarkFonts): SkPara
   return paragraph;
 }
 
-/** Lays text out, wrapped and moved so that it stays on the picture, and lends it to `work`. */
+/** Wrapped, and made smaller for as long as it is taller than the picture. */
+function fittedParagraph(mark: TextMark, picture: Size, fonts: MarkFonts): SkParagraph {
+  const paragraph = buildParagraph(mark, picture, fonts);
+  paragraph.layout(picture.width * WRAP_AT);
+  if (paragraph.getHeight() <= picture.height || mark.size * picture.width < 1) {
+    return paragraph;
+  }
+  paragraph.dispose();
+  return fittedParagraph({ ...mark, size: mark.size * SHRINK_STEP }, picture, fonts);
+}
+
+/** Lays text out so that all of it is on the picture, and lends it to `work`. */
 export function withTextLayout<R>(
   mark: TextMark,
   picture: Size,
   fonts: MarkFonts,
   work: (box: Rect, paragraph: SkParagraph) => R,
 ): R {
-  return disposing(buildParagraph(mark, picture, fonts), paragraph => {
-    paragraph.layout(picture.width * WRAP_AT);
+  return disposing(fittedParagraph(mark, picture, fonts), paragraph => {
     const width = Math.ceil(paragraph.getLongestLine()) + 1;
     // Again at its own width, or right-to-left text would stand at the far edge.
     paragraph.layout(width);

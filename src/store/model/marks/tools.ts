@@ -97,7 +97,7 @@ function text(ink: Ink, sheet: Sheet, start: Point): ToolStroke {
   return point => {
     const at = onPicture(sheet, { x: point.x, y: point.y - fontSize / 2 });
     return isOn(sheet, point)
-      ? { kind: 'type', mark: { ...base, tool: 'text', at, text: '' } }
+      ? { kind: 'type', mark: { ...base, tool: 'text', at, text: '', width: ink.width } }
       : null;
   };
 }

@@ -33,6 +33,7 @@ export type Album = Plan & {
   createdAt: string;
   state: 'running' | Ending['state'];
   interruption?: Interruption;
+  /** How many were taken, also those that have been deleted since. */
   shotCount: number;
   skippedCount: number;
 };

@@ -2,14 +2,26 @@ import { distance, type Point, type Rect } from '../geometry';
 import type { Ink, Mark, MarkEdit, TextMark } from '../marks/mark';
 import type { MarkFonts } from '../marks/textLayout';
 import { startStroke, TAP_SLOP } from '../marks/tools';
+import { reorientPoint, type Orientation } from '../orientation';
 import { Fingers, type Drag } from './Fingers';
-import { carry, pinch, place, WHOLE_PICTURE, type Layout, type Viewport } from './viewport';
+import {
+  carry,
+  middleOf,
+  pinch,
+  place,
+  WHOLE_PICTURE,
+  type Layout,
+  type Viewport,
+} from './viewport';
 
 const SWIPE_DISTANCE = 70;
+/** Up to this zoom a picture looks whole, and behaves so. Two resting fingers can zoom that far. */
+const LOOKS_WHOLE = 1.1;
 const DOUBLE_TAP = { ms: 350, reach: 40, zoom: 2 };
 
 export interface Scene {
   layout: Layout;
+  orientation?: Orientation;
   marks: Mark[];
   fonts: MarkFonts;
   /** With ink one finger marks the picture; without, it pans or swipes. */
@@ -17,6 +29,8 @@ export interface Scene {
   /** Text being typed. A caret shows its place until it has a letter. */
   typing?: TextMark | null;
   onEdit?(edit: MarkEdit): void;
+  /** A finger has begun to mark, or has stopped. */
+  onMarking?(marking: boolean): void;
   /** 1 for the next picture, -1 for the one before. */
   onSwipe?(step: 1 | -1): void;
 }
@@ -47,6 +61,11 @@ export class StageController {
   ) {}
 
   update(scene: Scene): void {
+    const { layout, orientation } = this.scene;
+    if (orientation && scene.orientation && scene.orientation !== orientation) {
+      const focus = reorientPoint(middleOf(this.view, layout), orientation, scene.orientation);
+      this.view = { ...this.view, focus };
+    }
     this.scene = scene;
     this.look(this.view);
     this.preview(this.pending);
@@ -77,10 +96,15 @@ export class StageController {
     const stroke = startStroke(ink, { size, marks, fonts }, local(start));
     const move = (point: Point) => this.preview(stroke(local(point)));
     move(start);
+    this.scene.onMarking?.(true);
     return {
       move,
-      abandon: () => this.preview(null),
+      abandon: () => {
+        this.scene.onMarking?.(false);
+        this.preview(null);
+      },
       finish: () => {
+        this.scene.onMarking?.(false);
         // The preview stays until the edited marks come back, so the ink does not blink.
         const edit = this.pending;
         this.pending = null;
@@ -92,7 +116,9 @@ export class StageController {
   }
 
   private startPanning(start: Point): Drag {
-    const swiping = this.view.zoom === 1 && this.scene.onSwipe !== undefined;
+    const { layout, onSwipe } = this.scene;
+    // Sideways, a drag either pans or swipes: it never does nothing.
+    const swiping = onSwipe && place(this.view, layout).width <= layout.stage.width * LOOKS_WHOLE;
     let last = start;
     let moved = false;
     return {
@@ -105,9 +131,10 @@ export class StageController {
       abandon: () => this.look(this.view),
       finish: () => {
         this.look(this.view);
+        const [across, down] = [Math.abs(last.x - start.x), Math.abs(last.y - start.y)];
         if (!moved) {
           this.tap(start);
-        } else if (swiping && Math.abs(last.x - start.x) >= SWIPE_DISTANCE) {
+        } else if (swiping && across >= Math.max(SWIPE_DISTANCE, down)) {
           this.scene.onSwipe?.(last.x < start.x ? 1 : -1);
         }
       },
@@ -123,7 +150,7 @@ export class StageController {
     this.lastTap = isSecond ? null : { point, time };
     if (isSecond) {
       const zoomedIn = carry(this.view, this.scene.layout, point, point, DOUBLE_TAP.zoom);
-      this.look(this.view.zoom > 1 ? WHOLE_PICTURE : zoomedIn);
+      this.look(this.view.zoom > LOOKS_WHOLE ? WHOLE_PICTURE : zoomedIn);
     }
   }
 }

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { fonts } from '../../../../testing/tablet';
+import { AS_SENT, orientedSize, turned, turnPoint } from '../orientation';
 import { StageController } from './StageController';
 
 const picture = { width: 1600, height: 900 };
@@ -23,7 +24,7 @@ function stage(extra) {
   const finger = ([x, y], id = 0) => ({ id, x, y });
   return Object.assign(seen, {
     fingers,
-    turn: layout => controller.update({ ...scene, layout }),
+    turn: (layout, orientation) => controller.update({ ...scene, layout, orientation }),
     drag(...points) {
       fingers.down([finger(points[0])]);
       points.forEach(point => fingers.move([finger(point)]));
@@ -146,6 +147,54 @@ test('a swipe turns the page only when the whole picture is shown', () => {
   s.zoomTwice();
   s.drag([500, 300], [300, 300]);
   expect(swipes).toEqual([1, -1]);
+});
+
+test('the same part of the page stays in the middle through Rotate and Mirror', () => {
+  fc.assert(
+    fc.property(fc.array(fc.constantFrom('rotate', 'mirror')), turns => {
+      const square = { width: 500, height: 500 };
+      const s = stage({ layout: { stage: square, picture }, orientation: AS_SENT });
+      s.pinch(
+        [
+          [240, 250],
+          [260, 250],
+        ],
+        [
+          [210, 250],
+          [290, 250],
+        ],
+      );
+      s.drag([100, 100], [400, 250]);
+      const middle = () => ({
+        x: (250 - s.rect.x) / s.rect.width,
+        y: (250 - s.rect.y) / s.rect.height,
+      });
+      const { x, y } = turns.reduce(turnPoint, middle());
+      turns.reduce((before, turn) => {
+        const orientation = turned(before, turn);
+        s.turn({ stage: square, picture: orientedSize(picture, orientation) }, orientation);
+        return orientation;
+      }, AS_SENT);
+      expect(middle()).toEqual({ x: expect.closeTo(x), y: expect.closeTo(y) });
+    }),
+  );
+});
+
+test('a swipe still turns the page after a pinch too slight to see', () => {
+  const swipes = [];
+  const s = stage({ onSwipe: step => swipes.push(step) });
+  s.pinch(
+    [
+      [300, 325],
+      [500, 325],
+    ],
+    [
+      [300, 325],
+      [503, 325],
+    ],
+  );
+  s.drag([500, 300], [300, 300]);
+  expect(swipes).toEqual([1]);
 });
 
 test('a double tap zooms in, and another zooms out', () => {

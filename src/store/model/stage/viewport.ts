@@ -41,6 +41,12 @@ export function place({ zoom, focus }: Viewport, { stage, picture }: Layout): Re
   };
 }
 
+/** The point of the picture, 0–1, that is in the middle of the stage. Near an edge it is not `focus`. */
+export function middleOf(view: Viewport, layout: Layout): Point {
+  const { x, y, width, height } = place(view, layout);
+  return { x: (layout.stage.width / 2 - x) / width, y: (layout.stage.height / 2 - y) / height };
+}
+
 /** Zooms by `factor` and carries the part of the picture that is under `from` to `to`. */
 export function carry(
   view: Viewport,

@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../component/Badge';
 import type { Photo } from '../../store/model/photos/photo';
 import { radius, size, space, themed } from '../../theme';
-import { Thumbnail } from '../shared/Thumbnail';
+import { Thumbnail } from './Thumbnail';
 
 const SHOWN_MS = 2500;
 
-/** Confirms a capture and goes away; the pen works through it. Key it by the photo. */
-export function SavedCard({ photo }: { photo: Photo }) {
+/** Confirms a save and goes away; the pen works through it. Key it by the photo. */
+export function SavedCard({ photo, label = 'Saved' }: { photo: Photo; label?: string }) {
   const styles = useStyles();
   const [shown, setShown] = useState(true);
   useEffect(() => {
@@ -19,7 +19,7 @@ export function SavedCard({ photo }: { photo: Photo }) {
     shown && (
       <View style={styles.card}>
         <Thumbnail photo={photo} />
-        <Badge icon="check-bold" label="Saved" />
+        <Badge icon="check-bold" label={label} />
       </View>
     )
   );

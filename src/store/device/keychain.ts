@@ -4,24 +4,25 @@ import {
   resetGenericPassword,
   setGenericPassword,
 } from 'react-native-keychain';
+import type { Keychain } from '../model/adapters';
 
 const serviceFor = (key: string) => ({ service: `com.doccam.capture.${key}` });
 
-export const keychain = {
-  async read(key: string): Promise<string | null> {
+export const keychain: Keychain = {
+  async read(key) {
     const found = await getGenericPassword(serviceFor(key));
     return found ? found.password : null;
   },
 
-  async write(key: string, secret: string): Promise<void> {
+  async write(key, secret) {
     // Not in backups, which a school restores onto other tablets.
     const accessible = ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY;
     if (!(await setGenericPassword(key, secret, { ...serviceFor(key), accessible }))) {
-      throw new Error('The keychain would not store the sign-in.');
+      throw new Error('The keychain refused to store it.');
     }
   },
 
-  async remove(key: string): Promise<void> {
+  async remove(key) {
     await resetGenericPassword(serviceFor(key));
   },
 };

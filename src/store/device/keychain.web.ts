@@ -1,7 +1,7 @@
-import type * as Native from './keychain';
+import type { Keychain } from '../model/adapters';
 
-/** A page has no keychain. It only ever holds the stand-in's tokens. */
-export const keychain: typeof Native.keychain = {
+/** A page has no keychain, so the preview's secrets are only kept apart from its records. */
+export const keychain: Keychain = {
   read: async key => localStorage.getItem(`keychain/${key}`),
   write: async (key, secret) => localStorage.setItem(`keychain/${key}`, secret),
   remove: async key => localStorage.removeItem(`keychain/${key}`),

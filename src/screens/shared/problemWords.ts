@@ -1,6 +1,7 @@
 import type { CameraProblem } from '../../store/camera/connectionSlice';
 
 const NOT_REACHABLE = 'Camera not reachable';
+const PAUSED = 'The camera is paused';
 
 export function problemWords({ cause, subject }: CameraProblem): { title: string; detail: string } {
   switch (cause) {
@@ -49,6 +50,20 @@ export function problemWords({ cause, subject }: CameraProblem): { title: string
         title: NOT_REACHABLE,
         detail: `${subject} sends no picture. Check the cable, and close other apps that use it.`,
       };
+    case 'undecodable':
+      return {
+        title: "The camera's pictures cannot be shown",
+        detail: `${subject} sends JPEGs that are cut short, damaged or of a rare kind. Restart it, or choose another resolution or format in its settings.`,
+      };
+    case 'split-view':
+      return {
+        title: PAUSED,
+        detail: `An iPad gives ${subject} only to an app that has the whole screen. Leave Split View, Slide Over or Stage Manager.`,
+      };
+    case 'other-app':
+      return { title: PAUSED, detail: `Another app is using ${subject}. Close that app.` };
+    case 'too-hot':
+      return { title: PAUSED, detail: `The iPad has stopped ${subject} until it has cooled down.` };
     case 'lost':
       return {
         title: 'Camera lost',

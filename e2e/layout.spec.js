@@ -1,0 +1,139 @@
+import { findCutOff } from './support/cutOff';
+import { expect, test as base } from './support/fixtures';
+
+const DROPBOX = 'Dropbox (stand-in)';
+
+const WINDOWS = [
+  [360, 640],
+  [390, 844],
+  [844, 390],
+  [800, 1280],
+  [1280, 800],
+];
+
+const test = base.extend({
+  /** Looks at the screen as it is now in each window. With SHOTS set, pictures go to that folder. */
+  look: ({ page }, provide) =>
+    provide(async state => {
+      for (const [width, height] of WINDOWS) {
+        await page.setViewportSize({ width, height });
+        await page.waitForFunction(wanted => innerWidth === wanted, width);
+        await page.evaluate(() => new Promise(requestAnimationFrame));
+        await expect
+          .configure({ soft: true })
+          .poll(() => page.evaluate(findCutOff), {
+            message: `${state}, ${width} × ${height}`,
+            timeout: 5000,
+          })
+          .toEqual([]);
+        if (process.env.SHOTS) {
+          await page.waitForTimeout(300);
+          await page.screenshot({ path: `${process.env.SHOTS}/${state}-${width}.png` });
+        }
+      }
+    }),
+});
+
+test.describe.configure({ timeout: 300_000 });
+
+test('nothing is cut off in Camera Connect', async ({ teacher, camera, preview, page, look }) => {
+  await look('wired');
+  await teacher.press('Open Gallery');
+  await look('empty gallery');
+  preview.services.push({
+    name: 'Science lab, back bench',
+    address: '127.0.0.1',
+    port: camera.port,
+  });
+  await teacher.press('Back');
+  await teacher.enterAddress('127.0.0.300');
+  await expect(page.getByText('Answering')).toBeVisible();
+  await look('bad address');
+  camera.stalled = true;
+  await teacher.enterAddress(`127.0.0.1:${camera.port}/stream`);
+  await look('connecting');
+  await expect(page.getByRole('alert')).toContainText('not reachable');
+  await look('not reachable');
+});
+
+test('nothing is cut off in Live View', async ({ teacher, camera, page, look }) => {
+  await teacher.connect(camera);
+  await look('live');
+  await teacher.press('Time Lapse');
+  await look('time lapse sheet');
+  await teacher.press('Start', 'Freeze', 'Annotate');
+  await look('frozen, annotating, shooting');
+  await teacher.choose('Text');
+  await teacher.drag([0.3, 0.5]);
+  await page.keyboard.type('Step 1');
+  await look('typing');
+  await teacher.press('Done', 'Annotate', 'Time Lapse');
+  await look('running sheet');
+  await teacher.confirm('Close');
+  await teacher.press('Cameras');
+  await look('leaving');
+  await teacher.confirm('Cancel');
+  await camera.close();
+  await expect(teacher.get('status', 'Reconnecting')).toBeVisible();
+  await look('reconnecting');
+  await expect(teacher.get('status', 'Disconnected')).toBeVisible({ timeout: 30_000 });
+  await look('disconnected');
+  await teacher.failWrites();
+  await teacher.press('Capture');
+  await expect(page.getByRole('alert')).toHaveCount(1);
+  await page.evaluate(() => (navigator.storage.estimate = async () => ({ quota: 0, usage: 0 })));
+  await teacher.press('Capture');
+  await expect(page.getByRole('alert')).toHaveCount(2);
+  await look('notices');
+  await teacher.press('Gallery');
+  await look('notices in gallery');
+});
+
+test('nothing is cut off in Gallery, uploads and Settings', async ({
+  teacher,
+  camera,
+  cloud,
+  page,
+  look,
+}) => {
+  await teacher.connect(camera);
+  await teacher.startTimeLapse(1, 3);
+  await expect(teacher.timeLapse).toContainText('completed');
+  await teacher.press('Cameras', 'Open', 'Upload');
+  await look('upload form');
+  await teacher.signIn(DROPBOX);
+  cloud.faults.push('full', 'full', 'silence');
+  await teacher.confirm('Upload');
+  await expect(teacher.get('button', 'Retry all')).toBeVisible();
+  await look('uploads');
+  cloud.dropbox.signIns.revokeAll();
+  await teacher.press('Close');
+  await look('album');
+  await teacher.press('Delete');
+  await look('delete album');
+  await teacher.confirm('Cancel');
+  await teacher.press('Play');
+  await look('player');
+  await teacher.press('Back');
+  await page.getByRole('button', { name: /#0002$/ }).click();
+  await look('viewer');
+  await teacher.press('Rename');
+  await look('rename');
+  await teacher.confirm('Cancel');
+  await teacher.press('Annotate');
+  await look('annotate a copy');
+
+  await page.reload();
+  await teacher.press('Open Gallery');
+  await expect(teacher.get('button', '3 uploads failed')).toBeVisible();
+  await look('gallery');
+  await teacher.press('Select');
+  await look('selecting');
+  await teacher.press('Done');
+  await teacher.get('tab', 'Time lapses').click();
+  await look('albums');
+  await teacher.press('3 uploads failed');
+  await look('reconnect');
+  await teacher.press('Close', 'Back', 'Settings');
+  await look('settings');
+});

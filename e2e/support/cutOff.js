@@ -1,0 +1,57 @@
+/** Runs in the page. Lists the controls and words of the top layer that are too small, hidden or cut. */
+export function findCutOff() {
+  const CONTROLS = ['button', 'radio', 'switch', 'tab', 'checkbox'].map(role => `[role=${role}]`);
+  const isShown = element => element.checkVisibility() && !element.closest('[aria-hidden=true]');
+  const layer = [...document.querySelectorAll('[role=dialog]')].filter(isShown).at(-1) ?? document;
+  const all = selector => [...layer.querySelectorAll(selector)].filter(isShown);
+
+  /** Scrolls as a finger could, and says whether all of it can then be seen. */
+  function fits(element) {
+    for (let parent = element.parentElement; parent; parent = parent.parentElement) {
+      const { overflowX, overflowY } = getComputedStyle(parent);
+      const outer = parent.getBoundingClientRect();
+      const scrolls = ['auto', 'scroll'].includes(overflowY);
+      if (scrolls) {
+        parent.scrollTop += element.getBoundingClientRect().top - outer.top;
+      }
+      const inner = element.getBoundingClientRect();
+      const clips = overflowX !== 'visible' || parent.matches(CONTROLS.join());
+      const over = Math.max(
+        outer.left - inner.left,
+        inner.right - outer.right,
+        outer.top - inner.top,
+        inner.bottom - outer.bottom,
+      );
+      if (clips && over > 1) {
+        // What is taller than its list is read by scrolling.
+        return scrolls && inner.height > outer.height && inner.width <= outer.width;
+      }
+    }
+    return true;
+  }
+
+  const faults = [];
+  for (const control of all([...CONTROLS, 'input'].join())) {
+    const whole = fits(control);
+    const { x, y, width, height } = control.getBoundingClientRect();
+    const onTop = document.elementFromPoint(x + width / 2, y + Math.min(height / 2, 24));
+    const isTileUnderNotice = control.querySelector('img') && layer.querySelector('[role=alert]');
+    const free = control.contains(onTop) || control.ariaDisabled || isTileUnderNotice;
+    if (!whole || !free || Math.min(width, height) < 47.5) {
+      faults.push(`control: ${control.ariaLabel}`);
+    }
+  }
+  for (const text of all('[dir=auto]:not(input)')) {
+    const isCut =
+      text.scrollWidth > text.clientWidth + 1 || text.scrollHeight > text.clientHeight + 2;
+    // A tile's caption, or a title with room for some words, may end in an ellipsis.
+    const mayBeCut =
+      text.closest(CONTROLS.join())?.querySelector('img') ||
+      (text.role === 'heading' && text.clientWidth >= 100);
+    if (!fits(text) || (isCut && !mayBeCut)) {
+      faults.push(`text: ${text.textContent}`);
+    }
+  }
+  all('div').forEach(element => (element.scrollTop = 0));
+  return faults;
+}

@@ -1,0 +1,27 @@
+import { useAppSelector } from '../../store/hooks';
+import type { Photo } from '../../store/model/photos/photo';
+import { selectUnsentPhotoIds } from '../../store/uploads/uploadsSlice';
+
+/** What to say before photos are deleted. Until `known`, the question must not be answered. */
+export function useUnsentWarning(photos: Photo[]): { known: boolean; warning?: string } {
+  const status = useAppSelector(({ gallery, uploads }) =>
+    gallery.status === 'failed' ? 'failed' : uploads.status,
+  );
+  const unsent = useAppSelector(selectUnsentPhotoIds);
+  if (status === 'reading') {
+    return { known: false, warning: 'Checking for waiting uploads…' };
+  }
+  if (status === 'failed') {
+    return {
+      known: true,
+      warning: 'The list of uploads could not be read, so some may not be done yet.',
+    };
+  }
+  const count = photos.filter(({ id }) => unsent.has(id)).length;
+  const which = photos.length === 1 ? 'It' : `${count} of them`;
+  const warning =
+    count === 1
+      ? `${which} is still waiting to be uploaded, and will not be if it is deleted.`
+      : `${which} are still waiting to be uploaded, and will not be if they are deleted.`;
+  return { known: true, warning: count > 0 ? warning : undefined };
+}

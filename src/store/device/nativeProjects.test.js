@@ -1,0 +1,48 @@
+// None of this can be compiled here, so what it must say is read from the files.
+import { readFileSync } from 'node:fs';
+import { version } from '../../../package.json';
+
+const read = path => readFileSync(path, 'utf8');
+
+test.each([
+  ['ios/DocCam/Info.plist', /URLSchemes<\/key>\s*<array>\s*<string>com\.doccam\.capture</],
+  ['android/app/build.gradle', /RedirectScheme: "com\.doccam\.capture"/],
+])("%s registers the sign-in's scheme", (file, entry) => {
+  expect(read(file)).toMatch(entry);
+});
+
+test("both projects have the package's version", () => {
+  expect(read('android/app/build.gradle')).toContain(`versionName "${version}"`);
+  expect(
+    read('ios/DocCam.xcodeproj/project.pbxproj').match(/(?<=MARKETING_VERSION = ).*;/g),
+  ).toEqual([`${version};`, `${version};`]);
+});
+
+test('iOS gives a reason for the photo library, whose API the file and share libraries link', () => {
+  expect(read('ios/DocCam/Info.plist')).toMatch(
+    /NSPhotoLibraryUsageDescription<\/key>\s*<string>\w/,
+  );
+});
+
+test('the pods are never built as frameworks', () => {
+  expect(read('ios/Podfile')).toContain("ENV.delete('USE_FRAMEWORKS')");
+  expect(read('ios/Podfile')).not.toContain('use_frameworks!');
+});
+
+test("the installed VisionCamera sets only a frame duration that is in the format's range", () => {
+  const swift = read(
+    'node_modules/react-native-vision-camera/ios/Hybrid Objects/HybridCameraSession.swift',
+  );
+  expect(swift.match(/(?<=activeVideoM..FrameDuration = ).*/g)).toEqual(['duration', 'duration']);
+  expect(swift).toMatch(/let duration = .*range\.minFrameDuration.*range\.maxFrameDuration/);
+});
+
+test('the installed zeroconf cancels the very exit that it has posted', () => {
+  const java = read(
+    'node_modules/react-native-zeroconf/android/src/main/java/com/github/druk/dnssd/DNSSDEmbedded.java',
+  );
+  expect(java.match(/(?<=(removeCallbacks|postDelayed)\()[\w:]+/g)).toEqual([
+    'exitTask',
+    'exitTask',
+  ]);
+});
