@@ -4,7 +4,11 @@ import { migrateToFormat2 } from './toFormat2';
 const KEY = 'format';
 export const FORMAT_VERSION = 2;
 
-const NEWER = 'The photos were saved by a newer version of DocCam. Update the app.';
+function refuseNewer(version: number): void {
+  if (version > FORMAT_VERSION) {
+    throw new Error('The photos were saved by a newer version of DocCam. Update the app.');
+  }
+}
 
 /** Brings what an earlier release stored up to date, and keeps a later release's from being written. */
 export class StoredFormat {
@@ -28,9 +32,12 @@ export class StoredFormat {
 
   /** A version that cannot be read refuses nothing, or a locked database would cost a picture. */
   async checkWritable(): Promise<void> {
-    if ((await this.readVersion().catch(() => 0)) > FORMAT_VERSION) {
-      throw new Error(NEWER);
-    }
+    refuseNewer(await this.readVersion().catch(() => 0));
+  }
+
+  /** Stricter, since opening a library removes the files that it does not know. */
+  async checkOpenable(): Promise<void> {
+    refuseNewer(await this.readVersion());
   }
 
   /**
@@ -39,7 +46,7 @@ export class StoredFormat {
    */
   async upgraded(): Promise<void> {
     const version = await this.readVersion();
-    await this.checkWritable();
+    refuseNewer(version);
     if (version !== FORMAT_VERSION) {
       await (this.upgrading ??= migrateToFormat2(this.device).then(() =>
         this.device.records.setItem(KEY, String(FORMAT_VERSION)),

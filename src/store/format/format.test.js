@@ -13,6 +13,7 @@ import {
 import { eventually } from '../../../testing/time';
 import { pictureTurned } from '../camera/orientationSlice';
 import { capture } from '../gallery/capture';
+import { openLibrary } from '../gallery/manage';
 import { changeSettings } from '../settings/settingsSlice';
 import { startTimeLapse } from '../timelapse/run';
 import { connectAccount } from '../uploads/accounts';
@@ -167,6 +168,19 @@ test('a migration that cannot write leaves the photos in view, and is done at th
   expect(app.photos()).toHaveLength(library.all('photo/').length);
   expect(app.notices()).toEqual(['Waiting uploads could not be read']);
   await expectWhole(library);
+});
+
+test('a library whose version cannot be read is not tidied, and opens on Retry', async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const { device } = await install('0.2.0');
+  await device.files.write('tmp/unknown', Uint8Array.of(1));
+  const locked = jest.spyOn(device.records, 'getItem').mockRejectedValue(new Error('Locked'));
+  const app = await launch({ device });
+  expect(app.getState().gallery).toMatchObject({ status: 'failed', openError: 'Locked' });
+  expect(await device.files.list('tmp')).toEqual(['unknown']);
+  locked.mockRestore();
+  await app.dispatch(openLibrary());
+  expect(app.getState().gallery.status).toBe('open');
 });
 
 test("nothing is written into a later release's library", async () => {

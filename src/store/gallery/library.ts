@@ -27,9 +27,9 @@ export class Library {
     const arriving = new Set<string>();
     return this.afterOpening(async () => {
       try {
+        await format.checkOpenable();
         // Photos read the same in every format so far, so a full disk does not keep them from view.
         await format.upgraded().catch(console.warn);
-        await format.checkWritable();
         const keys = await this.inTurn(() => {
           this.arriving = arriving;
           return records.getAllKeys();
