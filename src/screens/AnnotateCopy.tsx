@@ -1,5 +1,5 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Dialog } from '../component/Dialog';
 import { NoticeLayer } from '../component/Notice';
 import { BackButton, Screen, ScreenTitle } from '../component/Screen';
@@ -23,7 +23,8 @@ export function AnnotateCopy({ navigation, route }: ScreenProps<'AnnotateCopy'>)
   const unsaved = useAppSelector(state => selectMarksUnsaved(state, 'copy'));
   const typing = useIsTyping('copy');
   const { slot, error } = usePhotoPicture(original?.fileUri ?? '');
-  const [marking, setMarking] = useState(false);
+  const marking = useRef(false);
+  const onMarking = useCallback((now: boolean) => (marking.current = now), []);
   const [saving, setSaving] = useState(false);
   const [copy, setCopy] = useState<Photo | null>(null);
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
@@ -32,7 +33,7 @@ export function AnnotateCopy({ navigation, route }: ScreenProps<'AnnotateCopy'>)
 
   // Marks that were made during the save are not in the copy, so the screen stays open with them.
   const finish = useEffectEvent(({ id }: Photo) => {
-    if (!unsaved && !marking && !typing) {
+    if (!unsaved && !marking.current && !typing) {
       navigation.popTo('PhotoViewer', albumId ? { photoId, albumId, copyId: id } : { photoId: id });
     }
   });
@@ -86,7 +87,7 @@ export function AnnotateCopy({ navigation, route }: ScreenProps<'AnnotateCopy'>)
         name="Photo copy"
         picture={slot.shared}
         annotating
-        onMarking={setMarking}
+        onMarking={onMarking}
       >
         {copy && <SavedCard key={copy.id} photo={copy} />}
         <NoticeLayer>
