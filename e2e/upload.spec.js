@@ -4,6 +4,15 @@ import { expect, test } from './support/fixtures';
 
 const PROVIDERS = { drive: 'Google Drive (stand-in)', dropbox: 'Dropbox (stand-in)' };
 
+/** Opens the Upload sheet for the one photo, and connects the provider there. */
+async function signInToUpload(teacher, name) {
+  await teacher.press('Gallery');
+  await teacher.photos.click();
+  await teacher.press('Upload');
+  await teacher.signIn(name);
+  await expect(teacher.page.getByRole('radio', { name })).toBeChecked();
+}
+
 test.beforeEach(async ({ teacher, camera }) => {
   await teacher.connect(camera);
   await teacher.capture();
@@ -42,11 +51,7 @@ for (const [id, name] of Object.entries(PROVIDERS)) {
     page,
     cloud,
   }) => {
-    await teacher.press('Gallery');
-    await teacher.photos.click();
-    await teacher.press('Upload');
-    await teacher.signIn(name);
-    await expect(page.getByRole('radio', { name })).toBeChecked();
+    await signInToUpload(teacher, name);
     await teacher.fill({ Folder: " Léa's 实验 #1 " });
     cloud.offline = true;
     await teacher.confirm('Upload');
@@ -117,11 +122,7 @@ test("a waiting upload is out of the next person's sight, but Delete still tells
   page,
   cloud,
 }) => {
-  await teacher.press('Gallery');
-  await teacher.photos.click();
-  await teacher.press('Upload');
-  await teacher.signIn(PROVIDERS.dropbox);
-  await expect(page.getByRole('radio')).toBeChecked();
+  await signInToUpload(teacher, PROVIDERS.dropbox);
   cloud.offline = true;
   await teacher.confirm('Upload');
   await teacher.press('Close', 'Gallery', 'Back', 'Settings', 'Disconnect');
@@ -145,11 +146,7 @@ test('reconnecting as someone else says that the uploads wait', async ({
   page,
   cloud,
 }) => {
-  await teacher.press('Gallery');
-  await teacher.photos.click();
-  await teacher.press('Upload');
-  await teacher.signIn(PROVIDERS.drive);
-  await expect(page.getByRole('radio')).toBeChecked();
+  await signInToUpload(teacher, PROVIDERS.drive);
   cloud.drive.signIns.revokeAll();
   await teacher.confirm('Upload');
   await expect(page.getByRole('listitem')).toContainText('Reconnect account');

@@ -319,6 +319,16 @@ describe('a wired camera', () => {
   const target = { kind: 'wired', id: 'usb', name: 'Doc cam' };
   const started = () => eventually(() => expect(usb.running).toBe(true));
 
+  async function showing() {
+    usb.devices = [device];
+    const app = await launch();
+    app.dispatch(connectRequested(target));
+    await started();
+    usb.send(numberedJpeg(5));
+    await app.shows(5);
+    return app;
+  }
+
   test('is refused without permission', async () => {
     usb.grants = false;
     expect(await failureOf(await launch(), target)).toBe('camera-denied');
@@ -327,13 +337,7 @@ describe('a wired camera', () => {
   const SPLIT_VIEW = 'video-device-not-available-with-multiple-foreground-apps';
 
   test('that is paused by Split View says so, and spends no retries however long that lasts', async () => {
-    usb.devices = [device];
-    const app = await launch();
-    app.dispatch(connectRequested(target));
-    await started();
-    usb.send(numberedJpeg(5));
-    await app.shows(5);
-
+    const app = await showing();
     usb.interrupt(SPLIT_VIEW);
     await app.clock.advance(60_000);
     expect(app.connection()).toMatchObject({ status: 'reconnecting', pause: 'split-view' });
@@ -351,13 +355,7 @@ describe('a wired camera', () => {
   });
 
   test('is shown, survives a pulled cable, and comes back when plugged in again', async () => {
-    usb.devices = [device];
-    const app = await launch();
-    app.dispatch(connectRequested(target));
-    await started();
-    usb.send(numberedJpeg(5));
-    await app.shows(5);
-
+    const app = await showing();
     usb.devices = [];
     await app.reaches('reconnecting');
     await breathe();

@@ -9,7 +9,7 @@ import {
 } from '../model/cloud';
 import type { Photo } from '../model/photos/photo';
 import { problemArose, problemEnded } from '../notices/noticesSlice';
-import type { AppThunk } from '../types';
+import type { AppThunk, RootState } from '../types';
 import { accountTable, jobTable } from './tables';
 import {
   accountChanged,
@@ -34,6 +34,12 @@ export function destination(account: CloudAccount, folder: string, { id: photoId
 
 /** A notice about some jobs is known by the first of them. */
 const subjectOf = (jobs: UploadJob[]) => `uploads/${jobs[0]?.id}`;
+
+/** Those of the jobs that a connected account has still to send, as they are now. */
+function stillUnfinished(state: RootState, jobs: UploadJob[]): UploadJob[] {
+  const ids = new Set(jobs.map(({ id }) => id));
+  return selectUnfinishedJobs(state).filter(job => ids.has(job.id));
+}
 
 // Each of these changes the state at once, and rejects if the change could not be stored.
 
@@ -91,10 +97,8 @@ export const uploadPhotos =
 /** Of these, only the failed jobs of an account that is connected. */
 export const retryJobs =
   (jobs: UploadJob[]): AppThunk<Promise<void>> =>
-  (dispatch, getState) => {
-    const ids = new Set(jobs.map(({ id }) => id));
-    return dispatch(queue(selectJobs(getState()).filter(job => ids.has(job.id) && canRetry(job))));
-  };
+  (dispatch, getState) =>
+    dispatch(queue(stillUnfinished(getState(), jobs).filter(canRetry)));
 
 export const removeJobs =
   (jobs: UploadJob[]): AppThunk<Promise<void>> =>
@@ -107,8 +111,7 @@ export const removeJobs =
 export const cancelJobs =
   (jobs: UploadJob[]): AppThunk<Promise<void>> =>
   async (dispatch, getState) => {
-    const ids = new Set(jobs.map(({ id }) => id));
-    const latest = selectUnfinishedJobs(getState()).filter(job => ids.has(job.id));
+    const latest = stillUnfinished(getState(), jobs);
     await dispatch(changeJobs(latest, { state: 'cancelled', error: undefined })).catch(error => {
       const detail = `The uploads may go on when DocCam next starts. ${messageOf(error)}`;
       dispatch(problemArose({ title: 'Cancel was not saved', detail, subject: subjectOf(latest) }));
