@@ -8,7 +8,7 @@ import { createStore } from './src/store/createStore';
 import { createDevice } from './src/store/device';
 import { ViewServicesContext } from './src/store/hooks';
 import { launch } from './src/store/launch';
-import { createFrameSlot } from './src/store/model/slot';
+import { createFrameSlot } from './src/store/lib/Slot';
 
 const device = createDevice();
 const frames = createFrameSlot();

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { Connect } from 'vite';
-import type { AnnouncedService } from '../src/store/model/cameras';
+import type { AnnouncedService } from '../src/store/camera/model/cameras';
 import { standInHosts } from './cloud/standIn';
 import { FONT_FILES } from './fonts';
 import { attachRelay } from './relay';

@@ -1,4 +1,4 @@
-import { createQueue } from '../src/store/model/async';
+import { createQueue } from '../src/store/lib/async';
 
 const STEPS = {
   files: ['freeBytes', 'write', 'move', 'remove'],

@@ -1,5 +1,5 @@
 import { setTimeout as delay } from 'node:timers/promises';
-import type { Clock } from '../src/store/model/adapters';
+import type { Clock } from '../src/store/lib/adapters';
 
 /** Lets real sockets and files get on. */
 export const breathe = () => delay(15);

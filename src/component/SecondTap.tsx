@@ -2,7 +2,7 @@
 // a moment after it, that spot takes no touch, and a double tap does what one tap does.
 import { useSyncExternalStore } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import { contains, type Rect } from '../store/model/geometry';
+import { contains, type Rect } from '../store/lib/geometry';
 import { themed } from '../theme';
 
 const DOUBLE_TAP = { ms: 500, reach: 32 };

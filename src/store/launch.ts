@@ -1,5 +1,5 @@
 import { recallCameras } from './camera/remembered';
-import { openLibrary } from './gallery/manage';
+import { openLibrary } from './library/manage';
 import { recallSettings } from './settings/settingsSlice';
 import type { AppThunk } from './types';
 

@@ -11,7 +11,7 @@ import { Pixels } from '../../testing/pixels';
 import { newDevice, savePhoto, standInCloud } from '../../testing/tablet';
 import { eventually } from '../../testing/time';
 import { OTHER } from '../../testing/uploading';
-import { deletePhotos, renamePhoto } from './gallery/manage';
+import { deletePhotos, renamePhoto } from './library/manage';
 import { connectAccount, disconnectAccount } from './uploads/accounts';
 import { cancelJobs, retryJobs, uploadPhotos } from './uploads/jobs';
 import { selectUnfinishedJobs } from './uploads/uploadsSlice';

@@ -4,13 +4,13 @@ import type {
   TypedStartListening,
   UnknownAction,
 } from '@reduxjs/toolkit';
-import type { WirelessStreams } from './camera/wirelessStreams';
+import type { WirelessStreams } from './camera/mjpeg/WirelessStreams';
+import type { SaveQueue } from './capture/SaveQueue';
 import type { reducer } from './createStore';
-import type { StoredFormat } from './format/StoredFormat';
-import type { Library } from './gallery/library';
-import type { SaveQueue } from './gallery/SaveQueue';
-import type { Device } from './model/adapters';
-import type { FrameSlot } from './model/slot';
+import type { Device } from './lib/adapters';
+import type { FrameSlot } from './lib/Slot';
+import type { StoredFormat } from './library/format/StoredFormat';
+import type { Library } from './library/Library';
 
 /** What thunks and listeners are given. */
 export interface Services extends Device {

@@ -1,8 +1,8 @@
 // Stands in for react-native-vision-camera and its worklets package.
 import { Skia, type SkImage } from '@shopify/react-native-skia';
 import type * as Library from 'react-native-vision-camera';
-import { createQueue } from '../../src/store/model/async';
-import { imageFromJpeg } from '../../src/store/model/images';
+import { createQueue } from '../../src/store/lib/async';
+import { imageFromJpeg } from '../../src/store/lib/images';
 
 type Device = Pick<Library.CameraDevice, 'id' | 'localizedName' | 'position'>;
 type OnFrame = (frame: Library.Frame) => boolean;

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { INK_COLORS, INK_WIDTHS, type Ink, type Tool } from '../../store/model/marks/mark';
+import { INK_COLORS, INK_WIDTHS, type Ink, type Tool } from '../../store/marks/model/mark';
 import { radius, size, space, themed, useRoom } from '../../theme';
 import type { IconName } from '../Icon';
 import { ToolButton } from '../ToolButton';

@@ -12,8 +12,8 @@ import {
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
-import type { Size } from '../../store/model/geometry';
-import { orientingMatrix, type Orientation } from '../../store/model/orientation';
+import type { Size } from '../../store/lib/geometry';
+import { orientingMatrix, type Orientation } from '../../store/lib/orientation';
 
 // Both are memoised, because Skia records a canvas's children anew whenever they are new elements.
 

@@ -2,7 +2,7 @@ import type { SkImage } from '@shopify/react-native-skia';
 import { useMemo, useState } from 'react';
 import { useAnimatedReaction, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { Size } from '../../store/model/geometry';
+import type { Size } from '../../store/lib/geometry';
 
 /** Watches frames on the UI runtime, and renders only when their size changes. */
 export function usePictureSize(picture: SharedValue<SkImage | null>): Size | null {

@@ -2,8 +2,8 @@ import type { Transforms3d } from '@shopify/react-native-skia';
 import { useEffect, useLayoutEffect, useState } from 'react';
 import { usePanGesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
-import { MarkOverlay } from '../../store/model/marks/MarkOverlay';
-import { StageController, type Scene } from '../../store/model/stage/StageController';
+import { MarkOverlay } from '../../store/marks/model/MarkOverlay';
+import { StageController, type Scene } from '../../store/marks/model/stage/StageController';
 
 /** Connects touches to a `StageController`, and the controller to what the canvas draws. */
 export function useStage(scene: Scene, pictureKey: string | undefined) {

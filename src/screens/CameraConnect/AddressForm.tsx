@@ -4,8 +4,8 @@ import { Button } from '../../component/Button';
 import { Label } from '../../component/Label';
 import { FieldError, TextField } from '../../component/TextField';
 import { connectRequested, problemDismissed } from '../../store/camera/connectionSlice';
+import { parseAddress } from '../../store/camera/model/address';
 import { useAppDispatch } from '../../store/hooks';
-import { parseAddress } from '../../store/model/address';
 import { space, useRoom } from '../../theme';
 
 const NAME = 'Add by address';

@@ -3,8 +3,8 @@ import { Button } from '../../component/Button';
 import { Icon, type IconName } from '../../component/Icon';
 import { Label } from '../../component/Label';
 import { connectRequested } from '../../store/camera/connectionSlice';
+import { hostOf, type CameraSource, type WirelessCamera } from '../../store/camera/model/cameras';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { hostOf, type CameraSource, type WirelessCamera } from '../../store/model/cameras';
 import { radius, size, space, themed, useRoom, type ColorName } from '../../theme';
 
 const SIGNALS = {

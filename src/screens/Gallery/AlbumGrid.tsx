@@ -1,8 +1,8 @@
 import { EmptyState } from '../../component/EmptyState';
 import { Tile, TileGrid } from '../../component/TileGrid';
-import { selectAlbums, selectShots } from '../../store/gallery/gallerySlice';
 import { useAppSelector } from '../../store/hooks';
-import type { Album } from '../../store/model/photos/album';
+import { selectAlbums, selectShots } from '../../store/library/librarySlice';
+import type { Album } from '../../store/library/model/album';
 import { Thumbnail } from '../shared/Thumbnail';
 import { ALBUM_STATES, counted } from '../shared/words';
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { selectPhotos } from '../../store/gallery/gallerySlice';
 import { useAppSelector } from '../../store/hooks';
+import { selectPhotos } from '../../store/library/librarySlice';
 
 /**
  * All the photos, but for the shots that a running time lapse takes from now on, which join when it

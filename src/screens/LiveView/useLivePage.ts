@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { cameraLeft, freezeToggled } from '../../store/camera/connectionSlice';
 import { pictureTurned, selectOrientation } from '../../store/camera/orientationSlice';
-import { capture, isPageUnsaved } from '../../store/gallery/capture';
+import { capture, isPageUnsaved } from '../../store/capture/capture';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import type { Turn } from '../../store/lib/orientation';
+import type { Photo } from '../../store/library/model/photo';
 import { boardDiscarded } from '../../store/marks/marksSlice';
 import { turnLiveMarks } from '../../store/marks/turnLiveMarks';
-import type { Turn } from '../../store/model/orientation';
-import type { Photo } from '../../store/model/photos/photo';
 
 export interface Question {
   before: 'leaving' | 'unfreezing';

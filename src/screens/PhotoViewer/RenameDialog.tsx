@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { Dialog } from '../../component/Dialog';
 import { LabelledField } from '../../component/LabelledField';
-import { renamePhoto } from '../../store/gallery/manage';
 import { useAppDispatch } from '../../store/hooks';
-import { messageOf } from '../../store/model/async';
-import type { Photo } from '../../store/model/photos/photo';
-import { parseTitle } from '../../store/model/photos/titles';
+import { messageOf } from '../../store/lib/async';
+import { renamePhoto } from '../../store/library/manage';
+import type { Photo } from '../../store/library/model/photo';
+import { parseTitle } from '../../store/library/model/titles';
 
 interface Props {
   photo: Photo;

@@ -5,16 +5,16 @@ import { BackButton, Screen, ScreenTitle } from '../../component/Screen';
 import { Stage } from '../../component/stage/Stage';
 import { ToolButton } from '../../component/ToolButton';
 import type { ScreenProps } from '../../navigation/routes';
+import { useAppDispatch, useAppSelector, useViewServices } from '../../store/hooks';
+import { usePhotoPicture } from '../../store/library/hooks';
 import {
   selectAlbum,
   selectPhoto,
   selectPhotos,
   selectShots,
-} from '../../store/gallery/gallerySlice';
-import { usePhotoPicture } from '../../store/gallery/hooks';
-import { sharePhotos } from '../../store/gallery/manage';
-import { useAppDispatch, useAppSelector, useViewServices } from '../../store/hooks';
-import type { Photo } from '../../store/model/photos/photo';
+} from '../../store/library/librarySlice';
+import { sharePhotos } from '../../store/library/manage';
+import type { Photo } from '../../store/library/model/photo';
 import { STRIP_TEXT_SCALE } from '../../theme';
 import { DeleteDialog } from '../shared/DeleteDialog';
 import { Notices } from '../shared/Notices';

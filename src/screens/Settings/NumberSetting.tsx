@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { LabelledField } from '../../component/LabelledField';
-import { parseWholeNumber, type Range } from '../../store/model/numbers';
+import { parseWholeNumber, type Range } from '../../store/lib/numbers';
 import { rangeWords } from '../shared/words';
 
 interface Props {

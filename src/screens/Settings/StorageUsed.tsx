@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Label } from '../../component/Label';
-import { selectBytesUsed, selectPhotos } from '../../store/gallery/gallerySlice';
 import { useAppSelector, useViewServices } from '../../store/hooks';
+import { selectBytesUsed, selectPhotos } from '../../store/library/librarySlice';
 import { counted } from '../shared/words';
 
 function sizeWords(bytes: number): string {

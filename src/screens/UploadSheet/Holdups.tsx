@@ -1,6 +1,6 @@
 import { Label } from '../../component/Label';
 import { useAppSelector, useViewServices } from '../../store/hooks';
-import { PROVIDERS, type UploadJob } from '../../store/model/cloud';
+import { PROVIDERS, type UploadJob } from '../../store/uploads/model/cloud';
 import { selectUnfinishedJobs, type Holdup } from '../../store/uploads/uploadsSlice';
 import { counted } from '../shared/words';
 

@@ -4,8 +4,8 @@ import { Button } from '../../component/Button';
 import { Label } from '../../component/Label';
 import { ProgressRing } from '../../component/ProgressRing';
 import { useAppSelector, useViewServices } from '../../store/hooks';
-import { fileNameOf, type UploadJob } from '../../store/model/cloud';
 import { canRetry } from '../../store/uploads/jobs';
+import { fileNameOf, type UploadJob } from '../../store/uploads/model/cloud';
 import { space } from '../../theme';
 
 const LOOKS = {

@@ -3,13 +3,13 @@ import { Button } from '../../component/Button';
 import { Column } from '../../component/Column';
 import { LabelledField } from '../../component/LabelledField';
 import { useAppSelector } from '../../store/hooks';
+import { parseFolderName } from '../../store/library/model/titles';
 import {
   DEFAULT_FOLDER,
   PROVIDERS,
   type CloudAccount,
   type Provider,
-} from '../../store/model/cloud';
-import { parseFolderName } from '../../store/model/photos/titles';
+} from '../../store/uploads/model/cloud';
 import { AccountRow } from '../shared/AccountRow';
 
 const lastUse = (account: CloudAccount) => account.lastUpload?.at ?? '';

@@ -1,11 +1,11 @@
 import { useMemo, useState } from 'react';
 import { Sheet } from '../../component/Sheet';
 import type { ScreenProps, UploadSubject } from '../../navigation/routes';
-import { selectPhotos } from '../../store/gallery/gallerySlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import type { CloudAccount } from '../../store/model/cloud';
-import type { Photo } from '../../store/model/photos/photo';
+import { selectPhotos } from '../../store/library/librarySlice';
+import type { Photo } from '../../store/library/model/photo';
 import { destination, uploadPhotos } from '../../store/uploads/jobs';
+import type { CloudAccount } from '../../store/uploads/model/cloud';
 import { selectUnfinishedJobs } from '../../store/uploads/uploadsSlice';
 import { counted } from '../shared/words';
 import { JobList } from './JobList';

@@ -6,9 +6,9 @@ import { Label } from '../../component/Label';
 import { FieldError } from '../../component/TextField';
 import { Touchable } from '../../component/Touchable';
 import { useAppDispatch, useAppSelector, useViewServices } from '../../store/hooks';
-import { messageOf } from '../../store/model/async';
-import { RECONNECT, type Provider } from '../../store/model/cloud';
+import { messageOf } from '../../store/lib/async';
 import { connectAccount } from '../../store/uploads/accounts';
+import { RECONNECT, type Provider } from '../../store/uploads/model/cloud';
 import { radius, size, space, themed } from '../../theme';
 
 const LOGOS: Record<Provider, IconName> = { drive: 'google-drive', dropbox: 'dropbox' };

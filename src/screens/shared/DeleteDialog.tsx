@@ -1,7 +1,7 @@
 import { Dialog } from '../../component/Dialog';
-import { deletePhotos } from '../../store/gallery/manage';
 import { useAppDispatch } from '../../store/hooks';
-import type { Photo } from '../../store/model/photos/photo';
+import { deletePhotos } from '../../store/library/manage';
+import type { Photo } from '../../store/library/model/photo';
 import { useUnsentWarning } from './useUnsentWarning';
 
 interface Props {

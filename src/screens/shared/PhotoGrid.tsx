@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { Tile, TileGrid } from '../../component/TileGrid';
-import type { Photo } from '../../store/model/photos/photo';
+import type { Photo } from '../../store/library/model/photo';
 import { Thumbnail } from './Thumbnail';
 
 interface TileEvents {

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../component/Badge';
-import type { Photo } from '../../store/model/photos/photo';
+import type { Photo } from '../../store/library/model/photo';
 import { radius, size, space, themed } from '../../theme';
 import { Thumbnail } from './Thumbnail';
 

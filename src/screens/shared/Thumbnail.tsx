@@ -1,7 +1,7 @@
 import { Image, StyleSheet, View } from 'react-native';
 import { THUMBNAIL_ASPECT } from '../../component/TileGrid';
-import { useFileUri } from '../../store/gallery/hooks';
-import type { Photo } from '../../store/model/photos/photo';
+import { useFileUri } from '../../store/library/hooks';
+import type { Photo } from '../../store/library/model/photo';
 import { themed } from '../../theme';
 
 function StoredImage({ path }: { path: string }) {

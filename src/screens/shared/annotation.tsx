@@ -16,7 +16,7 @@ import {
   undone,
   type BoardName,
 } from '../../store/marks/marksSlice';
-import { MAX_TEXT_LENGTH, type MarkEdit } from '../../store/model/marks/mark';
+import { MAX_TEXT_LENGTH, type MarkEdit } from '../../store/marks/model/mark';
 
 interface OnBoard {
   board: BoardName;

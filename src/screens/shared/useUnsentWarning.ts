@@ -1,5 +1,5 @@
 import { useAppSelector } from '../../store/hooks';
-import type { Photo } from '../../store/model/photos/photo';
+import type { Photo } from '../../store/library/model/photo';
 import { selectUnsentPhotoIds } from '../../store/uploads/uploadsSlice';
 
 /** What to say before photos are deleted. Until `known`, the question must not be answered. */

@@ -1,6 +1,6 @@
 import type { IconName } from '../../component/Icon';
-import type { Range } from '../../store/model/numbers';
-import type { Album, Interruption } from '../../store/model/photos/album';
+import type { Range } from '../../store/lib/numbers';
+import type { Album, Interruption } from '../../store/library/model/album';
 
 export const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 

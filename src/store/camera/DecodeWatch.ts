@@ -1,5 +1,5 @@
 import type { SkImage } from '@shopify/react-native-skia';
-import type { Offer } from '../model/slot';
+import type { Offer } from '../lib/Slot';
 import type { Services } from '../types';
 
 /** While Live View is frozen or covered, a frame is decoded this often, only to see that it can be. */

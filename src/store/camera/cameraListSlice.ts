@@ -1,7 +1,7 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { NetworkAccess } from '../model/adapters';
-import type { CameraSource, WiredCamera, WirelessCamera } from '../model/cameras';
+import type { NetworkAccess } from '../lib/adapters';
 import { connected } from './connectionSlice';
+import type { CameraSource, WiredCamera, WirelessCamera } from './model/cameras';
 
 export interface CameraListState {
   /** Remembered and discovered cameras, by id. */

@@ -1,7 +1,7 @@
-import type { Device } from '../model/adapters';
-import type { CameraSource, WiredCamera, WirelessCamera } from '../model/cameras';
-import { hasFields, Table } from '../model/records';
-import { USUAL_PLACES } from '../model/stream/places';
+import type { Device } from '../lib/adapters';
+import { hasFields, Table } from '../lib/records';
+import type { CameraSource, WiredCamera, WirelessCamera } from './model/cameras';
+import { USUAL_PLACES } from './model/places';
 
 type Storage = Pick<Device, 'keychain' | 'records'>;
 

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { CameraAddress } from '../model/address';
-import type { CameraPause, CameraSource } from '../model/cameras';
-import type { StreamFailure } from '../model/stream/failure';
+import type { CameraAddress } from './model/address';
+import type { CameraPause, CameraSource } from './model/cameras';
+import type { StreamFailure } from './model/failure';
 
 /** A camera from a list, or an address that was typed. */
 export type ConnectTarget = CameraSource | ({ kind: 'address' } & CameraAddress);

@@ -4,11 +4,11 @@ import { jpegOf, numberedJpeg, PAPER } from '../../../testing/pixels';
 import { STREAM_HEAD } from '../../../testing/rawServer';
 import { launch, server, wirelessCamera } from '../../../testing/tablet';
 import { eventually } from '../../../testing/time';
+import { capture } from '../capture/capture';
 import { codec } from '../device/codec';
-import { codec as browserCodec } from '../device/codec.web';
-import { capture } from '../gallery/capture';
-import { decodeFrame } from '../model/stream/decodeFrame';
 import { connectRequested, freezeToggled } from './connectionSlice';
+import { decodeFrame } from './model/decodeFrame';
+import { codec as browserCodec } from '../device/codec.web';
 
 const GOOD = numberedJpeg(9, 320, 180);
 const markerAt = (jpeg, code) => Buffer.from(jpeg).indexOf(Buffer.from([0xff, code]));

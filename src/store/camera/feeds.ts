@@ -1,19 +1,19 @@
 import type { SkImage } from '@shopify/react-native-skia';
-import type { Codec } from '../model/adapters';
-import type { CameraAddress } from '../model/address';
-import { sleep } from '../model/async';
+import type { Codec } from '../lib/adapters';
+import { sleep } from '../lib/async';
+import type { Offer } from '../lib/Slot';
+import type { Services } from '../types';
+import type { ConnectFailure } from './connectionSlice';
+import type { OnJpeg } from './mjpeg/WirelessStreams';
+import type { CameraAddress } from './model/address';
 import {
   cameraAt,
   type CameraPause,
   type CameraSource,
   type WirelessCamera,
-} from '../model/cameras';
-import type { Offer } from '../model/slot';
-import { decodeFrame } from '../model/stream/decodeFrame';
-import { FOUND_NOTHING } from '../model/stream/failure';
-import type { Services } from '../types';
-import type { ConnectFailure } from './connectionSlice';
-import type { OnJpeg } from './wirelessStreams';
+} from './model/cameras';
+import { decodeFrame } from './model/decodeFrame';
+import { FOUND_NOTHING } from './model/failure';
 
 const SECOND_TRY_DELAY_MS = 1000;
 

@@ -3,13 +3,13 @@ import { mjpegPart } from '../../../preview/mjpegServer';
 import { BLUE, GREEN, jpegOf, PAPER, RED } from '../../../testing/pixels';
 import { fonts, launch, pixelsOf, wirelessCamera } from '../../../testing/tablet';
 import { eventually } from '../../../testing/time';
-import { capture, savePicture } from '../gallery/capture';
+import { capture, savePicture } from '../capture/capture';
+import { AS_SENT, orientedSize, turned, turnPoint } from '../lib/orientation';
 import { edited, selectMarks, undone } from '../marks/marksSlice';
+import { INK_COLORS } from '../marks/model/mark';
+import { textBox } from '../marks/model/textLayout';
+import { turnMark } from '../marks/model/turnMark';
 import { turnLiveMarks } from '../marks/turnLiveMarks';
-import { INK_COLORS } from '../model/marks/mark';
-import { textBox } from '../model/marks/textLayout';
-import { turnMark } from '../model/marks/turnMark';
-import { AS_SENT, orientedSize, turned, turnPoint } from '../model/orientation';
 import { cameraLeft } from './connectionSlice';
 import { pictureTurned, selectOrientation } from './orientationSlice';
 

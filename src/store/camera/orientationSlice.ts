@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { AS_SENT, turned, type Orientation, type Turn } from '../model/orientation';
+import { AS_SENT, turned, type Orientation, type Turn } from '../lib/orientation';
 import type { RootState } from '../types';
 
 /** By camera id. */

@@ -1,9 +1,9 @@
-import type { CameraSource } from '../model/cameras';
-import { isOrientation } from '../model/orientation';
-import { parseJson } from '../model/records';
+import { isOrientation } from '../lib/orientation';
+import { parseJson } from '../lib/records';
 import type { AppThunk } from '../types';
 import { camerasRecalled } from './cameraListSlice';
 import { ORIENTATIONS_KEY, readCameras, storeCamera } from './cameraRecords';
+import type { CameraSource } from './model/cameras';
 import { orientationsRecalled } from './orientationSlice';
 
 // If one of these fails, the teacher types the address or taps Rotate again; that is not worth

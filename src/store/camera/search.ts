@@ -1,14 +1,5 @@
 import { shallowEqual } from 'react-redux';
-import type { CameraAddress } from '../model/address';
-import { childOf, createQueue, sleep } from '../model/async';
-import {
-  announcedCamera,
-  hostOf,
-  isCameraOf,
-  type AnnouncedService,
-  type Endpoint,
-  type WirelessCamera,
-} from '../model/cameras';
+import { childOf, createQueue, sleep } from '../lib/async';
 import type { AppThunk, Services } from '../types';
 import {
   cameraAnswered,
@@ -20,6 +11,15 @@ import {
   searchStarted,
   selectWirelessCameras,
 } from './cameraListSlice';
+import type { CameraAddress } from './model/address';
+import {
+  announcedCamera,
+  hostOf,
+  isCameraOf,
+  type AnnouncedService,
+  type Endpoint,
+  type WirelessCamera,
+} from './model/cameras';
 import { recallCameras } from './remembered';
 
 const PLUG_POLL_MS = 1000;

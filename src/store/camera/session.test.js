@@ -5,7 +5,7 @@ import { numberedJpeg } from '../../../testing/pixels';
 import { STREAM_HEAD } from '../../../testing/rawServer';
 import { launch, server, setAppState, wirelessCamera } from '../../../testing/tablet';
 import { breathe, eventually } from '../../../testing/time';
-import { capture } from '../gallery/capture';
+import { capture } from '../capture/capture';
 import { cameraLeft, connectRequested, freezeToggled, retryRequested } from './connectionSlice';
 
 async function live() {

@@ -1,5 +1,5 @@
-import { sleep, until } from '../model/async';
-import { clamp } from '../model/geometry';
+import { sleep, until } from '../lib/async';
+import { clamp } from '../lib/geometry';
 import type { Task } from '../types';
 import { networkAccessLearned, selectWirelessCameras } from './cameraListSlice';
 import {

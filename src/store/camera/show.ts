@@ -1,12 +1,12 @@
 import type { SkImage } from '@shopify/react-native-skia';
-import { childOf, onAbort, sleep } from '../model/async';
-import type { CameraPause, CameraSource } from '../model/cameras';
-import type { Offer } from '../model/slot';
-import { BacklogGate } from '../model/stream/BacklogGate';
+import { childOf, onAbort, sleep } from '../lib/async';
+import type { Offer } from '../lib/Slot';
 import type { Task } from '../types';
 import { connected, frameRateMeasured, pauseChanged, type ConnectFailure } from './connectionSlice';
 import { DecodeWatch } from './DecodeWatch';
 import type { Feed } from './feeds';
+import { BacklogGate } from './model/BacklogGate';
+import type { CameraPause, CameraSource } from './model/cameras';
 
 export const STALL_MS = 3000;
 

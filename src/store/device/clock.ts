@@ -1,4 +1,4 @@
-import type { Clock } from '../model/adapters';
+import type { Clock } from '../lib/adapters';
 
 export const clock: Clock = {
   now: () => Date.now(),

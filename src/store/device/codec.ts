@@ -1,7 +1,7 @@
 import { ImageFormat, type SkImage } from '@shopify/react-native-skia';
 import { createWorkletRuntime, runOnRuntimeAsync } from 'react-native-worklets';
-import type { Codec } from '../model/adapters';
-import { disposingAfter, imageFromJpeg } from '../model/images';
+import type { Codec } from '../lib/adapters';
+import { disposingAfter, imageFromJpeg } from '../lib/images';
 
 // A thread each, so that neither holds up touches or drawing, and a save does not delay a frame.
 const decoder = createWorkletRuntime({ name: 'decoder' });

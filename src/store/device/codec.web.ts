@@ -1,6 +1,6 @@
 import { ImageFormat, Skia } from '@shopify/react-native-skia';
-import type { Codec } from '../model/adapters';
-import { disposing } from '../model/images';
+import type { Codec } from '../lib/adapters';
+import { disposing } from '../lib/images';
 
 /** On the page's one thread: Skia's objects cannot leave it. */
 export const codec: Codec = {

@@ -1,6 +1,6 @@
 import Zeroconf, { type Service } from 'react-native-zeroconf';
-import type { Discovery } from '../model/adapters';
-import { createQueue, sleep } from '../model/async';
+import type { Discovery } from '../lib/adapters';
+import { createQueue, sleep } from '../lib/async';
 import { clock } from './clock';
 
 /** iOS finds only the types that Info.plist lists under NSBonjourServices. */

@@ -1,5 +1,5 @@
 import { Skia } from '@shopify/react-native-skia';
-import type { MarkFonts } from '../model/marks/textLayout';
+import type { MarkFonts } from '../marks/model/textLayout';
 
 /** Skia cannot see a browser's fonts, so the preview's server lends it some. */
 const families: string[] = await (await fetch('/preview/fonts')).json();

@@ -1,4 +1,4 @@
-import type { Keychain } from '../model/adapters';
+import type { Keychain } from '../lib/adapters';
 
 /** A page has no keychain, so the preview's secrets are only kept apart from its records. */
 export const keychain: Keychain = {

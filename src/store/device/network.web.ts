@@ -1,5 +1,5 @@
-import type { Network } from '../model/adapters';
-import { onAbort } from '../model/async';
+import type { Network } from '../lib/adapters';
+import { onAbort } from '../lib/async';
 
 /** A page cannot open a TCP socket, so the preview's relay does. Its first message means "open". */
 export const network: Network = {

@@ -1,4 +1,4 @@
-import type { Sharing } from '../model/adapters';
+import type { Sharing } from '../lib/adapters';
 import { clock } from './clock';
 import { files } from './files';
 

@@ -1,9 +1,9 @@
 import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
 import { Linking } from 'react-native';
-import type { System } from '../model/adapters';
-import { countedWakeLock } from '../model/wakeLock';
+import type { System } from '../lib/adapters';
 import { appState } from './appState';
 import { onNetworkChange } from './connectivity';
+import { countedWakeLock } from './wakeLock';
 
 export const system: System = {
   ...appState,

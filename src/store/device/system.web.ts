@@ -1,7 +1,7 @@
-import type { System } from '../model/adapters';
-import { countedWakeLock } from '../model/wakeLock';
+import type { System } from '../lib/adapters';
 import { appState } from './appState';
 import { onNetworkChange } from './connectivity';
+import { countedWakeLock } from './wakeLock';
 
 let lock: Promise<WakeLockSentinel | null> | null = null;
 

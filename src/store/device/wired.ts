@@ -5,9 +5,9 @@ import {
   type CameraDeviceFactory,
   type InterruptionReason,
 } from 'react-native-vision-camera';
-import type { WiredCameras } from '../model/adapters';
-import { childOf, onAbort, sleep } from '../model/async';
-import type { CameraPause } from '../model/cameras';
+import type { CameraPause } from '../camera/model/cameras';
+import type { WiredCameras } from '../lib/adapters';
+import { childOf, onAbort, sleep } from '../lib/async';
 import { clock } from './clock';
 import { forwardFrames } from './wiredFrames';
 

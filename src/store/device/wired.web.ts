@@ -1,6 +1,6 @@
 import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
-import type { WiredCameras } from '../model/adapters';
-import { until } from '../model/async';
+import type { WiredCameras } from '../lib/adapters';
+import { until } from '../lib/async';
 
 function imageOf({ data, width, height }: ImageData) {
   const info = { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Opaque };

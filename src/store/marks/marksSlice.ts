@@ -1,5 +1,5 @@
 import { createSelector, createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
-import { emptyHistory, record, redo, undo, type History } from '../model/marks/history';
+import { emptyHistory, record, redo, undo, type History } from './model/history';
 import {
   eraseMarks,
   INK_COLORS,
@@ -10,7 +10,7 @@ import {
   type Mark,
   type MarkEdit,
   type TextMark,
-} from '../model/marks/mark';
+} from './model/mark';
 
 /** Live View's marks, and those on a copy of a photo. */
 export type BoardName = 'live' | 'copy';

@@ -1,10 +1,10 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { sizeOf } from '../model/images';
-import type { Mark } from '../model/marks/mark';
-import { turnMark } from '../model/marks/turnMark';
-import { orientedSize, type Orientation, type Turn } from '../model/orientation';
+import { sizeOf } from '../lib/images';
+import { orientedSize, type Orientation, type Turn } from '../lib/orientation';
 import type { AppThunk } from '../types';
 import { marksTurned, selectHistory } from './marksSlice';
+import type { Mark } from './model/mark';
+import { turnMark } from './model/turnMark';
 
 /** Turns every step of the history with the picture, so that Undo and Redo stay true as well. */
 export const turnLiveMarks =

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { launch, savePhoto } from '../../../testing/tablet';
-import { parseWholeNumber } from '../model/numbers';
+import { parseWholeNumber } from '../lib/numbers';
 import { changeSettings } from './settingsSlice';
 
 test('settings last, and the quality is that of the next capture', async () => {

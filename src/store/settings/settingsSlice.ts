@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { isInRange } from '../model/numbers';
-import { INTERVAL_SECONDS, type StopCondition } from '../model/photos/album';
-import { parseJson } from '../model/records';
+import { isInRange } from '../lib/numbers';
+import { parseJson } from '../lib/records';
+import { INTERVAL_SECONDS, type StopCondition } from '../library/model/album';
 import type { AppThunk } from '../types';
 
 export const JPEG_QUALITY = { min: 60, max: 100 };

@@ -1,10 +1,10 @@
 import { selectOrientation } from '../camera/orientationSlice';
-import { storePicture } from '../gallery/capture';
-import { albumChanged } from '../gallery/gallerySlice';
-import { UnlistedPhotoError } from '../gallery/library';
-import { StorageFullError } from '../gallery/saveProblems';
-import { createQueue } from '../model/async';
-import { labelShot, type Album, type Ending } from '../model/photos/album';
+import { storePicture } from '../capture/capture';
+import { StorageFullError } from '../capture/saveProblems';
+import { createQueue } from '../lib/async';
+import { UnlistedPhotoError } from '../library/Library';
+import { albumChanged } from '../library/librarySlice';
+import { labelShot, type Album, type Ending } from '../library/model/album';
 import type { Task } from '../types';
 import { runInterrupted } from './timeLapseSlice';
 

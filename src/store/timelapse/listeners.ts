@@ -1,6 +1,6 @@
 import { streamDropped } from '../camera/connectionSlice';
-import { deleteAlbum } from '../gallery/manage';
-import { childOf } from '../model/async';
+import { childOf } from '../lib/async';
+import { deleteAlbum } from '../library/manage';
 import type { StartListening } from '../types';
 import { runTimeLapse } from './run';
 import {

@@ -1,6 +1,6 @@
 import { launch, pixelsOf, savePhoto, testController } from '../../../testing/tablet';
 import { eventually } from '../../../testing/time';
-import { createFrameSlot } from '../model/slot';
+import { createFrameSlot } from '../lib/Slot';
 import { play } from './playback';
 
 let app, shots, slot, shown, controller;

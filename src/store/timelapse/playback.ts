@@ -1,7 +1,7 @@
-import type { Device } from '../model/adapters';
-import { sleep } from '../model/async';
-import type { Photo } from '../model/photos/photo';
-import type { FrameSlot } from '../model/slot';
+import type { Device } from '../lib/adapters';
+import { sleep } from '../lib/async';
+import type { FrameSlot } from '../lib/Slot';
+import type { Photo } from '../library/model/photo';
 
 export const PLAYBACK_RATES = Array.from({ length: 10 }, (_, i) => i + 1);
 

@@ -1,7 +1,7 @@
-import { isStorageFull } from '../gallery/capture';
-import { STORAGE_FULL } from '../gallery/saveProblems';
-import { messageOf, sleep } from '../model/async';
-import { newAlbum, shotsDue, type Album, type Plan } from '../model/photos/album';
+import { isStorageFull } from '../capture/capture';
+import { STORAGE_FULL } from '../capture/saveProblems';
+import { messageOf, sleep } from '../lib/async';
+import { newAlbum, shotsDue, type Album, type Plan } from '../library/model/album';
 import type { Problem } from '../notices/noticesSlice';
 import type { AppThunk, Task } from '../types';
 import { Shooter } from './Shooter';

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { cameraLeft, connectRequested, retriesRanOut } from '../camera/connectionSlice';
-import type { Album, Ending, Interruption } from '../model/photos/album';
+import type { Album, Ending, Interruption } from '../library/model/album';
 
 export interface TimeLapseState {
   /** The running album, or the last one until the teacher dismisses the news of its end. */

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useViewServices } from '../hooks';
-import type { Photo } from '../model/photos/photo';
-import { createFrameSlot } from '../model/slot';
+import { createFrameSlot } from '../lib/Slot';
+import type { Photo } from '../library/model/photo';
 import { play } from './playback';
 
 const DEFAULT_FPS = 5;

@@ -1,4 +1,7 @@
-import { messageOf, sleep } from '../model/async';
+import { messageOf, sleep } from '../lib/async';
+import type { RootState, Task } from '../types';
+import { expireAccount } from './accounts';
+import { changeJobs } from './jobs';
 import {
   CloudError,
   PROVIDERS,
@@ -6,10 +9,7 @@ import {
   type Provider,
   type Uploader,
   type UploadJob,
-} from '../model/cloud';
-import type { RootState, Task } from '../types';
-import { expireAccount } from './accounts';
-import { changeJobs } from './jobs';
+} from './model/cloud';
 import { queuedJob, sendJob } from './sendJob';
 import { holdupChanged, holdupOf, selectJobs } from './uploadsSlice';
 

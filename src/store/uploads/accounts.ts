@@ -1,6 +1,6 @@
-import { RECONNECT, type CloudAccount, type Provider } from '../model/cloud';
 import type { AppThunk } from '../types';
 import { changeJobs, retryJobs } from './jobs';
+import { RECONNECT, type CloudAccount, type Provider } from './model/cloud';
 import { accountTable } from './tables';
 import { accountChanged, accountRemoved, selectJobs } from './uploadsSlice';
 

@@ -1,4 +1,7 @@
-import { messageOf } from '../model/async';
+import { messageOf } from '../lib/async';
+import type { Photo } from '../library/model/photo';
+import { problemArose, problemEnded } from '../notices/noticesSlice';
+import type { AppThunk, RootState } from '../types';
 import {
   jobId,
   nameAt,
@@ -6,10 +9,7 @@ import {
   type CloudAccount,
   type Provider,
   type UploadJob,
-} from '../model/cloud';
-import type { Photo } from '../model/photos/photo';
-import { problemArose, problemEnded } from '../notices/noticesSlice';
-import type { AppThunk, RootState } from '../types';
+} from './model/cloud';
 import { accountTable, jobTable } from './tables';
 import {
   accountChanged,

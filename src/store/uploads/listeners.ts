@@ -1,5 +1,5 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { libraryOpened, photosDeleted } from '../gallery/gallerySlice';
+import { libraryOpened, photosDeleted } from '../library/librarySlice';
 import type { StartListening } from '../types';
 import { removeJobs } from './jobs';
 import { recallUploads } from './recall';

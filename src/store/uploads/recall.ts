@@ -1,4 +1,4 @@
-import { messageOf } from '../model/async';
+import { messageOf } from '../lib/async';
 import { problemArose } from '../notices/noticesSlice';
 import type { AppThunk } from '../types';
 import { resumeHeldJobs } from './accounts';

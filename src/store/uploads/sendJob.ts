@@ -1,4 +1,8 @@
-import { messageOf, sleep } from '../model/async';
+import { messageOf, sleep } from '../lib/async';
+import { isWholeJpeg } from '../lib/JpegScanner';
+import { picturePath } from '../library/model/photo';
+import type { RootState, Task } from '../types';
+import { changeJobs } from './jobs';
 import {
   CloudError,
   fileNameOf,
@@ -6,11 +10,7 @@ import {
   type Upload,
   type Uploader,
   type UploadJob,
-} from '../model/cloud';
-import { picturePath } from '../model/photos/photo';
-import { isWholeJpeg } from '../model/stream/JpegScanner';
-import type { RootState, Task } from '../types';
-import { changeJobs } from './jobs';
+} from './model/cloud';
 import { holdupChanged, holdupOf, progressed, selectJobs } from './uploadsSlice';
 
 const ATTEMPTS = 2;

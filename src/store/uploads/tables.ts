@@ -1,5 +1,5 @@
-import { isCloudAccount, isUploadJob } from '../model/cloud';
-import { Table } from '../model/records';
+import { Table } from '../lib/records';
+import { isCloudAccount, isUploadJob } from './model/cloud';
 
 export const accountTable = new Table('account/', isCloudAccount);
 

@@ -5,10 +5,10 @@ import { TabletXhr } from '../../../testing/doubles/networking';
 import { savePhoto, setAppState } from '../../../testing/tablet';
 import { breathe, eventually } from '../../../testing/time';
 import { forEachProvider, NAMES, signedIn } from '../../../testing/uploading';
-import { deletePhotos } from '../gallery/manage';
-import { CloudError } from '../model/cloud';
+import { deletePhotos } from '../library/manage';
 import { connectAccount } from './accounts';
 import { cancelJobs, retryJobs, uploadPhotos } from './jobs';
+import { CloudError } from './model/cloud';
 
 const PAUSE_MS = 2000;
 const STALL_MS = 30_000;

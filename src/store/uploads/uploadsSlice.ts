@@ -12,7 +12,7 @@ import {
   type CloudError,
   type Provider,
   type UploadJob,
-} from '../model/cloud';
+} from './model/cloud';
 
 /** Why a provider's next job is not going out just now. */
 export type Holdup = Pick<CloudError, 'trouble' | 'message'>;

@@ -1,6 +1,6 @@
 import { GoogleSignin, statusCodes } from '@react-native-google-signin/google-signin';
-import { createQueue, messageOf } from '../../model/async';
-import { signedOut } from '../../model/cloud';
+import { createQueue, messageOf } from '../../lib/async';
+import { signedOut } from '../../uploads/model/cloud';
 import { underOwnSheet } from '../appState';
 import { notAllowed, type Api, type Credentials } from './Api';
 import type { CloudHosts } from './hosts';

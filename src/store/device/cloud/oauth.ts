@@ -1,6 +1,6 @@
-import type { Keychain } from '../../model/adapters';
-import { CloudError, signedOut, type Provider } from '../../model/cloud';
-import { hasFields } from '../../model/records';
+import type { Keychain } from '../../lib/adapters';
+import { hasFields } from '../../lib/records';
+import { CloudError, signedOut, type Provider } from '../../uploads/model/cloud';
 import { notAllowed, uncancelled, type Api, type Credentials } from './Api';
 import { askConsent } from './consent';
 import type { OAuthApp } from './hosts';

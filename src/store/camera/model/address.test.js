@@ -1,0 +1,87 @@
+import fc from 'fast-check';
+import { httpRequest } from '../mjpeg/HttpReader';
+import { parseAddress } from './address';
+import { placesFor, USUAL_PLACES } from './places';
+
+const address = '192.168.1.5';
+
+test.each([
+  ['192.168.1.5', { address }],
+  ['  192.168.1.5:8080\n', { address, port: 8080 }],
+  ['192. 168 .1.5 : 8080', { address, port: 8080 }],
+  ['192.168.001.005', { address }],
+  ['\u200ehttp://192.168.1.5:81/stream\u200b ', { address, port: 81, path: '/stream' }],
+  ['HTTP://192.168.1.5/?action=stream#top', { address, path: '/?action=stream' }],
+  ['192.168.1.5:8080?action=stream', { address, port: 8080, path: '/?action=stream' }],
+  ['１９２。１６８．１．５：８０', { address, port: 80 }],
+  ['١٩٢.١٦٨.١.٥', { address }],
+  ['http://192.168.1.5/salle é/a%20b', { address, path: '/salle%20%C3%A9/a%20b' }],
+])('reads %j', (typed, value) => {
+  expect(parseAddress(typed)).toEqual({ value });
+});
+
+test.each([
+  ['  ', "Enter the camera's address"],
+  ['192.168.1', 'four numbers'],
+  ['192.168.1.5 8080', 'four numbers'],
+  ['camera.local', 'IPv4'],
+  ['fe80::1', 'IPv4'],
+  ['192.168.1.300', '300 is too big'],
+  ['192.168.1.5:', 'port'],
+  ['192.168.1.5:70000', 'port'],
+  ['rtsp://192.168.1.5/live', 'rtsp:// is not supported'],
+  ['https://192.168.1.5', 'https:// is not supported'],
+  ['http://admin:secret@192.168.1.5', 'password'],
+  ['192.168.1.5/\ud800', 'broken character'],
+  ['1'.repeat(2001), 'at most 2000'],
+])('says what is wrong with %#', (typed, words) => {
+  expect(parseAddress(typed).error).toContain(words);
+});
+
+test('any address and port survive stray spaces', () => {
+  const spaces = fc.constantFrom('', ' ', '\t ', '\u00a0');
+  fc.assert(
+    fc.property(fc.ipV4(), fc.integer({ min: 1, max: 65535 }), spaces, (ip, port, gap) => {
+      const typed = `${gap}http://${ip}${gap}:${gap}${port}${gap}`;
+      expect(parseAddress(typed).value).toEqual({ address: ip, port });
+    }),
+  );
+});
+
+test('no typed path can add to the request', () => {
+  const piece = fc.oneof(
+    fc.constantFrom('\r\n', ' ', 'Host: x', '%'),
+    fc.string({ unit: 'binary' }),
+  );
+  fc.assert(
+    fc.property(fc.array(piece), pieces => {
+      const { value } = parseAddress(`${address}:80/${pieces.join('')}`);
+      const lines = httpRequest(value).split('\r\n');
+      expect(lines).toHaveLength(6);
+      expect(lines[0]).toMatch(/^GET \/[!-~]* HTTP\/1\.1$/);
+    }),
+  );
+});
+
+describe('where to look', () => {
+  const places = typed => placesFor(parseAddress(typed).value, USUAL_PLACES);
+
+  test('an address alone: every usual port', () => {
+    expect(places(address).map(place => place.port)).toEqual([8080, 4747, 81, 8081, 80]);
+  });
+
+  test("a port: every path, that port's own first", () => {
+    const [only, ...others] = places(`${address}:4747`);
+    expect(others).toEqual([]);
+    expect(only.paths.slice(0, 2)).toEqual(['/video', '/mjpegfeed']);
+    expect(only.paths).toHaveLength(10);
+  });
+
+  test('a URL: just that', () => {
+    expect(places(`http://${address}/cam`)).toEqual([{ port: 80, paths: ['/cam'] }]);
+  });
+
+  test('a home page: that first, then the rest', () => {
+    expect(places(`http://${address}:8080/`)[0].paths.slice(0, 2)).toEqual(['/', '/video']);
+  });
+});

@@ -1,0 +1,66 @@
+import { randomId } from '../../lib/ids';
+
+export interface Endpoint {
+  address: string;
+  port: number;
+  path: string;
+}
+
+export interface WiredCamera {
+  kind: 'wired';
+  id: string;
+  name: string;
+  lastConnectedAt?: string;
+}
+
+export interface WirelessCamera extends Endpoint {
+  kind: 'wireless';
+  /** Random: photos carry it, and it must tell nothing of the address. */
+  id: string;
+  name: string;
+  /** It was found by discovery, under this name. */
+  announced?: boolean;
+  lastConnectedAt?: string;
+}
+
+export type CameraSource = WiredCamera | WirelessCamera;
+
+/** Why an iPad has taken a wired camera away from the app, for the time being. */
+export type CameraPause = 'split-view' | 'other-app' | 'too-hot';
+
+export interface AnnouncedService {
+  name: string;
+  address: string;
+  port: number;
+}
+
+export const hostOf = ({ address, port }: Omit<Endpoint, 'path'>) => `${address}:${port}`;
+
+const urlOf = (endpoint: Endpoint) => hostOf(endpoint) + endpoint.path;
+
+const newCamera = (name: string, endpoint: Endpoint): WirelessCamera => ({
+  kind: 'wireless',
+  id: randomId(),
+  name,
+  ...endpoint,
+});
+
+/** Known by its announced name, so that it stays one camera when its address changes. */
+export const announcedCamera = (
+  name: string,
+  endpoint: Endpoint,
+  known: WirelessCamera[],
+): WirelessCamera => ({
+  ...(known.find(camera => camera.announced && camera.name === name) ?? newCamera(name, endpoint)),
+  ...endpoint,
+  announced: true,
+});
+
+/** False for another announced camera that once had the service's address. */
+export const isCameraOf = (service: AnnouncedService, camera: WirelessCamera) =>
+  hostOf(camera) === hostOf(service) && (!camera.announced || camera.name === service.name);
+
+/** The known camera at a typed address, or a new one. */
+export const cameraAt = (endpoint: Endpoint, known: WirelessCamera[]): WirelessCamera =>
+  known.find(camera => urlOf(camera) === urlOf(endpoint)) ??
+  newCamera(`Camera ${endpoint.address}`, endpoint);

@@ -1,0 +1,104 @@
+import type { FlatPicture } from '../capture/model/flatten';
+import { allEnded, createQueue, messageOf } from '../lib/async';
+import { batchesOf } from '../lib/records';
+import { albumTable, finishDeleting, photoTable, putFile, temporaryFor, type Disk } from './disk';
+import type { Album } from './model/album';
+import type { Photo } from './model/photo';
+import { recover, type Contents } from './recovery';
+
+/** The picture is safe on disk but has no record yet. */
+export class UnlistedPhotoError extends Error {}
+
+/**
+ * The photos and albums on disk. Each change is ordered so that the app may die at any step and
+ * `open` still finds every photo whole or not at all. Changes run one at a time. Opening takes
+ * seconds in a large library: new photos and albums go ahead meanwhile, and other changes wait.
+ */
+export class Library {
+  private readonly inTurn = createQueue();
+  private readonly afterOpening = createQueue();
+  /** While it is opening, the files of new photos, which would pass for leftovers. */
+  private arriving: Set<string> | null = null;
+
+  constructor(private readonly disk: Disk) {}
+
+  open(onNewest: (photos: Photo[]) => void): Promise<Contents> {
+    const { format, records } = this.disk;
+    const arriving = new Set<string>();
+    return this.afterOpening(async () => {
+      try {
+        await format.checkOpenable();
+        // Photos read the same in every format so far, so a full disk does not keep them from view.
+        await format.upgraded().catch(console.warn);
+        const keys = await this.inTurn(() => {
+          this.arriving = arriving;
+          return records.getAllKeys();
+        });
+        return await recover(this.disk, { keys, arriving }, onNewest);
+      } finally {
+        this.arriving = null;
+      }
+    });
+  }
+
+  /** Once the picture is there the photo cannot be lost: a launch can make all else from it. */
+  add(photo: Photo, { jpeg, thumbnail }: FlatPicture): Promise<void> {
+    const { files, format, records } = this.disk;
+    return this.inTurn(async () => {
+      await format.checkWritable();
+      for (const path of [photo.fileUri, photo.thumbUri]) {
+        this.arriving?.add(path).add(temporaryFor(path));
+      }
+      const pictured = putFile(files, photo.fileUri, jpeg);
+      try {
+        await allEnded([pictured, putFile(files, photo.thumbUri, thumbnail)]);
+        await photoTable.write(records, [photo]);
+      } catch (error) {
+        await pictured;
+        throw new UnlistedPhotoError(messageOf(error));
+      }
+    });
+  }
+
+  /** Starts from what is stored, since the photo may have been deleted while this waited. */
+  rename(id: string, title: string): Promise<void> {
+    const { records } = this.disk;
+    return this.alter(async () => {
+      const stored = await photoTable.find(records, id);
+      if (!stored || stored.deleted) {
+        throw new Error('The photo has been deleted.');
+      }
+      await photoTable.write(records, [{ ...stored, title }]);
+    });
+  }
+
+  /**
+   * Calls `onGone` as soon as the photos are marked, from when they cannot come back. Only the
+   * marking takes turns, a batch at a time, so a long delete holds up no capture.
+   */
+  async remove(photos: Photo[], onGone: (gone: Photo[]) => void): Promise<void> {
+    const gone: Photo[] = [];
+    try {
+      for (const batch of batchesOf(photos)) {
+        const marked = batch.map(photo => ({ ...photo, deleted: true as const }));
+        await this.alter(() => photoTable.write(this.disk.records, marked));
+        gone.push(...batch);
+      }
+    } finally {
+      onGone(gone);
+    }
+    await finishDeleting(this.disk, photos);
+  }
+
+  putAlbum(album: Album): Promise<void> {
+    return this.inTurn(() => albumTable.write(this.disk.records, [album]));
+  }
+
+  removeAlbum(album: Album): Promise<void> {
+    return this.alter(() => albumTable.remove(this.disk.records, [album]));
+  }
+
+  private alter(change: () => Promise<void>): Promise<void> {
+    return this.afterOpening(() => this.inTurn(change));
+  }
+}

@@ -1,0 +1,63 @@
+import type { Device, Records } from '../../lib/adapters';
+import { migrateToFormat2 } from './toFormat2';
+
+const KEY = 'format';
+export const FORMAT_VERSION = 2;
+
+function refuseNewer(version: number): void {
+  if (version > FORMAT_VERSION) {
+    throw new Error('The photos were saved by a newer version of DocCam. Update the app.');
+  }
+}
+
+/** Brings what an earlier release stored up to date, and keeps a later release's from being written. */
+export class StoredFormat {
+  private version?: Promise<number>;
+  private upgrading?: Promise<void>;
+
+  /** The device's records, whose every write first passes `checkWritable`. */
+  readonly records: Records;
+
+  constructor(private readonly device: Pick<Device, 'keychain' | 'records'>) {
+    const { records } = device;
+    this.records = {
+      getItem: key => records.getItem(key),
+      getMany: keys => records.getMany(keys),
+      getAllKeys: () => records.getAllKeys(),
+      setItem: (key, value) => this.checkWritable().then(() => records.setItem(key, value)),
+      setMany: entries => this.checkWritable().then(() => records.setMany(entries)),
+      removeMany: keys => this.checkWritable().then(() => records.removeMany(keys)),
+    };
+  }
+
+  /** A version that cannot be read refuses nothing, or a locked database would cost a picture. */
+  async checkWritable(): Promise<void> {
+    refuseNewer(await this.readVersion().catch(() => 0));
+  }
+
+  /** Stricter, since opening a library removes the files that it does not know. */
+  async checkOpenable(): Promise<void> {
+    refuseNewer(await this.readVersion());
+  }
+
+  /**
+   * Resolves when every record is in this format. A migration that fails is left for the next launch,
+   * since a second try would race with changes to the photos.
+   */
+  async upgraded(): Promise<void> {
+    const version = await this.readVersion();
+    refuseNewer(version);
+    if (version !== FORMAT_VERSION) {
+      await (this.upgrading ??= migrateToFormat2(this.device).then(() =>
+        this.device.records.setItem(KEY, String(FORMAT_VERSION)),
+      ));
+    }
+  }
+
+  private readVersion(): Promise<number> {
+    return (this.version ??= this.device.records.getItem(KEY).then(Number, error => {
+      this.version = undefined;
+      throw error;
+    }));
+  }
+}

@@ -1,0 +1,56 @@
+import { useEffect, useState } from 'react';
+import { useViewServices } from '../hooks';
+import { messageOf } from '../lib/async';
+import { createFrameSlot } from '../lib/Slot';
+
+/** An address for `<Image>`; undefined while it is being opened, or if the file is gone. */
+export function useFileUri(path: string): string | undefined {
+  const { files } = useViewServices();
+  const [uri, setUri] = useState<string>();
+  useEffect(() => {
+    let wanted = true;
+    const opening = files.openUri(path).catch(() => undefined);
+    opening.then(file => wanted && setUri(file?.uri));
+    return () => {
+      wanted = false;
+      opening.then(file => file?.release());
+    };
+  }, [files, path]);
+  return uri;
+}
+
+/** A slot that shows a photo's file. The last photo stays in it until the next one is read. */
+export function usePhotoPicture(path: string) {
+  const { codec, files } = useViewServices();
+  const [slot] = useState(createFrameSlot);
+  const [error, setError] = useState<string | null>(null);
+
+  useEffect(() => {
+    let wanted = true;
+    const fail = (reason: string) => {
+      if (wanted) {
+        slot.clear();
+        setError(reason);
+      }
+      return null;
+    };
+    setError(null);
+    files.read(path).then(
+      jpeg => {
+        if (wanted) {
+          slot.offer({
+            make: async () => (await codec.decode(jpeg)) ?? fail('The file is damaged.'),
+          });
+        }
+      },
+      reason => fail(messageOf(reason)),
+    );
+    return () => {
+      wanted = false;
+    };
+  }, [codec, files, path, slot]);
+
+  useEffect(() => () => slot.clear(), [slot]);
+
+  return { slot, error };
+}

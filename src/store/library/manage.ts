@@ -1,0 +1,83 @@
+import { isStorageFull } from '../capture/capture';
+import { STORAGE_FULL, storageFreed } from '../capture/saveProblems';
+import { messageOf } from '../lib/async';
+import { problemArose, problemEnded } from '../notices/noticesSlice';
+import type { AppThunk } from '../types';
+import {
+  albumDeleted,
+  libraryFailed,
+  libraryOpened,
+  newestListed,
+  photoRenamed,
+  photosDeleted,
+  selectAlbum,
+  selectShots,
+} from './librarySlice';
+import type { Album } from './model/album';
+import type { Photo } from './model/photo';
+import { fileNamesFor } from './model/titles';
+
+export const openLibrary =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, { library, sharing }) => {
+    sharing.sweep().catch(console.warn);
+    try {
+      const contents = await library.open(newest => dispatch(newestListed(newest)));
+      dispatch(libraryOpened(contents));
+      for (const { id, title } of contents.damaged) {
+        const detail = `The file of "${title}" is cut short, so it is no longer in Gallery.`;
+        dispatch(problemArose({ title: 'A photo is damaged', detail, subject: id }));
+      }
+    } catch (error) {
+      dispatch(libraryFailed(messageOf(error)));
+    }
+  };
+
+/** Rejects on failure, so that the dialog can keep what was typed. */
+export const renamePhoto =
+  ({ id }: Photo, title: string): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, { library }) => {
+    await library.rename(id, title);
+    dispatch(photoRenamed({ id, title }));
+  };
+
+/** The album goes last, so that a delete that fails leaves the rest of its photos in it. */
+export const deletePhotos =
+  (photos: Photo[], album?: Album): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { files, library }) => {
+    const subject = `delete/${(album ?? photos[0])?.id}`;
+    try {
+      await library.remove(photos, gone => dispatch(photosDeleted(gone.map(({ id }) => id))));
+      if (album) {
+        await library.removeAlbum(album);
+        dispatch(albumDeleted(album.id));
+      }
+      dispatch(problemEnded(subject));
+    } catch (error) {
+      dispatch(problemArose({ title: 'Delete did not finish', detail: messageOf(error), subject }));
+    }
+    const wasFull = getState().notices.some(({ title }) => title === STORAGE_FULL.title);
+    if (wasFull && !(await isStorageFull(files).catch(() => true))) {
+      dispatch(storageFreed());
+    }
+  };
+
+export const deleteAlbum =
+  (id: string, withPhotos: boolean): AppThunk<Promise<void>> =>
+  (dispatch, getState) =>
+    dispatch(
+      deletePhotos(withPhotos ? selectShots(getState(), id) : [], selectAlbum(getState(), id)),
+    );
+
+export const sharePhotos =
+  (photos: Photo[]): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, { sharing }) => {
+    const subject = 'share';
+    const names = fileNamesFor(photos.map(photo => photo.title));
+    try {
+      await sharing.share(photos.map((photo, i) => ({ path: photo.fileUri, name: names[i]! })));
+      dispatch(problemEnded(subject));
+    } catch (error) {
+      dispatch(problemArose({ title: 'Sharing failed', detail: messageOf(error), subject }));
+    }
+  };

@@ -1,0 +1,158 @@
+import { encodeThumbnail } from '../capture/model/flatten';
+import { shotNumberIn, timeOfId } from '../lib/ids';
+import { disposingAfter, sizeOf } from '../lib/images';
+import { isWholeJpeg } from '../lib/JpegScanner';
+import { BATCH_SIZE } from '../lib/records';
+import {
+  albumTable,
+  finishDeleting,
+  photoTable,
+  putFile,
+  TEMPORARY_FOLDER,
+  type Disk,
+  type StoredPhoto,
+} from './disk';
+import { labelShot, type Album } from './model/album';
+import {
+  labelPhoto,
+  newestFirst,
+  PHOTO_FOLDER,
+  THUMBNAIL_FOLDER,
+  type Photo,
+  type PhotoLabel,
+} from './model/photo';
+
+/** Each is newest first. */
+export interface Contents {
+  photos: Photo[];
+  albums: Album[];
+  /** Photos that have just been found to be cut short, and are not listed. */
+  damaged: Photo[];
+}
+
+/** What was stored when the opening began, and the files that have been added since. */
+interface Survey {
+  keys: string[];
+  arriving: ReadonlySet<string>;
+}
+
+/** A repair that fails must not hide the other photos; the next launch tries it again. */
+const repair = <T>(work: Promise<T>) => work.catch(error => console.warn(error));
+
+async function pathsIn({ files }: Disk, folder: string, { arriving }: Survey) {
+  const paths = new Set((await files.list(folder)).map(name => `${folder}/${name}`));
+  arriving.forEach(path => paths.delete(path));
+  return paths;
+}
+
+/** Makes a picture's thumbnail anew, and returns what its file tells. Null if that is broken. */
+async function rebuild({ codec, files }: Disk, label: PhotoLabel): Promise<Photo | null> {
+  const jpeg = await files.read(label.fileUri);
+  const image = isWholeJpeg(jpeg) ? await codec.decode(jpeg) : null;
+  if (!image) {
+    return null;
+  }
+  const photo = { ...label, ...sizeOf(image), sizeBytes: jpeg.length, annotated: false };
+  const thumbnail = await disposingAfter(image, () => encodeThumbnail(image, codec));
+  await files.remove(photo.thumbUri);
+  await putFile(files, photo.thumbUri, thumbnail);
+  return photo;
+}
+
+/** Gives a picture without a readable record a new one. A broken file is left where it is. */
+async function adopt(disk: Disk, id: string, albums: Album[]): Promise<Photo | null> {
+  const time = timeOfId(id) ?? disk.clock.now();
+  const [asShot] = albums.flatMap(album => {
+    const number = shotNumberIn(album.id, id);
+    return number ? [labelShot(album, number, time)] : [];
+  });
+  const photo = await rebuild(disk, asShot ?? labelPhoto(id, time));
+  await photoTable.write(disk.records, photo ? [photo] : []);
+  return photo;
+}
+
+/**
+ * A power cut can leave a picture empty or short under its final name. That befalls the last ones
+ * written, so only the newest are measured, and what is found is noted for later launches.
+ */
+async function findDamaged({ files, records }: Disk, newest: StoredPhoto[]): Promise<Photo[]> {
+  const sizes = await Promise.all(newest.map(photo => files.size(photo.fileUri).catch(() => NaN)));
+  const damaged = newest.filter((photo, i) => sizes[i]! < photo.sizeBytes);
+  await repair(
+    photoTable.write(
+      records,
+      damaged.map(photo => ({ ...photo, damaged: true })),
+    ),
+  );
+  return damaged;
+}
+
+async function recoverPhotos(disk: Disk, survey: Survey, albums: Album[]) {
+  const { files, records } = disk;
+  // Before the folders are listed, which keeps the disk from Gallery's first thumbnails.
+  const stored = await photoTable.read(records, survey.keys);
+  const [temporary, pictures, thumbnails] = await Promise.all([
+    pathsIn(disk, TEMPORARY_FOLDER, survey),
+    pathsIn(disk, PHOTO_FOLDER, survey),
+    pathsIn(disk, THUMBNAIL_FOLDER, survey),
+  ]);
+
+  await Promise.all([...temporary].map(path => repair(files.remove(path))));
+  const marked = stored.filter(photo => photo.deleted);
+  await repair(finishDeleting(disk, marked));
+
+  const present = stored.filter(photo => !photo.deleted && pictures.has(photo.fileUri));
+  const unmarked = present.filter(photo => !photo.damaged);
+  const damaged = await findDamaged(disk, unmarked.slice(0, BATCH_SIZE));
+  const photos = unmarked.filter(photo => !damaged.includes(photo));
+  for (const photo of photos.filter(({ thumbUri }) => !thumbnails.has(thumbUri))) {
+    await repair(rebuild(disk, photo));
+  }
+
+  stored.forEach(photo => pictures.delete(photo.fileUri));
+  for (const path of pictures) {
+    const id = /\/(.+)\.jpg$/.exec(path)?.[1];
+    const adopted = id && (await repair(adopt(disk, id, albums)));
+    if (adopted) {
+      photos.push(adopted);
+    }
+  }
+
+  // A damaged photo keeps its thumbnail, which is all that is left of it.
+  present.concat(photos).forEach(photo => thumbnails.delete(photo.thumbUri));
+  await Promise.all([...thumbnails].map(path => repair(files.remove(path))));
+  return { photos: photos.sort(newestFirst), damaged };
+}
+
+/** Counts a shot that its album's record missed, and ends an album that was running at a kill. */
+function recoverAlbums(albums: Album[], photos: Photo[]): Album[] {
+  const lastShots = new Map<string | undefined, number>();
+  for (const { albumId, sequenceIndex = 0 } of photos) {
+    lastShots.set(albumId, Math.max(sequenceIndex, lastShots.get(albumId) ?? 0));
+  }
+  return albums.sort(newestFirst).map(album => ({
+    ...album,
+    ...(album.state === 'running' && { state: 'interrupted', interruption: 'app-closed' }),
+    shotCount: Math.max(album.shotCount, lastShots.get(album.id) ?? 0),
+  }));
+}
+
+/**
+ * Finishes or undoes whatever was cut short. That takes seconds in a large library, so the newest
+ * photos, which fill Gallery's first screens, go to `onNewest` beforehand.
+ */
+export async function recover(
+  disk: Disk,
+  survey: Survey,
+  onNewest: (photos: Photo[]) => void,
+): Promise<Contents> {
+  const { records } = disk;
+  // An id begins with its time.
+  const keys = photoTable.ownKeys(survey.keys).sort().reverse();
+  const newest = await photoTable.read(records, keys.slice(0, BATCH_SIZE));
+  onNewest(newest.filter(photo => !photo.deleted && !photo.damaged).sort(newestFirst));
+
+  const albums = await albumTable.read(records, survey.keys);
+  const { photos, damaged } = await recoverPhotos(disk, { ...survey, keys }, albums);
+  return { photos, damaged, albums: recoverAlbums(albums, photos) };
+}

@@ -1,0 +1,64 @@
+import { Skia, type SkCanvas, type SkPicture } from '@shopify/react-native-skia';
+import type { Size } from '../../lib/geometry';
+import { disposing } from '../../lib/images';
+import { Slot } from '../../lib/Slot';
+import { eraseMarks, sameMarks, type Mark, type MarkEdit } from './mark';
+import { paintMarks } from './paint';
+import type { MarkFonts } from './textLayout';
+
+function recordPicture(draw: (canvas: SkCanvas) => void): SkPicture {
+  return disposing(Skia.PictureRecorder(), recorder => {
+    draw(recorder.beginRecording());
+    return recorder.finishRecordingAsPicture();
+  });
+}
+
+let blank: SkPicture | undefined;
+
+/** Marks for one canvas, recorded again only when they change. */
+class Layer {
+  readonly slot = new Slot<SkPicture, SkPicture>((blank ??= recordPicture(() => {})));
+  private last: { marks: Mark[]; size: Size } | null = null;
+
+  constructor(private readonly fonts: MarkFonts) {}
+
+  show(marks: Mark[], size: Size): void {
+    if (this.last?.size !== size || !sameMarks(this.last.marks, marks)) {
+      this.last = { marks, size };
+      this.slot.offer({
+        make: () => recordPicture(canvas => paintMarks(canvas, marks, size, this.fonts)),
+      });
+    }
+  }
+
+  clear(): void {
+    this.last = null;
+    this.slot.clear();
+  }
+}
+
+/**
+ * The marks as the screen shows them, with the gesture in progress applied. Those that the gesture
+ * leaves alone have a canvas of their own, so neither a frame nor a moving pen draws them again.
+ */
+export class MarkOverlay {
+  readonly settled: Layer;
+  readonly moving: Layer;
+
+  constructor(fonts: MarkFonts) {
+    this.settled = new Layer(fonts);
+    this.moving = new Layer(fonts);
+  }
+
+  show(marks: Mark[], edit: MarkEdit | null, size: Size): void {
+    const moving = edit?.kind === 'put' ? [edit.mark] : [];
+    const without = edit?.kind === 'erase' ? edit.ids : moving.map(mark => mark.id);
+    this.settled.show(eraseMarks(marks, without), size);
+    this.moving.show(moving, size);
+  }
+
+  clear(): void {
+    this.settled.clear();
+    this.moving.clear();
+  }
+}

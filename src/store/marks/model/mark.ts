@@ -1,0 +1,76 @@
+import type { Point } from '../../lib/geometry';
+
+export type Tool = 'pen' | 'arrow' | 'text' | 'eraser';
+
+/** Ink is part of the saved picture, so it does not follow the app's theme. */
+export const INK_COLORS = {
+  Red: '#E5202A',
+  Blue: '#1463FF',
+  Green: '#0B9A45',
+  Yellow: '#FFC800',
+  Black: '#111111',
+  White: '#FFFFFF',
+} as const;
+
+export const INK_WIDTHS = [2, 4, 8] as const;
+export type InkWidth = (typeof INK_WIDTHS)[number];
+
+/** The width setting also sizes text, in points on the screen. */
+export const TEXT_SIZES: Record<InkWidth, number> = { 2: 24, 4: 36, 8: 56 };
+
+export const MAX_TEXT_LENGTH = 200;
+
+export interface Ink {
+  tool: Tool;
+  color: string;
+  width: InkWidth;
+}
+
+interface MarkBase {
+  id: string;
+  color: string;
+  /** The line width or font size, as a fraction of the picture's width. */
+  size: number;
+}
+
+// Points are 0–1 on the picture, so a mark stays put at any zoom, orientation or resolution.
+
+export interface LineMark extends MarkBase {
+  tool: 'pen' | 'arrow';
+  /** An arrow has two: its tail and its tip. */
+  points: Point[];
+}
+
+export interface TextMark extends MarkBase {
+  tool: 'text';
+  /** The top left corner. */
+  at: Point;
+  text: string;
+  /** The setting that gave it its size. */
+  width: InkWidth;
+}
+
+export type Mark = LineMark | TextMark;
+
+/** What one gesture does. */
+export type MarkEdit =
+  | { kind: 'put'; mark: Mark }
+  | { kind: 'erase'; ids: string[] }
+  | { kind: 'type'; mark: TextMark };
+
+/** Adds the mark, or replaces the one with its id. Text with nothing in it is no mark. */
+export function putMark(marks: Mark[], mark: Mark): Mark[] {
+  if (mark.tool === 'text' && mark.text.trim() === '') {
+    return eraseMarks(marks, [mark.id]);
+  }
+  return marks.some(other => other.id === mark.id)
+    ? marks.map(other => (other.id === mark.id ? mark : other))
+    : [...marks, mark];
+}
+
+export const eraseMarks = (marks: Mark[], ids: string[]) =>
+  marks.filter(mark => !ids.includes(mark.id));
+
+/** Marks never change in place, so identity tells. */
+export const sameMarks = (a: Mark[], b: Mark[]) =>
+  a.length === b.length && a.every((mark, i) => mark === b[i]);

@@ -1,0 +1,156 @@
+import { distance, type Point, type Rect } from '../../../lib/geometry';
+import { reorientPoint, type Orientation } from '../../../lib/orientation';
+import type { Ink, Mark, MarkEdit, TextMark } from '../mark';
+import type { MarkFonts } from '../textLayout';
+import { startStroke, TAP_SLOP } from '../tools';
+import { Fingers, type Drag } from './Fingers';
+import {
+  carry,
+  middleOf,
+  pinch,
+  place,
+  WHOLE_PICTURE,
+  type Layout,
+  type Viewport,
+} from './viewport';
+
+const SWIPE_DISTANCE = 70;
+/** Up to this zoom a picture looks whole, and behaves so. Two resting fingers can zoom that far. */
+const LOOKS_WHOLE = 1.1;
+const DOUBLE_TAP = { ms: 350, reach: 40, zoom: 2 };
+
+export interface Scene {
+  layout: Layout;
+  orientation?: Orientation;
+  marks: Mark[];
+  fonts: MarkFonts;
+  /** With ink one finger marks the picture; without, it pans or swipes. */
+  ink?: Ink;
+  /** Text being typed. A caret shows its place until it has a letter. */
+  typing?: TextMark | null;
+  onEdit?(edit: MarkEdit): void;
+  /** A finger has begun to mark, or has stopped. */
+  onMarking?(marking: boolean): void;
+  /** 1 for the next picture, -1 for the one before. */
+  onSwipe?(step: 1 | -1): void;
+}
+
+export interface StageOutput {
+  place(picture: Rect, layout: Layout): void;
+  paint(marks: Mark[], pending: MarkEdit | null, layout: Layout): void;
+}
+
+/** Turns touches on a picture into zoom, pan, swipes and marks. None of it goes through React. */
+export class StageController {
+  readonly fingers = new Fingers({
+    startDrag: point => {
+      const { ink } = this.scene;
+      return ink ? this.startMarking(ink, point) : this.startPanning(point);
+    },
+    pinch: (from, to) => this.look(pinch(this.view, this.scene.layout, from, to)),
+  });
+
+  private view = WHOLE_PICTURE;
+  private pending: MarkEdit | null = null;
+  private lastTap: { point: Point; time: number } | null = null;
+
+  constructor(
+    private scene: Scene,
+    private readonly output: StageOutput,
+    private readonly now: () => number,
+  ) {}
+
+  update(scene: Scene): void {
+    const { layout, orientation } = this.scene;
+    if (orientation && scene.orientation && scene.orientation !== orientation) {
+      const focus = reorientPoint(middleOf(this.view, layout), orientation, scene.orientation);
+      this.view = { ...this.view, focus };
+    }
+    this.scene = scene;
+    this.look(this.view);
+    this.preview(this.pending);
+  }
+
+  showWholePicture(): void {
+    this.look(WHOLE_PICTURE);
+  }
+
+  private look(view: Viewport, slide = 0): void {
+    this.view = view;
+    const rect = place(view, this.scene.layout);
+    this.output.place({ ...rect, x: rect.x + slide }, this.scene.layout);
+  }
+
+  private preview(edit: MarkEdit | null): void {
+    this.pending = edit;
+    const { marks, layout, typing } = this.scene;
+    const caret: MarkEdit | null =
+      typing?.text === '' ? { kind: 'put', mark: { ...typing, text: '|' } } : null;
+    this.output.paint(marks, edit ?? caret, layout);
+  }
+
+  private startMarking(ink: Ink, start: Point): Drag {
+    const { marks, fonts, layout } = this.scene;
+    const { x, y, ...size } = place(this.view, layout);
+    const local = (point: Point) => ({ x: point.x - x, y: point.y - y });
+    const stroke = startStroke(ink, { size, marks, fonts }, local(start));
+    const move = (point: Point) => this.preview(stroke(local(point)));
+    move(start);
+    this.scene.onMarking?.(true);
+    return {
+      move,
+      abandon: () => {
+        this.scene.onMarking?.(false);
+        this.preview(null);
+      },
+      finish: () => {
+        this.scene.onMarking?.(false);
+        // The preview stays until the edited marks come back, so the ink does not blink.
+        const edit = this.pending;
+        this.pending = null;
+        if (edit) {
+          this.scene.onEdit?.(edit);
+        }
+      },
+    };
+  }
+
+  private startPanning(start: Point): Drag {
+    const { layout, onSwipe } = this.scene;
+    // Sideways, a drag either pans or swipes: it never does nothing.
+    const swiping = onSwipe && place(this.view, layout).width <= layout.stage.width * LOOKS_WHOLE;
+    let last = start;
+    let moved = false;
+    return {
+      move: point => {
+        moved ||= distance(start, point) > TAP_SLOP;
+        const view = carry(this.view, this.scene.layout, last, point);
+        this.look(view, swiping ? point.x - start.x : 0);
+        last = point;
+      },
+      abandon: () => this.look(this.view),
+      finish: () => {
+        this.look(this.view);
+        const [across, down] = [Math.abs(last.x - start.x), Math.abs(last.y - start.y)];
+        if (!moved) {
+          this.tap(start);
+        } else if (swiping && across >= Math.max(SWIPE_DISTANCE, down)) {
+          this.scene.onSwipe?.(last.x < start.x ? 1 : -1);
+        }
+      },
+    };
+  }
+
+  /** A double tap is the one-finger way to zoom in and back out. */
+  private tap(point: Point): void {
+    const time = this.now();
+    const first = this.lastTap;
+    const isSecond =
+      first && time - first.time < DOUBLE_TAP.ms && distance(first.point, point) < DOUBLE_TAP.reach;
+    this.lastTap = isSecond ? null : { point, time };
+    if (isSecond) {
+      const zoomedIn = carry(this.view, this.scene.layout, point, point, DOUBLE_TAP.zoom);
+      this.look(this.view.zoom > LOOKS_WHOLE ? WHOLE_PICTURE : zoomedIn);
+    }
+  }
+}

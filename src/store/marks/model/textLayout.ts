@@ -1,0 +1,70 @@
+import {
+  FontWeight,
+  Skia,
+  TextDirection,
+  type SkParagraph,
+  type SkTypefaceFontProvider,
+} from '@shopify/react-native-skia';
+import { clamp, scalePoint, type Rect, type Size } from '../../lib/geometry';
+import { disposing } from '../../lib/images';
+import type { TextMark } from './mark';
+
+export interface MarkFonts {
+  families: string[];
+  /** Without one, Skia uses the system's fonts and their fallbacks. */
+  provider?: SkTypefaceFontProvider;
+}
+
+const WRAP_AT = 0.9;
+const SHRINK_STEP = 0.9;
+
+/** The first letter is Hebrew or Arabic. */
+const RIGHT_TO_LEFT = /^[^A-Za-z\u00c0-\u058f\u0900-\u1fff\u3040-\ud7ff]*[\u0590-\u08ff]/;
+
+function buildParagraph(mark: TextMark, picture: Size, fonts: MarkFonts): SkParagraph {
+  const textDirection = RIGHT_TO_LEFT.test(mark.text) ? TextDirection.RTL : TextDirection.LTR;
+  const builder = Skia.ParagraphBuilder.Make({ textDirection }, fonts.provider);
+  builder.pushStyle({
+    color: Skia.Color(mark.color),
+    fontFamilies: fonts.families,
+    fontSize: mark.size * picture.width,
+    fontStyle: { weight: FontWeight.Bold },
+  });
+  const paragraph = builder.addText(mark.text).build();
+  // Despite its type, the native builder has no `dispose`; the browser's leaks without it.
+  builder.dispose?.();
+  return paragraph;
+}
+
+/** Wrapped, and made smaller for as long as it is taller than the picture. */
+function fittedParagraph(mark: TextMark, picture: Size, fonts: MarkFonts): SkParagraph {
+  const paragraph = buildParagraph(mark, picture, fonts);
+  paragraph.layout(picture.width * WRAP_AT);
+  if (paragraph.getHeight() <= picture.height || mark.size * picture.width < 1) {
+    return paragraph;
+  }
+  paragraph.dispose();
+  return fittedParagraph({ ...mark, size: mark.size * SHRINK_STEP }, picture, fonts);
+}
+
+/** Lays text out so that all of it is on the picture, and lends it to `work`. */
+export function withTextLayout<R>(
+  mark: TextMark,
+  picture: Size,
+  fonts: MarkFonts,
+  work: (box: Rect, paragraph: SkParagraph) => R,
+): R {
+  return disposing(fittedParagraph(mark, picture, fonts), paragraph => {
+    const width = Math.ceil(paragraph.getLongestLine()) + 1;
+    // Again at its own width, or right-to-left text would stand at the far edge.
+    paragraph.layout(width);
+    const height = paragraph.getHeight();
+    const wanted = scalePoint(mark.at, picture);
+    const x = clamp(wanted.x, 0, Math.max(0, picture.width - width));
+    const y = clamp(wanted.y, 0, Math.max(0, picture.height - height));
+    return work({ x, y, width, height }, paragraph);
+  });
+}
+
+export const textBox = (mark: TextMark, picture: Size, fonts: MarkFonts): Rect =>
+  withTextLayout(mark, picture, fonts, box => box);

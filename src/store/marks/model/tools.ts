@@ -1,0 +1,108 @@
+import { nanoid } from '@reduxjs/toolkit';
+import { clamp, contains, distance, type Point, type Size } from '../../lib/geometry';
+import { hitTest } from './hitTest';
+import { TEXT_SIZES, type Ink, type Mark, type MarkEdit, type TextMark } from './mark';
+import { textBox, type MarkFonts } from './textLayout';
+
+/** A finger that stays within this many points has tapped. */
+export const TAP_SLOP = 8;
+const FINGER_REACH = 12;
+const MIN_PEN_STEP = 1;
+
+/** The picture under the finger. `size` is its size on the screen, so reach follows the zoom. */
+export interface Sheet {
+  size: Size;
+  marks: Mark[];
+  fonts: MarkFonts;
+}
+
+/**
+ * One touch with a tool. It takes each position, in points from the picture's top left corner,
+ * and returns the edit that lifting the finger there would make.
+ */
+export type ToolStroke = (point: Point) => MarkEdit | null;
+
+const isOn = ({ size }: Sheet, point: Point) => contains({ ...size, x: 0, y: 0 }, point);
+
+const onPicture = ({ size }: Sheet, point: Point): Point => ({
+  x: clamp(point.x / size.width, 0, 1),
+  y: clamp(point.y / size.height, 0, 1),
+});
+
+const newMark = (ink: Ink, sheet: Sheet, points: number) => ({
+  id: nanoid(),
+  color: ink.color,
+  size: points / sheet.size.width,
+});
+
+function pen(ink: Ink, sheet: Sheet): ToolStroke {
+  const base = newMark(ink, sheet, ink.width);
+  let points: Point[] = [];
+  let last: Point | null = null;
+  return point => {
+    if (last ? distance(last, point) >= MIN_PEN_STEP : isOn(sheet, point)) {
+      last = point;
+      points = points.concat(onPicture(sheet, point));
+    }
+    return last && { kind: 'put', mark: { ...base, tool: 'pen', points } };
+  };
+}
+
+function arrow(ink: Ink, sheet: Sheet, start: Point): ToolStroke {
+  const base = newMark(ink, sheet, ink.width);
+  return point => {
+    const points = [onPicture(sheet, start), onPicture(sheet, point)];
+    const drawn = distance(start, point) > TAP_SLOP && (isOn(sheet, start) || isOn(sheet, point));
+    return drawn ? { kind: 'put', mark: { ...base, tool: 'arrow', points } } : null;
+  };
+}
+
+function eraser(_ink: Ink, { marks, size, fonts }: Sheet, start: Point): ToolStroke {
+  const left = new Map(marks.map(mark => [mark.id, hitTest(mark, size, fonts, FINGER_REACH)]));
+  let ids: string[] = [];
+  let last = start;
+  return point => {
+    left.forEach((isHit, id) => {
+      if (isHit([last, point])) {
+        left.delete(id);
+        ids = [...ids, id];
+      }
+    });
+    last = point;
+    return { kind: 'erase', ids };
+  };
+}
+
+/** A tap reopens the text; a drag moves it. */
+function grabText(mark: TextMark, sheet: Sheet, start: Point): ToolStroke {
+  const box = textBox(mark, sheet.size, sheet.fonts);
+  let dragging = false;
+  return point => {
+    dragging ||= distance(start, point) > TAP_SLOP;
+    const at = onPicture(sheet, { x: box.x + point.x - start.x, y: box.y + point.y - start.y });
+    return dragging ? { kind: 'put', mark: { ...mark, at } } : { kind: 'type', mark };
+  };
+}
+
+function text(ink: Ink, sheet: Sheet, start: Point): ToolStroke {
+  const touched = sheet.marks
+    .filter(mark => mark.tool === 'text')
+    .filter(mark => contains(textBox(mark, sheet.size, sheet.fonts), start, FINGER_REACH))
+    .at(-1);
+  if (touched) {
+    return grabText(touched, sheet, start);
+  }
+  const fontSize = TEXT_SIZES[ink.width];
+  const base = newMark(ink, sheet, fontSize);
+  return point => {
+    const at = onPicture(sheet, { x: point.x, y: point.y - fontSize / 2 });
+    return isOn(sheet, point)
+      ? { kind: 'type', mark: { ...base, tool: 'text', at, text: '', width: ink.width } }
+      : null;
+  };
+}
+
+const TOOLS = { pen, arrow, text, eraser };
+
+export const startStroke = (ink: Ink, sheet: Sheet, start: Point): ToolStroke =>
+  TOOLS[ink.tool](ink, sheet, start);
