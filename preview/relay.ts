@@ -1,7 +1,7 @@
 import type { IncomingMessage, Server } from 'node:http';
 import { BlockList, connect, isIPv4, type AddressInfo } from 'node:net';
 import { WebSocketServer, type WebSocket } from 'ws';
-import { CONNECT_TIMEOUT_MS } from '../src/store/lib/adapters';
+import { CONNECT_TIMEOUT_MS } from '../src/store/camera/model/adapters';
 
 const local = new BlockList();
 local.addSubnet('127.0.0.0', 8);

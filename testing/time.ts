@@ -1,5 +1,5 @@
 import { setTimeout as delay } from 'node:timers/promises';
-import type { Clock } from '../src/store/lib/adapters';
+import type { Clock } from '../src/store/lib/clock';
 
 /** Lets real sockets and files get on. */
 export const breathe = () => delay(15);

@@ -7,7 +7,6 @@ import { USUAL_PLACES } from './camera/model/places';
 import { orientationSlice } from './camera/orientationSlice';
 import { listenToGallery } from './capture/listeners';
 import { SaveQueue } from './capture/SaveQueue';
-import type { Device } from './lib/adapters';
 import type { FrameSlot } from './lib/Slot';
 import { StoredFormat } from './library/format/StoredFormat';
 import { Library } from './library/Library';
@@ -17,7 +16,7 @@ import { noticesSlice } from './notices/noticesSlice';
 import { settingsSlice } from './settings/settingsSlice';
 import { listenToTimeLapse } from './timelapse/listeners';
 import { timeLapseSlice } from './timelapse/timeLapseSlice';
-import type { AppDispatch, RootState, Services } from './types';
+import type { AppDispatch, Device, RootState, Services } from './types';
 import { listenToUploads } from './uploads/listeners';
 import { uploadsSlice } from './uploads/uploadsSlice';
 

@@ -5,12 +5,37 @@ import type {
   UnknownAction,
 } from '@reduxjs/toolkit';
 import type { WirelessStreams } from './camera/mjpeg/WirelessStreams';
+import type { Discovery, Network, WiredCameras } from './camera/model/adapters';
 import type { SaveQueue } from './capture/SaveQueue';
 import type { reducer } from './createStore';
-import type { Device } from './lib/adapters';
+import type { Sharing } from './export/model/adapters';
+import type { Clock } from './lib/clock';
+import type { Codec } from './lib/codec';
+import type { Keychain } from './lib/keychain';
+import type { Records } from './lib/records';
 import type { FrameSlot } from './lib/Slot';
+import type { System } from './lib/system';
 import type { StoredFormat } from './library/format/StoredFormat';
 import type { Library } from './library/Library';
+import type { Files } from './library/model/adapters';
+import type { MarkFonts } from './marks/model/textLayout';
+import type { Cloud } from './uploads/model/adapters';
+
+/** The adapters that the features declare, which `device/` provides. */
+export interface Device {
+  clock: Clock;
+  cloud: Cloud;
+  codec: Codec;
+  discovery: Discovery;
+  files: Files;
+  fonts: MarkFonts;
+  keychain: Keychain;
+  network: Network;
+  records: Records;
+  sharing: Sharing;
+  system: System;
+  wired: WiredCameras;
+}
 
 /** What thunks and listeners are given. */
 export interface Services extends Device {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Dialog } from '../../component/Dialog';
 import { LabelledField } from '../../component/LabelledField';
 import { useAppDispatch } from '../../store/hooks';
-import { messageOf } from '../../store/lib/async';
+import { messageOf } from '../../store/lib/errors';
 import { renamePhoto } from '../../store/library/manage';
 import type { Photo } from '../../store/library/model/photo';
 import { parseTitle } from '../../store/library/model/titles';

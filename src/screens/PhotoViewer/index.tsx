@@ -5,6 +5,7 @@ import { BackButton, Screen, ScreenTitle } from '../../component/Screen';
 import { Stage } from '../../component/stage/Stage';
 import { ToolButton } from '../../component/ToolButton';
 import type { ScreenProps } from '../../navigation/routes';
+import { sharePhotos } from '../../store/export/share';
 import { useAppDispatch, useAppSelector, useViewServices } from '../../store/hooks';
 import { usePhotoPicture } from '../../store/library/hooks';
 import {
@@ -13,7 +14,6 @@ import {
   selectPhotos,
   selectShots,
 } from '../../store/library/librarySlice';
-import { sharePhotos } from '../../store/library/manage';
 import type { Photo } from '../../store/library/model/photo';
 import { STRIP_TEXT_SCALE } from '../../theme';
 import { DeleteDialog } from '../shared/DeleteDialog';

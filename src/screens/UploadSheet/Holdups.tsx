@@ -1,6 +1,7 @@
 import { Label } from '../../component/Label';
 import { useAppSelector, useViewServices } from '../../store/hooks';
-import { PROVIDERS, type UploadJob } from '../../store/uploads/model/cloud';
+import { PROVIDERS } from '../../store/uploads/model/account';
+import type { UploadJob } from '../../store/uploads/model/job';
 import { selectUnfinishedJobs, type Holdup } from '../../store/uploads/uploadsSlice';
 import { counted } from '../shared/words';
 

@@ -9,7 +9,7 @@ import {
   PROVIDERS,
   type CloudAccount,
   type Provider,
-} from '../../store/uploads/model/cloud';
+} from '../../store/uploads/model/account';
 import { AccountRow } from '../shared/AccountRow';
 
 const lastUse = (account: CloudAccount) => account.lastUpload?.at ?? '';

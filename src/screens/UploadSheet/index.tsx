@@ -5,7 +5,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectPhotos } from '../../store/library/librarySlice';
 import type { Photo } from '../../store/library/model/photo';
 import { destination, uploadPhotos } from '../../store/uploads/jobs';
-import type { CloudAccount } from '../../store/uploads/model/cloud';
+import type { CloudAccount } from '../../store/uploads/model/account';
 import { selectUnfinishedJobs } from '../../store/uploads/uploadsSlice';
 import { counted } from '../shared/words';
 import { JobList } from './JobList';

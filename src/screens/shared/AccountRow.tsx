@@ -6,9 +6,9 @@ import { Label } from '../../component/Label';
 import { FieldError } from '../../component/TextField';
 import { Touchable } from '../../component/Touchable';
 import { useAppDispatch, useAppSelector, useViewServices } from '../../store/hooks';
-import { messageOf } from '../../store/lib/async';
+import { messageOf } from '../../store/lib/errors';
 import { connectAccount } from '../../store/uploads/accounts';
-import { RECONNECT, type Provider } from '../../store/uploads/model/cloud';
+import { RECONNECT, type Provider } from '../../store/uploads/model/account';
 import { radius, size, space, themed } from '../../theme';
 
 const LOGOS: Record<Provider, IconName> = { drive: 'google-drive', dropbox: 'dropbox' };

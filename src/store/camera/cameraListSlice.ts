@@ -1,6 +1,6 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { NetworkAccess } from '../lib/adapters';
 import { connected } from './connectionSlice';
+import type { NetworkAccess } from './model/adapters';
 import type { CameraSource, WiredCamera, WirelessCamera } from './model/cameras';
 
 export interface CameraListState {

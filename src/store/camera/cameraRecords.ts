@@ -1,5 +1,5 @@
-import type { Device } from '../lib/adapters';
 import { hasFields, Table } from '../lib/records';
+import type { Device } from '../types';
 import type { CameraSource, WiredCamera, WirelessCamera } from './model/cameras';
 import { USUAL_PLACES } from './model/places';
 

@@ -1,6 +1,6 @@
 import type { SkImage } from '@shopify/react-native-skia';
-import type { Codec } from '../lib/adapters';
 import { sleep } from '../lib/async';
+import type { Codec } from '../lib/codec';
 import type { Offer } from '../lib/Slot';
 import type { Services } from '../types';
 import type { ConnectFailure } from './connectionSlice';

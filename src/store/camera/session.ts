@@ -1,5 +1,5 @@
 import { sleep, until } from '../lib/async';
-import { clamp } from '../lib/geometry';
+import { clamp } from '../lib/numbers';
 import type { Task } from '../types';
 import { networkAccessLearned, selectWirelessCameras } from './cameraListSlice';
 import {

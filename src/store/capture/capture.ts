@@ -1,11 +1,11 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import { selectOrientation } from '../camera/orientationSlice';
-import type { Files } from '../lib/adapters';
 import { allEnded } from '../lib/async';
 import { newId } from '../lib/ids';
 import { sizeOf } from '../lib/images';
 import { AS_SENT } from '../lib/orientation';
 import type { Held } from '../lib/Slot';
+import { isStorageFull, storageFreed, StorageFullError } from '../library/freeSpace';
 import { photoStored } from '../library/librarySlice';
 import { labelPhoto, type Photo, type PhotoLabel } from '../library/model/photo';
 import { copyTitle } from '../library/model/titles';
@@ -13,11 +13,7 @@ import { boardSaved, selectMarks, selectMarksUnsaved, type BoardName } from '../
 import { problemArose, problemEnded } from '../notices/noticesSlice';
 import type { AppThunk } from '../types';
 import { flatten, type Finish } from './model/flatten';
-import { NO_PICTURE, saveProblem, storageFreed, StorageFullError } from './saveProblems';
-
-const MIN_FREE_BYTES = 50 * 1024 * 1024;
-
-export const isStorageFull = async (files: Files) => (await files.freeBytes()) < MIN_FREE_BYTES;
+import { NO_PICTURE, saveProblem } from './saveProblems';
 
 /** Adds a picture to the library, at the quality that is set. Rejects if that fails. */
 export const storePicture =

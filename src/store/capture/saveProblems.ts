@@ -1,24 +1,9 @@
-import { messageOf } from '../lib/async';
+import { messageOf } from '../lib/errors';
+import { NOT_SAVED, STORAGE_FULL, StorageFullError } from '../library/freeSpace';
 import { UnlistedPhotoError } from '../library/Library';
 import { timeOfDay } from '../library/model/titles';
-import { noticeReworded, type Problem } from '../notices/noticesSlice';
+import type { Problem } from '../notices/noticesSlice';
 import { TooManySavesError } from './SaveQueue';
-
-export class StorageFullError extends Error {}
-
-const NOT_SAVED = 'The picture was not saved';
-
-export const STORAGE_FULL: Problem = {
-  title: 'Storage full',
-  detail: 'Less than 50 MB is free, so nothing was saved. Delete some photos and try again.',
-};
-
-/** Storage is no longer full, but the pictures that were refused are still not there. */
-export const storageFreed = () =>
-  noticeReworded({
-    title: STORAGE_FULL.title,
-    as: { title: NOT_SAVED, detail: 'Storage was full at the time. There is room again now.' },
-  });
 
 export const NO_PICTURE = {
   subject: 'camera',

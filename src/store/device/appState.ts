@@ -1,5 +1,5 @@
 import { AppState, Platform } from 'react-native';
-import type { System } from '../lib/adapters';
+import type { System } from '../lib/system';
 
 /** A teacher who shares a photo may go on to other apps, and the camera must not stream all day. */
 const MAX_EXCUSED_MS = 5 * 60_000;

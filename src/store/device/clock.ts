@@ -1,4 +1,4 @@
-import type { Clock } from '../lib/adapters';
+import type { Clock } from '../lib/clock';
 
 export const clock: Clock = {
   now: () => Date.now(),

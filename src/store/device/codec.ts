@@ -1,6 +1,6 @@
 import { ImageFormat, type SkImage } from '@shopify/react-native-skia';
 import { createWorkletRuntime, runOnRuntimeAsync } from 'react-native-worklets';
-import type { Codec } from '../lib/adapters';
+import type { Codec } from '../lib/codec';
 import { disposingAfter, imageFromJpeg } from '../lib/images';
 
 // A thread each, so that neither holds up touches or drawing, and a save does not delay a frame.

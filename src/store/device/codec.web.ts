@@ -1,5 +1,5 @@
 import { ImageFormat, Skia } from '@shopify/react-native-skia';
-import type { Codec } from '../lib/adapters';
+import type { Codec } from '../lib/codec';
 import { disposing } from '../lib/images';
 
 /** On the page's one thread: Skia's objects cannot leave it. */

@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import type { System } from '../lib/adapters';
+import type { System } from '../lib/system';
 
 // Left on, NetInfo would keep calling a Google host to learn whether there is internet.
 NetInfo.configure({ reachabilityShouldRun: () => false });

@@ -1,5 +1,5 @@
 import Zeroconf, { type Service } from 'react-native-zeroconf';
-import type { Discovery } from '../lib/adapters';
+import type { Discovery } from '../camera/model/adapters';
 import { createQueue, sleep } from '../lib/async';
 import { clock } from './clock';
 

@@ -1,5 +1,5 @@
+import type { Discovery } from '../camera/model/adapters';
 import type { AnnouncedService } from '../camera/model/cameras';
-import type { Discovery } from '../lib/adapters';
 
 /** A page cannot hear mDNS, so the preview's server says what it offers. */
 export const discovery: Discovery = {

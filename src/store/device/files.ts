@@ -9,7 +9,7 @@ import {
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import { fromByteArray, toByteArray } from 'react-native-quick-base64';
-import type { Files } from '../lib/adapters';
+import type { Files } from '../library/model/adapters';
 import { absolutePath, fileUrl, removeIfPresent } from './nativePaths';
 
 const makeFolderFor = (path: string) => mkdir(absolutePath(path.slice(0, path.indexOf('/'))));

@@ -1,4 +1,4 @@
-import type { Files } from '../lib/adapters';
+import type { Files } from '../library/model/adapters';
 
 /** In every current browser, but not yet in TypeScript's DOM types. */
 type MovableFile = FileSystemFileHandle & {

@@ -1,5 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import type { Device } from '../lib/adapters';
+import type { Device } from '../types';
 import { clock } from './clock';
 import { createCloud } from './cloud';
 import { cloudHosts } from './cloud/settings';

@@ -4,7 +4,7 @@ import {
   resetGenericPassword,
   setGenericPassword,
 } from 'react-native-keychain';
-import type { Keychain } from '../lib/adapters';
+import type { Keychain } from '../lib/keychain';
 
 const serviceFor = (key: string) => ({ service: `com.doccam.capture.${key}` });
 

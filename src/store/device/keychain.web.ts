@@ -1,4 +1,4 @@
-import type { Keychain } from '../lib/adapters';
+import type { Keychain } from '../lib/keychain';
 
 /** A page has no keychain, so the preview's secrets are only kept apart from its records. */
 export const keychain: Keychain = {

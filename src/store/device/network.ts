@@ -1,7 +1,7 @@
 import { PermissionsAndroid, Platform } from 'react-native';
 import { toByteArray } from 'react-native-quick-base64';
 import TcpSocket from 'react-native-tcp-socket';
-import { CONNECT_TIMEOUT_MS, type Exchange, type Network } from '../lib/adapters';
+import { CONNECT_TIMEOUT_MS, type Exchange, type Network } from '../camera/model/adapters';
 import { onAbort } from '../lib/async';
 
 const LOCAL_NETWORK_PERMISSION_API = 37;

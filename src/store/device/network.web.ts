@@ -1,4 +1,4 @@
-import type { Network } from '../lib/adapters';
+import type { Network } from '../camera/model/adapters';
 import { onAbort } from '../lib/async';
 
 /** A page cannot open a TCP socket, so the preview's relay does. Its first message means "open". */

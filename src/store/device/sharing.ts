@@ -1,7 +1,7 @@
 import { CachesDirectoryPath, copyFile, mkdir } from '@dr.pogodin/react-native-fs';
 import { nanoid } from '@reduxjs/toolkit';
 import Share from 'react-native-share';
-import type { Sharing } from '../lib/adapters';
+import type { Sharing } from '../export/model/adapters';
 import { underOwnSheet } from './appState';
 import { absolutePath, fileUrl, removeIfPresent } from './nativePaths';
 

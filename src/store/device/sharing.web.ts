@@ -1,4 +1,4 @@
-import type { Sharing } from '../lib/adapters';
+import type { Sharing } from '../export/model/adapters';
 import { clock } from './clock';
 import { files } from './files';
 

@@ -1,4 +1,4 @@
-import type { System } from '../lib/adapters';
+import type { System } from '../lib/system';
 import { appState } from './appState';
 import { onNetworkChange } from './connectivity';
 import { countedWakeLock } from './wakeLock';

@@ -5,8 +5,8 @@ import {
   type CameraDeviceFactory,
   type InterruptionReason,
 } from 'react-native-vision-camera';
+import type { WiredCameras } from '../camera/model/adapters';
 import type { CameraPause } from '../camera/model/cameras';
-import type { WiredCameras } from '../lib/adapters';
 import { childOf, onAbort, sleep } from '../lib/async';
 import { clock } from './clock';
 import { forwardFrames } from './wiredFrames';

@@ -1,5 +1,5 @@
 import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
-import type { WiredCameras } from '../lib/adapters';
+import type { WiredCameras } from '../camera/model/adapters';
 import { until } from '../lib/async';
 
 function imageOf({ data, width, height }: ImageData) {

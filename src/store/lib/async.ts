@@ -1,4 +1,4 @@
-import type { Clock } from './adapters';
+import type { Clock } from './clock';
 
 /** Runs `listener` when `signal` aborts, at once if it has. Returns a function that unsubscribes. */
 export function onAbort(signal: AbortSignal, listener: () => void): () => void {
@@ -48,6 +48,3 @@ export async function allEnded<T extends unknown[] | []>(work: T) {
   await Promise.allSettled(work);
   return Promise.all(work);
 }
-
-export const messageOf = (error: unknown) =>
-  error instanceof Error ? error.message : String(error);

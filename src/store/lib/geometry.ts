@@ -1,3 +1,5 @@
+import { clamp } from './numbers';
+
 export interface Point {
   x: number;
   y: number;
@@ -11,9 +13,6 @@ export interface Size {
 export interface Rect extends Point, Size {}
 
 export type Segment = readonly [Point, Point];
-
-export const clamp = (value: number, low: number, high: number) =>
-  Math.min(Math.max(value, low), high);
 
 export const distance = (a: Point, b: Point) => Math.hypot(a.x - b.x, a.y - b.y);
 

@@ -1,4 +1,5 @@
-import { Skia, type SkImage } from '@shopify/react-native-skia';
+import { Skia, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
+import type { Size } from './geometry';
 
 /**
  * Reads only the header: Skia decodes the pixels when they are first drawn.
@@ -22,3 +23,16 @@ export function disposing<T extends { dispose(): void }, R>(object: T, work: (ob
 /** As `disposing`, for work that takes a while. */
 export const disposingAfter = <R>(object: { dispose(): void }, work: () => Promise<R>) =>
   work().finally(() => object.dispose());
+
+/** On the CPU: a snapshot of a GPU surface can come out black when it is drawn on another. */
+export function render({ width, height }: Size, draw: (canvas: SkCanvas) => void): SkImage {
+  const made = Skia.Surface.Make(width, height);
+  if (!made) {
+    throw new Error('There is not enough memory for the picture.');
+  }
+  return disposing(made, surface => {
+    draw(surface.getCanvas());
+    surface.flush();
+    return surface.makeImageSnapshot();
+  });
+}

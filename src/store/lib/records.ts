@@ -1,4 +1,9 @@
-import type { Records } from './adapters';
+import type { AsyncStorage } from '@react-native-async-storage/async-storage';
+
+export type Records = Pick<
+  AsyncStorage,
+  'getItem' | 'setItem' | 'getAllKeys' | 'getMany' | 'setMany' | 'removeMany'
+>;
 
 /** SQLite, under AsyncStorage, takes at most 999 keys in a statement. */
 export const BATCH_SIZE = 500;

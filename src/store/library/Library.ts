@@ -1,9 +1,9 @@
-import type { FlatPicture } from '../capture/model/flatten';
-import { allEnded, createQueue, messageOf } from '../lib/async';
+import { allEnded, createQueue } from '../lib/async';
+import { messageOf } from '../lib/errors';
 import { batchesOf } from '../lib/records';
 import { albumTable, finishDeleting, photoTable, putFile, temporaryFor, type Disk } from './disk';
 import type { Album } from './model/album';
-import type { Photo } from './model/photo';
+import type { FlatPicture, Photo } from './model/photo';
 import { recover, type Contents } from './recovery';
 
 /** The picture is safe on disk but has no record yet. */

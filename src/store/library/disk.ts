@@ -1,6 +1,6 @@
-import type { Files } from '../lib/adapters';
 import { batchesOf, Table } from '../lib/records';
 import type { Services } from '../types';
+import type { Files } from './model/adapters';
 import { isAlbum } from './model/album';
 import { isPhoto, type Photo } from './model/photo';
 

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useViewServices } from '../hooks';
-import { messageOf } from '../lib/async';
+import { messageOf } from '../lib/errors';
 import { createFrameSlot } from '../lib/Slot';
 
 /** An address for `<Image>`; undefined while it is being opened, or if the file is gone. */

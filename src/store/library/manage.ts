@@ -1,8 +1,7 @@
-import { isStorageFull } from '../capture/capture';
-import { STORAGE_FULL, storageFreed } from '../capture/saveProblems';
-import { messageOf } from '../lib/async';
+import { messageOf } from '../lib/errors';
 import { problemArose, problemEnded } from '../notices/noticesSlice';
 import type { AppThunk } from '../types';
+import { isStorageFull, STORAGE_FULL, storageFreed } from './freeSpace';
 import {
   albumDeleted,
   libraryFailed,
@@ -15,7 +14,6 @@ import {
 } from './librarySlice';
 import type { Album } from './model/album';
 import type { Photo } from './model/photo';
-import { fileNamesFor } from './model/titles';
 
 export const openLibrary =
   (): AppThunk<Promise<void>> =>
@@ -68,16 +66,3 @@ export const deleteAlbum =
     dispatch(
       deletePhotos(withPhotos ? selectShots(getState(), id) : [], selectAlbum(getState(), id)),
     );
-
-export const sharePhotos =
-  (photos: Photo[]): AppThunk<Promise<void>> =>
-  async (dispatch, _getState, { sharing }) => {
-    const subject = 'share';
-    const names = fileNamesFor(photos.map(photo => photo.title));
-    try {
-      await sharing.share(photos.map((photo, i) => ({ path: photo.fileUri, name: names[i]! })));
-      dispatch(problemEnded(subject));
-    } catch (error) {
-      dispatch(problemArose({ title: 'Sharing failed', detail: messageOf(error), subject }));
-    }
-  };

@@ -1,5 +1,4 @@
-import { encodeThumbnail } from '../capture/model/flatten';
-import { shotNumberIn, timeOfId } from '../lib/ids';
+import { timeOfId } from '../lib/ids';
 import { disposingAfter, sizeOf } from '../lib/images';
 import { isWholeJpeg } from '../lib/JpegScanner';
 import { BATCH_SIZE } from '../lib/records';
@@ -21,6 +20,8 @@ import {
   type Photo,
   type PhotoLabel,
 } from './model/photo';
+import { shotNumberIn } from './model/shotIds';
+import { encodeThumbnail } from './model/thumbnail';
 
 /** Each is newest first. */
 export interface Contents {

@@ -1,30 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { isInRange } from '../lib/numbers';
 import { parseJson } from '../lib/records';
-import { INTERVAL_SECONDS, type StopCondition } from '../library/model/album';
 import type { AppThunk } from '../types';
-
-export const JPEG_QUALITY = { min: 60, max: 100 };
+import { DEFAULTS, settingsFrom, type Settings } from './model/settings';
 
 const KEY = 'settings';
-
-export interface Settings {
-  jpegQuality: number;
-  defaultIntervalSec: number;
-  defaultStop: StopCondition;
-}
-
-const DEFAULTS: Settings = { jpegQuality: 90, defaultIntervalSec: 10, defaultStop: 'count' };
-
-function settingsFrom(stored: unknown): Settings {
-  const { jpegQuality, defaultIntervalSec, defaultStop } = Object(stored);
-  return {
-    ...DEFAULTS,
-    ...(isInRange(jpegQuality, JPEG_QUALITY) && { jpegQuality }),
-    ...(isInRange(defaultIntervalSec, INTERVAL_SECONDS) && { defaultIntervalSec }),
-    ...(defaultStop === 'duration' && { defaultStop }),
-  };
-}
 
 export const settingsSlice = createSlice({
   name: 'settings',

@@ -1,7 +1,7 @@
 import { selectOrientation } from '../camera/orientationSlice';
 import { storePicture } from '../capture/capture';
-import { StorageFullError } from '../capture/saveProblems';
 import { createQueue } from '../lib/async';
+import { StorageFullError } from '../library/freeSpace';
 import { UnlistedPhotoError } from '../library/Library';
 import { albumChanged } from '../library/librarySlice';
 import { labelShot, type Album, type Ending } from '../library/model/album';

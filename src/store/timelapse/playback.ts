@@ -1,7 +1,7 @@
-import type { Device } from '../lib/adapters';
 import { sleep } from '../lib/async';
 import type { FrameSlot } from '../lib/Slot';
 import type { Photo } from '../library/model/photo';
+import type { Device } from '../types';
 
 export const PLAYBACK_RATES = Array.from({ length: 10 }, (_, i) => i + 1);
 

@@ -1,9 +1,10 @@
-import { isStorageFull } from '../capture/capture';
-import { STORAGE_FULL } from '../capture/saveProblems';
-import { messageOf, sleep } from '../lib/async';
-import { newAlbum, shotsDue, type Album, type Plan } from '../library/model/album';
+import { sleep } from '../lib/async';
+import { messageOf } from '../lib/errors';
+import { isStorageFull, STORAGE_FULL } from '../library/freeSpace';
+import { newAlbum, type Album, type Plan } from '../library/model/album';
 import type { Problem } from '../notices/noticesSlice';
 import type { AppThunk, Task } from '../types';
+import { shotsDue } from './model/plan';
 import { Shooter } from './Shooter';
 import { runEnded, runInterrupted, runStarted, shotAwaited } from './timeLapseSlice';
 

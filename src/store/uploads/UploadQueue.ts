@@ -1,15 +1,11 @@
-import { messageOf, sleep } from '../lib/async';
+import { sleep } from '../lib/async';
+import { messageOf } from '../lib/errors';
 import type { RootState, Task } from '../types';
 import { expireAccount } from './accounts';
 import { changeJobs } from './jobs';
-import {
-  CloudError,
-  PROVIDERS,
-  signedOut,
-  type Provider,
-  type Uploader,
-  type UploadJob,
-} from './model/cloud';
+import { PROVIDERS, type Provider } from './model/account';
+import { CloudError, signedOut, type Uploader } from './model/adapters';
+import type { UploadJob } from './model/job';
 import { queuedJob, sendJob } from './sendJob';
 import { holdupChanged, holdupOf, selectJobs } from './uploadsSlice';
 

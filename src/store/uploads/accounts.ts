@@ -1,6 +1,6 @@
 import type { AppThunk } from '../types';
 import { changeJobs, retryJobs } from './jobs';
-import { RECONNECT, type CloudAccount, type Provider } from './model/cloud';
+import { RECONNECT, type CloudAccount, type Provider } from './model/account';
 import { accountTable } from './tables';
 import { accountChanged, accountRemoved, selectJobs } from './uploadsSlice';
 

@@ -1,15 +1,9 @@
-import { messageOf } from '../lib/async';
+import { messageOf } from '../lib/errors';
 import type { Photo } from '../library/model/photo';
 import { problemArose, problemEnded } from '../notices/noticesSlice';
 import type { AppThunk, RootState } from '../types';
-import {
-  jobId,
-  nameAt,
-  UNKNOWN_OWNER,
-  type CloudAccount,
-  type Provider,
-  type UploadJob,
-} from './model/cloud';
+import type { CloudAccount, Provider } from './model/account';
+import { jobId, nameAt, UNKNOWN_OWNER, type UploadJob } from './model/job';
 import { accountTable, jobTable } from './tables';
 import {
   accountChanged,

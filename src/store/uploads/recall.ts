@@ -1,4 +1,4 @@
-import { messageOf } from '../lib/async';
+import { messageOf } from '../lib/errors';
 import { problemArose } from '../notices/noticesSlice';
 import type { AppThunk } from '../types';
 import { resumeHeldJobs } from './accounts';

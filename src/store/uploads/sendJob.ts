@@ -1,16 +1,11 @@
-import { messageOf, sleep } from '../lib/async';
+import { sleep } from '../lib/async';
+import { messageOf } from '../lib/errors';
 import { isWholeJpeg } from '../lib/JpegScanner';
 import { picturePath } from '../library/model/photo';
 import type { RootState, Task } from '../types';
 import { changeJobs } from './jobs';
-import {
-  CloudError,
-  fileNameOf,
-  type RemoteFile,
-  type Upload,
-  type Uploader,
-  type UploadJob,
-} from './model/cloud';
+import { CloudError, type Upload, type Uploader } from './model/adapters';
+import { fileNameOf, type RemoteFile, type UploadJob } from './model/job';
 import { holdupChanged, holdupOf, progressed, selectJobs } from './uploadsSlice';
 
 const ATTEMPTS = 2;

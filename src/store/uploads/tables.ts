@@ -1,5 +1,6 @@
 import { Table } from '../lib/records';
-import { isCloudAccount, isUploadJob } from './model/cloud';
+import { isCloudAccount } from './model/account';
+import { isUploadJob } from './model/job';
 
 export const accountTable = new Table('account/', isCloudAccount);
 

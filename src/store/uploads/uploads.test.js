@@ -8,7 +8,7 @@ import { forEachProvider, NAMES, signedIn } from '../../../testing/uploading';
 import { deletePhotos } from '../library/manage';
 import { connectAccount } from './accounts';
 import { cancelJobs, retryJobs, uploadPhotos } from './jobs';
-import { CloudError } from './model/cloud';
+import { CloudError } from './model/adapters';
 
 const PAUSE_MS = 2000;
 const STALL_MS = 30_000;

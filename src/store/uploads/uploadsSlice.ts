@@ -5,14 +5,9 @@ import {
   original,
   type PayloadAction,
 } from '@reduxjs/toolkit';
-import {
-  isUnfinished,
-  UNKNOWN_OWNER,
-  type CloudAccount,
-  type CloudError,
-  type Provider,
-  type UploadJob,
-} from './model/cloud';
+import type { CloudAccount, Provider } from './model/account';
+import type { CloudError } from './model/adapters';
+import { isUnfinished, UNKNOWN_OWNER, type UploadJob } from './model/job';
 
 /** Why a provider's next job is not going out just now. */
 export type Holdup = Pick<CloudError, 'trouble' | 'message'>;

@@ -1,6 +1,6 @@
-import type { Device } from '../../lib/adapters';
 import { childOf, createQueue } from '../../lib/async';
 import { JpegScanner } from '../../lib/JpegScanner';
+import type { Device } from '../../types';
 import type { CameraAddress } from '../model/address';
 import { hostOf, type Endpoint } from '../model/cameras';
 import { mostTelling, StreamError, type StreamFailure } from '../model/failure';

@@ -1,5 +1,5 @@
-import type { Clock } from '../../lib/adapters';
-import { clamp } from '../../lib/geometry';
+import type { Clock } from '../../lib/clock';
+import { clamp } from '../../lib/numbers';
 
 // A backlog is read faster than any camera sends, so each frame buys a hold less than a 60th of a second.
 const HOLD = { firstMs: 40, perFrameMs: 12, maxMs: 400 };

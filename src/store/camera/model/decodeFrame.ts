@@ -1,5 +1,5 @@
 import { AlphaType, ColorType, type SkImage } from '@shopify/react-native-skia';
-import type { Codec } from '../../lib/adapters';
+import type { Codec } from '../../lib/codec';
 import type { Point } from '../../lib/geometry';
 import { disposing } from '../../lib/images';
 

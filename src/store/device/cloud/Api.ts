@@ -1,7 +1,7 @@
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
-import type { Clock } from '../../lib/adapters';
 import { childOf } from '../../lib/async';
-import { CloudError, signedOut } from '../../uploads/model/cloud';
+import type { Clock } from '../../lib/clock';
+import { CloudError, signedOut } from '../../uploads/model/adapters';
 import { stageBody } from './body';
 
 /** Of no progress. A limit on the whole call would fail a large file on a slow line. */

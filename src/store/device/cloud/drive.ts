@@ -1,14 +1,14 @@
 import { nanoid } from '@reduxjs/toolkit';
 import type { AxiosResponse } from 'axios';
-import type { Device } from '../../lib/adapters';
 import { hasFields } from '../../lib/records';
+import type { Device } from '../../types';
 import {
   CloudError,
   signedOut,
   type CloudClient,
   type Upload,
   type Uploader,
-} from '../../uploads/model/cloud';
+} from '../../uploads/model/adapters';
 import { Api, onlyOf, uncancelled, type Credentials, type Request } from './Api';
 import { googleCredentials } from './google';
 import type { CloudHosts } from './hosts';

@@ -1,7 +1,7 @@
 import type { AxiosResponse } from 'axios';
-import type { Device } from '../../lib/adapters';
 import { hasFields } from '../../lib/records';
-import { CloudError, type CloudClient, type Upload } from '../../uploads/model/cloud';
+import type { Device } from '../../types';
+import { CloudError, type CloudClient, type Upload } from '../../uploads/model/adapters';
 import { Api, onlyOf, uncancelled, type Credentials } from './Api';
 import type { CloudHosts, OAuthApp } from './hosts';
 import { callWithoutArguments, oauthCredentials } from './oauth';

@@ -1,6 +1,7 @@
 import { GoogleSignin, statusCodes } from '@react-native-google-signin/google-signin';
-import { createQueue, messageOf } from '../../lib/async';
-import { signedOut } from '../../uploads/model/cloud';
+import { createQueue } from '../../lib/async';
+import { messageOf } from '../../lib/errors';
+import { signedOut } from '../../uploads/model/adapters';
 import { underOwnSheet } from '../appState';
 import { notAllowed, type Api, type Credentials } from './Api';
 import type { CloudHosts } from './hosts';

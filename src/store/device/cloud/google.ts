@@ -1,4 +1,4 @@
-import type { Keychain } from '../../lib/adapters';
+import type { Keychain } from '../../lib/keychain';
 import type { Api, Credentials } from './Api';
 import type { CloudHosts } from './hosts';
 import { oauthCredentials } from './oauth';

@@ -1,5 +1,5 @@
-import type { Device } from '../../lib/adapters';
-import type { Cloud } from '../../uploads/model/cloud';
+import type { Device } from '../../types';
+import type { Cloud } from '../../uploads/model/adapters';
 import { createDrive } from './drive';
 import { createDropbox } from './dropbox';
 import type { CloudHosts } from './hosts';

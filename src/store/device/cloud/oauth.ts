@@ -1,6 +1,7 @@
-import type { Keychain } from '../../lib/adapters';
+import type { Keychain } from '../../lib/keychain';
 import { hasFields } from '../../lib/records';
-import { CloudError, signedOut, type Provider } from '../../uploads/model/cloud';
+import type { Provider } from '../../uploads/model/account';
+import { CloudError, signedOut } from '../../uploads/model/adapters';
 import { notAllowed, uncancelled, type Api, type Credentials } from './Api';
 import { askConsent } from './consent';
 import type { OAuthApp } from './hosts';

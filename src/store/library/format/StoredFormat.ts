@@ -1,4 +1,5 @@
-import type { Device, Records } from '../../lib/adapters';
+import type { Records } from '../../lib/records';
+import type { Device } from '../../types';
 import { migrateToFormat2 } from './toFormat2';
 
 const KEY = 'format';

@@ -4,10 +4,10 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { v5 } from 'uuid';
 import { cameraTable, ORIENTATIONS_KEY, storeCamera } from '../../camera/cameraRecords';
 import type { WirelessCamera } from '../../camera/model/cameras';
-import type { Device, Records } from '../../lib/adapters';
 import { randomId } from '../../lib/ids';
-import { batchesOf, hasFields, parseJson, Table } from '../../lib/records';
-import { isUploadJob, jobId, UNKNOWN_OWNER, type UploadJob } from '../../uploads/model/cloud';
+import { batchesOf, hasFields, parseJson, Table, type Records } from '../../lib/records';
+import type { Device } from '../../types';
+import { isUploadJob, jobId, UNKNOWN_OWNER, type UploadJob } from '../../uploads/model/job';
 import { isPhoto } from '../model/photo';
 
 /** Gives each try the same new ids. Once it is gone, no id can be traced to a password. */

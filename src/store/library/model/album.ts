@@ -1,13 +1,8 @@
-import { newId, shotId } from '../../lib/ids';
+import { newId } from '../../lib/ids';
 import { hasFields } from '../../lib/records';
 import { labelPhoto, type PhotoLabel } from './photo';
+import { shotId } from './shotIds';
 import { albumTitle, shotTitle } from './titles';
-
-export const INTERVAL_SECONDS = { min: 1, max: 3600 };
-export const SHOT_COUNT = { min: 1, max: 999 };
-export const DURATION_MINUTES = { min: 1, max: 480 };
-
-export type StopCondition = 'count' | 'duration';
 
 export type Plan = { intervalSec: number } & (
   | { plannedShots: number; plannedMinutes?: undefined }
@@ -37,10 +32,6 @@ export type Album = Plan & {
   shotCount: number;
   skippedCount: number;
 };
-
-/** The first is at the start, so a duration has one more than it has intervals. */
-export const shotsDue = ({ intervalSec, plannedShots, plannedMinutes }: Plan) =>
-  plannedShots ?? Math.floor((plannedMinutes * 60) / intervalSec) + 1;
 
 export const newAlbum = (plan: Plan, time: number): Album => ({
   ...plan,

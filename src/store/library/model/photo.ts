@@ -24,6 +24,11 @@ export interface Photo extends Size {
 /** What is known of a photo before its picture is saved. */
 export type PhotoLabel = Omit<Photo, keyof Size | 'sizeBytes' | 'annotated'>;
 
+export interface FlatPicture extends Size {
+  jpeg: Uint8Array;
+  thumbnail: Uint8Array;
+}
+
 export const picturePath = (id: string) => `${PHOTO_FOLDER}/${id}.jpg`;
 
 export const labelPhoto = (id: string, time: number): PhotoLabel => ({

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { fileNamesFor, parseTitle } from './titles';
+import { fileNamesFor } from '../../export/model/fileNames';
+import { parseTitle } from './titles';
 
 test('a title is tidied, and counted in characters', () => {
   expect(parseTitle('  Cafe\u0301   \n 实验 ')).toEqual({ value: 'Café 实验' });

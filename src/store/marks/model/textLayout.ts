@@ -5,8 +5,9 @@ import {
   type SkParagraph,
   type SkTypefaceFontProvider,
 } from '@shopify/react-native-skia';
-import { clamp, scalePoint, type Rect, type Size } from '../../lib/geometry';
+import { scalePoint, type Rect, type Size } from '../../lib/geometry';
 import { disposing } from '../../lib/images';
+import { clamp } from '../../lib/numbers';
 import type { TextMark } from './mark';
 
 export interface MarkFonts {

@@ -1,5 +1,6 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { clamp, contains, distance, type Point, type Size } from '../../lib/geometry';
+import { contains, distance, type Point, type Size } from '../../lib/geometry';
+import { clamp } from '../../lib/numbers';
 import { hitTest } from './hitTest';
 import { TEXT_SIZES, type Ink, type Mark, type MarkEdit, type TextMark } from './mark';
 import { textBox, type MarkFonts } from './textLayout';

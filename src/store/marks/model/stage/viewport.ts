@@ -1,5 +1,4 @@
 import {
-  clamp,
   distance,
   midpoint,
   type Point,
@@ -7,6 +6,7 @@ import {
   type Segment,
   type Size,
 } from '../../../lib/geometry';
+import { clamp } from '../../../lib/numbers';
 
 const MAX_ZOOM = 4;
 

@@ -1,0 +1,15 @@
+/** Paths are `folder/name`, relative to the app's own folder, which iOS moves on update. */
+export interface Files {
+  /** The names in a folder; none if it does not exist. */
+  list(folder: string): Promise<string[]>;
+  read(path: string): Promise<Uint8Array>;
+  size(path: string): Promise<number>;
+  write(path: string, bytes: Uint8Array): Promise<void>;
+  /** The target must not exist. */
+  move(from: string, to: string): Promise<void>;
+  /** Succeeds if the file is already gone. */
+  remove(path: string): Promise<void>;
+  freeBytes(): Promise<number>;
+  /** An address for `<Image>`, valid until it is released. */
+  openUri(path: string): Promise<{ uri: string; release(): void }>;
+}

@@ -1,0 +1,49 @@
+import { RECONNECT, type Provider } from './account';
+import type { RemoteFile, UploadJob } from './job';
+
+/**
+ * - `offline`: the provider cannot be reached at all.
+ * - `blocked`: something else on the network answers in its place.
+ * - `temporary`: a timeout or a server error.
+ * - `busy`: it asks to be left alone for a while.
+ * - `signed-out`: it refuses the sign-in, even when renewed, or the sign-in is someone else's.
+ * - `refused`: asking again would not help.
+ */
+export type Trouble = 'offline' | 'blocked' | 'temporary' | 'busy' | 'signed-out' | 'refused';
+
+/** Never carries the request that caused it, which holds a token. */
+export class CloudError extends Error {
+  constructor(readonly trouble: Trouble, message: string, readonly retryAfterMs?: number) {
+    super(message);
+  }
+}
+
+export const signedOut = () => new CloudError('signed-out', RECONNECT);
+
+export interface Upload extends RemoteFile, Pick<UploadJob, 'photoId' | 'folder'> {
+  name: string;
+  jpeg: Uint8Array;
+  /** Stores where the file is about to go. A repeat is given the same, so it finds the file there. */
+  keep(file: RemoteFile): Promise<void>;
+  /** Whether that file is already some other photo's. */
+  isAnothers(remoteId: string): boolean;
+  onProgress(fraction: number): void;
+  signal: AbortSignal;
+}
+
+/** Resolves with the file as the provider has it. Repeating an upload never makes a second file. */
+export type Uploader = (upload: Upload) => Promise<Required<RemoteFile>>;
+
+export interface CloudClient {
+  name: string;
+  /** False in a build without the provider's client id. */
+  isSetUp: boolean;
+  /** Resolves with the account's address, or null if the teacher cancelled. */
+  signIn(): Promise<string | null>;
+  /** Forgets this tablet's sign-in. False if the provider should have been told, and could not be. */
+  signOut(): Promise<boolean>;
+  /** For a run of one account's uploads, in which each folder is looked up once. */
+  newUploader(owner: string): Uploader;
+}
+
+export type Cloud = Record<Provider, CloudClient>;
