@@ -142,8 +142,8 @@ export async function launch({ device = newDevice(), places = [], opened = true 
     async opened() {
       await launching;
       await eventually(() => {
-        const { gallery, uploads } = store.getState();
-        expect(uploads.status !== 'reading' || gallery.status === 'failed').toBe(true);
+        const { library, uploads } = store.getState();
+        expect(uploads.status !== 'reading' || library.status === 'failed').toBe(true);
       });
     },
     async connect(target) {

@@ -5,12 +5,12 @@ import { listenToCamera } from './camera/listeners';
 import { WirelessStreams } from './camera/mjpeg/WirelessStreams';
 import { USUAL_PLACES } from './camera/model/places';
 import { orientationSlice } from './camera/orientationSlice';
-import { listenToGallery } from './capture/listeners';
+import { listenToCapture } from './capture/listeners';
 import { SaveQueue } from './capture/SaveQueue';
 import type { FrameSlot } from './lib/Slot';
 import { StoredFormat } from './library/format/StoredFormat';
 import { Library } from './library/Library';
-import { gallerySlice } from './library/librarySlice';
+import { librarySlice } from './library/librarySlice';
 import { marksSlice } from './marks/marksSlice';
 import { noticesSlice } from './notices/noticesSlice';
 import { settingsSlice } from './settings/settingsSlice';
@@ -23,7 +23,7 @@ import { uploadsSlice } from './uploads/uploadsSlice';
 export const reducer = combineSlices(
   cameraListSlice,
   connectionSlice,
-  gallerySlice,
+  librarySlice,
   marksSlice,
   noticesSlice,
   orientationSlice,
@@ -44,7 +44,7 @@ export function createStore(device: Device, frames: FrameSlot, places = USUAL_PL
   };
   const listeners = createListenerMiddleware<RootState, AppDispatch, Services>({ extra: services });
   listenToCamera(listeners.startListening);
-  listenToGallery(listeners.startListening);
+  listenToCapture(listeners.startListening);
   listenToTimeLapse(listeners.startListening);
   listenToUploads(listeners.startListening);
   return configureStore({

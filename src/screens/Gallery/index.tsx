@@ -21,8 +21,8 @@ const FILTERS = [
 export function Gallery({ navigation }: ScreenProps<'Gallery'>) {
   const dispatch = useAppDispatch();
   const photos = useStillPhotos();
-  const status = useAppSelector(state => state.gallery.status);
-  const openError = useAppSelector(state => state.gallery.openError);
+  const status = useAppSelector(state => state.library.status);
+  const openError = useAppSelector(state => state.library.openError);
   const [filter, setFilter] = useState<(typeof FILTERS)[number]['key']>('all');
   const uploads = useUploadsButton();
   const openAlbum = (albumId: string) => navigation.navigate('Album', { albumId });

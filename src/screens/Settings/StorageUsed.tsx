@@ -13,7 +13,7 @@ function sizeWords(bytes: number): string {
 
 export function StorageUsed() {
   const { files } = useViewServices();
-  const opening = useAppSelector(state => state.gallery.status === 'opening');
+  const opening = useAppSelector(state => state.library.status === 'opening');
   const count = useAppSelector(state => selectPhotos(state).length);
   const used = useAppSelector(selectBytesUsed);
   const [free, setFree] = useState<number>();

@@ -4,8 +4,8 @@ import { selectUnsentPhotoIds } from '../../store/uploads/uploadsSlice';
 
 /** What to say before photos are deleted. Until `known`, the question must not be answered. */
 export function useUnsentWarning(photos: Photo[]): { known: boolean; warning?: string } {
-  const status = useAppSelector(({ gallery, uploads }) =>
-    gallery.status === 'failed' ? 'failed' : uploads.status,
+  const status = useAppSelector(({ library, uploads }) =>
+    library.status === 'failed' ? 'failed' : uploads.status,
   );
   const unsent = useAppSelector(selectUnsentPhotoIds);
   if (status === 'reading') {

@@ -6,7 +6,7 @@ import { problemEnded } from '../notices/noticesSlice';
 import type { StartListening } from '../types';
 import { NO_PICTURE } from './saveProblems';
 
-export function listenToGallery(startListening: StartListening): void {
+export function listenToCapture(startListening: StartListening): void {
   startListening({
     actionCreator: connected,
     effect({ payload }, { dispatch }) {

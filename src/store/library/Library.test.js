@@ -124,7 +124,7 @@ describe('at launch', () => {
       .mockRejectedValue(new Error('Database locked'));
     const next = await launch(app);
     locked.mockRestore();
-    expect(next.getState().gallery).toMatchObject({
+    expect(next.getState().library).toMatchObject({
       status: 'failed',
       openError: 'Database locked',
     });

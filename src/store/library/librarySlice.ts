@@ -9,7 +9,7 @@ import type { Album } from './model/album';
 import { withItem, withItems, type Photo } from './model/photo';
 import type { Contents } from './recovery';
 
-export interface GalleryState extends Pick<Contents, 'photos' | 'albums'> {
+export interface LibraryState extends Pick<Contents, 'photos' | 'albums'> {
   /** While it is opening, only the newest photos are listed, and only new albums. */
   status: 'opening' | 'open' | 'failed';
   /** The ids of photos that are listed before their files have been seen. */
@@ -17,7 +17,7 @@ export interface GalleryState extends Pick<Contents, 'photos' | 'albums'> {
   openError: string;
 }
 
-const initialState: GalleryState = {
+const initialState: LibraryState = {
   photos: [],
   albums: [],
   status: 'opening',
@@ -28,7 +28,7 @@ const initialState: GalleryState = {
 const NO_SHOTS: Photo[] = [];
 
 const selectShotsByAlbum = createSelector(
-  (state: GalleryState) => state.photos,
+  (state: LibraryState) => state.photos,
   photos => {
     const albums = new Map<string | undefined, Photo[]>();
     for (let i = photos.length - 1; i >= 0; i--) {
@@ -44,15 +44,15 @@ const selectShotsByAlbum = createSelector(
   },
 );
 
-function takenSinceLaunch({ photos, unchecked }: GalleryState): Photo[] {
+function takenSinceLaunch({ photos, unchecked }: LibraryState): Photo[] {
   const earlier = new Set(unchecked);
   return photos.filter(({ id }) => !earlier.has(id));
 }
 
 // There may be tens of thousands of photos. They are read past Immer's drafts, and frozen by hand
 // so that Immer does not walk them either.
-export const gallerySlice = createSlice({
-  name: 'gallery',
+export const librarySlice = createSlice({
+  name: 'library',
   initialState,
   reducers: {
     newestListed(state, { payload }: PayloadAction<Photo[]>) {
@@ -90,8 +90,8 @@ export const gallerySlice = createSlice({
   selectors: {
     selectPhotos: state => state.photos,
     selectPhoto: createSelector(
-      (state: GalleryState) => state.photos,
-      (_state: GalleryState, id: string) => id,
+      (state: LibraryState) => state.photos,
+      (_state: LibraryState, id: string) => id,
       (photos, id) => photos.find(photo => photo.id === id),
     ),
     selectAlbums: state => state.albums,
@@ -100,7 +100,7 @@ export const gallerySlice = createSlice({
     /** In the order they were taken. */
     selectShots: (state, albumId: string) => selectShotsByAlbum(state).get(albumId) ?? NO_SHOTS,
     selectBytesUsed: createSelector(
-      (state: GalleryState) => state.photos,
+      (state: LibraryState) => state.photos,
       photos => photos.reduce((sum, photo) => sum + photo.sizeBytes, 0),
     ),
   },
@@ -115,7 +115,7 @@ export const {
   photoRenamed,
   photosDeleted,
   photoStored,
-} = gallerySlice.actions;
+} = librarySlice.actions;
 
 export const {
   selectAlbum,
@@ -124,4 +124,4 @@ export const {
   selectPhoto,
   selectPhotos,
   selectShots,
-} = gallerySlice.selectors;
+} = librarySlice.selectors;

@@ -22,7 +22,7 @@ async function restartSlowly({ device }) {
   await eventually(() => expect(app.photos()).not.toEqual([]));
   return {
     ...app,
-    status: () => app.getState().gallery.status,
+    status: () => app.getState().library.status,
     goOn() {
       resolve();
       return app.opened();
@@ -54,7 +54,7 @@ test('a capture and a time lapse do not wait for the checks, which leave them al
 
   await app.goOn();
   expect(app.photos()).toEqual([shot, photo, old]);
-  expect(app.getState().gallery.albums).toMatchObject([{ state: 'running', shotCount: 1 }]);
+  expect(app.getState().library.albums).toMatchObject([{ state: 'running', shotCount: 1 }]);
   expect((await launch(before)).photos()).toEqual([shot, photo, old]);
 });
 

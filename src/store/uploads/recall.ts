@@ -16,7 +16,7 @@ export const recallUploads =
       const accounts = await accountTable.read(records, keys);
       const stored = await jobTable.read(records, keys);
       const photoIds = new Set(
-        stored.length > 0 ? getState().gallery.photos.map(({ id }) => id) : [],
+        stored.length > 0 ? getState().library.photos.map(({ id }) => id) : [],
       );
       const jobs = stored.filter(job => photoIds.has(job.photoId)).sort(inSendingOrder);
       dispatch(uploadsRecalled({ accounts, jobs }));

@@ -42,7 +42,7 @@ const byId = items => Object.fromEntries(items.map(item => [item.id, item]));
 
 async function expectWhole({ device, folder, all }) {
   const app = await launch({ device });
-  const { cameraList, gallery, orientations, settings, uploads } = app.getState();
+  const { cameraList, library, orientations, settings, uploads } = app.getState();
 
   const cameras = Object.values(cameraList.known);
   const newId = id => {
@@ -61,14 +61,14 @@ async function expectWhole({ device, folder, all }) {
   const turns = Object.entries(all('orientations')[0] ?? {});
   expect(orientations).toEqual(Object.fromEntries(turns.map(([id, turn]) => [newId(id), turn])));
 
-  expect(byId(gallery.photos)).toEqual(
+  expect(byId(library.photos)).toEqual(
     byId(all('photo/').map(photo => ({ ...photo, sourceCameraId: newId(photo.sourceCameraId) }))),
   );
-  for (const path of gallery.photos.flatMap(photo => [photo.fileUri, photo.thumbUri])) {
+  for (const path of library.photos.flatMap(photo => [photo.fileUri, photo.thumbUri])) {
     expect(readFileSync(`${folder}/${path}`).equals(await device.files.read(path))).toBe(true);
   }
   const killed = { state: 'interrupted', interruption: 'app-closed', shotCount: 2 };
-  expect(byId(gallery.albums)).toEqual(
+  expect(byId(library.albums)).toEqual(
     byId(all('album/').map(album => ({ ...album, ...(album.state === 'running' && killed) }))),
   );
 
@@ -176,11 +176,11 @@ test('a library whose version cannot be read is not tidied, and opens on Retry',
   await device.files.write('tmp/unknown', Uint8Array.of(1));
   const locked = jest.spyOn(device.records, 'getItem').mockRejectedValue(new Error('Locked'));
   const app = await launch({ device });
-  expect(app.getState().gallery).toMatchObject({ status: 'failed', openError: 'Locked' });
+  expect(app.getState().library).toMatchObject({ status: 'failed', openError: 'Locked' });
   expect(await device.files.list('tmp')).toEqual(['unknown']);
   locked.mockRestore();
   await app.dispatch(openLibrary());
-  expect(app.getState().gallery.status).toBe('open');
+  expect(app.getState().library.status).toBe('open');
 });
 
 test("nothing is written into a later release's library", async () => {
@@ -189,7 +189,7 @@ test("nothing is written into a later release's library", async () => {
   const later = { format: String(FORMAT_VERSION + 1) };
   await device.records.setMany(later);
   const app = await launch({ device });
-  expect(app.getState().gallery.openError).toContain('newer version');
+  expect(app.getState().library.openError).toContain('newer version');
 
   await app.connect((await wirelessCamera('/live?pwd=x')).target);
   await app.shows(1);
