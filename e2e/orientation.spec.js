@@ -15,12 +15,11 @@ const test = base.extend({
 });
 
 /** Blue at the point, with the red stroke across it. */
-const markedAt = (x, y) => picture =>
-  [
-    picture.count(BLUE, [x - 0.1, y - 0.1, x + 0.1, y + 0.1]) > 1000,
-    picture.count(RED, [x - 0.02, y - 0.02, x + 0.02, y + 0.02]) > 10,
-    picture.is(PAPER, 1 - x, 1 - y),
-  ];
+const markedAt = (x, y) => picture => [
+  picture.count(BLUE, [x - 0.1, y - 0.1, x + 0.1, y + 0.1]) > 1000,
+  picture.count(RED, [x - 0.02, y - 0.02, x + 0.02, y + 0.02]) > 10,
+  picture.is(PAPER, 1 - x, 1 - y),
+];
 
 const YES = [true, true, true];
 

@@ -20,7 +20,10 @@ export class SignIns {
   private readonly accessTokens = new Map<string, Grant>();
 
   /** `offlineParameter` is what this provider calls the request for a refresh token. */
-  constructor(private readonly name: string, private readonly offlineParameter: string) {}
+  constructor(
+    private readonly name: string,
+    private readonly offlineParameter: string,
+  ) {}
 
   /** Every token given out that still works. */
   get tokens(): string[] {

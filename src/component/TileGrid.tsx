@@ -13,8 +13,10 @@ interface CaptionProps {
   after?: IconName;
 }
 
-interface TileProps
-  extends Pick<PressableProps, 'role' | 'aria-checked' | 'onPress' | 'onLongPress'> {
+interface TileProps extends Pick<
+  PressableProps,
+  'role' | 'aria-checked' | 'onPress' | 'onLongPress'
+> {
   name: string;
   width: number;
   captions: CaptionProps[];

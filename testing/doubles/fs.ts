@@ -32,7 +32,7 @@ export const readFile: typeof Library.readFile = (file, encoding) =>
   disk.readFile(file, encoding === 'base64' ? 'base64' : 'utf8');
 
 export const stat: typeof Library.stat = async file =>
-  ({ size: (await disk.stat(file)).size } as Library.StatResultT);
+  ({ size: (await disk.stat(file)).size }) as Library.StatResultT;
 
 export const writeFile: typeof Library.writeFile = (file, content, encoding) =>
   disk.writeFile(file, content, encoding === 'base64' ? 'base64' : 'utf8');

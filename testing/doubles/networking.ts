@@ -49,7 +49,7 @@ export class TabletXhr {
     if (data !== null && !this.headers['content-type']) {
       throw new Error('Payload is set but no content-type header specified');
     }
-    const body = typeof data === 'object' && data ? readFileSync(new URL(data.uri)) : data ?? '';
+    const body = typeof data === 'object' && data ? readFileSync(new URL(data.uri)) : (data ?? '');
     this.call = request(this.url, { method: this.method, headers: this.headers, agent: false });
     this.call.on('error', fail);
     this.call.on('response', response =>

@@ -64,7 +64,7 @@ export const authorize: typeof AppAuth.authorize = async config => {
 export const statusCodes = { SIGN_IN_CANCELLED: '12501', SIGN_IN_REQUIRED: '4' };
 
 const signedIn = (scopes: string[]) =>
-  ({ type: 'success', data: { scopes } as Google.User } as const);
+  ({ type: 'success', data: { scopes } as Google.User }) as const;
 
 function googleServer() {
   if (signInSheet.cloud!.offline) {

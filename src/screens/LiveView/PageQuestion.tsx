@@ -21,8 +21,8 @@ export function PageQuestion({ before, unsaved, shooting, onConfirm, onCancel }:
         stops
           ? 'Leave and stop the time lapse?'
           : unsaved
-          ? `${label} without capturing?`
-          : 'Leave this camera?'
+            ? `${label} without capturing?`
+            : 'Leave this camera?'
       }
       message={message.filter(Boolean).join(' ')}
       confirm={{ label, tone: 'danger', onPress: onConfirm }}

@@ -35,7 +35,7 @@ export const JobRow = memo(function OneJob({ job, onRetry }: Props) {
     <View role="listitem" style={styles.row}>
       <ProgressRing
         name={job.title}
-        progress={job.state === 'queued' ? progress ?? 0 : 1}
+        progress={job.state === 'queued' ? (progress ?? 0) : 1}
         icon={icon}
         color={color}
       />

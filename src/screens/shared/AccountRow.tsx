@@ -52,7 +52,7 @@ export function AccountRow({ provider, choice, children }: Props) {
         <Label kind="label">{name}</Label>
         <Label color="quietText" numberOfLines={2}>
           {isSetUp
-            ? account?.displayLabel ?? 'Not connected'
+            ? (account?.displayLabel ?? 'Not connected')
             : 'Not set up in this build of DocCam'}
         </Label>
       </View>

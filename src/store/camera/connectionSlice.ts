@@ -7,12 +7,7 @@ import type { StreamFailure } from './model/failure';
 export type ConnectTarget = CameraSource | ({ kind: 'address' } & CameraAddress);
 
 export type ConnectFailure =
-  | StreamFailure
-  | CameraPause
-  | 'undecodable'
-  | 'wired-failed'
-  | 'camera-denied'
-  | 'network-denied';
+  StreamFailure | CameraPause | 'undecodable' | 'wired-failed' | 'camera-denied' | 'network-denied';
 
 export interface CameraProblem {
   cause: ConnectFailure | 'lost';

@@ -25,7 +25,10 @@ class Entry<T extends SkiaObject> {
   private users = 1;
   private making?: Promise<T | null>;
 
-  constructor(private readonly offer: Offer<T>, readonly number: number) {}
+  constructor(
+    private readonly offer: Offer<T>,
+    readonly number: number,
+  ) {}
 
   async hold(): Promise<Held<T> | null> {
     this.users++;

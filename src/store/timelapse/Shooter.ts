@@ -18,7 +18,10 @@ export class Shooter {
   private lastFrame = -1;
   private failed = false;
 
-  constructor(private readonly task: Task, private album: Album) {
+  constructor(
+    private readonly task: Task,
+    private album: Album,
+  ) {
     this.inOrder(() => this.record()).catch(error => this.fail(error));
     this.change({});
   }

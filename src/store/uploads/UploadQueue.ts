@@ -68,7 +68,7 @@ export class UploadQueue {
     const { dispatch, getState, extra } = task;
     const unreachable: Provider[] = [];
     const uploaders = new Map<string, Uploader>();
-    for (let job; (job = nextJob(getState(), unreachable)); ) {
+    for (let job; (job = nextJob(getState(), unreachable));) {
       const { provider, owner } = job;
       const account = () => getState().uploads.accounts[provider]!;
       const key = `${provider}/${owner}`;

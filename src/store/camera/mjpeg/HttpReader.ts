@@ -92,7 +92,7 @@ export class HttpReader {
   private takeStatus(line: string): void {
     const status = /^http\/\d\.\d +(\d{3})/.exec(line)?.[1] ?? '';
     if (status !== '200') {
-      throw new StreamError(line.startsWith('rtsp/') ? 'rtsp' : REFUSALS[status] ?? 'no-stream');
+      throw new StreamError(line.startsWith('rtsp/') ? 'rtsp' : (REFUSALS[status] ?? 'no-stream'));
     }
     this.expecting = 'header';
   }

@@ -25,7 +25,10 @@ export class BacklogGate<Frame> {
   private stopTimer = () => {};
 
   /** A frame that is passed over is never given to `show`. */
-  constructor(private readonly clock: Clock, private readonly show: (frame: Frame) => void) {}
+  constructor(
+    private readonly clock: Clock,
+    private readonly show: (frame: Frame) => void,
+  ) {}
 
   pass(frame: Frame, nextHasBegun: boolean): void {
     const now = this.clock.elapsed();

@@ -10,16 +10,10 @@ export type Plan = { intervalSec: number } & (
 );
 
 export type Interruption =
-  | 'camera-lost'
-  | 'unplugged'
-  | 'background'
-  | 'storage-full'
-  | 'not-saved'
-  | 'app-closed';
+  'camera-lost' | 'unplugged' | 'background' | 'storage-full' | 'not-saved' | 'app-closed';
 
 export type Ending =
-  | { state: 'stopped' | 'completed' }
-  | { state: 'interrupted'; interruption: Interruption };
+  { state: 'stopped' | 'completed' } | { state: 'interrupted'; interruption: Interruption };
 
 export type Album = Plan & {
   id: string;

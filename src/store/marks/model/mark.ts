@@ -54,9 +54,7 @@ export type Mark = LineMark | TextMark;
 
 /** What one gesture does. */
 export type MarkEdit =
-  | { kind: 'put'; mark: Mark }
-  | { kind: 'erase'; ids: string[] }
-  | { kind: 'type'; mark: TextMark };
+  { kind: 'put'; mark: Mark } | { kind: 'erase'; ids: string[] } | { kind: 'type'; mark: TextMark };
 
 /** Adds the mark, or replaces the one with its id. Text with nothing in it is no mark. */
 export function putMark(marks: Mark[], mark: Mark): Mark[] {

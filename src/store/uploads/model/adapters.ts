@@ -13,7 +13,11 @@ export type Trouble = 'offline' | 'blocked' | 'temporary' | 'busy' | 'signed-out
 
 /** Never carries the request that caused it, which holds a token. */
 export class CloudError extends Error {
-  constructor(readonly trouble: Trouble, message: string, readonly retryAfterMs?: number) {
+  constructor(
+    readonly trouble: Trouble,
+    message: string,
+    readonly retryAfterMs?: number,
+  ) {
     super(message);
   }
 }
