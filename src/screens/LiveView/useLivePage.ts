@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { cameraLeft, freezeToggled } from '../../store/camera/connectionSlice';
-import { pictureTurned, selectOrientation } from '../../store/camera/orientationSlice';
+import { pictureTurned } from '../../store/camera/orientationSlice';
 import { capture, isPageUnsaved } from '../../store/capture/capture';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import type { Turn } from '../../store/lib/orientation';
 import type { Photo } from '../../store/library/model/photo';
 import { boardDiscarded } from '../../store/marks/marksSlice';
-import { turnLiveMarks } from '../../store/marks/turnLiveMarks';
 
 export interface Question {
   before: 'leaving' | 'unfreezing';
@@ -22,7 +21,6 @@ export function useLivePage() {
   const status = useAppSelector(state => state.connection.status);
   const frozen = useAppSelector(state => state.connection.frozen);
   const cameraId = useAppSelector(state => state.connection.camera?.id ?? '');
-  const orientation = useAppSelector(selectOrientation);
   const shooting = useAppSelector(state => state.timeLapse.running);
   const [lastPhoto, setLastPhoto] = useState<Photo>();
   const [question, setQuestion] = useState<Question | null>(null);
@@ -72,10 +70,7 @@ export function useLivePage() {
       }
     },
 
-    turn(turn: Turn) {
-      dispatch(turnLiveMarks(turn, orientation));
-      dispatch(pictureTurned({ cameraId, turn }));
-    },
+    turn: (turn: Turn) => dispatch(pictureTurned({ cameraId, turn })),
 
     async capture() {
       const photo = await dispatch(capture());

@@ -8,8 +8,8 @@ import { AS_SENT, orientedSize, turned, turnPoint } from '../lib/orientation';
 import { edited, selectMarks, undone } from '../marks/marksSlice';
 import { INK_COLORS } from '../marks/model/mark';
 import { textBox } from '../marks/model/textLayout';
-import { turnMark } from '../marks/model/turnMark';
-import { turnLiveMarks } from '../marks/turnLiveMarks';
+import { kindOf } from '../marks/model/kinds';
+import { turning } from '../lib/orientation';
 import { cameraLeft } from './connectionSlice';
 import { pictureTurned, selectOrientation } from './orientationSlice';
 
@@ -41,7 +41,6 @@ async function live() {
     put: mark => app.dispatch(edited({ board: 'live', edit: { kind: 'put', mark } })),
     captured: async () => app.read((await app.dispatch(capture())).fileUri),
     turn(turn) {
-      app.dispatch(turnLiveMarks(turn, selectOrientation(app.getState())));
       app.dispatch(pictureTurned({ cameraId: app.connection().camera.id, turn }));
     },
   });
@@ -96,7 +95,8 @@ test('text comes back to its place whenever the picture does, even from an edge'
     fc.property(turns, unit, unit, (some, x, y) => {
       let [mark, orientation] = [{ ...word, at: { x, y } }, AS_SENT];
       const turn = how => {
-        mark = turnMark(mark, how, orientedSize({ width: 1920, height: 1080 }, orientation), fonts);
+        const before = orientedSize({ width: 1920, height: 1080 }, orientation);
+        mark = kindOf(mark).transform(mark, turning(before, how), fonts);
         orientation = turned(orientation, how);
       };
       some.forEach(turn);

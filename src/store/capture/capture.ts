@@ -1,4 +1,5 @@
 import type { SkImage } from '@shopify/react-native-skia';
+import { selectConnection } from '../camera/connectionSlice';
 import { selectOrientation } from '../camera/orientationSlice';
 import { allEnded } from '../lib/async';
 import { newId } from '../lib/ids';
@@ -9,8 +10,15 @@ import { isStorageFull, storageFreed, StorageFullError } from '../library/freeSp
 import { photoStored } from '../library/librarySlice';
 import { labelPhoto, type Photo, type PhotoLabel } from '../library/model/photo';
 import { copyTitle } from '../library/model/titles';
-import { boardSaved, selectMarks, selectMarksUnsaved, type BoardName } from '../marks/marksSlice';
+import {
+  boardSaved,
+  selectBoard,
+  selectMarks,
+  selectMarksUnsaved,
+  type BoardName,
+} from '../marks/marksSlice';
 import { problemArose, problemEnded } from '../notices/noticesSlice';
+import { selectSettings } from '../settings/settingsSlice';
 import type { AppThunk } from '../types';
 import { flatten, type Finish } from './model/flatten';
 import { NO_PICTURE, saveProblem } from './saveProblems';
@@ -23,7 +31,7 @@ export const storePicture =
     label: PhotoLabel,
   ): AppThunk<Promise<Photo>> =>
   async (dispatch, getState, services) => {
-    const quality = getState().settings.jpegQuality;
+    const quality = selectSettings(getState()).jpegQuality;
     const [full, flat] = await allEnded([
       isStorageFull(services.files),
       flatten(picture, { ...finish, quality }, services),
@@ -84,7 +92,7 @@ export const saveCopy = (picture: Held<SkImage>, { id, title, sourceCameraId }: 
 export const capture =
   (): AppThunk<Promise<Photo | null>> =>
   async (dispatch, getState, { frames }) => {
-    const { camera, frozen, status } = getState().connection;
+    const { camera, frozen, status } = selectConnection(getState());
     const picture = frozen || status === 'connected' ? frames.hold() : null;
     if (!picture) {
       dispatch(problemArose(NO_PICTURE));
@@ -98,9 +106,9 @@ export const isPageUnsaved =
   (): AppThunk<Promise<boolean>> =>
   async (_dispatch, getState, { frames, saves }) => {
     await saves.idle();
-    const { connection, marks } = getState();
+    const { saved } = selectBoard(getState(), 'live');
     return (
       selectMarksUnsaved(getState(), 'live') ||
-      (connection.frozen && marks.live.saved.picture !== frames.shownNumber)
+      (selectConnection(getState()).frozen && saved.picture !== frames.shownNumber)
     );
   };

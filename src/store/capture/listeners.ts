@@ -1,7 +1,11 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { cameraLeft, connected, freezeToggled, retriesRanOut } from '../camera/connectionSlice';
+import { pictureTurned, selectOrientation } from '../camera/orientationSlice';
+import { sizeOf } from '../lib/images';
+import { orientedSize, turning } from '../lib/orientation';
 import { photosDeleted } from '../library/librarySlice';
-import { boardSaved, cameraShown } from '../marks/marksSlice';
+import { boardSaved, cameraShown, selectBoard } from '../marks/marksSlice';
+import { moveMarks } from '../marks/moveMarks';
 import { problemEnded } from '../notices/noticesSlice';
 import type { StartListening } from '../types';
 import { NO_PICTURE } from './saveProblems';
@@ -15,9 +19,21 @@ export function listenToCapture(startListening: StartListening): void {
   });
 
   startListening({
+    actionCreator: pictureTurned,
+    effect({ payload: { turn } }, { dispatch, getOriginalState, extra: { frames } }) {
+      const frame = frames.hold();
+      if (frame) {
+        const before = orientedSize(sizeOf(frame.value), selectOrientation(getOriginalState()));
+        frame.release();
+        dispatch(moveMarks('live', turning(before, turn)));
+      }
+    },
+  });
+
+  startListening({
     actionCreator: photosDeleted,
     effect({ payload }, { dispatch, getState }) {
-      const { photoId } = getState().marks.live.saved;
+      const { photoId } = selectBoard(getState(), 'live').saved;
       if (photoId && payload.includes(photoId)) {
         dispatch(boardSaved({ board: 'live', saved: { marks: [] } }));
       }

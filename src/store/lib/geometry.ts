@@ -14,6 +14,14 @@ export interface Rect extends Point, Size {}
 
 export type Segment = readonly [Point, Point];
 
+/** How a picture has been turned or reshaped. */
+export interface PictureChange {
+  before: Size;
+  after: Size;
+  /** Where a point, 0–1 on the picture, has gone. */
+  move(point: Point): Point;
+}
+
 export const distance = (a: Point, b: Point) => Math.hypot(a.x - b.x, a.y - b.y);
 
 export const midpoint = (a: Point, b: Point): Point => ({ x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 });
@@ -54,3 +62,32 @@ export function gapBetween(first: Segment, second: Segment): number {
     distanceToSegment(second[1], first),
   );
 }
+
+export const border = ({ x, y, width, height }: Rect): Point[] => [
+  { x, y },
+  { x: x + width, y },
+  { x: x + width, y: y + height },
+  { x, y: y + height },
+  { x, y },
+];
+
+export function boundsOf(points: Point[]): Rect {
+  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const { x, y } of points) {
+    left = Math.min(left, x);
+    top = Math.min(top, y);
+    right = Math.max(right, x);
+    bottom = Math.max(bottom, y);
+  }
+  return { x: left, y: top, width: right - left, height: bottom - top };
+}
+
+export const isNear = (a: Rect, b: Rect, reach: number) =>
+  a.x - reach <= b.x + b.width &&
+  b.x - reach <= a.x + a.width &&
+  a.y - reach <= b.y + b.height &&
+  b.y - reach <= a.y + a.height;
+
+/** Whether a sweep comes within `reach` of the line through `run`. */
+export const passes = (sweep: Segment, run: Point[], reach: number) =>
+  run.some((point, i) => gapBetween(sweep, [point, run[i + 1] ?? point]) <= reach);

@@ -1,11 +1,15 @@
-import type { Point, Size } from './geometry';
+import * as v from 'valibot';
+import type { PictureChange, Point, Size } from './geometry';
+import { wholeNumberIn } from './numbers';
 
 /** How a camera's picture is put right: mirrored left to right, then turned clockwise. */
-export interface Orientation {
-  mirrored: boolean;
-  /** Quarter turns, 0–3. */
-  turns: number;
-}
+export const OrientationSchema = v.object({
+  mirrored: v.boolean(),
+  /** Quarter turns. */
+  turns: wholeNumberIn({ min: 0, max: 3 }),
+});
+
+export type Orientation = v.InferOutput<typeof OrientationSchema>;
 
 /** Each acts on the picture as it is shown. */
 export type Turn = 'rotate' | 'mirror';
@@ -20,6 +24,12 @@ export const turned = ({ mirrored, turns }: Orientation, turn: Turn): Orientatio
 /** Where a point, 0–1 on the picture, goes. */
 export const turnPoint = ({ x, y }: Point, turn: Turn): Point =>
   turn === 'rotate' ? { x: 1 - y, y: x } : { x: 1 - x, y };
+
+export const turning = (before: Size, turn: Turn): PictureChange => ({
+  before,
+  after: orientedSize(before, turned(AS_SENT, turn)),
+  move: point => turnPoint(point, turn),
+});
 
 const rotated = (point: Point, turns: number): Point =>
   turns === 0 ? point : rotated(turnPoint(point, 'rotate'), turns - 1);
@@ -47,9 +57,4 @@ export function orientingMatrix(frame: Size, orientation: Orientation): number[]
     [right.y - origin.y, down.y - origin.y, origin.y * height],
     [0, 0, 1],
   ].flat();
-}
-
-export function isOrientation(value: unknown): value is Orientation {
-  const { mirrored, turns } = Object(value);
-  return typeof mirrored === 'boolean' && [0, 1, 2, 3].includes(turns);
 }

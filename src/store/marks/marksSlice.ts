@@ -27,6 +27,8 @@ export interface MarksState extends Record<BoardName, Board> {
   ink: Ink;
   /** The camera whose page the live marks are on. */
   cameraId: string | null;
+  /** The photo that the copy's marks are on. */
+  photoId: string | null;
 }
 
 const emptyBoard: Board = {
@@ -38,6 +40,7 @@ const emptyBoard: Board = {
 const initialState: MarksState = {
   ink: { tool: 'pen', color: INK_COLORS.Red, width: 4 },
   cameraId: null,
+  photoId: null,
   live: emptyBoard,
   copy: emptyBoard,
 };
@@ -87,9 +90,9 @@ export const marksSlice = createSlice({
   initialState,
   reducers: {
     inkChosen(state, { payload }: PayloadAction<Partial<Ink>>): MarksState {
-      const { ink, cameraId, live, copy } = original(state)!;
+      const { ink, live, copy, ...pictures } = original(state)!;
       return {
-        cameraId,
+        ...pictures,
         ink: { ...ink, ...payload },
         live: applyInk(live, payload),
         copy: applyInk(copy, payload),
@@ -102,6 +105,13 @@ export const marksSlice = createSlice({
         state.live = emptyBoard;
       }
     },
+    /** The same goes for a photo's marks, which outlast a screen that fails. */
+    photoShown(state, { payload: photoId }: PayloadAction<string>) {
+      if (photoId !== state.photoId) {
+        state.photoId = photoId;
+        state.copy = emptyBoard;
+      }
+    },
     edited: onBoard<{ edit: MarkEdit }>((board, { edit }) => applyEdit(board, edit)),
     textTyped: onBoard<{ text: string }>((board, { text }) => ({
       typing: board.typing && { ...board.typing, text },
@@ -110,7 +120,7 @@ export const marksSlice = createSlice({
     undone: onBoard(board => atRest(undo(settle(board)))),
     redone: onBoard(board => atRest(redo(settle(board)))),
     cleared: onBoard(board => atRest(record(settle(board), []))),
-    marksTurned: onBoard<Pick<Board, 'history' | 'saved'>>((_board, { history, saved }) => ({
+    marksMoved: onBoard<Pick<Board, 'history' | 'saved'>>((_board, { history, saved }) => ({
       ...atRest(history),
       saved,
     })),
@@ -118,6 +128,7 @@ export const marksSlice = createSlice({
     boardDiscarded: onBoard(() => emptyBoard),
   },
   selectors: {
+    selectBoard: (state, board: BoardName) => state[board],
     selectHistory: selectSettled,
     selectMarks: (state, board: BoardName): Mark[] => selectSettled(state, board).present,
     selectMarksUnsaved(state, board: BoardName): boolean {
@@ -134,11 +145,12 @@ export const {
   cleared,
   edited,
   inkChosen,
-  marksTurned,
+  marksMoved,
+  photoShown,
   redone,
   textTyped,
   typingEnded,
   undone,
 } = marksSlice.actions;
 
-export const { selectHistory, selectMarks, selectMarksUnsaved } = marksSlice.selectors;
+export const { selectBoard, selectHistory, selectMarks, selectMarksUnsaved } = marksSlice.selectors;

@@ -5,9 +5,9 @@ import { disposingAfter, render, sizeOf } from '../../lib/images';
 import { orientedSize, orientingMatrix, type Orientation } from '../../lib/orientation';
 import type { FlatPicture } from '../../library/model/photo';
 import { encodeThumbnail } from '../../library/model/thumbnail';
+import { paintMarks } from '../../marks/model/kinds';
 import type { Mark } from '../../marks/model/mark';
-import { paintMarks } from '../../marks/model/paint';
-import type { Device } from '../../types';
+import type { MarkFonts } from '../../marks/model/textLayout';
 
 /** How a picture is to be saved. */
 export interface Finish {
@@ -29,7 +29,7 @@ async function encodeBoth(image: SkImage, quality: number, codec: Codec): Promis
 export async function flatten(
   picture: SkImage,
   { marks, orientation, quality }: Finish,
-  { codec, fonts }: Pick<Device, 'codec' | 'fonts'>,
+  { codec, fonts }: { codec: Codec; fonts: MarkFonts },
 ): Promise<FlatPicture> {
   // Drawn even when unchanged: on iOS, Skia's encoder labels any camera's own colour space Display P3.
   const size = orientedSize(sizeOf(picture), orientation);
@@ -38,7 +38,7 @@ export async function flatten(
     canvas.concat(orientingMatrix(sizeOf(picture), orientation));
     canvas.drawImage(picture, 0, 0);
     canvas.restore();
-    paintMarks(canvas, marks, size, fonts);
+    paintMarks(canvas, marks, { size, fonts });
   });
   return disposingAfter(marked, () => encodeBoth(marked, quality, codec));
 }

@@ -2,8 +2,8 @@ import { Skia, type SkCanvas, type SkPicture } from '@shopify/react-native-skia'
 import type { Size } from '../../lib/geometry';
 import { disposing } from '../../lib/images';
 import { Slot } from '../../lib/Slot';
+import { paintMarks } from './kinds';
 import { eraseMarks, sameMarks, type Mark, type MarkEdit } from './mark';
-import { paintMarks } from './paint';
 import type { MarkFonts } from './textLayout';
 
 function recordPicture(draw: (canvas: SkCanvas) => void): SkPicture {
@@ -26,7 +26,7 @@ class Layer {
     if (this.last?.size !== size || !sameMarks(this.last.marks, marks)) {
       this.last = { marks, size };
       this.slot.offer({
-        make: () => recordPicture(canvas => paintMarks(canvas, marks, size, this.fonts)),
+        make: () => recordPicture(canvas => paintMarks(canvas, marks, { size, fonts: this.fonts })),
       });
     }
   }

@@ -1,6 +1,6 @@
 import type { Point } from '../../lib/geometry';
 
-export type Tool = 'pen' | 'arrow' | 'text' | 'eraser';
+export type Tool = Mark['tool'] | 'eraser';
 
 /** Ink is part of the saved picture, so it does not follow the app's theme. */
 export const INK_COLORS = {
@@ -26,7 +26,7 @@ export interface Ink {
   width: InkWidth;
 }
 
-interface MarkBase {
+export interface MarkBase {
   id: string;
   color: string;
   /** The line width or font size, as a fraction of the picture's width. */
@@ -35,9 +35,14 @@ interface MarkBase {
 
 // Points are 0–1 on the picture, so a mark stays put at any zoom, orientation or resolution.
 
-export interface LineMark extends MarkBase {
-  tool: 'pen' | 'arrow';
-  /** An arrow has two: its tail and its tip. */
+export interface PenMark extends MarkBase {
+  tool: 'pen';
+  points: Point[];
+}
+
+export interface ArrowMark extends MarkBase {
+  tool: 'arrow';
+  /** Its tail and its tip. */
   points: Point[];
 }
 
@@ -50,7 +55,8 @@ export interface TextMark extends MarkBase {
   width: InkWidth;
 }
 
-export type Mark = LineMark | TextMark;
+/** Each kind has a file in `kinds/`. */
+export type Mark = PenMark | ArrowMark | TextMark;
 
 /** What one gesture does. */
 export type MarkEdit =

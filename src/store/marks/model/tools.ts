@@ -1,9 +1,10 @@
-import { nanoid } from '@reduxjs/toolkit';
-import { contains, distance, type Point, type Size } from '../../lib/geometry';
+import { contains, distance, type Point } from '../../lib/geometry';
+import { randomId } from '../../lib/ids';
 import { clamp } from '../../lib/numbers';
-import { hitTest } from './hitTest';
-import { TEXT_SIZES, type Ink, type Mark, type MarkEdit, type TextMark } from './mark';
-import { textBox, type MarkFonts } from './textLayout';
+import { kindOf } from './kinds';
+import type { Ground } from './kinds/MarkKind';
+import { TEXT_SIZES, type Ink, type Mark, type MarkEdit, type TextMark, type Tool } from './mark';
+import { textBox } from './textLayout';
 
 /** A finger that stays within this many points has tapped. */
 export const TAP_SLOP = 8;
@@ -11,10 +12,8 @@ const FINGER_REACH = 12;
 const MIN_PEN_STEP = 1;
 
 /** The picture under the finger. `size` is its size on the screen, so reach follows the zoom. */
-export interface Sheet {
-  size: Size;
+export interface Sheet extends Ground {
   marks: Mark[];
-  fonts: MarkFonts;
 }
 
 /**
@@ -31,7 +30,7 @@ const onPicture = ({ size }: Sheet, point: Point): Point => ({
 });
 
 const newMark = (ink: Ink, sheet: Sheet, points: number) => ({
-  id: nanoid(),
+  id: randomId(),
   color: ink.color,
   size: points / sheet.size.width,
 });
@@ -58,8 +57,10 @@ function arrow(ink: Ink, sheet: Sheet, start: Point): ToolStroke {
   };
 }
 
-function eraser(_ink: Ink, { marks, size, fonts }: Sheet, start: Point): ToolStroke {
-  const left = new Map(marks.map(mark => [mark.id, hitTest(mark, size, fonts, FINGER_REACH)]));
+function eraser(_ink: Ink, sheet: Sheet, start: Point): ToolStroke {
+  const left = new Map(
+    sheet.marks.map(mark => [mark.id, kindOf(mark).hitTest(mark, sheet, FINGER_REACH)]),
+  );
   let ids: string[] = [];
   let last = start;
   return point => {
@@ -103,7 +104,12 @@ function text(ink: Ink, sheet: Sheet, start: Point): ToolStroke {
   };
 }
 
-const TOOLS = { pen, arrow, text, eraser };
+const TOOLS: Record<Tool, (ink: Ink, sheet: Sheet, start: Point) => ToolStroke> = {
+  pen,
+  arrow,
+  text,
+  eraser,
+};
 
 export const startStroke = (ink: Ink, sheet: Sheet, start: Point): ToolStroke =>
   TOOLS[ink.tool](ink, sheet, start);
