@@ -37,6 +37,9 @@ export const stat: typeof Library.stat = async file =>
 export const writeFile: typeof Library.writeFile = (file, content, encoding) =>
   disk.writeFile(file, content, encoding === 'base64' ? 'base64' : 'utf8');
 
+export const appendFile: typeof Library.appendFile = (file, content, encoding) =>
+  disk.appendFile(file, content, encoding === 'base64' ? 'base64' : 'utf8');
+
 export const copyFile: typeof Library.copyFile = (from, to) =>
   disk.copyFile(from, to, constants.COPYFILE_EXCL);
 

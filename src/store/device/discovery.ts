@@ -25,7 +25,7 @@ export const discovery: Discovery = {
       zeroconf.on('error', error => signal.aborted || onError(error));
       try {
         for (let turn = 0; !signal.aborted; turn++) {
-          const type = SERVICE_TYPES[turn % SERVICE_TYPES.length];
+          const type = SERVICE_TYPES[turn % SERVICE_TYPES.length]!;
           zeroconf.scan(type, 'tcp', 'local.', ANDROID_IMPLEMENTATION);
           await sleep(clock, SCAN_MS, signal);
           zeroconf.stop(ANDROID_IMPLEMENTATION);

@@ -1,37 +1,12 @@
 import type { Files } from '../library/model/adapters';
+import { blobAt, fileAt, folderNamed, locate } from './privateFiles.web';
 
-/** In every current browser, but not yet in TypeScript's DOM types. */
-type MovableFile = FileSystemFileHandle & {
-  move(folder: FileSystemDirectoryHandle, name: string): Promise<void>;
-};
-
-const folders = new Map<string, FileSystemDirectoryHandle>();
-
-async function folderNamed(name: string): Promise<FileSystemDirectoryHandle> {
-  const folder =
-    folders.get(name) ??
-    (await (await navigator.storage.getDirectory()).getDirectoryHandle(name, { create: true }));
-  folders.set(name, folder);
-  return folder;
-}
-
-async function locate(path: string) {
-  const [folder = '', name = ''] = path.split('/');
-  return { folder: await folderNamed(folder), name };
-}
-
-async function fileAt(path: string, options?: FileSystemGetFileOptions) {
-  const { folder, name } = await locate(path);
-  return (await folder.getFileHandle(name, options)) as MovableFile;
-}
-
-/** Kept in the origin's private file system. */
 export const files: Files = {
   list: async folder => Array.fromAsync((await folderNamed(folder)).keys()),
 
-  read: async path => new Uint8Array(await (await (await fileAt(path)).getFile()).arrayBuffer()),
+  read: async path => new Uint8Array(await (await blobAt(path)).arrayBuffer()),
 
-  size: async path => (await (await fileAt(path)).getFile()).size,
+  size: async path => (await blobAt(path)).size,
 
   async write(path, bytes) {
     const stream = await (await fileAt(path, { create: true })).createWritable();
@@ -59,7 +34,7 @@ export const files: Files = {
   },
 
   async openUri(path) {
-    const uri = URL.createObjectURL(await (await fileAt(path)).getFile());
+    const uri = URL.createObjectURL(await blobAt(path));
     return { uri, release: () => URL.revokeObjectURL(uri) };
   },
 };

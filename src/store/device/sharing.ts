@@ -19,7 +19,8 @@ export const sharing: Sharing = {
         return fileUrl(`${folder}/${name}`);
       }),
     );
-    await underOwnSheet(() => Share.open({ urls, type: 'image/jpeg', failOnCancel: false }));
+    const type = files.map(file => file.type).reduce((a, b) => (a === b ? a : '*/*'));
+    await underOwnSheet(() => Share.open({ urls, type, failOnCancel: false }));
   },
 
   sweep: () => removeIfPresent(SHARED),

@@ -1,6 +1,6 @@
 import type { Sharing } from '../export/model/adapters';
 import { clock } from './clock';
-import { files } from './files';
+import { blobAt } from './privateFiles.web';
 
 /** Chromium drops downloads that start more than ten a second. */
 const DOWNLOAD_SPACING_MS = 120;
@@ -16,19 +16,16 @@ async function download(file: File): Promise<void> {
 
 export const sharing: Sharing = {
   async share(shared) {
-    const jpegs = await Promise.all(
-      shared.map(async ({ path, name }) => {
-        const bytes = (await files.read(path)) as Uint8Array<ArrayBuffer>;
-        return new File([bytes], name, { type: 'image/jpeg' });
-      }),
+    const files = await Promise.all(
+      shared.map(async ({ path, name, type }) => new File([await blobAt(path)], name, { type })),
     );
-    if (!navigator.canShare?.({ files: jpegs })) {
-      for (const jpeg of jpegs) {
-        await download(jpeg);
+    if (!navigator.canShare?.({ files })) {
+      for (const file of files) {
+        await download(file);
       }
       return;
     }
-    await navigator.share({ files: jpegs }).catch((error: DOMException) => {
+    await navigator.share({ files }).catch((error: DOMException) => {
       if (error.name !== 'AbortError') {
         throw error;
       }

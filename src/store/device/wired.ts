@@ -8,6 +8,7 @@ import {
 import type { WiredCameras } from '../camera/model/adapters';
 import type { CameraPause } from '../camera/model/cameras';
 import { childOf, onAbort, sleep } from '../lib/async';
+import { logError } from '../lib/log';
 import { clock } from './clock';
 import { forwardFrames } from './wiredFrames';
 
@@ -72,7 +73,7 @@ export const wired: WiredCameras = {
     onAbort(playing.signal, () => {
       listeners.forEach(listener => listener.remove());
       stopFrames();
-      Promise.all([session.stop(), session.configure([])]).catch(console.warn);
+      Promise.all([session.stop(), session.configure([])]).catch(logError);
     });
     try {
       await session.configure([

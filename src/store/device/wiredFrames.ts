@@ -5,6 +5,7 @@ import {
   getCurrentThreadMarker,
 } from 'react-native-vision-camera-worklets';
 import { createSynchronizable, scheduleOnRN, scheduleOnRuntime } from 'react-native-worklets';
+import { logError } from '../lib/log';
 
 /** The system's threads come and go, and a 4K surface takes 33 MB. */
 const MAX_SURFACES = 4;
@@ -99,7 +100,7 @@ export function forwardFrames(output: CameraFrameOutput, onImage: (image: SkImag
           scheduleOnRN(receive, image);
         }
       } catch (error) {
-        console.warn(`A camera frame could not be read: ${error}`);
+        logError(`A camera frame could not be read: ${error}`);
       } finally {
         frame.dispose();
       }

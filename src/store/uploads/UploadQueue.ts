@@ -1,5 +1,6 @@
 import { sleep } from '../lib/async';
 import { messageOf } from '../lib/errors';
+import { logError } from '../lib/log';
 import type { RootState, Task } from '../types';
 import { expireAccount } from './accounts';
 import { changeJobs } from './jobs';
@@ -85,7 +86,7 @@ export class UploadQueue {
       } else if (latest && outcome) {
         await dispatch(
           outcome instanceof CloudError ? expireAccount(account()) : changeJobs([latest], outcome),
-        ).catch(console.warn);
+        ).catch(logError);
       }
     }
   }

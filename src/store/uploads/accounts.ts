@@ -1,3 +1,4 @@
+import { logError } from '../lib/log';
 import type { AppThunk } from '../types';
 import { changeJobs, retryJobs } from './jobs';
 import { RECONNECT, type CloudAccount, type Provider } from './model/account';
@@ -11,7 +12,7 @@ export const resumeHeldJobs = (): AppThunk<Promise<void>> => (dispatch, getState
     job => job.error === RECONNECT && !accounts[job.provider]?.expired,
   );
   // If that is not stored, the next launch does it again.
-  return dispatch(retryJobs(held)).catch(console.warn);
+  return dispatch(retryJobs(held)).catch(logError);
 };
 
 /** Resolves with false if the teacher cancelled, and rejects with what went wrong. */

@@ -1,4 +1,5 @@
 import { messageOf } from '../lib/errors';
+import { logError } from '../lib/log';
 import type { Photo } from '../library/model/photo';
 import { problemArose, problemEnded } from '../notices/noticesSlice';
 import type { AppThunk, RootState } from '../types';
@@ -81,7 +82,7 @@ export const uploadPhotos =
     );
     const used = { ...account, lastUpload: { folder, at: new Date(clock.now()).toISOString() } };
     dispatch(accountChanged(used));
-    accountTable.write(records, [used]).catch(console.warn);
+    accountTable.write(records, [used]).catch(logError);
     return Promise.all([
       dispatch(queue(jobs)),
       dispatch(changeJobs(replaced, { state: 'cancelled' })),

@@ -1,4 +1,5 @@
 import { isAnyOf } from '@reduxjs/toolkit';
+import { logError } from '../lib/log';
 import { libraryOpened, photosDeleted } from '../library/librarySlice';
 import type { StartListening } from '../types';
 import { removeJobs } from './jobs';
@@ -37,7 +38,7 @@ export function listenToUploads(startListening: StartListening): void {
       const gone = new Set(payload);
       const jobs = getState().uploads.jobs.filter(job => gone.has(job.photoId));
       // If their records stay, the next launch removes them.
-      return dispatch(removeJobs(jobs)).catch(console.warn);
+      return dispatch(removeJobs(jobs)).catch(logError);
     },
   });
 }

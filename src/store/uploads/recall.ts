@@ -1,4 +1,6 @@
 import { messageOf } from '../lib/errors';
+import { logError } from '../lib/log';
+import { selectPhotos } from '../library/librarySlice';
 import { problemArose } from '../notices/noticesSlice';
 import type { AppThunk } from '../types';
 import { resumeHeldJobs } from './accounts';
@@ -16,13 +18,13 @@ export const recallUploads =
       const accounts = await accountTable.read(records, keys);
       const stored = await jobTable.read(records, keys);
       const photoIds = new Set(
-        stored.length > 0 ? getState().library.photos.map(({ id }) => id) : [],
+        stored.length > 0 ? selectPhotos(getState()).map(({ id }) => id) : [],
       );
       const jobs = stored.filter(job => photoIds.has(job.photoId)).sort(inSendingOrder);
       dispatch(uploadsRecalled({ accounts, jobs }));
       await dispatch(resumeHeldJobs());
       const strays = stored.filter(job => !photoIds.has(job.photoId));
-      await jobTable.remove(records, strays).catch(console.warn);
+      await jobTable.remove(records, strays).catch(logError);
     } catch (error) {
       // No account can be used meanwhile: a new job would overwrite what the stored one knows.
       dispatch(recallFailed());

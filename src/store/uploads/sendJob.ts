@@ -1,7 +1,8 @@
 import { sleep } from '../lib/async';
 import { messageOf } from '../lib/errors';
-import { isWholeJpeg } from '../lib/JpegScanner';
-import { picturePath } from '../library/model/photo';
+import { selectPhoto } from '../library/librarySlice';
+import type { Files, OutgoingFile } from '../library/model/adapters';
+import { fileOf } from '../library/model/photo';
 import type { RootState, Task } from '../types';
 import { changeJobs } from './jobs';
 import { CloudError, type Upload, type Uploader } from './model/adapters';
@@ -19,29 +20,34 @@ const MAX_WAIT_MS = 15 * 60_000;
 export const queuedJob = (state: RootState, id: string) =>
   selectJobs(state).find(job => job.id === id && job.state === 'queued');
 
-async function uploadFor({ dispatch, getState, extra, signal }: Task, job: UploadJob) {
-  const jpeg = await extra.files.read(picturePath(job.photoId)).catch(error => {
+/** A power cut can leave a file shorter than it was written. */
+async function checkWhole(file: OutgoingFile, files: Files): Promise<void> {
+  const size = await files.size(file.path).catch(error => {
     throw new Error(`The photo could not be read. ${messageOf(error)}`);
   });
-  if (!isWholeJpeg(jpeg)) {
+  if (size !== file.size) {
     throw new Error("The photo's file is damaged.");
   }
+}
+
+async function uploadFor({ dispatch, getState, extra, signal }: Task, job: UploadJob) {
+  const file = { ...fileOf(selectPhoto(getState(), job.photoId)!), name: fileNameOf(job) };
+  await checkWhole(file, extra.files);
   const upload: Upload = {
     ...job,
-    name: fileNameOf(job),
-    jpeg,
+    file,
     signal,
     onProgress: progress => dispatch(progressed({ id: job.id, progress })),
     isAnothers: remoteId =>
       selectJobs(getState()).some(
         other => other.remoteId === remoteId && other.photoId !== job.photoId,
       ),
-    async keep(file) {
-      Object.assign(upload, file);
+    async keep(remote) {
+      Object.assign(upload, remote);
       // The provider has answered, so whatever held it up is over.
       dispatch(holdupChanged({ provider: job.provider }));
       const latest = queuedJob(getState(), job.id);
-      await dispatch(changeJobs(latest ? [latest] : [], file));
+      await dispatch(changeJobs(latest ? [latest] : [], remote));
     },
   };
   return upload;

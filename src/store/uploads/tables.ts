@@ -1,7 +1,7 @@
 import { Table } from '../lib/records';
-import { isCloudAccount } from './model/account';
-import { isUploadJob } from './model/job';
+import { AccountSchema } from './model/account';
+import { JobSchema } from './model/job';
 
-export const accountTable = new Table('account/', isCloudAccount);
+export const accountTable = new Table('account/', AccountSchema);
 
-export const jobTable = new Table('upload/', isUploadJob);
+export const jobTable = new Table('upload/', JobSchema);

@@ -1,6 +1,8 @@
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import * as v from 'valibot';
 import { childOf } from '../../lib/async';
 import type { Clock } from '../../lib/clock';
+import type { OutgoingFile } from '../../library/model/adapters';
 import { CloudError, signedOut } from '../../uploads/model/adapters';
 import { stageBody } from './body';
 
@@ -12,10 +14,19 @@ const PROBE_MS = 10_000;
 const TLS_FAILURE =
   /certif|trust anchor|chain validation|not verified|handshake failed|secure connection|TLS packet/i;
 
+interface FileBody {
+  file: OutgoingFile;
+  /** Text to send before the file and after it. Only for a file that fits in memory. */
+  wrapping?: { head: string; tail: string };
+}
+
+/** Makes what axios takes as its `data`, to be released when the request is over. */
+export type StageBody = (body: FileBody) => Promise<{ data: unknown; release(): Promise<void> }>;
+
 export interface Request extends Pick<AxiosRequestConfig, 'method' | 'url' | 'params' | 'data'> {
   headers?: Record<string, string>;
-  /** The body, in place of `data`. */
-  bytes?: Uint8Array;
+  /** In place of `data`. */
+  body?: FileBody;
   onProgress?(fraction: number): void;
 }
 
@@ -99,8 +110,8 @@ export class Api {
   }
 
   /** The body of a success. A web filter's page comes with a 200 too, so only its shape tells. */
-  bodyOf<Body>({ data }: AxiosResponse, isExpected: (data: unknown) => data is Body): Body {
-    if (!isExpected(data)) {
+  bodyOf<Body>({ data }: AxiosResponse, schema: v.GenericSchema<Body>): Body {
+    if (!v.is(schema, data)) {
       throw this.intercepted();
     }
     return data;
@@ -140,22 +151,22 @@ export class Api {
     patienceMs: number,
     signal: AbortSignal,
   ): Promise<AxiosResponse | string> {
-    const { bytes, onProgress, ...config } = request;
-    const body = bytes && (await stageBody(bytes));
+    const { body, onProgress, ...config } = request;
+    const staged = body && (await stageBody(body));
     const call = childOf(signal);
     const startTimer = () => this.clock.after(patienceMs, () => call.abort());
     let stopTimer = startTimer();
     try {
       return await axios.request({
         ...config,
-        ...(body && { data: body.data, transformRequest: (data: unknown) => data }),
+        ...(staged && { data: staged.data, transformRequest: (data: unknown) => data }),
         signal: call.signal,
         validateStatus: null,
         onUploadProgress({ loaded }) {
-          if (bytes && !call.signal.aborted) {
+          if (body && !call.signal.aborted) {
             stopTimer();
             stopTimer = startTimer();
-            onProgress?.(Math.min(1, loaded / bytes.length));
+            onProgress?.(Math.min(1, loaded / body.file.size));
           }
         },
       });
@@ -164,7 +175,7 @@ export class Api {
     } finally {
       stopTimer();
       call.abort();
-      await body?.release();
+      await staged?.release();
     }
   }
 }

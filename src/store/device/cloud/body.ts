@@ -1,16 +1,29 @@
-import { CachesDirectoryPath, mkdir, writeFile } from '@dr.pogodin/react-native-fs';
-import { fromByteArray } from 'react-native-quick-base64';
-import { fileUrl, removeIfPresent } from '../nativePaths';
+import {
+  appendFile,
+  CachesDirectoryPath,
+  mkdir,
+  readFile,
+  writeFile,
+} from '@dr.pogodin/react-native-fs';
+import { logError } from '../../lib/log';
+import { absolutePath, fileUrl, removeIfPresent } from '../nativePaths';
+import type { StageBody } from './Api';
 
 /** One name will do, as uploads run one at a time. */
 const STAGED = `${CachesDirectoryPath}/upload`;
 
 /** As a file: given bytes, React Native would encode them in JavaScript and stall Live View. */
-export async function stageBody(bytes: Uint8Array) {
+export const stageBody: StageBody = async ({ file, wrapping }) => {
+  const path = absolutePath(file.path);
+  if (!wrapping) {
+    return { data: { uri: fileUrl(path) }, async release() {} };
+  }
   await mkdir(CachesDirectoryPath);
-  await writeFile(STAGED, fromByteArray(bytes), 'base64');
+  await writeFile(STAGED, wrapping.head, 'utf8');
+  await appendFile(STAGED, await readFile(path, 'base64'), 'base64');
+  await appendFile(STAGED, wrapping.tail, 'utf8');
   return {
-    data: { uri: fileUrl(STAGED) } as unknown,
-    release: () => removeIfPresent(STAGED).catch(console.warn),
+    data: { uri: fileUrl(STAGED) },
+    release: () => removeIfPresent(STAGED).catch(logError),
   };
-}
+};

@@ -1,6 +1,7 @@
-import type * as Native from './body';
+import { blobAt } from '../privateFiles.web';
+import type { StageBody } from './Api';
 
-export const stageBody: typeof Native.stageBody = async bytes => ({
-  data: bytes,
+export const stageBody: StageBody = async ({ file, wrapping }) => ({
+  data: new Blob([wrapping?.head ?? '', await blobAt(file.path), wrapping?.tail ?? '']),
   async release() {},
 });

@@ -1,6 +1,7 @@
 import { nanoid } from '@reduxjs/toolkit';
 import type { AxiosResponse } from 'axios';
-import { hasFields } from '../../lib/records';
+import * as v from 'valibot';
+import type { OutgoingFile } from '../../library/model/adapters';
 import type { Device } from '../../types';
 import {
   CloudError,
@@ -24,13 +25,13 @@ const fields = 'id,name,trashed';
 /** What Drive says of an id that it will not take, such as that of a file deleted for good. */
 const SPENT_ID = ['invalid', 'fileIdNotUsable'];
 
-const isFile = hasFields<{ id: string; name: string; trashed?: boolean }>({
-  id: 'string',
-  name: 'string',
+const DriveFile = v.object({ id: v.string(), name: v.string(), trashed: v.optional(v.boolean()) });
+const About = v.object({ user: v.object({ emailAddress: v.string() }) });
+const Ids = v.object({ ids: v.array(v.string()) });
+const Page = v.object({
+  files: v.array(v.object({ id: v.string() })),
+  nextPageToken: v.optional(v.string()),
 });
-const isAbout = hasFields<{ user: { emailAddress: string } }>({ user: 'object' });
-const isIds = hasFields<{ ids: string[] }>({ ids: 'object' });
-const isPage = hasFields<{ files: { id: string }[]; nextPageToken?: string }>({ files: 'object' });
 
 const errorOf = (response: AxiosResponse): { reason: string; message?: string } => {
   const { errors, message } = Object(Object(response.data).error);
@@ -39,30 +40,21 @@ const errorOf = (response: AxiosResponse): { reason: string; message?: string } 
 
 const quoted = (text: string) => `'${text.replace(/[\\']/g, '\\$&')}'`;
 
-function multipart(metadata: object, jpeg: Uint8Array): Pick<Request, 'headers' | 'bytes'> {
+function multipart(metadata: object, file: OutgoingFile): Pick<Request, 'headers' | 'body'> {
   const boundary = `doccam-${nanoid()}`;
   const part = (type: string) => `--${boundary}\r\nContent-Type: ${type}\r\n\r\n`;
-  const encoder = new TextEncoder();
-  const head = encoder.encode(
-    `${part(JSON_TYPE)}${JSON.stringify(metadata)}\r\n${part('image/jpeg')}`,
-  );
-  const tail = encoder.encode(`\r\n--${boundary}--`);
-  const bytes = new Uint8Array(head.length + jpeg.length + tail.length);
-  bytes.set(head);
-  bytes.set(jpeg, head.length);
-  bytes.set(tail, head.length + jpeg.length);
-  return { bytes, headers: { 'Content-Type': `multipart/related; boundary=${boundary}` } };
+  const head = `${part(JSON_TYPE)}${JSON.stringify(metadata)}\r\n${part(file.type)}`;
+  return {
+    body: { file, wrapping: { head, tail: `\r\n--${boundary}--` } },
+    headers: { 'Content-Type': `multipart/related; boundary=${boundary}` },
+  };
 }
 
 const succeeded = ({ status }: AxiosResponse) => status === 200 || status === 201;
 
-function bodyOf<Body>(
-  api: Api,
-  response: AxiosResponse,
-  isExpected: (data: unknown) => data is Body,
-) {
+function bodyOf<Body>(api: Api, response: AxiosResponse, schema: v.GenericSchema<Body>) {
   if (succeeded(response)) {
-    return api.bodyOf(response, isExpected);
+    return api.bodyOf(response, schema);
   }
   const { reason, message } = errorOf(response);
   switch (reason) {
@@ -86,45 +78,45 @@ function createUploader(home: string, api: Api, credentials: Credentials): Uploa
     let pageToken: string | undefined;
     do {
       const params = { q, pageToken, orderBy: 'createdTime', fields: 'nextPageToken,files(id)' };
-      const page = bodyOf(api, await send({ url: files, params }, signal), isPage);
+      const page = bodyOf(api, await send({ url: files, params }, signal), Page);
       if (page.files[0]) {
         return page.files[0].id;
       }
       pageToken = page.nextPageToken;
     } while (pageToken);
     const data = { name, mimeType: FOLDER_TYPE };
-    return bodyOf(api, await send({ method: 'POST', url: files, data }, signal), isFile).id;
+    return bodyOf(api, await send({ method: 'POST', url: files, data }, signal), DriveFile).id;
   }
 
   async function newFileId(signal: AbortSignal): Promise<string> {
     if (spareIds.length === 0) {
       const request = { url: `${files}/generateIds`, params: { count: IDS_AT_ONCE } };
-      spareIds = bodyOf(api, await send(request, signal), isIds).ids;
+      spareIds = bodyOf(api, await send(request, signal), Ids).ids;
     }
     return spareIds.pop()!;
   }
 
-  async function transfer(metadata: object, { jpeg, onProgress, signal }: Upload) {
+  async function transfer(metadata: object, { file, onProgress, signal }: Upload) {
     const upload = { method: 'POST', url: `${home}/upload/drive/v3/files` };
-    if (jpeg.length <= MAX_MULTIPART_BYTES) {
+    if (file.size <= MAX_MULTIPART_BYTES) {
       const params = { uploadType: 'multipart', fields };
-      return send({ ...upload, params, ...multipart(metadata, jpeg), onProgress }, signal);
+      return send({ ...upload, params, ...multipart(metadata, file), onProgress }, signal);
     }
     const params = { uploadType: 'resumable', fields };
-    const headers = { 'Content-Type': JSON_TYPE, 'X-Upload-Content-Type': 'image/jpeg' };
+    const headers = { 'Content-Type': JSON_TYPE, 'X-Upload-Content-Type': file.type };
     const session = await send({ ...upload, params, headers, data: metadata }, signal);
     if (!succeeded(session) || !session.headers.location) {
       return session;
     }
-    const put = { method: 'PUT', url: session.headers.location, bytes: jpeg, onProgress };
-    return send({ ...put, headers: { 'Content-Type': 'image/jpeg' } }, signal);
+    const put = { method: 'PUT', url: session.headers.location, body: { file }, onProgress };
+    return send({ ...put, headers: { 'Content-Type': file.type } }, signal);
   }
 
   /** Null if the file, or its folder, has been trashed or deleted. */
   async function store(knownId: string | undefined, parent: string, upload: Upload) {
     const id = knownId ?? (await newFileId(upload.signal));
     await upload.keep({ remoteId: id });
-    let response = await transfer({ id, name: upload.name, parents: [parent] }, upload);
+    let response = await transfer({ id, name: upload.file.name, parents: [parent] }, upload);
     if (response.status === 409) {
       // The id is taken, so an earlier try got through.
       const url = `${files}/${encodeURIComponent(id)}`;
@@ -132,7 +124,7 @@ function createUploader(home: string, api: Api, credentials: Credentials): Uploa
     }
     const isSpent =
       knownId && response.status === 400 && SPENT_ID.includes(errorOf(response).reason);
-    const file = isSpent || response.status === 404 ? null : bodyOf(api, response, isFile);
+    const file = isSpent || response.status === 404 ? null : bodyOf(api, response, DriveFile);
     return file?.trashed ? null : file;
   }
 
@@ -160,7 +152,7 @@ export function createDrive(
 
   async function whoIsSignedIn(signal: AbortSignal): Promise<string> {
     const about = { url: `${host.api}/drive/v3/about`, params: { fields: 'user(emailAddress)' } };
-    return bodyOf(api, await api.sendAs(credentials, about, signal), isAbout).user.emailAddress;
+    return bodyOf(api, await api.sendAs(credentials, about, signal), About).user.emailAddress;
   }
 
   return {

@@ -1,5 +1,5 @@
 import type { AxiosResponse } from 'axios';
-import { hasFields } from '../../lib/records';
+import * as v from 'valibot';
 import type { Device } from '../../types';
 import { CloudError, type CloudClient, type Upload } from '../../uploads/model/adapters';
 import { Api, onlyOf, uncancelled, type Credentials } from './Api';
@@ -11,8 +11,8 @@ const SCOPES = ['files.content.write', 'account_info.read'];
 
 const NAMES_TO_TRY = 3;
 
-const isAccount = hasFields<{ email: string }>({ email: 'string' });
-const isFile = hasFields<{ id: string; name: string }>({ id: 'string', name: 'string' });
+const Account = v.object({ email: v.string() });
+const DropboxFile = v.object({ id: v.string(), name: v.string() });
 
 /** A header is ASCII. */
 const headerJson = (value: object) =>
@@ -41,9 +41,9 @@ export function createDropbox(
   };
   const credentials = oauthCredentials('dropbox', app, api, keychain);
 
-  function bodyOf<Body>(response: AxiosResponse, isExpected: (data: unknown) => data is Body) {
+  function bodyOf<Body>(response: AxiosResponse, schema: v.GenericSchema<Body>) {
     if (response.status === 200) {
-      return api.bodyOf(response, isExpected);
+      return api.bodyOf(response, schema);
     }
     const summary = summaryOf(response);
     if (summary.includes('insufficient_space')) {
@@ -61,7 +61,7 @@ export function createDropbox(
 
   async function whoIsSignedIn(signal: AbortSignal): Promise<string> {
     const request = callWithoutArguments(`${host.api}/2/users/get_current_account`);
-    return bodyOf(await api.sendAs(credentials, request, signal), isAccount).email;
+    return bodyOf(await api.sendAs(credentials, request, signal), Account).email;
   }
 
   /** Null if another file has the name. */
@@ -74,14 +74,14 @@ export function createDropbox(
         'Content-Type': 'application/octet-stream',
         'Dropbox-API-Arg': headerJson({ path, mode: 'add', autorename: false }),
       },
-      bytes: upload.jpeg,
+      body: { file: upload.file },
       onProgress: upload.onProgress,
     };
     const response = await api.sendAs(own, request, upload.signal);
     if (/conflict\/(file|folder)(\/|$)/.test(summaryOf(response))) {
       return null;
     }
-    const file = bodyOf(response, isFile);
+    const file = bodyOf(response, DropboxFile);
     return upload.isAnothers(file.id) ? null : file;
   }
 
@@ -93,7 +93,7 @@ export function createDropbox(
     // No name is settled on while Dropbox cannot be reached.
     await own.token(upload.signal);
     const mayBeThere = upload.remoteName !== undefined;
-    let name = upload.remoteName ?? upload.name;
+    let name = upload.remoteName ?? upload.file.name;
     for (let tries = 0; tries < NAMES_TO_TRY; tries++) {
       await upload.keep({ remoteName: name });
       const file = await add(own, name, upload).catch(async error => {
@@ -108,7 +108,7 @@ export function createDropbox(
       }
       name = name.replace(/\.\w+$/, ` (${upload.photoId.slice(-8)})$&`);
     }
-    throw new CloudError('refused', `${host.name} has other files under this photo's name.`);
+    throw new CloudError('refused', `${host.name} has other files under this name.`);
   }
 
   return {

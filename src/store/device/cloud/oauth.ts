@@ -1,13 +1,16 @@
+import * as v from 'valibot';
 import type { Keychain } from '../../lib/keychain';
-import { hasFields } from '../../lib/records';
 import type { Provider } from '../../uploads/model/account';
 import { CloudError, signedOut } from '../../uploads/model/adapters';
 import { notAllowed, uncancelled, type Api, type Credentials } from './Api';
 import { askConsent } from './consent';
 import type { OAuthApp } from './hosts';
 
-const isGrant = hasFields<{ access_token: string; refresh_token: string; scope?: string }>({
-  access_token: 'string',
+const Grant = v.object({
+  access_token: v.string(),
+  /** Only at a sign-in. */
+  refresh_token: v.optional(v.string()),
+  scope: v.optional(v.string()),
 });
 
 /** OAuth with PKCE and no client secret. The refresh token is in the keychain, the other in memory. */
@@ -30,7 +33,7 @@ export function oauthCredentials(
       signal,
     );
     if (response.status === 200) {
-      return api.bodyOf(response, isGrant);
+      return api.bodyOf(response, Grant);
     }
     const { error, error_description: detail } = Object(response.data);
     throw error === 'invalid_grant' && form.refresh_token
@@ -63,7 +66,7 @@ export function oauthCredentials(
         if (app.scopes.some(scope => tokens.scope?.split(' ').includes(scope) === false)) {
           throw notAllowed(api);
         }
-        await keychain.write(provider, tokens.refresh_token);
+        await keychain.write(provider, tokens.refresh_token!);
         accessToken = tokens.access_token;
       }
       return consent !== null;

@@ -1,12 +1,8 @@
-export interface SharedFile {
-  path: string;
-  /** The file name that the receiver sees. */
-  name: string;
-}
+import type { OutgoingFile } from '../../library/model/adapters';
 
 export interface Sharing {
-  /** Resolves when the sheet closes, also if it was cancelled. */
-  share(files: SharedFile[]): Promise<void>;
+  /** Resolves when the sheet closes, also if it was cancelled. The names must be safe and distinct. */
+  share(files: OutgoingFile[]): Promise<void>;
   /** Removes whatever earlier shares left behind. */
   sweep(): Promise<void>;
 }

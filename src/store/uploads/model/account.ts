@@ -1,4 +1,4 @@
-import { hasFields } from '../../lib/records';
+import * as v from 'valibot';
 
 export const PROVIDERS = ['drive', 'dropbox'] as const;
 
@@ -8,15 +8,15 @@ export const DEFAULT_FOLDER = 'DocCam';
 
 export const RECONNECT = 'Reconnect account';
 
-export interface CloudAccount {
-  id: Provider;
+export const AccountSchema = v.object({
+  id: v.picklist(PROVIDERS),
   /** Its email address, which is also how jobs name their owner. */
-  displayLabel: string;
-  connectedAt: string;
+  displayLabel: v.string(),
+  connectedAt: v.string(),
   /** The provider no longer accepts the sign-in. */
-  expired?: boolean;
+  expired: v.optional(v.boolean()),
   /** What the Upload sheet offers next time. */
-  lastUpload?: { folder: string; at: string };
-}
+  lastUpload: v.optional(v.object({ folder: v.string(), at: v.string() })),
+});
 
-export const isCloudAccount = hasFields<CloudAccount>({ id: 'string', displayLabel: 'string' });
+export type CloudAccount = v.InferOutput<typeof AccountSchema>;

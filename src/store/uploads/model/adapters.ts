@@ -1,3 +1,4 @@
+import type { OutgoingFile } from '../../library/model/adapters';
 import { RECONNECT, type Provider } from './account';
 import type { RemoteFile, UploadJob } from './job';
 
@@ -25,8 +26,8 @@ export class CloudError extends Error {
 export const signedOut = () => new CloudError('signed-out', RECONNECT);
 
 export interface Upload extends RemoteFile, Pick<UploadJob, 'photoId' | 'folder'> {
-  name: string;
-  jpeg: Uint8Array;
+  /** Its name is one that the provider takes. */
+  file: OutgoingFile;
   /** Stores where the file is about to go. A repeat is given the same, so it finds the file there. */
   keep(file: RemoteFile): Promise<void>;
   /** Whether that file is already some other photo's. */

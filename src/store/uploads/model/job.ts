@@ -1,34 +1,36 @@
-import { hasFields } from '../../lib/records';
-import type { Provider } from './account';
+import * as v from 'valibot';
+import { photoFileName } from '../../library/model/photo';
+import { PROVIDERS, type Provider } from './account';
 
 /** Of a job that format 1 stored. No account has this address, so the job is never sent. */
 export const UNKNOWN_OWNER = '';
-
-/** Where a photo's file is at the provider, or will be if it gets there. */
-export interface RemoteFile {
-  remoteId?: string;
-  remoteName?: string;
-}
 
 /**
  * There is one for each account, photo and folder. It is kept for as long as the photo is, because
  * what it knows of the remote file is what keeps a repeat from making a second one.
  */
-export interface UploadJob extends RemoteFile {
-  id: string;
-  provider: Provider;
+export const JobSchema = v.object({
+  id: v.string(),
+  provider: v.picklist(PROVIDERS),
   /** The address of the account that it was queued for. It is sent to no other. */
-  owner: string;
-  photoId: string;
+  owner: v.string(),
+  photoId: v.string(),
   /** As the provider names it. */
-  folder: string;
+  folder: v.string(),
   /** The photo's, when it was last queued. */
-  title: string;
-  queuedAt: string;
+  title: v.string(),
+  queuedAt: v.string(),
   /** One that is being sent is still `queued`, which is what a restart should find. */
-  state: 'queued' | 'done' | 'failed' | 'cancelled';
-  error?: string;
-}
+  state: v.picklist(['queued', 'done', 'failed', 'cancelled']),
+  error: v.optional(v.string()),
+  remoteId: v.optional(v.string()),
+  remoteName: v.optional(v.string()),
+});
+
+export type UploadJob = v.InferOutput<typeof JobSchema>;
+
+/** Where the file is at the provider, or will be if it gets there. */
+export type RemoteFile = Pick<UploadJob, 'remoteId' | 'remoteName'>;
 
 export const isUnfinished = ({ state }: UploadJob) => state === 'queued' || state === 'failed';
 
@@ -43,8 +45,8 @@ const dropboxName = (text: string) =>
 export const nameAt = (provider: Provider, name: string) =>
   provider === 'dropbox' ? dropboxName(name) : name;
 
-export const fileNameOf = ({ provider, title }: Pick<UploadJob, 'provider' | 'title'>) =>
-  nameAt(provider, `${title}.jpg`);
+export const fileNameOf = ({ provider, title }: UploadJob) =>
+  nameAt(provider, photoFileName(title));
 
 /** Folder names that come to the same in Dropbox, which ignores case, give the same job. */
 export const jobId = (job: Pick<UploadJob, 'provider' | 'owner' | 'photoId' | 'folder'>) =>
@@ -54,14 +56,3 @@ export const jobId = (job: Pick<UploadJob, 'provider' | 'owner' | 'photoId' | 'f
     job.photoId,
     job.provider === 'dropbox' ? dropboxName(job.folder).toLowerCase() : job.folder,
   ].join('/');
-
-export const isUploadJob = hasFields<UploadJob>({
-  id: 'string',
-  provider: 'string',
-  owner: 'string',
-  photoId: 'string',
-  folder: 'string',
-  title: 'string',
-  queuedAt: 'string',
-  state: 'string',
-});

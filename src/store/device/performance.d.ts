@@ -1,0 +1,2 @@
+// React Native has it, but does not declare it.
+declare const performance: { now(): number };
