@@ -1,8 +1,17 @@
 import { recallCameras } from './camera/remembered';
+import { logError } from './lib/log';
 import { openLibrary } from './library/manage';
 import { recallSettings } from './settings/settingsSlice';
 import type { AppThunk } from './types';
 
 /** Reads back everything that is stored. The screens do not wait for it. */
-export const launch = (): AppThunk<Promise<unknown>> => dispatch =>
-  Promise.all([dispatch(recallSettings()), dispatch(openLibrary()), dispatch(recallCameras())]);
+export const launch =
+  (): AppThunk<Promise<unknown>> =>
+  (dispatch, _getState, { sharing }) => {
+    sharing.sweep().catch(logError);
+    return Promise.all([
+      dispatch(recallSettings()),
+      dispatch(openLibrary()),
+      dispatch(recallCameras()),
+    ]);
+  };

@@ -1,25 +1,16 @@
-import { hasFields, Table } from '../lib/records';
+import { logError } from '../lib/log';
+import { Table } from '../lib/records';
 import type { Device } from '../types';
-import type { CameraSource, WiredCamera, WirelessCamera } from './model/cameras';
+import { CameraSchema, type CameraSource } from './model/cameras';
 import { USUAL_PLACES } from './model/places';
 
 type Storage = Pick<Device, 'keychain' | 'records'>;
-
-/** Any part of a path can be a password, so all but the well-known ones are kept in the keychain. */
-type StoredCamera = WiredCamera | (Omit<WirelessCamera, 'path'> & { path?: string });
 
 const PUBLIC_PATHS = USUAL_PLACES.flatMap(place => place.paths);
 
 export const ORIENTATIONS_KEY = 'orientations';
 
-const isNamed = hasFields<CameraSource>({ id: 'string', name: 'string' });
-const hasHost = hasFields<WirelessCamera>({ address: 'string', port: 'number' });
-
-export const cameraTable = new Table(
-  'camera/',
-  (value): value is StoredCamera =>
-    isNamed(value) && (value.kind === 'wired' || (value.kind === 'wireless' && hasHost(value))),
-);
+export const cameraTable = new Table('camera/', CameraSchema);
 
 const secretKey = (id: string) => `camera.${id}`;
 
@@ -29,13 +20,13 @@ export async function storeCamera({ keychain, records }: Storage, camera: Camera
     await cameraTable.write(records, [camera]);
   } else {
     await cameraTable.write(records, [{ ...camera, path: undefined }]);
-    await keychain.write(secretKey(camera.id), camera.path).catch(console.warn);
+    await keychain.write(secretKey(camera.id), camera.path).catch(logError);
   }
 }
 
 /** A tablet that was restored from a backup has no secrets. There `/` has the port searched. */
 export async function readCameras({ keychain, records }: Storage): Promise<CameraSource[]> {
-  const secretPath = (id: string) => keychain.read(secretKey(id)).catch(console.warn);
+  const secretPath = (id: string) => keychain.read(secretKey(id)).catch(logError);
   return Promise.all(
     (await cameraTable.read(records)).map(async camera =>
       camera.kind === 'wired'

@@ -111,6 +111,8 @@ export const connectionSlice = createSlice({
   },
 });
 
+export const { selectSlice: selectConnection } = connectionSlice;
+
 export const {
   cameraLeft,
   connected,

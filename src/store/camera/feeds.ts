@@ -1,6 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import { sleep } from '../lib/async';
 import type { Codec } from '../lib/codec';
+import { logError } from '../lib/log';
 import type { Offer } from '../lib/Slot';
 import type { Services } from '../types';
 import type { ConnectFailure } from './connectionSlice';
@@ -36,9 +37,7 @@ export function cameraFeed(camera: CameraSource, { codec, streams, wired }: Serv
       );
   }
   return async (onFrame, signal, onPause) => {
-    await wired
-      .play(camera.id, frame => onFrame(frame, camera), signal, onPause)
-      .catch(console.warn);
+    await wired.play(camera.id, frame => onFrame(frame, camera), signal, onPause).catch(logError);
     return 'wired-failed';
   };
 }

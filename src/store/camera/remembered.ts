@@ -1,4 +1,6 @@
-import { isOrientation } from '../lib/orientation';
+import * as v from 'valibot';
+import { logError } from '../lib/log';
+import { AS_SENT, OrientationSchema } from '../lib/orientation';
 import { parseJson } from '../lib/records';
 import type { AppThunk } from '../types';
 import { camerasRecalled } from './cameraListSlice';
@@ -6,13 +8,19 @@ import { ORIENTATIONS_KEY, readCameras, storeCamera } from './cameraRecords';
 import type { CameraSource } from './model/cameras';
 import { orientationsRecalled } from './orientationSlice';
 
+/** By camera id. */
+const OrientationsSchema = v.fallback(
+  v.record(v.string(), v.fallback(OrientationSchema, AS_SENT)),
+  {},
+);
+
 // If one of these fails, the teacher types the address or taps Rotate again; that is not worth
 // interrupting a lesson.
 
 export const rememberCamera =
   (camera: CameraSource): AppThunk<Promise<void>> =>
   (_dispatch, _getState, services) =>
-    storeCamera(services, camera).catch(console.warn);
+    storeCamera(services, camera).catch(logError);
 
 /** They share one record, so none is stored until the others have been read. */
 export const rememberOrientations =
@@ -21,7 +29,7 @@ export const rememberOrientations =
     await dispatch(recallCameras());
     const { cameraList, orientations } = getState();
     if (cameraList.recalled) {
-      await records.setItem(ORIENTATIONS_KEY, JSON.stringify(orientations)).catch(console.warn);
+      await records.setItem(ORIENTATIONS_KEY, JSON.stringify(orientations)).catch(logError);
     }
   };
 
@@ -33,12 +41,9 @@ export const recallCameras =
     try {
       await services.format.upgraded();
       const text = await services.records.getItem(ORIENTATIONS_KEY);
-      const stored = Object.entries(parseJson(text) ?? {});
-      dispatch(
-        orientationsRecalled(Object.fromEntries(stored.filter(([, o]) => isOrientation(o)))),
-      );
+      dispatch(orientationsRecalled(v.parse(OrientationsSchema, parseJson(text))));
       dispatch(camerasRecalled(await readCameras(services)));
     } catch (error) {
-      console.warn(error);
+      logError(error);
     }
   };

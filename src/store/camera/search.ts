@@ -1,5 +1,6 @@
 import { shallowEqual } from 'react-redux';
 import { childOf, createQueue, sleep } from '../lib/async';
+import { logError } from '../lib/log';
 import type { AppThunk, Services } from '../types';
 import {
   cameraAnswered,
@@ -107,7 +108,7 @@ export const searchWirelessCameras =
     };
 
     const onError = (error: unknown) => {
-      console.warn(error);
+      logError(error);
       dispatch(discoveryReported({ failed: true }));
     };
 

@@ -1,5 +1,3 @@
-import { StreamError } from '../camera/model/failure';
-
 export const MAX_FRAME_BYTES = 32 * 1024 * 1024;
 const MAX_FRAME_PIXELS = 64_000_000;
 
@@ -15,6 +13,13 @@ const isFrameHeader = (code: number) =>
   code >= 0xc0 && code <= 0xcf && code !== 0xc4 && code !== 0xc8 && code !== 0xcc;
 
 const uint16 = (bytes: Uint8Array, at: number) => bytes[at]! * 256 + bytes[at + 1]!;
+
+/** More than `MAX_FRAME_BYTES` came: in one frame (`too-large`), or with no frame (`no-stream`). */
+export class OverflowError extends Error {
+  constructor(readonly failure: 'too-large' | 'no-stream') {
+    super(failure);
+  }
+}
 
 /**
  * Finds whole JPEGs in a Motion JPEG body by their own structure, and hands each on at its last
@@ -43,7 +48,7 @@ export class JpegScanner {
     return this.inside !== 'filler';
   }
 
-  /** Throws a `StreamError` when a frame, or what comes between two, outgrows `MAX_FRAME_BYTES`. */
+  /** May throw an `OverflowError`. */
   push(piece: Uint8Array): void {
     this.append(piece);
     this.sinceStart += piece.length;
@@ -57,10 +62,10 @@ export class JpegScanner {
       }
     }
     if (this.isMidFrame && this.length - this.start > MAX_FRAME_BYTES) {
-      throw new StreamError('too-large');
+      throw new OverflowError('too-large');
     }
     if (!this.isMidFrame && this.sinceStart > MAX_FRAME_BYTES) {
-      throw new StreamError('no-stream');
+      throw new OverflowError('no-stream');
     }
   }
 

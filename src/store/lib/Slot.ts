@@ -1,6 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import { makeMutable, type SharedValue } from 'react-native-reanimated';
 import { runOnUIAsync } from 'react-native-worklets';
+import { logError } from './log';
 
 interface SkiaObject {
   dispose(): void;
@@ -60,7 +61,7 @@ class Entry<T extends SkiaObject> {
     try {
       return await this.offer.make();
     } catch (error) {
-      console.warn(error);
+      logError(error);
       return null;
     }
   }

@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import type { Parsed } from './parsed';
 
 export interface Range {
@@ -23,13 +24,13 @@ function asciiDigit(character: string): string {
 export const withAsciiDigits = (typed: string) =>
   Array.from(typed.normalize('NFKC'), asciiDigit).join('');
 
-export const isInRange = (value: unknown, { min, max }: Range): value is number =>
-  Number.isInteger(value) && Number(value) >= min && Number(value) <= max;
+export const wholeNumberIn = ({ min, max }: Range) =>
+  v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
 
 export function parseWholeNumber(typed: string, range: Range): Parsed<number> {
   const digits = withAsciiDigits(typed.replace(INVISIBLE, '')).trim();
   const value = /^\d+$/.test(digits) ? Number(digits) : null;
-  return isInRange(value, range)
+  return v.is(wholeNumberIn(range), value)
     ? { value }
     : { error: `Enter a whole number from ${range.min} to ${range.max}.` };
 }

@@ -1,4 +1,5 @@
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
+import * as v from 'valibot';
 
 export type Records = Pick<
   AsyncStorage,
@@ -23,32 +24,25 @@ export function parseJson(text: string | null | undefined): unknown {
   }
 }
 
-/** Makes a test for a record or a reply, from the types of the fields that it cannot do without. */
-export function hasFields<T>(types: {
-  [Field in keyof T]?: 'string' | 'number' | 'boolean' | 'object';
-}) {
-  const fields = Object.entries(types);
-  return (value: unknown): value is T =>
-    fields.every(([name, type]) => typeof (value as Record<string, unknown>)?.[name] === type);
-}
-
 /** Records of one kind, a key each. A write or a removal is atomic for each of its batches. */
 export class Table<T extends { id: string }> {
   constructor(
     private readonly prefix: string,
-    private readonly isValid: (value: unknown) => value is T,
+    private readonly schema: v.GenericSchema<T>,
   ) {}
 
   ownKeys(allKeys: readonly string[]): string[] {
     return allKeys.filter(key => key.startsWith(this.prefix));
   }
 
-  /** Those that are readable, of all or of the given keys. */
+  /** Those that fit the schema, of all or of the given keys. Fields that it does not name are kept. */
   async read(records: Records, keys?: readonly string[]): Promise<T[]> {
     const found: T[] = [];
     for (const batch of batchesOf(this.ownKeys(keys ?? (await records.getAllKeys())))) {
       const texts = await records.getMany(batch);
-      found.push(...batch.map(key => parseJson(texts[key])).filter(this.isValid));
+      found.push(
+        ...batch.map(key => parseJson(texts[key])).filter(value => v.is(this.schema, value)),
+      );
     }
     return found;
   }

@@ -1,5 +1,6 @@
 import { allEnded, createQueue } from '../lib/async';
 import { messageOf } from '../lib/errors';
+import { logError } from '../lib/log';
 import { batchesOf } from '../lib/records';
 import { albumTable, finishDeleting, photoTable, putFile, temporaryFor, type Disk } from './disk';
 import type { Album } from './model/album';
@@ -29,7 +30,7 @@ export class Library {
       try {
         await format.checkOpenable();
         // Photos read the same in every format so far, so a full disk does not keep them from view.
-        await format.upgraded().catch(console.warn);
+        await format.upgraded().catch(logError);
         const keys = await this.inTurn(() => {
           this.arriving = arriving;
           return records.getAllKeys();

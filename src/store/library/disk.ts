@@ -1,23 +1,16 @@
 import { batchesOf, Table } from '../lib/records';
 import type { Services } from '../types';
 import type { Files } from './model/adapters';
-import { isAlbum } from './model/album';
-import { isPhoto, type Photo } from './model/photo';
+import { AlbumSchema } from './model/album';
+import { PhotoSchema, type Photo } from './model/photo';
 
 export const TEMPORARY_FOLDER = 'tmp';
 
 export type Disk = Pick<Services, 'clock' | 'codec' | 'files' | 'format' | 'records'>;
 
-export interface StoredPhoto extends Photo {
-  /** A delete has begun. The next launch finishes it. */
-  deleted?: true;
-  /** Its picture was found to be cut short. */
-  damaged?: true;
-}
+export const photoTable = new Table('photo/', PhotoSchema);
 
-export const photoTable = new Table<StoredPhoto>('photo/', isPhoto);
-
-export const albumTable = new Table('album/', isAlbum);
+export const albumTable = new Table('album/', AlbumSchema);
 
 export const temporaryFor = (path: string) => `${TEMPORARY_FOLDER}/${path.replace('/', '-')}`;
 

@@ -1,5 +1,5 @@
 import { messageOf } from '../lib/errors';
-import { problemArose, problemEnded } from '../notices/noticesSlice';
+import { problemArose, problemEnded, selectHasNotice } from '../notices/noticesSlice';
 import type { AppThunk } from '../types';
 import { isStorageFull, STORAGE_FULL, storageFreed } from './freeSpace';
 import {
@@ -17,8 +17,7 @@ import type { Photo } from './model/photo';
 
 export const openLibrary =
   (): AppThunk<Promise<void>> =>
-  async (dispatch, _getState, { library, sharing }) => {
-    sharing.sweep().catch(console.warn);
+  async (dispatch, _getState, { library }) => {
     try {
       const contents = await library.open(newest => dispatch(newestListed(newest)));
       dispatch(libraryOpened(contents));
@@ -54,7 +53,7 @@ export const deletePhotos =
     } catch (error) {
       dispatch(problemArose({ title: 'Delete did not finish', detail: messageOf(error), subject }));
     }
-    const wasFull = getState().notices.some(({ title }) => title === STORAGE_FULL.title);
+    const wasFull = selectHasNotice(getState(), STORAGE_FULL.title);
     if (wasFull && !(await isStorageFull(files).catch(() => true))) {
       dispatch(storageFreed());
     }

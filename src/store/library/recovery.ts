@@ -1,6 +1,7 @@
 import { timeOfId } from '../lib/ids';
 import { disposingAfter, sizeOf } from '../lib/images';
 import { isWholeJpeg } from '../lib/JpegScanner';
+import { logError } from '../lib/log';
 import { BATCH_SIZE } from '../lib/records';
 import {
   albumTable,
@@ -9,7 +10,6 @@ import {
   putFile,
   TEMPORARY_FOLDER,
   type Disk,
-  type StoredPhoto,
 } from './disk';
 import { labelShot, type Album } from './model/album';
 import {
@@ -38,7 +38,7 @@ interface Survey {
 }
 
 /** A repair that fails must not hide the other photos; the next launch tries it again. */
-const repair = <T>(work: Promise<T>) => work.catch(error => console.warn(error));
+const repair = <T>(work: Promise<T>) => work.catch(logError);
 
 async function pathsIn({ files }: Disk, folder: string, { arriving }: Survey) {
   const paths = new Set((await files.list(folder)).map(name => `${folder}/${name}`));
@@ -76,7 +76,7 @@ async function adopt(disk: Disk, id: string, albums: Album[]): Promise<Photo | n
  * A power cut can leave a picture empty or short under its final name. That befalls the last ones
  * written, so only the newest are measured, and what is found is noted for later launches.
  */
-async function findDamaged({ files, records }: Disk, newest: StoredPhoto[]): Promise<Photo[]> {
+async function findDamaged({ files, records }: Disk, newest: Photo[]): Promise<Photo[]> {
   const sizes = await Promise.all(newest.map(photo => files.size(photo.fileUri).catch(() => NaN)));
   const damaged = newest.filter((photo, i) => sizes[i]! < photo.sizeBytes);
   await repair(

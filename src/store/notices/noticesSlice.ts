@@ -47,6 +47,11 @@ export const noticesSlice = createSlice({
     noticeDismissed: (state, { payload }: PayloadAction<string>) =>
       state.filter(({ title }) => title !== payload),
   },
+  selectors: {
+    selectHasNotice: (state, title: string) => state.some(notice => notice.title === title),
+  },
 });
 
 export const { noticeDismissed, noticeReworded, problemArose, problemEnded } = noticesSlice.actions;
+
+export const { selectHasNotice } = noticesSlice.selectors;

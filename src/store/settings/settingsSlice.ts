@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { logError } from '../lib/log';
 import { parseJson } from '../lib/records';
 import type { AppThunk } from '../types';
 import { DEFAULTS, settingsFrom, type Settings } from './model/settings';
@@ -18,10 +19,12 @@ export const settingsSlice = createSlice({
 
 const { settingsChanged } = settingsSlice.actions;
 
+export const { selectSlice: selectSettings } = settingsSlice;
+
 export const recallSettings =
   (): AppThunk<Promise<void>> =>
   async (dispatch, _getState, { records }) => {
-    const text = await records.getItem(KEY).catch(console.warn);
+    const text = await records.getItem(KEY).catch(logError);
     dispatch(settingsChanged(settingsFrom(parseJson(text ?? null))));
   };
 

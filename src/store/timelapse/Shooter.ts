@@ -1,6 +1,8 @@
+import { selectConnection } from '../camera/connectionSlice';
 import { selectOrientation } from '../camera/orientationSlice';
 import { storePicture } from '../capture/capture';
 import { createQueue } from '../lib/async';
+import { logError } from '../lib/log';
 import { StorageFullError } from '../library/freeSpace';
 import { UnlistedPhotoError } from '../library/Library';
 import { albumChanged } from '../library/librarySlice';
@@ -29,7 +31,7 @@ export class Shooter {
   /** Takes the live picture as it is now, whether it is on the screen or not. */
   shoot(time: number): void {
     const { dispatch, getState, extra } = this.task;
-    const { camera, status } = getState().connection;
+    const { camera, status } = selectConnection(getState());
     const isNew = status === 'connected' && extra.frames.offered !== this.lastFrame;
     if (!isNew || this.unsaved >= MAX_UNSAVED) {
       this.skip(1);
@@ -48,7 +50,7 @@ export class Shooter {
           const label = { ...labelShot(this.album, shotCount, time), sourceCameraId: camera?.id };
           await dispatch(storePicture(picture.value, finish, label));
           this.change({ shotCount });
-          this.record().catch(console.warn);
+          this.record().catch(logError);
         } else {
           this.skip(1);
         }
@@ -65,7 +67,7 @@ export class Shooter {
 
   skip(count: number): void {
     this.change({ skippedCount: this.album.skippedCount + count });
-    this.record().catch(console.warn);
+    this.record().catch(logError);
   }
 
   /** Resolves when every shot so far is saved or skipped. */
@@ -76,7 +78,7 @@ export class Shooter {
   /** If it cannot be stored, the next launch finds the album cut short, and says so. */
   end(ending: Ending): Promise<void> {
     this.change(ending);
-    return this.record().catch(console.warn);
+    return this.record().catch(logError);
   }
 
   private change(change: Partial<Pick<Album, 'shotCount' | 'skippedCount'>> | Ending): void {

@@ -1,4 +1,4 @@
-import { streamDropped } from '../camera/connectionSlice';
+import { selectConnection, streamDropped } from '../camera/connectionSlice';
 import { childOf } from '../lib/async';
 import { deleteAlbum } from '../library/manage';
 import type { StartListening } from '../types';
@@ -25,13 +25,13 @@ export function listenToTimeLapse(startListening: StartListening): void {
   startListening({
     actionCreator: streamDropped,
     effect: async (_action, { dispatch, getState, extra }) => {
-      const { connection, timeLapse } = getState();
+      const { camera } = selectConnection(getState());
       if (extra.system.isInBackground()) {
         // The teacher went on to another app from a share sheet, which `onLeave` does not tell.
         dispatch(runInterrupted('background'));
-      } else if (timeLapse.running && connection.camera?.kind === 'wired') {
+      } else if (getState().timeLapse.running && camera?.kind === 'wired') {
         const plugged = await extra.wired.list().catch(() => []);
-        if (!plugged.some(({ id }) => id === connection.camera?.id)) {
+        if (!plugged.some(({ id }) => id === camera.id)) {
           dispatch(runInterrupted('unplugged'));
         }
       }

@@ -1,3 +1,4 @@
+import { selectConnection } from '../camera/connectionSlice';
 import { sleep } from '../lib/async';
 import { messageOf } from '../lib/errors';
 import { isStorageFull, STORAGE_FULL } from '../library/freeSpace';
@@ -28,7 +29,7 @@ export const startTimeLapse =
     if (await isStorageFull(files).catch(() => false)) {
       return STORAGE_FULL;
     }
-    if (getState().connection.status !== 'connected') {
+    if (selectConnection(getState()).status !== 'connected') {
       return NO_LIVE_PICTURE;
     }
     if (!getState().timeLapse.running) {
@@ -68,7 +69,7 @@ async function keepSchedule(
 /** A camera counts as connected for 3 s after its last picture, so only its next one shows that it is. */
 async function awaitNextPicture({ getState, extra: { clock, frames }, signal }: Task) {
   const last = frames.offered;
-  while (!signal.aborted && getState().connection.status === 'connected') {
+  while (!signal.aborted && selectConnection(getState()).status === 'connected') {
     if (frames.offered > last && (await frames.tryNewest())) {
       return;
     }
@@ -86,7 +87,7 @@ export async function runTimeLapse(task: Task, album: Album): Promise<void> {
   await keepSchedule(task, album, shooter);
   await awaitNextPicture(task);
   unlisten();
-  if (getState().connection.status !== 'connected') {
+  if (selectConnection(getState()).status !== 'connected') {
     dispatch(runInterrupted('camera-lost'));
   }
   await shooter.saved();

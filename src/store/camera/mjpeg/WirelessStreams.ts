@@ -1,5 +1,6 @@
 import { childOf, createQueue } from '../../lib/async';
-import { JpegScanner } from '../../lib/JpegScanner';
+import { JpegScanner, OverflowError } from '../../lib/JpegScanner';
+import { logError } from '../../lib/log';
 import type { Device } from '../../types';
 import type { CameraAddress } from '../model/address';
 import { hostOf, type Endpoint } from '../model/cameras';
@@ -127,10 +128,10 @@ export class WirelessStreams {
         take(bytes);
       } catch (error) {
         socket.abort();
-        if (error instanceof StreamError) {
+        if (error instanceof StreamError || error instanceof OverflowError) {
           failure = error.failure;
         } else {
-          console.warn(error);
+          logError(error);
         }
       }
       if (response.ended) {

@@ -1,13 +1,19 @@
 import type { Clock } from '../../lib/clock';
 import { clamp } from '../../lib/numbers';
 
-// A backlog is read faster than any camera sends, so each frame buys a hold less than a 60th of a second.
+/**
+ * How long a frame is held back: `firstMs`, and `perFrameMs` more for each frame that follows it.
+ * That is less than the time between two frames at 60 fps, so only a backlog can prolong a hold.
+ */
 const HOLD = { firstMs: 40, perFrameMs: 12, maxMs: 400 };
 
-// On a full link every frame has the next on its heels, and holding only makes the picture stutter.
+/**
+ * A camera that fills the network never pauses between frames, which looks like an endless backlog.
+ * So after a hold has run out, nothing is held for a while, and for four times as long each time.
+ */
 const REST = { firstMs: 500, maxMs: 60_000 };
 
-/** A hold this far overdue was slept through by a busy thread, which read nothing meanwhile. */
+/** A timer this late means that the thread was busy and read no frames, so the hold starts over. */
 const BUSY_MS = 34;
 
 interface Hold {
@@ -16,8 +22,9 @@ interface Hold {
 }
 
 /**
- * Lets a backlog be read without showing it. A frame that arrives together with the start of the
- * next is probably old, so it is held back for that one. Any other frame passes at once.
+ * After a hiccup in the network, seconds of old frames arrive at once. Showing them would play the
+ * past in fast motion, so the gate skips to the newest. It knows an old frame by the next one having
+ * begun in the same read, and holds it back until that one replaces it. Other frames pass at once.
  */
 export class BacklogGate<Frame> {
   private hold: Hold | null = null;
@@ -60,7 +67,7 @@ export class BacklogGate<Frame> {
       this.stopTimer = this.clock.after(left, () => this.holdBack(frame, hold));
       return;
     }
-    // Once may be chance. Each time after, the rest is longer.
+    // The first hold that runs out may be chance, and brings no rest.
     const { nextMs } = this.rest;
     this.rest = { until: now + nextMs, nextMs: clamp(4 * nextMs, REST.firstMs, REST.maxMs) };
     this.open(frame);

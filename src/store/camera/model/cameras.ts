@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { randomId } from '../../lib/ids';
 
 export interface Endpoint {
@@ -6,22 +7,27 @@ export interface Endpoint {
   path: string;
 }
 
-export interface WiredCamera {
-  kind: 'wired';
-  id: string;
-  name: string;
-  lastConnectedAt?: string;
-}
+const named = { id: v.string(), name: v.string(), lastConnectedAt: v.optional(v.string()) };
 
-export interface WirelessCamera extends Endpoint {
-  kind: 'wireless';
-  /** Random: photos carry it, and it must tell nothing of the address. */
-  id: string;
-  name: string;
+const WiredCameraSchema = v.object({ kind: v.literal('wired'), ...named });
+
+/** Its id is random: photos carry it, and it must tell nothing of the address. */
+const WirelessCameraSchema = v.object({
+  kind: v.literal('wireless'),
+  ...named,
+  address: v.string(),
+  port: v.number(),
+  /** Any part of a path can be a password, so all but the well-known ones are in the keychain. */
+  path: v.optional(v.string()),
   /** It was found by discovery, under this name. */
-  announced?: boolean;
-  lastConnectedAt?: string;
-}
+  announced: v.optional(v.boolean()),
+});
+
+export const CameraSchema = v.variant('kind', [WiredCameraSchema, WirelessCameraSchema]);
+
+export type WiredCamera = v.InferOutput<typeof WiredCameraSchema>;
+
+export type WirelessCamera = v.InferOutput<typeof WirelessCameraSchema> & Endpoint;
 
 export type CameraSource = WiredCamera | WirelessCamera;
 

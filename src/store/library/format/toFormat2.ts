@@ -2,13 +2,14 @@
 // Each step can be repeated, so a migration that is cut short is simply run again.
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { v5 } from 'uuid';
+import * as v from 'valibot';
 import { cameraTable, ORIENTATIONS_KEY, storeCamera } from '../../camera/cameraRecords';
 import type { WirelessCamera } from '../../camera/model/cameras';
 import { randomId } from '../../lib/ids';
-import { batchesOf, hasFields, parseJson, Table, type Records } from '../../lib/records';
+import { batchesOf, parseJson, Table, type Records } from '../../lib/records';
 import type { Device } from '../../types';
-import { isUploadJob, jobId, UNKNOWN_OWNER, type UploadJob } from '../../uploads/model/job';
-import { isPhoto } from '../model/photo';
+import { jobId, JobSchema, UNKNOWN_OWNER, type UploadJob } from '../../uploads/model/job';
+import { PhotoSchema } from '../model/photo';
 
 /** Gives each try the same new ids. Once it is gone, no id can be traced to a password. */
 const SALT_KEY = 'migration-salt';
@@ -21,7 +22,7 @@ const isOldId = (id = '') => /^(service:|[\d.]+:\d+\/)/.test(id);
 type Rename = (id: string) => string;
 
 async function migratePhotos(records: Records, keys: string[], rename: Rename) {
-  const table = new Table('photo/', isPhoto);
+  const table = new Table('photo/', PhotoSchema);
   for (const batch of batchesOf(table.ownKeys(keys))) {
     const old = (await table.read(records, batch)).filter(photo => isOldId(photo.sourceCameraId));
     await table.write(
@@ -58,8 +59,10 @@ async function migrateCameras(
 const sentToDropbox = (name: string) =>
   name.replace(/[/\\\p{Cc}\p{Cs}\u{10000}-\u{10ffff}]/gu, '_').replace(/[. ]$/, '_');
 
+const OldJobSchema = v.omit(JobSchema, ['owner']);
+
 /** Even a queued job may have been retried by the next person, so no owner can be inferred. */
-function withoutOwner(job: UploadJob): UploadJob {
+function withoutOwner(job: v.InferOutput<typeof OldJobSchema>): UploadJob {
   const migrated = {
     ...job,
     owner: UNKNOWN_OWNER,
@@ -73,9 +76,8 @@ function withoutOwner(job: UploadJob): UploadJob {
 }
 
 async function migrateJobs(records: Records, keys: string[]) {
-  const isJob = hasFields<UploadJob>({ id: 'string', folder: 'string', title: 'string' });
-  const table = new Table('upload/', isJob);
-  const old = (await table.read(records, keys)).filter(job => !isUploadJob(job));
+  const table = new Table('upload/', OldJobSchema);
+  const old = (await table.read(records, keys)).filter(job => !('owner' in job));
   await table.write(records, old.map(withoutOwner));
   await table.remove(records, old);
 }

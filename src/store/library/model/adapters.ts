@@ -13,3 +13,12 @@ export interface Files {
   /** An address for `<Image>`, valid until it is released. */
   openUri(path: string): Promise<{ uri: string; release(): void }>;
 }
+/** A file on the disk, as it is to be shared or uploaded. */
+export interface OutgoingFile {
+  path: string;
+  /** What the receiver is to call it, with its extension. It may hold any character. */
+  name: string;
+  /** Its media type. */
+  type: string;
+  size: number;
+}

@@ -1,31 +1,48 @@
+import * as v from 'valibot';
 import { newId } from '../../lib/ids';
-import { hasFields } from '../../lib/records';
 import { labelPhoto, type PhotoLabel } from './photo';
 import { shotId } from './shotIds';
 import { albumTitle, shotTitle } from './titles';
 
-export type Plan = { intervalSec: number } & (
-  | { plannedShots: number; plannedMinutes?: undefined }
-  | { plannedShots?: undefined; plannedMinutes: number }
-);
+const intervalSec = v.number();
 
-export type Interruption =
-  'camera-lost' | 'unplugged' | 'background' | 'storage-full' | 'not-saved' | 'app-closed';
+const PlanSchema = v.union([
+  v.object({ intervalSec, plannedShots: v.number(), plannedMinutes: v.optional(v.never()) }),
+  v.object({ intervalSec, plannedShots: v.optional(v.never()), plannedMinutes: v.number() }),
+]);
+
+export type Plan = v.InferOutput<typeof PlanSchema>;
+
+const InterruptionSchema = v.picklist([
+  'camera-lost',
+  'unplugged',
+  'background',
+  'storage-full',
+  'not-saved',
+  'app-closed',
+]);
+
+export type Interruption = v.InferOutput<typeof InterruptionSchema>;
 
 export type Ending =
   { state: 'stopped' | 'completed' } | { state: 'interrupted'; interruption: Interruption };
 
-export type Album = Plan & {
-  id: string;
-  kind: 'timelapse';
-  title: string;
-  createdAt: string;
-  state: 'running' | Ending['state'];
-  interruption?: Interruption;
-  /** How many were taken, also those that have been deleted since. */
-  shotCount: number;
-  skippedCount: number;
-};
+export const AlbumSchema = v.intersect([
+  PlanSchema,
+  v.object({
+    id: v.string(),
+    kind: v.literal('timelapse'),
+    title: v.string(),
+    createdAt: v.string(),
+    state: v.picklist(['running', 'stopped', 'completed', 'interrupted']),
+    interruption: v.optional(InterruptionSchema),
+    /** How many were taken, also those that have been deleted since. */
+    shotCount: v.number(),
+    skippedCount: v.number(),
+  }),
+]);
+
+export type Album = v.InferOutput<typeof AlbumSchema>;
 
 export const newAlbum = (plan: Plan, time: number): Album => ({
   ...plan,
@@ -43,14 +60,4 @@ export const labelShot = (album: Album, number: number, time: number): PhotoLabe
   title: shotTitle(album.title, number),
   albumId: album.id,
   sequenceIndex: number,
-});
-
-export const isAlbum = hasFields<Album>({
-  id: 'string',
-  title: 'string',
-  createdAt: 'string',
-  state: 'string',
-  intervalSec: 'number',
-  shotCount: 'number',
-  skippedCount: 'number',
 });

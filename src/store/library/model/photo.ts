@@ -1,25 +1,34 @@
+import * as v from 'valibot';
 import type { Size } from '../../lib/geometry';
-import { hasFields } from '../../lib/records';
+import type { OutgoingFile } from './adapters';
 import { defaultTitle } from './titles';
 
 export const PHOTO_FOLDER = 'photos';
 export const THUMBNAIL_FOLDER = 'thumbnails';
 
-export interface Photo extends Size {
-  id: string;
+export const PhotoSchema = v.object({
+  id: v.string(),
   /** Relative to the app's folder, as is `thumbUri`. */
-  fileUri: string;
-  thumbUri: string;
-  createdAt: string;
-  title: string;
-  sourceCameraId?: string;
+  fileUri: v.string(),
+  thumbUri: v.string(),
+  width: v.number(),
+  height: v.number(),
+  sizeBytes: v.number(),
+  createdAt: v.string(),
+  title: v.string(),
+  annotated: v.boolean(),
+  sourceCameraId: v.optional(v.string()),
   /** Stays when the album is deleted and its photos are kept. */
-  albumId?: string;
-  /** From 1. */
-  sequenceIndex?: number;
-  annotated: boolean;
-  sizeBytes: number;
-}
+  albumId: v.optional(v.string()),
+  /** A time lapse's shot has its number, from 1. */
+  sequenceIndex: v.optional(v.number()),
+  /** A delete has begun. The next launch finishes it. */
+  deleted: v.optional(v.literal(true)),
+  /** Its picture was found to be cut short, so it is not listed. */
+  damaged: v.optional(v.literal(true)),
+});
+
+export type Photo = v.InferOutput<typeof PhotoSchema>;
 
 /** What is known of a photo before its picture is saved. */
 export type PhotoLabel = Omit<Photo, keyof Size | 'sizeBytes' | 'annotated'>;
@@ -29,11 +38,18 @@ export interface FlatPicture extends Size {
   thumbnail: Uint8Array;
 }
 
-export const picturePath = (id: string) => `${PHOTO_FOLDER}/${id}.jpg`;
+export const photoFileName = (title: string) => `${title}.jpg`;
+
+export const fileOf = ({ fileUri, title, sizeBytes }: Photo): OutgoingFile => ({
+  path: fileUri,
+  name: photoFileName(title),
+  type: 'image/jpeg',
+  size: sizeBytes,
+});
 
 export const labelPhoto = (id: string, time: number): PhotoLabel => ({
   id,
-  fileUri: picturePath(id),
+  fileUri: `${PHOTO_FOLDER}/${id}.jpg`,
   thumbUri: `${THUMBNAIL_FOLDER}/${id}.jpg`,
   createdAt: new Date(time).toISOString(),
   title: defaultTitle(time),
@@ -58,15 +74,3 @@ export function withItems<T extends Dated>(items: T[], others: T[]): T[] {
     ? items
     : others.concat(items.filter(({ id }) => !ids.has(id))).sort(newestFirst);
 }
-
-export const isPhoto = hasFields<Photo>({
-  id: 'string',
-  fileUri: 'string',
-  thumbUri: 'string',
-  createdAt: 'string',
-  title: 'string',
-  width: 'number',
-  height: 'number',
-  sizeBytes: 'number',
-  annotated: 'boolean',
-});

@@ -1,11 +1,19 @@
+// A shot's id says when it was taken, for which album, and which number it has. If its record is
+// lost, the name of its file is then enough to put it back in its album.
+//
+//   01932c5e-7a10-7abc-8def-0123456700a1
+//   |           ||                 ||  |
+//   the time     from the album's id  the number, in hexadecimal
 import { newId } from '../../lib/ids';
 
-const middleOf = (id: string) => id.slice(13, 32);
+const TIME_END = 13;
+const NUMBER_START = 32;
 
-/** Ends in the middle of its album's id and its own number, so it keeps those without a record too. */
+const albumPartOf = (id: string) => id.slice(TIME_END, NUMBER_START);
+
 export const shotId = (time: number, albumId: string, number: number) =>
-  newId(time).slice(0, 13) + middleOf(albumId) + number.toString(16).padStart(4, '0');
+  newId(time).slice(0, TIME_END) + albumPartOf(albumId) + number.toString(16).padStart(4, '0');
 
 /** Null unless the id is that of one of the album's shots. */
 export const shotNumberIn = (albumId: string, id: string) =>
-  middleOf(id) === middleOf(albumId) ? parseInt(id.slice(32), 16) : null;
+  albumPartOf(id) === albumPartOf(albumId) ? parseInt(id.slice(NUMBER_START), 16) : null;

@@ -11,8 +11,20 @@ export const defaultTitle = (time: number) => `IMG ${stamp(time)}`;
 
 export const albumTitle = (time: number) => `Time lapse ${stamp(time)}`;
 
-export const shotTitle = (album: string, number: number) =>
-  `${album} #${String(number).padStart(4, '0')}`;
+const shotNumber = (number: number) => `#${String(number).padStart(4, '0')}`;
+
+export const shotTitle = (album: string, number: number) => `${album} ${shotNumber(number)}`;
+
+/** For a tile, which cuts off the end of a title. That is where a shot has its number. */
+export function photoCaption({ title, sequenceIndex }: { title: string; sequenceIndex?: number }) {
+  const number = sequenceIndex ? shotNumber(sequenceIndex) : null;
+  return number && title.endsWith(` ${number}`)
+    ? `${number} ${title.slice(0, -number.length - 1)}`
+    : title;
+}
+
+/** For a tile among other time lapses, where the date is what tells them apart. */
+export const albumCaption = ({ createdAt }: { createdAt: string }) => stamp(Date.parse(createdAt));
 
 const COPY = ' (copy)';
 

@@ -1,25 +1,22 @@
-import { isInRange } from '../../lib/numbers';
+import * as v from 'valibot';
+import { wholeNumberIn } from '../../lib/numbers';
 
 export const JPEG_QUALITY = { min: 60, max: 100 };
 
 export const INTERVAL_SECONDS = { min: 1, max: 3600 };
 
-export type StopCondition = 'count' | 'duration';
+/** A value that is missing or out of range takes its default, and the others stay. */
+export const SettingsSchema = v.object({
+  jpegQuality: v.fallback(wholeNumberIn(JPEG_QUALITY), 90),
+  defaultIntervalSec: v.fallback(wholeNumberIn(INTERVAL_SECONDS), 10),
+  defaultStop: v.fallback(v.picklist(['count', 'duration']), 'count'),
+});
 
-export interface Settings {
-  jpegQuality: number;
-  defaultIntervalSec: number;
-  defaultStop: StopCondition;
-}
+export type Settings = v.InferOutput<typeof SettingsSchema>;
 
-export const DEFAULTS: Settings = { jpegQuality: 90, defaultIntervalSec: 10, defaultStop: 'count' };
+export type StopCondition = Settings['defaultStop'];
 
-export function settingsFrom(stored: unknown): Settings {
-  const { jpegQuality, defaultIntervalSec, defaultStop } = Object(stored);
-  return {
-    ...DEFAULTS,
-    ...(isInRange(jpegQuality, JPEG_QUALITY) && { jpegQuality }),
-    ...(isInRange(defaultIntervalSec, INTERVAL_SECONDS) && { defaultIntervalSec }),
-    ...(defaultStop === 'duration' && { defaultStop }),
-  };
-}
+export const DEFAULTS: Settings = v.getFallbacks(SettingsSchema);
+
+export const settingsFrom = (stored: unknown) =>
+  v.parse(v.fallback(SettingsSchema, DEFAULTS), stored);
