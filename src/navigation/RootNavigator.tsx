@@ -1,9 +1,11 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
+import type { ReactNode } from 'react';
 import { Album } from '../screens/Album';
 import { AnnotateCopy } from '../screens/AnnotateCopy';
 import { CameraConnect } from '../screens/CameraConnect';
 import { Gallery } from '../screens/Gallery';
+import { Guarded } from '../screens/Guarded';
 import { LiveView } from '../screens/LiveView';
 import { PhotoViewer } from '../screens/PhotoViewer';
 import { Player } from '../screens/Player';
@@ -29,10 +31,12 @@ function Camera(props: ScreenProps<'Camera'>) {
   return hasCamera ? <LiveView {...props} /> : <CameraConnect {...props} />;
 }
 
+const guarded = ({ children }: { children: ReactNode }) => <Guarded>{children}</Guarded>;
+
 export function RootNavigator() {
   return (
     <NavigationContainer documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={options}>
+      <Stack.Navigator screenOptions={options} screenLayout={guarded}>
         <Stack.Screen name="Camera" component={Camera} />
         <Stack.Screen name="Gallery" component={Gallery} />
         <Stack.Screen name="Album" component={Album} />

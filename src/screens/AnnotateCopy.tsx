@@ -1,5 +1,5 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { Dialog } from '../component/Dialog';
 import { NoticeLayer } from '../component/Notice';
 import { BackButton, Screen, ScreenTitle } from '../component/Screen';
@@ -10,7 +10,12 @@ import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { usePhotoPicture } from '../store/library/hooks';
 import { selectPhoto } from '../store/library/librarySlice';
 import type { Photo } from '../store/library/model/photo';
-import { boardDiscarded, selectMarksUnsaved, typingEnded } from '../store/marks/marksSlice';
+import {
+  boardDiscarded,
+  photoShown,
+  selectMarksUnsaved,
+  typingEnded,
+} from '../store/marks/marksSlice';
 import { MarkedStage, TextEntry, useIsTyping } from './shared/annotation';
 import { Notices } from './shared/Notices';
 import { SavedCard } from './shared/SavedCard';
@@ -43,12 +48,15 @@ export function AnnotateCopy({ navigation, route }: ScreenProps<'AnnotateCopy'>)
     }
   }, [copy]);
 
-  useEffect(
-    () => () => {
-      dispatch(boardDiscarded({ board: 'copy' }));
-    },
-    [dispatch],
-  );
+  useLayoutEffect(() => {
+    dispatch(photoShown(photoId));
+    return () => {
+      // A screen that has thrown is unmounted too, but its route stays, and so do its marks.
+      if (!navigation.getState().routes.some(({ key }) => key === route.key)) {
+        dispatch(boardDiscarded({ board: 'copy' }));
+      }
+    };
+  }, [dispatch, navigation, photoId, route.key]);
 
   const save = async () => {
     const picture = original && slot.hold();

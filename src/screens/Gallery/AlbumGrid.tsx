@@ -3,6 +3,7 @@ import { Tile, TileGrid } from '../../component/TileGrid';
 import { useAppSelector } from '../../store/hooks';
 import { selectAlbums, selectShots } from '../../store/library/librarySlice';
 import type { Album } from '../../store/library/model/album';
+import { albumCaption } from '../../store/library/model/titles';
 import { Thumbnail } from '../shared/Thumbnail';
 import { ALBUM_STATES, counted } from '../shared/words';
 
@@ -18,7 +19,7 @@ function AlbumTile({ album, width, onOpen }: Props & { album: Album; width: numb
     <Tile
       name={`${album.title}, ${summary}`}
       width={width}
-      captions={[{ text: album.title.replace('Time lapse ', '') }, { text: summary, before: icon }]}
+      captions={[{ text: albumCaption(album) }, { text: summary, before: icon }]}
       onPress={() => onOpen(album.id)}
     >
       <Thumbnail photo={shots[0]} />

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Label } from '../../component/Label';
 import { useAppSelector, useViewServices } from '../../store/hooks';
+import { logError } from '../../store/lib/log';
 import { selectBytesUsed, selectPhotos } from '../../store/library/librarySlice';
 import { counted } from '../shared/words';
 
@@ -18,7 +19,7 @@ export function StorageUsed() {
   const used = useAppSelector(selectBytesUsed);
   const [free, setFree] = useState<number>();
   useEffect(() => {
-    files.freeBytes().then(setFree, console.warn);
+    files.freeBytes().then(setFree, logError);
   }, [files, used]);
   return (
     <Label>

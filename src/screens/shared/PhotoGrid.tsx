@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { Tile, TileGrid } from '../../component/TileGrid';
 import type { Photo } from '../../store/library/model/photo';
+import { photoCaption } from '../../store/library/model/titles';
 import { Thumbnail } from './Thumbnail';
 
 interface TileEvents {
@@ -15,9 +16,6 @@ interface TileProps extends TileEvents {
   selected: boolean | undefined;
 }
 
-/** A shot's number is at the end of a title that is too long for a tile, so it goes first. */
-const captionOf = ({ title }: Photo) => title.replace(/^(Time lapse .*) (#\d+.*)$/, '$2 $1');
-
 const PhotoTile = memo(function OnePhoto({ photo, width, selected, onOpen, onToggle }: TileProps) {
   const selecting = selected !== undefined;
   const tick = selected ? 'check-circle' : 'checkbox-blank-circle-outline';
@@ -29,7 +27,7 @@ const PhotoTile = memo(function OnePhoto({ photo, width, selected, onOpen, onTog
       aria-checked={selected}
       captions={[
         {
-          text: captionOf(photo),
+          text: photoCaption(photo),
           before: selecting ? tick : undefined,
           after: photo.annotated && !selecting ? 'draw' : undefined,
         },
