@@ -35,7 +35,7 @@ export async function serveMjpeg({ frame, fps = 30, port = 0, path = '/stream' }
 
   const started = performance.now();
   const interval = 1000 / fps;
-  let timer: NodeJS.Timeout;
+  let timer: ReturnType<typeof setTimeout>;
   const send = (n: number) => {
     const ready = [...viewers].filter(viewer => !viewer.writableNeedDrain);
     const jpeg = ready.length > 0 && frame(n);
