@@ -5,7 +5,7 @@ module.exports = {
   testEnvironment: '@shopify/react-native-skia/jestEnv.js',
   resolver: 'react-native-reanimated/jest/resolver.js',
   roots: ['src', 'preview', 'testing'],
-  setupFiles: ['@shopify/react-native-skia/jestSetup.js', './testing/setup.js'],
+  setupFiles: ['@shopify/react-native-skia/jestSetup.js', './testing/setup.ts'],
   testTimeout: 60000,
   moduleNameMapper: {
     '^@dr.pogodin/react-native-fs$': double('fs'),

@@ -1,28 +1,29 @@
 // One tablet, on which the app can be killed at any step and started again.
 import { once } from 'node:events';
-import { connect, createServer } from 'node:net';
-import { standInHosts } from '../preview/cloud/standIn';
+import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
+import { standInHosts, type StandIn } from '../preview/cloud/standIn';
 import { createCloud } from '../src/store/device/cloud';
-import { faulty } from './faults';
+import type { Records } from '../src/store/lib/records';
+import { faulty, type FaultPlan } from './faults';
 import { launch, newDevice } from './tablet';
 import { eventually } from './time';
 
 /** A line to the stand-in that can be cut, so that a dead app sends nothing more. */
-async function lineTo(cloud) {
-  const sockets = new Set();
+async function lineTo(cloud: StandIn) {
+  const sockets = new Set<Socket>();
   const server = createServer(near => {
     const far = connect(Number(new URL(cloud.url).port), '127.0.0.1');
     for (const [from, to] of [
       [near, far],
       [far, near],
-    ]) {
+    ] as const) {
       sockets.add(from);
       from.on('error', () => to.destroy()).pipe(to);
     }
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return {
-    url: `http://127.0.0.1:${server.address().port}`,
+    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     cut() {
       server.close();
       sockets.forEach(socket => socket.destroy());
@@ -31,7 +32,7 @@ async function lineTo(cloud) {
 }
 
 /** Starts the app on what `records` and the disk hold. `plan` says which of its steps fails, and how. */
-export async function startLife(cloud, records, time, plan) {
+export async function startLife(cloud: StandIn, records: Records, time: number, plan: FaultPlan) {
   const line = await lineTo(cloud);
   const base = newDevice({ records });
   base.clock.moveDate(time);
@@ -42,7 +43,7 @@ export async function startLife(cloud, records, time, plan) {
   let sending = 0;
   const clients = createCloud(standInHosts(line.url), fault.device);
   for (const client of Object.values(clients)) {
-    const { newUploader } = client;
+    const newUploader = client.newUploader.bind(client);
     client.newUploader = owner => {
       const uploader = newUploader(owner);
       return upload => {

@@ -1,23 +1,31 @@
 // The app without its screens: the real store and native adapters, over doubles of the native edge.
-import { ImageFormat, Skia } from '@shopify/react-native-skia';
+import { ImageFormat, Skia, type SkImage } from '@shopify/react-native-skia';
 import { readFileSync } from 'node:fs';
-import { AppState, DeviceEventEmitter, NativeModules } from 'react-native';
+import type { Socket } from 'node:net';
+import { AppState, DeviceEventEmitter, NativeModules, type AppStateStatus } from 'react-native';
 import { StandIn, standInHosts } from '../preview/cloud/standIn';
 import { FONT_FILES } from '../preview/fonts';
 import { mjpegPart } from '../preview/mjpegServer';
-import { cameraLeft, connectRequested } from '../src/store/camera/connectionSlice';
+import {
+  cameraLeft,
+  connectRequested,
+  type ConnectTarget,
+} from '../src/store/camera/connectionSlice';
 import { savePicture } from '../src/store/capture/capture';
 import { createStore } from '../src/store/createStore';
 import { createDevice } from '../src/store/device';
 import { createCloud } from '../src/store/device/cloud';
 import { launch as launchApp } from '../src/store/launch';
 import { disposing, imageFromJpeg } from '../src/store/lib/images';
+import type { Records } from '../src/store/lib/records';
 import { createFrameSlot } from '../src/store/lib/Slot';
 import { selectPhotos } from '../src/store/library/librarySlice';
+import type { Device, RootState } from '../src/store/types';
 import { tabletDisk } from './doubles/fs';
 import { secrets } from './doubles/keychain';
 import { TabletXhr } from './doubles/networking';
 import { signInSheet } from './doubles/signIn';
+import type { createTcpSockets } from './doubles/tcpSockets';
 import { usb } from './doubles/visionCamera';
 import { RNZeroconf } from './doubles/zeroconf';
 import { numberedJpeg, Pixels } from './pixels';
@@ -25,20 +33,22 @@ import { serveRaw, STREAM_HEAD } from './rawServer';
 import { breathe, eventually, FakeClock } from './time';
 
 const provider = Skia.TypefaceFontProvider.Make();
-const fontData = Skia.Data.fromBytes(new Uint8Array(readFileSync(FONT_FILES.dejavu)));
-provider.registerFont(Skia.Typeface.MakeFreeTypeFaceFromData(fontData), 'dejavu');
+const fontData = Skia.Data.fromBytes(new Uint8Array(readFileSync(FONT_FILES.dejavu!)));
+provider.registerFont(Skia.Typeface.MakeFreeTypeFaceFromData(fontData)!, 'dejavu');
 
 export const fonts = { families: ['dejavu'], provider };
 
-export const pixelsOf = image =>
+export const pixelsOf = (image: SkImage) =>
   disposing(
-    image.makeNonTextureImage(),
+    image.makeNonTextureImage()!,
     copy => new Pixels(copy.encodeToBytes(ImageFormat.JPEG, 95)),
   );
 
-const cleanups = [];
+const tcpSockets = NativeModules.TcpSockets as ReturnType<typeof createTcpSockets>;
 
-export function setAppState(state) {
+const cleanups: (() => unknown)[] = [];
+
+export function setAppState(state: AppStateStatus) {
   AppState.currentState = state;
   DeviceEventEmitter.emit('testAppState', state);
 }
@@ -46,16 +56,16 @@ export function setAppState(state) {
 beforeEach(() => {
   AppState.currentState = 'active';
   AppState.addEventListener = (_type, listener) =>
-    DeviceEventEmitter.addListener('testAppState', listener);
+    DeviceEventEmitter.addListener('testAppState', listener as (state: unknown) => void);
 });
 
 afterEach(async () => {
   for (const cleanup of cleanups.splice(0).reverse()) {
     await cleanup();
   }
-  await eventually(() => expect(NativeModules.TcpSockets.openCount()).toBe(0));
+  await eventually(() => expect(tcpSockets.openCount()).toBe(0));
   await breathe();
-  NativeModules.TcpSockets.connects.length = 0;
+  tcpSockets.connects.length = 0;
   RNZeroconf.announced = {};
   tabletDisk.wipe();
   usb.reset();
@@ -72,7 +82,7 @@ export function testController() {
   return controller;
 }
 
-export async function server(respond) {
+export async function server(respond: (socket: Socket, path: string) => void) {
   const raw = await serveRaw(respond);
   cleanups.push(raw.close);
   return { ...raw, address: '127.0.0.1' };
@@ -80,20 +90,26 @@ export async function server(respond) {
 
 /** Sends frame 1 on connect, then only what the test sends. Set `mode` to make it misbehave. */
 export async function wirelessCamera(streamPath = '/stream') {
+  const switches = { mode: 'working' as 'working' | 'silent' | 'dead' };
   const camera = await server((socket, path) => {
-    if (camera.mode === 'dead') {
+    if (switches.mode === 'dead') {
       socket.destroy();
     } else if (path !== streamPath) {
       socket.end('HTTP/1.0 200 OK\r\nContent-Type: text/html\r\n\r\n<html>Hello</html>');
-    } else if (camera.mode !== 'silent') {
+    } else if (switches.mode !== 'silent') {
       socket.write(STREAM_HEAD);
       socket.write(mjpegPart(numberedJpeg(1, 320, 180)));
     }
   });
-  return Object.assign(camera, {
-    mode: 'working',
-    target: { kind: 'address', address: camera.address, port: camera.port, path: streamPath },
-    send: n => camera.sockets.forEach(socket => socket.write(mjpegPart(numberedJpeg(n, 320, 180)))),
+  return Object.assign(switches, camera, {
+    target: {
+      kind: 'address',
+      address: camera.address,
+      port: camera.port,
+      path: streamPath,
+    } satisfies ConnectTarget,
+    send: (n: number) =>
+      camera.sockets.forEach(socket => socket.write(mjpegPart(numberedJpeg(n, 320, 180)))),
     drop: () => camera.sockets.forEach(socket => socket.destroy()),
   });
 }
@@ -105,8 +121,13 @@ export async function standInCloud() {
   return cloud;
 }
 
+export type TestDevice = Device & { clock: FakeClock };
+
 /** The providers are the stand-in, or not set up, whatever cloud.json says. */
-export function newDevice({ cloud, records } = {}) {
+export function newDevice({
+  cloud,
+  records,
+}: { cloud?: StandIn; records?: Records } = {}): TestDevice {
   const clock = new FakeClock();
   const device = createDevice();
   return {
@@ -118,11 +139,21 @@ export function newDevice({ cloud, records } = {}) {
   };
 }
 
+interface LaunchOptions {
+  device?: TestDevice;
+  places?: Parameters<typeof createStore>[2];
+  opened?: boolean;
+}
+
 /**
  * Pass the same `device` again to restart. The places to search are only the test's own.
  * With `opened: false` it returns before what is stored has been read.
  */
-export async function launch({ device = newDevice(), places = [], opened = true } = {}) {
+export async function launch({
+  device = newDevice(),
+  places = [],
+  opened = true,
+}: LaunchOptions = {}) {
   const frames = createFrameSlot();
   const store = createStore(device, frames, places);
   cleanups.push(() => store.dispatch(cameraLeft()));
@@ -136,9 +167,10 @@ export async function launch({ device = newDevice(), places = [], opened = true 
     photos: () => selectPhotos(store.getState()),
     notices: () => store.getState().notices.map(notice => notice.title),
     problem: () => store.getState().notices.at(-1) ?? null,
-    read: async path => new Pixels(await device.files.read(path)),
-    reaches: status => eventually(() => expect(app.connection().status).toBe(status)),
-    shows: n => eventually(() => expect(pixelsOf(frames.shared.value).number).toBe(n)),
+    read: async (path: string) => new Pixels(await device.files.read(path)),
+    reaches: (status: RootState['connection']['status']): Promise<void> =>
+      eventually(() => expect(app.connection().status).toBe(status)),
+    shows: (n: number) => eventually(() => expect(pixelsOf(frames.shared.value!).number).toBe(n)),
     async opened() {
       await launching;
       await eventually(() => {
@@ -146,7 +178,7 @@ export async function launch({ device = newDevice(), places = [], opened = true 
         expect(uploads.status !== 'reading' || library.status === 'failed').toBe(true);
       });
     },
-    async connect(target) {
+    async connect(target: ConnectTarget) {
       store.dispatch(connectRequested(target));
       await app.reaches('connected');
     },
@@ -157,10 +189,13 @@ export async function launch({ device = newDevice(), places = [], opened = true 
   return app;
 }
 
+export type App = Awaited<ReturnType<typeof launch>>;
+
 /** A photo of `numberedJpeg(n)`, saved as a capture is. */
-export function savePhoto(app, n) {
-  const value = imageFromJpeg(numberedJpeg(n, 160, 96));
+export function savePhoto(app: App, n: number) {
+  const value = imageFromJpeg(numberedJpeg(n, 160, 96))!;
   return app.dispatch(savePicture({ value, number: n, release: () => value.dispose() }, 'live'));
 }
 
-export const allRecords = async ({ records }) => records.getMany(await records.getAllKeys());
+export const allRecords = async ({ records }: Pick<Device, 'records'>) =>
+  records.getMany(await records.getAllKeys());

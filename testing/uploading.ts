@@ -1,6 +1,10 @@
 import { Platform } from 'react-native';
+import type { StandIn } from '../preview/cloud/standIn';
+import type { Records } from '../src/store/lib/records';
+import type { Photo } from '../src/store/library/model/photo';
 import { connectAccount, disconnectAccount } from '../src/store/uploads/accounts';
 import { uploadPhotos } from '../src/store/uploads/jobs';
+import type { Provider } from '../src/store/uploads/model/account';
 import { selectJobs } from '../src/store/uploads/uploadsSlice';
 import { signInSheet } from './doubles/signIn';
 import { launch, newDevice, standInCloud } from './tablet';
@@ -8,31 +12,37 @@ import { eventually } from './time';
 
 export const NAMES = { drive: 'Google Drive (stand-in)', dropbox: 'Dropbox (stand-in)' };
 
+type Os = 'ios' | 'android';
+
 /** Drive signs in one way on each platform. */
-export const forEachProvider = (title, tests) =>
-  describe.each([
+export const forEachProvider = (title: string, tests: (provider: Provider, os: Os) => void) =>
+  describe.each<[Provider, Os]>([
     ['drive', 'ios'],
     ['drive', 'android'],
     ['dropbox', 'android'],
   ])(`${title} on %s`, (provider, os) => {
-    beforeEach(() => jest.replaceProperty(Platform, 'OS', os));
+    beforeEach(() => {
+      jest.replaceProperty(Platform, 'OS', os);
+    });
     tests(provider, os);
   });
 
 export const OTHER = 'next@stand-in.test';
 
-async function open(provider, cloud, records) {
+async function open(provider: Provider, cloud: StandIn, records?: Records) {
   const app = await launch({ device: newDevice({ cloud, records }) });
   const remote = cloud[provider];
+  const jobs = () => selectJobs(app.getState());
   return Object.assign(app, {
     cloud,
     remote,
-    jobs: () => selectJobs(app.getState()),
+    jobs,
     account: () => app.getState().uploads.accounts[provider],
-    upload: (photos, folder = 'DocCam') => app.dispatch(uploadPhotos(photos, provider, folder)),
+    upload: (photos: Photo[], folder = 'DocCam') =>
+      app.dispatch(uploadPhotos(photos, provider, folder)),
     holdup: () => app.getState().uploads.holdups[provider]?.trouble,
     /** Disconnects whoever is connected, and connects this person. */
-    async handOver(email) {
+    async handOver(email: string) {
       await app.dispatch(disconnectAccount(provider));
       signInSheet.email = email;
       await app.dispatch(connectAccount(provider));
@@ -42,18 +52,18 @@ async function open(provider, cloud, records) {
     restart: () => open(provider, cloud, app.device.records),
 
     /** Waits for each job's state or, if it failed, its reason. */
-    endsAs: (...outcomes) =>
-      eventually(() => expect(app.jobs().map(job => job.error ?? job.state)).toEqual(outcomes)),
+    endsAs: (...outcomes: string[]) =>
+      eventually(() => expect(jobs().map(job => job.error ?? job.state)).toEqual(outcomes)),
 
     /** Waits until the app sleeps for exactly this long, and lets it. */
-    async sleeps(ms) {
+    async sleeps(ms: number) {
       await eventually(() => expect(app.clock.waitsFor(ms)).toBe(true));
       await app.clock.advance(ms);
     },
 
     /** The provider holds each photo once, byte for byte, and nothing else. */
-    async holds(...photos) {
-      const hex = bytes => Buffer.from(bytes).toString('hex');
+    async holds(...photos: Photo[]) {
+      const hex = (bytes: Uint8Array) => Buffer.from(bytes).toString('hex');
       const stored = await Promise.all(photos.map(photo => app.device.files.read(photo.fileUri)));
       expect(remote.files.map(file => hex(file.bytes))).toEqual(stored.map(hex));
     },
@@ -61,7 +71,7 @@ async function open(provider, cloud, records) {
 }
 
 /** The app, signed in to the stand-in for one provider. */
-export async function signedIn(provider) {
+export async function signedIn(provider: Provider) {
   const app = await open(provider, await standInCloud());
   expect(await app.dispatch(connectAccount(provider))).toBe(true);
   return app;

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { DeviceEventEmitter, NativeModules } from 'react-native';
+import type * as Google from '../src/store/device/cloud/google';
 import { TabletXhr } from './doubles/networking';
 import { createTcpSockets } from './doubles/tcpSockets';
 import { RNZeroconf } from './doubles/zeroconf';
@@ -15,17 +16,20 @@ NativeModules.RNCNetInfo = {
   removeListeners() {},
   getCurrentState: async () => ({ type: 'none', isConnected: false }),
 };
-global.XMLHttpRequest = TabletXhr;
+Object.assign(globalThis, { XMLHttpRequest: TabletXhr });
 
 // Metro picks the file by platform, where Jest would always take the iPad's.
 jest.mock('../src/store/device/cloud/google', () => ({
-  googleCredentials(...args) {
-    const twin = require('react-native').Platform.OS === 'android' ? '.android' : '';
-    return jest.requireActual(`../src/store/device/cloud/google${twin}`).googleCredentials(...args);
+  googleCredentials(...args: Parameters<typeof Google.googleCredentials>) {
+    const { Platform } = jest.requireActual<typeof import('react-native')>('react-native');
+    const twin = Platform.OS === 'android' ? '.android' : '';
+    return jest
+      .requireActual<typeof Google>(`../src/store/device/cloud/google${twin}`)
+      .googleCredentials(...args);
   },
 }));
 
 jest.mock('react-native-worklets', () => ({
-  ...jest.requireActual('react-native-worklets'),
-  ...jest.requireActual('./doubles/worklets'),
+  ...jest.requireActual<object>('react-native-worklets'),
+  ...jest.requireActual<object>('./doubles/worklets'),
 }));
