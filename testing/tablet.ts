@@ -28,9 +28,10 @@ import { signInSheet } from './doubles/signIn';
 import type { createTcpSockets } from './doubles/tcpSockets';
 import { usb } from './doubles/visionCamera';
 import { RNZeroconf } from './doubles/zeroconf';
+import { settled, watchSockets } from './inFlight';
 import { numberedJpeg, Pixels } from './pixels';
 import { serveRaw, STREAM_HEAD } from './rawServer';
-import { breathe, eventually, FakeClock } from './time';
+import { eventually, FakeClock } from './time';
 
 const provider = Skia.TypefaceFontProvider.Make();
 const fontData = Skia.Data.fromBytes(new Uint8Array(readFileSync(FONT_FILES.dejavu!)));
@@ -53,7 +54,10 @@ export function setAppState(state: AppStateStatus) {
   DeviceEventEmitter.emit('testAppState', state);
 }
 
+let unwatchSockets: () => void;
+
 beforeEach(() => {
+  unwatchSockets = watchSockets();
   AppState.currentState = 'active';
   AppState.addEventListener = (_type, listener) =>
     DeviceEventEmitter.addListener('testAppState', listener as (state: unknown) => void);
@@ -64,7 +68,7 @@ afterEach(async () => {
     await cleanup();
   }
   await eventually(() => expect(tcpSockets.openCount()).toBe(0));
-  await breathe();
+  await settled().finally(unwatchSockets);
   tcpSockets.connects.length = 0;
   RNZeroconf.announced = {};
   tabletDisk.wipe();

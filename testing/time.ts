@@ -1,8 +1,6 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import type { Clock } from '../src/store/lib/clock';
-
-/** Lets real sockets and files get on. */
-export const breathe = () => delay(15);
+import { settled } from './inFlight';
 
 /** Retries an assertion, in real time, until it holds. */
 export async function eventually(assertion: () => unknown): Promise<void> {
@@ -54,11 +52,11 @@ export class FakeClock implements Clock {
   /** Whether something is waiting for exactly this much more time to pass. */
   waitsFor = (ms: number) => [...this.timers].some(({ due }) => due === this.time + ms);
 
-  /** `settle` lets whatever a timer started get on before the next one runs. */
-  async advance(ms: number, settle: () => Promise<unknown> = breathe): Promise<void> {
+  /** Whatever a timer starts has settled before the next one runs. */
+  async advance(ms: number): Promise<void> {
     const end = this.time + ms;
     for (;;) {
-      await settle();
+      await settled();
       const [next] = [...this.timers].filter(({ due }) => due <= end).sort((a, b) => a.due - b.due);
       this.time = Math.max(this.time, next?.due ?? end);
       if (!next) {

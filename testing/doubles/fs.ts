@@ -3,6 +3,7 @@ import type * as Library from '@dr.pogodin/react-native-fs';
 import { constants, existsSync, mkdtempSync, promises as disk, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { counted } from '../inFlight';
 
 const ROOT = mkdtempSync(path.join(tmpdir(), 'doccam test-'));
 
@@ -22,36 +23,36 @@ tabletDisk.wipe();
 
 export const exists: typeof Library.exists = async file => existsSync(file);
 
-export const readdir: typeof Library.readdir = folder => disk.readdir(folder);
+export const readdir: typeof Library.readdir = folder => counted(disk.readdir(folder));
 
 export const mkdir: typeof Library.mkdir = async folder => {
-  await disk.mkdir(folder, { recursive: true });
+  await counted(disk.mkdir(folder, { recursive: true }));
 };
 
 export const readFile: typeof Library.readFile = (file, encoding) =>
-  disk.readFile(file, encoding === 'base64' ? 'base64' : 'utf8');
+  counted(disk.readFile(file, encoding === 'base64' ? 'base64' : 'utf8'));
 
 export const stat: typeof Library.stat = async file =>
-  ({ size: (await disk.stat(file)).size }) as Library.StatResultT;
+  ({ size: (await counted(disk.stat(file))).size }) as Library.StatResultT;
 
 export const writeFile: typeof Library.writeFile = (file, content, encoding) =>
-  disk.writeFile(file, content, encoding === 'base64' ? 'base64' : 'utf8');
+  counted(disk.writeFile(file, content, encoding === 'base64' ? 'base64' : 'utf8'));
 
 export const appendFile: typeof Library.appendFile = (file, content, encoding) =>
   disk.appendFile(file, content, encoding === 'base64' ? 'base64' : 'utf8');
 
 export const copyFile: typeof Library.copyFile = (from, to) =>
-  disk.copyFile(from, to, constants.COPYFILE_EXCL);
+  counted(disk.copyFile(from, to, constants.COPYFILE_EXCL));
 
 export const moveFile: typeof Library.moveFile = async (from, to) => {
   if (existsSync(to)) {
     throw new Error(`An item with the same name already exists: ${to}`);
   }
-  await disk.rename(from, to);
+  await counted(disk.rename(from, to));
 };
 
 /** Rejects when the file is missing. */
-export const unlink: typeof Library.unlink = file => disk.rm(file, { recursive: true });
+export const unlink: typeof Library.unlink = file => counted(disk.rm(file, { recursive: true }));
 
 export const getFSInfo: typeof Library.getFSInfo = async () => ({
   freeSpace: tabletDisk.freeSpace,

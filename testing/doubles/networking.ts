@@ -2,6 +2,7 @@
 import { readFileSync } from 'node:fs';
 import { request, type ClientRequest } from 'node:http';
 import { text } from 'node:stream/consumers';
+import { soon } from '../inFlight';
 
 export class TabletXhr {
   /** While set, each request fails at once, with these words from the system. */
@@ -42,7 +43,8 @@ export class TabletXhr {
       this.onerror?.({});
     };
     if (TabletXhr.systemError) {
-      setImmediate(fail, new Error(TabletXhr.systemError));
+      const error = new Error(TabletXhr.systemError);
+      soon(() => fail(error));
       return;
     }
     // Android's rule.

@@ -1,5 +1,6 @@
 import { connect, type Socket } from 'node:net';
 import type { ConnectionOptions } from 'react-native-tcp-socket/lib/types/Socket';
+import { soon } from '../inFlight';
 
 export const NATIVE_CHUNK_BYTES = 16 * 1024;
 
@@ -14,7 +15,7 @@ export function createTcpSockets(emit: (name: string, event: object) => void) {
     connect(id: number, host: string, port: number, options: ConnectionOptions) {
       module.connects.push(options);
       if (options.interface === 'wifi' && !module.wifiIsOn) {
-        setImmediate(() => emit('error', { id, error: 'Interface wifi unreachable' }));
+        soon(() => emit('error', { id, error: 'Interface wifi unreachable' }));
         return;
       }
       const socket = connect({ host, port, allowHalfOpen: true });
@@ -40,7 +41,7 @@ export function createTcpSockets(emit: (name: string, event: object) => void) {
         socket?.destroy();
         sockets.delete(id);
       }
-      setImmediate(() => emit('close', { id, hadError: false }));
+      soon(() => emit('close', { id, hadError: false }));
     },
 
     end: (id: number) => module.destroy(id),

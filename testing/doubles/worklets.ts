@@ -1,4 +1,5 @@
 import type * as Library from 'react-native-worklets';
+import { counted } from '../inFlight';
 
 // The parts of react-native-worklets that exist only on a tablet, run on the one thread there is.
 
@@ -20,3 +21,9 @@ export const runOnRuntimeAsync = async <Args extends unknown[], Result>(
   work: (...args: Args) => Result,
   ...args: Args
 ) => work(...args);
+
+const shipped = jest.requireActual<typeof Library>('react-native-worklets');
+
+/** The library's own, which runs the work with the next animation frame. */
+export const runOnUIAsync: typeof Library.runOnUIAsync = (work, ...args) =>
+  counted(shipped.runOnUIAsync(work, ...args));

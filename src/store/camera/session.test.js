@@ -1,10 +1,11 @@
 import { NativeModules } from 'react-native';
 import { mjpegPart } from '../../../preview/mjpegServer';
 import { usb } from '../../../testing/doubles/visionCamera';
+import { settled } from '../../../testing/inFlight';
 import { numberedJpeg } from '../../../testing/pixels';
 import { STREAM_HEAD } from '../../../testing/rawServer';
 import { launch, server, setAppState, wirelessCamera } from '../../../testing/tablet';
-import { breathe, eventually } from '../../../testing/time';
+import { eventually } from '../../../testing/time';
 import { capture } from '../capture/capture';
 import { cameraLeft, connectRequested, freezeToggled, retryRequested } from './connectionSlice';
 
@@ -170,8 +171,10 @@ describe('once live', () => {
   test('Freeze holds the frame, and Unfreeze shows the newest without a new one arriving', async () => {
     const { app, camera } = await live();
     app.dispatch(freezeToggled());
+    const { offered } = app.frames;
     camera.send(2);
-    await breathe();
+    await settled();
+    expect(app.frames.offered).toBe(offered + 1);
     await app.shows(1);
     app.dispatch(freezeToggled());
     await app.shows(2);
@@ -358,7 +361,7 @@ describe('a wired camera', () => {
     const app = await showing();
     usb.devices = [];
     await app.reaches('reconnecting');
-    await breathe();
+    await settled();
     usb.devices = [device];
     await app.clock.advance(2000);
     await started();

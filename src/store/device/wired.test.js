@@ -1,8 +1,9 @@
 import { Skia } from '@shopify/react-native-skia';
 import { usb } from '../../../testing/doubles/visionCamera';
+import { settled } from '../../../testing/inFlight';
 import { BLUE, jpegOf, RED } from '../../../testing/pixels';
 import { pixelsOf, testController } from '../../../testing/tablet';
-import { breathe, eventually } from '../../../testing/time';
+import { eventually } from '../../../testing/time';
 import { wired } from './wired';
 
 const PAGE = jpegOf(160, 90, x => (x < 0.5 ? RED : BLUE));
@@ -37,7 +38,7 @@ test('a frame is a copy that reads the right way round, and the camera gets its 
   for (const isMirrored of [false, true, false]) {
     usb.send(PAGE, isMirrored);
     expect(usb.lent).toBe(0);
-    await breathe();
+    await settled();
   }
   const pictures = frames.map(frame => pixelsOf(frame.make()));
   expect(pictures.map(picture => picture.is(RED, 0.1, 0.5))).toEqual([true, false, true]);
@@ -48,7 +49,7 @@ test('a frame is a copy that reads the right way round, and the camera gets its 
 test('while the app is busy, frames are dropped uncopied', async () => {
   const { frames } = await play();
   [1, 2, 3, 4].forEach(() => usb.send(PAGE));
-  await breathe();
+  await settled();
   expect([frames.length, usb.lent]).toEqual([1, 0]);
 });
 
@@ -57,7 +58,7 @@ test('one surface serves every frame, and is disposed of at the end', async () =
   const { controller, ended } = await play();
   for (let frame = 0; frame < 3; frame++) {
     usb.send(jpegOf(64, 48));
-    await breathe();
+    await settled();
   }
   expect(make).toHaveBeenCalledTimes(1);
   const dispose = jest.spyOn(make.mock.results[0].value, 'dispose');

@@ -1,8 +1,8 @@
 import { tabletDisk } from '../../../testing/doubles/fs';
 import { faulty } from '../../../testing/faults';
+import { settled } from '../../../testing/inFlight';
 import { numberedJpeg } from '../../../testing/pixels';
 import { launch, newDevice, savePhoto as save } from '../../../testing/tablet';
-import { breathe } from '../../../testing/time';
 import { deletePhotos, openLibrary } from './manage';
 
 /** Restarts, checks that every photo is whole and nothing else is stored, and returns their numbers. */
@@ -41,7 +41,7 @@ async function failEachStep(how, act) {
     const photos = [await save(app, 1), await save(app, 2), await save(app, 3)];
     fault.armed = true;
     await act(app, photos);
-    await breathe();
+    await settled();
     if (fault.steps < target) {
       return outcomes;
     }

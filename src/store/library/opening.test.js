@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { tabletDisk } from '../../../testing/doubles/fs';
+import { settled } from '../../../testing/inFlight';
 import { launch, newDevice, savePhoto, wirelessCamera } from '../../../testing/tablet';
-import { breathe, eventually } from '../../../testing/time';
+import { eventually } from '../../../testing/time';
 import { startTimeLapse } from '../timelapse/run';
 import { deletePhotos, renamePhoto } from './manage';
 
@@ -63,7 +64,7 @@ test('a rename and a delete wait for the checks, and are not undone by them', as
   const [first, second] = [await save(before, 1), await save(before, 2)];
   const app = await restartSlowly(before);
   const changes = [app.dispatch(renamePhoto(first, 'Leaf')), app.dispatch(deletePhotos([second]))];
-  await breathe();
+  await settled();
   await Promise.all([app.goOn(), ...changes]);
   expect(app.photos()).toEqual([{ ...first, title: 'Leaf' }]);
   expect((await launch(before)).photos()).toEqual(app.photos());

@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-import { setImmediate } from 'node:timers/promises';
 import { Platform } from 'react-native';
 import { tabletDisk } from '../../../testing/doubles/fs';
 import { display } from '../../../testing/doubles/keepAwake';
@@ -26,28 +25,17 @@ const frame = n => (jpegs[n % 256] ??= numberedJpeg(n % 256, 160, 96));
 
 /** Real files, whose writes first wait `disk.writeMs()` on the fake clock. */
 function slowDisk(device) {
-  const disk = { busy: 0, writeMs: () => 0 };
+  const disk = { writeMs: () => 0 };
   const real = device.files;
-  const counted =
-    name =>
-    (...args) => {
-      disk.busy++;
-      return real[name](...args).finally(() => disk.busy--);
-    };
   device.files = {
-    ...Object.fromEntries(Object.keys(real).map(name => [name, counted(name)])),
+    ...real,
     async write(path, bytes) {
       const ms = disk.writeMs(path);
       if (ms > 0) {
         await new Promise(resolve => device.clock.after(ms, resolve));
       }
-      return counted('write')(path, bytes);
+      return real.write(path, bytes);
     },
-  };
-  disk.idle = async () => {
-    do {
-      await setImmediate();
-    } while (disk.busy > 0);
   };
   return disk;
 }
@@ -83,7 +71,7 @@ async function lesson() {
   tick();
   await app.reaches('connected');
   await app.shows(0);
-  const pass = ms => app.clock.advance(ms, disk.idle);
+  const pass = ms => app.clock.advance(ms);
   const start = async plan => expect(await app.dispatch(startTimeLapse(plan))).toBeNull();
   return { app, camera, disk, pass, start };
 }

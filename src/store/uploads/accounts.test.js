@@ -3,8 +3,9 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 import { TEACHER } from '../../../preview/cloud/SignIns';
 import { secrets } from '../../../testing/doubles/keychain';
 import { signInSheet } from '../../../testing/doubles/signIn';
+import { settled } from '../../../testing/inFlight';
 import { launch, savePhoto, setAppState } from '../../../testing/tablet';
-import { breathe, eventually } from '../../../testing/time';
+import { eventually } from '../../../testing/time';
 import { forEachProvider, OTHER, signedIn } from '../../../testing/uploading';
 import { connectAccount, disconnectAccount } from './accounts';
 import { cancelJobs, retryJobs } from './jobs';
@@ -194,6 +195,6 @@ test('NetInfo calls no host of its own', async () => {
   await launch();
   DeviceEventEmitter.emit('netInfo.networkStatusDidChange', { type: 'wifi', isConnected: true });
   expect((await NetInfo.fetch()).isConnected).toBe(true);
-  await breathe();
+  await settled();
   expect(fetch).not.toHaveBeenCalled();
 });

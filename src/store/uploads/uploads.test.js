@@ -2,8 +2,9 @@ import { randomBytes } from 'node:crypto';
 import { DeviceEventEmitter } from 'react-native';
 import { RETRY_AFTER_SECONDS } from '../../../preview/cloud/provider';
 import { TabletXhr } from '../../../testing/doubles/networking';
+import { settled } from '../../../testing/inFlight';
 import { savePhoto, setAppState } from '../../../testing/tablet';
-import { breathe, eventually } from '../../../testing/time';
+import { eventually } from '../../../testing/time';
 import { forEachProvider, NAMES, signedIn } from '../../../testing/uploading';
 import { deletePhotos } from '../library/manage';
 import { connectAccount } from './accounts';
@@ -386,7 +387,7 @@ describe("Drive's folder", () => {
     await app.endsAs('done', 'done', 'done');
     // The stand-in answers a look-up in two pages.
     expect(app.cloud.calls.filter(call => call === 'GET /drive/v3/files')).toHaveLength(2);
-    await breathe();
+    await settled();
     await app.upload(photos.slice(3), "Léa's \\");
     await app.endsAs('done', 'done', 'done', 'done');
     expect(folders()).toHaveLength(1);

@@ -5,7 +5,7 @@ import { BacklogGate } from './BacklogGate';
 /** Sends frames that are each `[milliseconds after the last, whether the next has begun]`. */
 async function run(frames) {
   const clock = new FakeClock();
-  const pass = ms => clock.advance(ms, async () => {});
+  const pass = ms => clock.advance(ms);
   const shown = [];
   const gate = new BacklogGate(clock, ({ n, sent }) =>
     shown.push({ n, at: clock.elapsed(), waited: clock.elapsed() - sent }),
