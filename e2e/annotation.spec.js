@@ -15,7 +15,7 @@ async function drawTwoStrokes(teacher) {
   await teacher.drag([0.1, 0.6], [0.5, 0.6]);
 }
 
-test('check 5: a stroke, an arrow and text are all in the photo', async ({ teacher, page }) => {
+test('a stroke, an arrow and text are all in the photo', async ({ teacher, page }) => {
   await teacher.drag([0.1, 0.3], [0.5, 0.3]);
   await teacher.choose('Arrow', 'Blue');
   await teacher.drag([0.1, 0.6], [0.5, 0.6]);
@@ -40,7 +40,7 @@ test('check 5: a stroke, an arrow and text are all in the photo', async ({ teach
     .toBe(true);
 });
 
-test('check 6: Undo takes the second stroke away and Redo brings it back', async ({ teacher }) => {
+test('Undo takes the second stroke away and Redo brings it back', async ({ teacher }) => {
   await drawTwoStrokes(teacher);
   await teacher.press('Undo');
   await teacher.expectToSee(strokes).toEqual([true, false]);

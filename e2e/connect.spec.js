@@ -5,7 +5,7 @@ import { expect, test } from './support/fixtures';
 
 const NO_CAMERA = "No camera found. Check the cable or join the camera's Wi-Fi network.";
 
-test('check 2: Add by address shows moving frames and a Connected badge', async ({
+test('Add by address shows moving frames and a Connected badge', async ({
   teacher,
   camera,
   page,
@@ -17,11 +17,7 @@ test('check 2: Add by address shows moving frames and a Connected badge', async 
   expect(camera.viewers()).toBe(1);
 });
 
-test('check 3: a dead address says so and stays on Camera Connect', async ({
-  teacher,
-  camera,
-  page,
-}) => {
+test('a dead address says so and stays on Camera Connect', async ({ teacher, camera, page }) => {
   await camera.close();
   await teacher.enterAddress(`127.0.0.1:${camera.port}`);
   await expect(page.getByRole('alert')).toContainText('Camera not reachable', { timeout: 10_000 });

@@ -5,7 +5,7 @@ import { expect, test } from './support/fixtures';
 const EMPTY = 'No images yet. Capture from Live View.';
 const number = picture => picture.number;
 
-test('check 1: a fresh gallery is empty and says so', async ({ teacher, page }) => {
+test('a fresh gallery is empty and says so', async ({ teacher, page }) => {
   await teacher.press('Open Gallery');
   await expect(page.getByText(EMPTY)).toBeVisible();
   await expect(teacher.photos).toHaveCount(0);
@@ -23,7 +23,7 @@ test.describe('with photos of frames 1, 2 and 3', () => {
     await expect(teacher.photos).toHaveCount(3);
   });
 
-  test('check 10: deleting two leaves one, and their files are gone', async ({ teacher, page }) => {
+  test('deleting two leaves one, and their files are gone', async ({ teacher, page }) => {
     const [, kept] = await teacher.stored('photos');
     await teacher.press('Select');
     await page.getByRole('checkbox').nth(0).check();
@@ -43,7 +43,7 @@ test.describe('with photos of frames 1, 2 and 3', () => {
     expect((await teacher.newestPhoto()).number).toBe(2);
   });
 
-  test('check 12: Share opens the share sheet with the JPEG', async ({ teacher, page }) => {
+  test('Share opens the share sheet with the JPEG', async ({ teacher, page }) => {
     await page.evaluate(() => {
       navigator.canShare = () => true;
       navigator.share = async ({ files: [file] }) => {

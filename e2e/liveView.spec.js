@@ -3,7 +3,7 @@ import { expect, test } from './support/fixtures';
 
 test.beforeEach(({ teacher, camera }) => teacher.connect(camera));
 
-test('check 4: Capture while frozen saves the frozen frame', async ({ teacher, camera }) => {
+test('Capture while frozen saves the frozen frame', async ({ teacher, camera }) => {
   await teacher.press('Freeze');
   await expect(teacher.get('status', 'Frozen')).toBeVisible();
   const { number } = await teacher.sees();

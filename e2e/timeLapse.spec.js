@@ -50,7 +50,7 @@ async function expectPlayedInOrder(page, numbers) {
 
 test.beforeEach(({ teacher, camera }) => teacher.connect(camera));
 
-test('checks 7 and 9: five shots 2 s apart, numbered, and played back in order', async ({
+test('a time lapse takes five shots 2 s apart, which are numbered and played back in order', async ({
   teacher,
   page,
 }) => {
@@ -86,7 +86,7 @@ test('checks 7 and 9: five shots 2 s apart, numbered, and played back in order',
   await expectPlayedInOrder(page, numbers);
 });
 
-test('check 8: a camera that is switched off interrupts the album, which keeps its shots', async ({
+test('a camera that is switched off interrupts the album, which keeps its shots', async ({
   teacher,
   camera,
   page,

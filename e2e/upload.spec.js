@@ -19,7 +19,7 @@ test.beforeEach(async ({ teacher, camera }) => {
 });
 
 for (const [id, name] of Object.entries(PROVIDERS)) {
-  test(`check 11: offline, an upload to ${name} is queued; online, it arrives`, async ({
+  test(`offline, an upload to ${name} is queued; online, it arrives`, async ({
     teacher,
     page,
     context,

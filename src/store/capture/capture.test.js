@@ -185,7 +185,7 @@ test('a new title lasts, and moves no file', async () => {
   expect((await launch(app)).photos()).toEqual([{ ...photo, title: '../Küche/实验' }]);
 });
 
-test('check 12: the share sheet is given the JPEGs, under safe forms of their titles', async () => {
+test('the share sheet is given the JPEGs, under safe forms of their titles', async () => {
   const photos = [
     await app.dispatch(capture()),
     await app.dispatch(capture()),

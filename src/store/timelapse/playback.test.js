@@ -26,7 +26,7 @@ async function step(ms) {
 
 const onScreen = () => pixelsOf(slot.shared.value).number;
 
-test('check 9: five frames at 5 fps show in order, 200 ms apart, with one read ahead', async () => {
+test('five frames at 5 fps show in order, 200 ms apart, with one read ahead', async () => {
   const read = jest.spyOn(app.device.files, 'read');
   const playing = start(() => 5);
   for (const [i, ms] of [0, 200, 200, 200, 200].entries()) {

@@ -96,7 +96,7 @@ const interrupted = (interruption, shotCount) => ({
   shotCount,
 });
 
-test('check 7: five shots, 2 s apart, are done after 8 s, with the screen awake meanwhile', async () => {
+test('five shots, 2 s apart, are done after 8 s, with the screen awake meanwhile', async () => {
   const { app, pass, start } = await lesson();
   await start({ intervalSec: 2, plannedShots: 5 });
   await pass(7998);
@@ -431,7 +431,7 @@ describe('after three shots', () => {
 test.each([
   ['the retries run out', 60],
   ['the run ends while reconnecting', 4],
-])('check 8: a dead stream interrupts it when %s', async (_when, plannedShots) => {
+])('a dead stream interrupts the time lapse when %s', async (_when, plannedShots) => {
   const [app, camera] = [watching(await launch()), await wirelessCamera()];
   await app.connect(camera.target);
   await app.dispatch(startTimeLapse({ intervalSec: 1, plannedShots }));

@@ -293,7 +293,7 @@ forEachProvider('%s', provider => {
   });
 
   test.each([
-    ['check 11: a new network', joinWifi],
+    ['a new network', joinWifi],
     ['a return to the app', () => setAppState('active')],
   ])('%s wakes the queue', async (_what, wake) => {
     app.cloud.offline = true;
