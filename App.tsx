@@ -15,7 +15,7 @@ const frames = createFrameSlot();
 const store = createStore(device, frames);
 const viewServices = { ...device, frames };
 
-store.dispatch(launch());
+void store.dispatch(launch());
 
 export default function App() {
   return (

@@ -96,17 +96,37 @@ module.exports = [
     rules: {
       ...typescript.configs['recommended-type-checked'].rules,
       ...typescript.configs['eslint-recommended'].overrides[0].rules,
-      'no-void': ['error', { allowAsStatement: true }],
+      'no-void': 'off',
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_' }],
       '@typescript-eslint/switch-exhaustiveness-check': [
         'error',
         { considerDefaultExhaustiveForUnions: true },
+      ],
+      // A control waits for the promise that its handler returns.
+      '@typescript-eslint/no-misused-promises': [
+        'error',
+        { checksVoidReturn: { attributes: false } },
+      ],
+      '@typescript-eslint/no-namespace': ['error', { allowDeclarations: true }],
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
       ],
       // An adapter's method is async by its contract, whether or not this twin has to wait.
       '@typescript-eslint/require-await': 'off',
       // Adapters and props are plain objects of functions, none of which uses `this`.
       '@typescript-eslint/unbound-method': 'off',
     },
+  },
+  {
+    // These reach into the browser's and the libraries' untyped insides.
+    files: ['bench/**/*.ts', 'preview/**/*.ts'],
+    rules: Object.fromEntries(
+      ['argument', 'assignment', 'call', 'function-type', 'member-access', 'return'].map(use => [
+        `@typescript-eslint/no-unsafe-${use}`,
+        'off',
+      ]),
+    ),
   },
   {
     files: ['src/**'],

@@ -1,8 +1,9 @@
 import type { Canvas, CanvasKit } from 'canvaskit-wasm';
+import { createRequire } from 'node:module';
 
 /** Skia for Node. Only the full build encodes JPEG. */
 export const loadCanvasKit = (): Promise<CanvasKit> =>
-  require('canvaskit-wasm/bin/full/canvaskit')();
+  createRequire(__filename)('canvaskit-wasm/bin/full/canvaskit')();
 
 interface Encoding {
   width: number;

@@ -10,7 +10,7 @@ document.addEventListener('mousedown', event => {
   }
 });
 
-loadSkia().then(async () => {
+void loadSkia().then(async () => {
   const { default: App } = await import('../App');
   createRoot(document.getElementById('root')!).render(createElement(App));
 });

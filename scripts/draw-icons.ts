@@ -28,7 +28,7 @@ const asXml = ({ color, path }: (typeof SHAPES)[number]) =>
 
 writeFileSync(`${RES}/drawable/ic_launcher_foreground.xml`, vector(SHAPES.map(asXml)));
 
-loadCanvasKit().then(kit => {
+void loadCanvasKit().then(kit => {
   const png = drawToBytes(kit, { width: 1024, height: 1024, format: 'PNG' }, canvas => {
     const paint = new kit.Paint();
     paint.setAntiAlias(true);

@@ -1,45 +1,11 @@
 // What only a tablet's screens do. Everything they share with the browser is tested there.
-import 'react-native-gesture-handler/jestSetup';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler, Linking, Platform } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { Provider } from 'react-redux';
 import { display } from '../../testing/doubles/keepAwake';
 import { usb } from '../../testing/doubles/visionCamera';
-import { launch, wirelessCamera } from '../../testing/tablet';
+import { open, openLive, PATIENT, press } from '../../testing/screens';
+import { wirelessCamera } from '../../testing/tablet';
 import { eventually } from '../../testing/time';
-import { ViewServicesContext } from '../store/hooks';
-import { RootNavigator } from './RootNavigator';
-
-jest.mock(
-  'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
-);
-
-const PATIENT = { timeout: 10_000 };
-
-async function open() {
-  const app = await launch();
-  const { getState, dispatch, subscribe } = app;
-  await render(
-    <GestureHandlerRootView>
-      <Provider store={{ getState, dispatch, subscribe }}>
-        <ViewServicesContext value={{ ...app.device, frames: app.frames }}>
-          <RootNavigator />
-        </ViewServicesContext>
-      </Provider>
-    </GestureHandlerRootView>,
-  );
-  return app;
-}
-
-async function openLive() {
-  const [app, camera] = await Promise.all([open(), wirelessCamera()]);
-  await act(() => app.connect(camera.target));
-  return { app, camera };
-}
-
-const press = async name => fireEvent.press(await screen.findByRole('button', { name }, PATIENT));
 
 test('a refused camera permission is explained, with a link to Settings', async () => {
   usb.devices = [{ id: 'usb', localizedName: 'Doc cam', position: 'external' }];

@@ -1,6 +1,5 @@
-import 'react-native-gesture-handler/jestSetup';
 import { act, screen } from '@testing-library/react-native';
-import { openLive, press } from '../../bench/rig';
+import { openLive, press } from '../../testing/screens';
 import { savePhoto } from '../../testing/tablet';
 import { eventually } from '../../testing/time';
 import { edited, selectMarks } from '../store/marks/marksSlice';
@@ -19,13 +18,13 @@ jest.mock('../component/marks/MarkTools', () => ({
 
 const dot = { id: 'dot', tool: 'pen', color: '#000000', size: 0.05, points: [{ x: 0.5, y: 0.5 }] };
 
-const breakBy = (app, board) =>
-  act(async () => {
-    jest.spyOn(console, 'error').mockImplementation(() => {});
-    jest.spyOn(console, 'warn').mockImplementation(() => {});
-    mockFault.on = true;
-    app.dispatch(edited({ board, edit: { kind: 'put', mark: dot } }));
-  }).then(() => (mockFault.on = false));
+async function breakBy(app, board) {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  mockFault.on = true;
+  await act(async () => app.dispatch(edited({ board, edit: { kind: 'put', mark: dot } })));
+  mockFault.on = false;
+}
 
 test('when Live View throws, the camera, a time lapse and the marks carry on', async () => {
   const { app, camera } = await openLive();

@@ -54,15 +54,17 @@ export class TabletXhr {
     const body = typeof data === 'object' && data ? readFileSync(new URL(data.uri)) : (data ?? '');
     this.call = request(this.url, { method: this.method, headers: this.headers, agent: false });
     this.call.on('error', fail);
-    this.call.on('response', response =>
-      text(response).then(received => {
-        this.status = response.statusCode!;
-        this.responseText = received;
-        this.rawHeaders = Object.entries(response.headers)
-          .map(([name, value]) => `${name}: ${value}`)
-          .join('\r\n');
-        this.onloadend?.();
-      }, fail),
+    this.call.on(
+      'response',
+      response =>
+        void text(response).then(received => {
+          this.status = response.statusCode!;
+          this.responseText = received;
+          this.rawHeaders = Object.entries(response.headers)
+            .map(([name, value]) => `${name}: ${String(value)}`)
+            .join('\r\n');
+          this.onloadend?.();
+        }, fail),
     );
     this.call.end(body, () => {
       const sent = { loaded: body.length, total: body.length, lengthComputable: true };

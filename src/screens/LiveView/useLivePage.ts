@@ -64,7 +64,7 @@ export function useLivePage() {
     toggleFreeze() {
       // While the camera is away, the frozen page may be the last there is of it.
       if (frozen && status !== 'connected') {
-        request(status === 'lost' ? 'leaving' : 'unfreezing');
+        void request(status === 'lost' ? 'leaving' : 'unfreezing');
       } else {
         dispatch(freezeToggled());
       }

@@ -13,7 +13,7 @@ export function DeleteDialog({ photos, onClose }: Props) {
   const dispatch = useAppDispatch();
   const { known, warning } = useUnsentWarning(photos);
   const onPress = () => {
-    dispatch(deletePhotos(photos));
+    void dispatch(deletePhotos(photos));
     onClose(true);
   };
   return (

@@ -21,7 +21,7 @@ export class DecodeWatch {
 
   offer(frame: Offer<SkImage>): void {
     const { clock, frames } = this.services;
-    frames.offer({ ...frame, make: () => this.make(frame) });
+    void frames.offer({ ...frame, make: () => this.make(frame) });
     if (!this.decodes || clock.elapsed() - this.triedAt >= SAMPLE_MS) {
       this.sampling ??= frames.tryNewest().then(() => (this.sampling = null));
     }

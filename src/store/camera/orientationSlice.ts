@@ -5,9 +5,11 @@ import type { RootState } from '../types';
 /** By camera id. */
 type Orientations = Record<string, Orientation>;
 
+const initialState: Orientations = {};
+
 export const orientationSlice = createSlice({
   name: 'orientations',
-  initialState: {} as Orientations,
+  initialState,
   reducers: {
     orientationsRecalled: (state, { payload }: PayloadAction<Orientations>) => ({
       ...payload,

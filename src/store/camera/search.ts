@@ -103,7 +103,7 @@ export const searchWirelessCameras =
       dispatch(discoveryReported({ failed: false }));
       if (!seen.has(hostOf(service))) {
         seen.add(hostOf(service));
-        inTurn(() => checkAnnounced(service));
+        inTurn(() => checkAnnounced(service)).catch(logError);
       }
     };
 
@@ -112,7 +112,7 @@ export const searchWirelessCameras =
       dispatch(discoveryReported({ failed: true }));
     };
 
-    checkRemembered();
+    checkRemembered().catch(logError);
     if (access !== 'denied') {
       services.discovery.scan(onAnnounced, signal, onError).catch(onError);
       await sleep(services.clock, SETTLE_MS, signal);

@@ -56,7 +56,7 @@ export function show(session: Task, feed: Feed, patienceMs: number): Promise<Sho
     }
     if (showing.firstPictureMs === undefined) {
       showing.firstPictureMs = clock.elapsed() - start;
-      reportFrameRate({ ...session, signal: running.signal }, () => {
+      void reportFrameRate({ ...session, signal: running.signal }, () => {
         const counted = count;
         count = 0;
         return counted;
@@ -93,11 +93,15 @@ export function show(session: Task, feed: Feed, patienceMs: number): Promise<Sho
     } else if (pause || getState().connection.pause) {
       dispatch(pauseChanged(pause));
       watch.decodes = null;
-      pause ? stopWatchdog() : allow(patienceMs);
+      if (pause) {
+        stopWatchdog();
+      } else {
+        allow(patienceMs);
+      }
     }
   };
 
-  feed(onFrame, running.signal, onPause).then(async failure => {
+  void feed(onFrame, running.signal, onPause).then(async failure => {
     await watch.sampling;
     showing.failure = failure;
     stop();

@@ -1,8 +1,9 @@
 import { Skia } from '@shopify/react-native-skia';
 import type { MarkFonts } from '../marks/model/textLayout';
+import { askPreview } from './preview.web';
 
 /** Skia cannot see a browser's fonts, so the preview's server lends it some. */
-const families: string[] = await (await fetch('/preview/fonts')).json();
+const families = await askPreview<string[]>('fonts');
 const provider = Skia.TypefaceFontProvider.Make();
 
 await Promise.all(

@@ -3,6 +3,7 @@ import { toByteArray } from 'react-native-quick-base64';
 import TcpSocket from 'react-native-tcp-socket';
 import { CONNECT_TIMEOUT_MS, type Exchange, type Network } from '../camera/model/adapters';
 import { onAbort } from '../lib/async';
+import { messageOf } from '../lib/errors';
 
 const LOCAL_NETWORK_PERMISSION_API = 37;
 const NO_WIFI = 'Interface wifi unreachable';
@@ -25,7 +26,7 @@ function run({ host, port, request, onData, signal }: Exchange, over?: 'wifi') {
     );
     const finish = (error?: unknown) => {
       unlisten();
-      resolve({ opened, error: error ? String(error) : undefined });
+      resolve({ opened, error: error ? messageOf(error) : undefined });
     };
     // With our patch, the library then hands over the native chunk as it is. Its own decode is
     // JavaScript, and on Hermes takes three frames' time for each frame.

@@ -12,7 +12,7 @@ export const network: Network = {
       const socket = new WebSocket(`ws://${location.host}/preview/relay?${query}`);
       socket.binaryType = 'arraybuffer';
       const unlisten = onAbort(signal, () => socket.close());
-      socket.onmessage = ({ data }) => {
+      socket.onmessage = ({ data }: MessageEvent<ArrayBuffer>) => {
         if (opened) {
           onData(new Uint8Array(data));
         } else {

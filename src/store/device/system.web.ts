@@ -1,3 +1,4 @@
+import { logError } from '../lib/log';
 import type { System } from '../lib/system';
 import { appState } from './appState';
 import { onNetworkChange } from './connectivity';
@@ -6,7 +7,7 @@ import { countedWakeLock } from './wakeLock';
 let lock: Promise<WakeLockSentinel | null> | null = null;
 
 function setAwake(awake: boolean): void {
-  lock?.then(sentinel => sentinel?.release());
+  lock?.then(sentinel => sentinel?.release()).catch(logError);
   lock = awake ? navigator.wakeLock.request('screen').catch(() => null) : null;
 }
 

@@ -100,7 +100,7 @@ export function forwardFrames(output: CameraFrameOutput, onImage: (image: SkImag
           scheduleOnRN(receive, image);
         }
       } catch (error) {
-        logError(`A camera frame could not be read: ${error}`);
+        logError(`A camera frame could not be read: ${String(error)}`);
       } finally {
         frame.dispose();
       }

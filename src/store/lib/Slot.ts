@@ -51,7 +51,7 @@ class Entry<T extends SkiaObject> {
       return;
     }
     if (this.making) {
-      this.making.then(value => value?.dispose());
+      void this.making.then(value => value?.dispose());
     } else {
       this.offer.drop?.();
     }
@@ -106,7 +106,7 @@ export class Slot<T extends SkiaObject, Blank = null> {
   /** While there is a reason to pause, what is shown stays and the newest offer waits, unmade. */
   setPaused(reason: 'frozen' | 'hidden', paused: boolean): void {
     this.pauses[paused ? 'add' : 'delete'](reason);
-    this.advance();
+    void this.advance();
   }
 
   /** Keeps what is shown now alive until it is released. */
@@ -129,7 +129,7 @@ export class Slot<T extends SkiaObject, Blank = null> {
   clear(): void {
     this.newest?.release();
     this.newest = this.tried = null;
-    this.show(null);
+    void this.show(null);
   }
 
   private get isBehind(): boolean {

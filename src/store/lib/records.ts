@@ -40,9 +40,12 @@ export class Table<T extends { id: string }> {
     const found: T[] = [];
     for (const batch of batchesOf(this.ownKeys(keys ?? (await records.getAllKeys())))) {
       const texts = await records.getMany(batch);
-      found.push(
-        ...batch.map(key => parseJson(texts[key])).filter(value => v.is(this.schema, value)),
-      );
+      for (const key of batch) {
+        const value = parseJson(texts[key]);
+        if (v.is(this.schema, value)) {
+          found.push(value);
+        }
+      }
     }
     return found;
   }

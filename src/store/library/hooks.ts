@@ -10,10 +10,10 @@ export function useFileUri(path: string): string | undefined {
   useEffect(() => {
     let wanted = true;
     const opening = files.openUri(path).catch(() => undefined);
-    opening.then(file => wanted && setUri(file?.uri));
+    void opening.then(file => wanted && setUri(file?.uri));
     return () => {
       wanted = false;
-      opening.then(file => file?.release());
+      void opening.then(file => file?.release());
     };
   }, [files, path]);
   return uri;
@@ -38,7 +38,7 @@ export function usePhotoPicture(path: string) {
     files.read(path).then(
       jpeg => {
         if (wanted) {
-          slot.offer({
+          void slot.offer({
             make: async () => (await codec.decode(jpeg)) ?? fail('The file is damaged.'),
           });
         }

@@ -56,12 +56,12 @@ export const librarySlice = createSlice({
   initialState,
   reducers: {
     newestListed(state, { payload }: PayloadAction<Photo[]>) {
-      state.photos = freeze(withItems(payload, takenSinceLaunch(original(state)!)));
+      state.photos = freeze(withItems(payload, takenSinceLaunch(original(state))));
       state.unchecked = payload.map(({ id }) => id);
     },
     libraryOpened(state, { payload }: PayloadAction<Contents>) {
-      state.photos = freeze(withItems(payload.photos, takenSinceLaunch(original(state)!)));
-      state.albums = withItems(payload.albums, original(state)!.albums);
+      state.photos = freeze(withItems(payload.photos, takenSinceLaunch(original(state))));
+      state.albums = withItems(payload.albums, original(state).albums);
       state.unchecked = [];
       state.status = 'open';
     },
@@ -70,18 +70,18 @@ export const librarySlice = createSlice({
       state.openError = payload;
     },
     photoStored(state, { payload }: PayloadAction<Photo>) {
-      state.photos = freeze(withItem(original(state)!.photos, payload));
+      state.photos = freeze(withItem(original(state).photos, payload));
     },
     photoRenamed(state, { payload: { id, title } }: PayloadAction<Pick<Photo, 'id' | 'title'>>) {
-      const { photos } = original(state)!;
+      const { photos } = original(state);
       state.photos = freeze(photos.map(photo => (photo.id === id ? { ...photo, title } : photo)));
     },
     photosDeleted(state, { payload }: PayloadAction<string[]>) {
       const gone = new Set(payload);
-      state.photos = freeze(original(state)!.photos.filter(photo => !gone.has(photo.id)));
+      state.photos = freeze(original(state).photos.filter(photo => !gone.has(photo.id)));
     },
     albumChanged(state, { payload }: PayloadAction<Album>) {
-      state.albums = withItem(original(state)!.albums, payload);
+      state.albums = withItem(original(state).albums, payload);
     },
     albumDeleted(state, { payload: id }: PayloadAction<string>) {
       state.albums = state.albums.filter(album => album.id !== id);

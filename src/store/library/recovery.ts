@@ -40,11 +40,15 @@ interface Survey {
 /** A repair that fails must not hide the other photos; the next launch tries it again. */
 const repair = <T>(work: Promise<T>) => work.catch(logError);
 
-async function pathsIn({ files }: Disk, folder: string, { arriving }: Survey) {
-  const paths = new Set((await files.list(folder)).map(name => `${folder}/${name}`));
-  arriving.forEach(path => paths.delete(path));
-  return paths;
+/** By name, without the folder: joining tens of thousands of paths would slow the launch. */
+async function namesIn({ files }: Disk, folder: string, { arriving }: Survey) {
+  const names = new Set(await files.list(folder));
+  arriving.forEach(path => path.startsWith(folder) && names.delete(path.slice(folder.length + 1)));
+  return names;
 }
+
+const removeAll = ({ files }: Disk, folder: string, names: Set<string>) =>
+  Promise.all([...names].map(name => repair(files.remove(`${folder}/${name}`))));
 
 /** Makes a picture's thumbnail anew, and returns what its file tells. Null if that is broken. */
 async function rebuild({ codec, files }: Disk, label: PhotoLabel): Promise<Photo | null> {
@@ -89,39 +93,50 @@ async function findDamaged({ files, records }: Disk, newest: Photo[]): Promise<P
 }
 
 async function recoverPhotos(disk: Disk, survey: Survey, albums: Album[]) {
-  const { files, records } = disk;
+  const { records } = disk;
   // Before the folders are listed, which keeps the disk from Gallery's first thumbnails.
   const stored = await photoTable.read(records, survey.keys);
   const [temporary, pictures, thumbnails] = await Promise.all([
-    pathsIn(disk, TEMPORARY_FOLDER, survey),
-    pathsIn(disk, PHOTO_FOLDER, survey),
-    pathsIn(disk, THUMBNAIL_FOLDER, survey),
+    namesIn(disk, TEMPORARY_FOLDER, survey),
+    namesIn(disk, PHOTO_FOLDER, survey),
+    namesIn(disk, THUMBNAIL_FOLDER, survey),
   ]);
 
-  await Promise.all([...temporary].map(path => repair(files.remove(path))));
+  await removeAll(disk, TEMPORARY_FOLDER, temporary);
   const marked = stored.filter(photo => photo.deleted);
   await repair(finishDeleting(disk, marked));
 
-  const present = stored.filter(photo => !photo.deleted && pictures.has(photo.fileUri));
-  const unmarked = present.filter(photo => !photo.damaged);
-  const damaged = await findDamaged(disk, unmarked.slice(0, BATCH_SIZE));
-  const photos = unmarked.filter(photo => !damaged.includes(photo));
-  for (const photo of photos.filter(({ thumbUri }) => !thumbnails.has(thumbUri))) {
-    await repair(rebuild(disk, photo));
-  }
-
-  stored.forEach(photo => pictures.delete(photo.fileUri));
-  for (const path of pictures) {
-    const id = /\/(.+)\.jpg$/.exec(path)?.[1];
-    const adopted = id && (await repair(adopt(disk, id, albums)));
-    if (adopted) {
-      photos.push(adopted);
+  // Each photo claims its files, which leaves in the two sets only those of no photo.
+  const [present, withoutThumbnail]: [Photo[], Photo[]] = [[], []];
+  for (const photo of stored) {
+    const name = `${photo.id}.jpg`;
+    if (pictures.delete(name) && !photo.deleted) {
+      present.push(photo);
+      // A damaged photo keeps its thumbnail too, which is all that is left of it.
+      if (!thumbnails.delete(name)) {
+        withoutThumbnail.push(photo);
+      }
     }
   }
 
-  // A damaged photo keeps its thumbnail, which is all that is left of it.
-  present.concat(photos).forEach(photo => thumbnails.delete(photo.thumbUri));
-  await Promise.all([...thumbnails].map(path => repair(files.remove(path))));
+  const unmarked = present.filter(photo => !photo.damaged);
+  const damaged = await findDamaged(disk, unmarked.slice(0, BATCH_SIZE));
+  const isWhole = (photo: Photo) => !photo.damaged && !damaged.includes(photo);
+  const photos = damaged.length > 0 ? unmarked.filter(isWhole) : unmarked;
+  for (const photo of withoutThumbnail.filter(isWhole)) {
+    await repair(rebuild(disk, photo));
+  }
+
+  for (const name of pictures) {
+    const id = /^(.+)\.jpg$/.exec(name)?.[1];
+    const adopted = id && (await repair(adopt(disk, id, albums)));
+    if (adopted) {
+      photos.push(adopted);
+      thumbnails.delete(name);
+    }
+  }
+
+  await removeAll(disk, THUMBNAIL_FOLDER, thumbnails);
   return { photos: photos.sort(newestFirst), damaged };
 }
 

@@ -78,7 +78,7 @@ function applyInk(board: Board, change: Partial<Ink>): Board {
 const onBoard =
   <Payload>(change: (board: Board, payload: Payload) => Partial<Board>) =>
   (state: MarksState, { payload }: PayloadAction<Payload & { board: BoardName }>) => {
-    const board = original(state)![payload.board];
+    const board = original(state)[payload.board];
     state[payload.board] = { ...board, ...change(board, payload) };
   };
 
@@ -90,7 +90,7 @@ export const marksSlice = createSlice({
   initialState,
   reducers: {
     inkChosen(state, { payload }: PayloadAction<Partial<Ink>>): MarksState {
-      const { ink, live, copy, ...pictures } = original(state)!;
+      const { ink, live, copy, ...pictures } = original(state);
       return {
         ...pictures,
         ink: { ...ink, ...payload },

@@ -41,7 +41,7 @@ export class Shooter {
     this.unsaved++;
     const holding = extra.frames.holdNewest();
     const finish = { marks: [], orientation: selectOrientation(getState()) };
-    this.inOrder(async () => {
+    void this.inOrder(async () => {
       const picture = await holding;
       try {
         // After a failure nothing more is saved: that shot's file may be there, with its number.

@@ -32,7 +32,7 @@ export function usePlayback(shots: Photo[]) {
     if (playing) {
       const controller = new AbortController();
       const letSleep = services.system.keepAwake();
-      start(controller.signal);
+      void start(controller.signal);
       return () => {
         controller.abort();
         letSleep();

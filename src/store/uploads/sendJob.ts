@@ -20,19 +20,20 @@ const MAX_WAIT_MS = 15 * 60_000;
 export const queuedJob = (state: RootState, id: string) =>
   selectJobs(state).find(job => job.id === id && job.state === 'queued');
 
-/** A power cut can leave a file shorter than it was written. */
-async function checkWhole(file: OutgoingFile, files: Files): Promise<void> {
+/** The file as it is on the disk, where a power cut can have left it shorter than it was written. */
+async function measured(file: OutgoingFile, files: Files): Promise<OutgoingFile> {
   const size = await files.size(file.path).catch(error => {
     throw new Error(`The photo could not be read. ${messageOf(error)}`);
   });
-  if (size !== file.size) {
+  if (size < file.size) {
     throw new Error("The photo's file is damaged.");
   }
+  return { ...file, size };
 }
 
 async function uploadFor({ dispatch, getState, extra, signal }: Task, job: UploadJob) {
-  const file = { ...fileOf(selectPhoto(getState(), job.photoId)!), name: fileNameOf(job) };
-  await checkWhole(file, extra.files);
+  const photo = selectPhoto(getState(), job.photoId)!;
+  const file = await measured({ ...fileOf(photo), name: fileNameOf(job) }, extra.files);
   const upload: Upload = {
     ...job,
     file,

@@ -69,18 +69,18 @@ export const uploadsSlice = createSlice({
     jobsQueued(state, { payload }: PayloadAction<UploadJob[]>) {
       const ids = new Set(payload.map(job => job.id));
       state.jobs = freeze(
-        original(state)!
+        original(state)
           .jobs.filter(job => !ids.has(job.id))
           .concat(payload),
       );
     },
     jobsChanged(state, { payload }: PayloadAction<UploadJob[]>) {
       const changed = new Map(payload.map(job => [job.id, job]));
-      state.jobs = freeze(original(state)!.jobs.map(job => changed.get(job.id) ?? job));
+      state.jobs = freeze(original(state).jobs.map(job => changed.get(job.id) ?? job));
     },
     jobsRemoved(state, { payload }: PayloadAction<string[]>) {
       const ids = new Set(payload);
-      state.jobs = freeze(original(state)!.jobs.filter(job => !ids.has(job.id)));
+      state.jobs = freeze(original(state).jobs.filter(job => !ids.has(job.id)));
     },
     progressed(state, { payload }: PayloadAction<UploadsState['sending']>) {
       state.sending = payload;

@@ -14,6 +14,8 @@ const PROBE_MS = 10_000;
 const TLS_FAILURE =
   /certif|trust anchor|chain validation|not verified|handshake failed|secure connection|TLS packet/i;
 
+const Unanswered = v.object({ request: v.object({ responseText: v.string() }) });
+
 interface FileBody {
   file: OutgoingFile;
   /** Text to send before the file and after it. Only for a file that fits in memory. */
@@ -171,7 +173,7 @@ export class Api {
         },
       });
     } catch (error) {
-      return String(Object(error).request?.responseText ?? '');
+      return v.is(Unanswered, error) ? error.request.responseText : '';
     } finally {
       stopTimer();
       call.abort();

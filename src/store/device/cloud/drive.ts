@@ -33,10 +33,17 @@ const Page = v.object({
   nextPageToken: v.optional(v.string()),
 });
 
-const errorOf = (response: AxiosResponse): { reason: string; message?: string } => {
-  const { errors, message } = Object(Object(response.data).error);
-  return { reason: errors?.[0]?.reason ?? '', message };
-};
+const Failure = v.object({
+  error: v.object({
+    message: v.optional(v.string()),
+    errors: v.optional(v.array(v.object({ reason: v.optional(v.string()) }))),
+  }),
+});
+
+function errorOf({ data }: AxiosResponse<unknown>) {
+  const error = v.is(Failure, data) ? data.error : undefined;
+  return { reason: error?.errors?.[0]?.reason ?? '', message: error?.message };
+}
 
 const quoted = (text: string) => `'${text.replace(/[\\']/g, '\\$&')}'`;
 
@@ -108,7 +115,12 @@ function createUploader(home: string, api: Api, credentials: Credentials): Uploa
     if (!succeeded(session) || !session.headers.location) {
       return session;
     }
-    const put = { method: 'PUT', url: session.headers.location, body: { file }, onProgress };
+    const put = {
+      method: 'PUT',
+      url: String(session.headers.location),
+      body: { file },
+      onProgress,
+    };
     return send({ ...put, headers: { 'Content-Type': file.type } }, signal);
   }
 

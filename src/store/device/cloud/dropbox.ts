@@ -21,8 +21,10 @@ const headerJson = (value: object) =>
     unit => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`,
   );
 
-const summaryOf = (response: AxiosResponse): string =>
-  Object(response.data).error_summary ?? (response.status === 400 ? String(response.data) : '');
+const Failure = v.object({ error_summary: v.string() });
+
+const summaryOf = ({ data, status }: AxiosResponse<unknown>): string =>
+  v.is(Failure, data) ? data.error_summary : status === 400 ? String(data) : '';
 
 export function createDropbox(
   host: CloudHosts['dropbox'],

@@ -8,7 +8,7 @@ import type { CloudHosts } from './hosts';
 
 /** The SDK tells of a revoked sign-in, or of consent that was asked anew and declined, only in words. */
 const isRevoked = (error: unknown) =>
-  Object(error).code === statusCodes.SIGN_IN_REQUIRED ||
+  (error as { code?: string }).code === statusCodes.SIGN_IN_REQUIRED ||
   /NeedPermission|NeedRemoteConsent|BadAuthentication|user-rejected/.test(messageOf(error));
 
 /** Google allows no browser sign-in on Android. Play services keeps the tokens. */

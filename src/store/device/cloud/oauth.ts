@@ -13,6 +13,11 @@ const Grant = v.object({
   scope: v.optional(v.string()),
 });
 
+const Failure = v.fallback(
+  v.object({ error: v.optional(v.string()), error_description: v.optional(v.string()) }),
+  {},
+);
+
 /** OAuth with PKCE and no client secret. The refresh token is in the keychain, the other in memory. */
 export function oauthCredentials(
   provider: Provider,
@@ -35,7 +40,7 @@ export function oauthCredentials(
     if (response.status === 200) {
       return api.bodyOf(response, Grant);
     }
-    const { error, error_description: detail } = Object(response.data);
+    const { error, error_description: detail } = v.parse(Failure, response.data);
     throw error === 'invalid_grant' && form.refresh_token
       ? signedOut()
       : api.failure(response, detail ?? error);

@@ -1,4 +1,5 @@
 import type { CloudHosts } from './hosts';
+import { askPreview } from '../preview.web';
 
 /** The preview talks only to the stand-in that its server names. */
-export const cloudHosts: CloudHosts = await (await fetch('/preview/cloud')).json();
+export const cloudHosts = await askPreview<CloudHosts>('cloud');

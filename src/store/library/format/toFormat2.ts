@@ -35,7 +35,10 @@ async function migratePhotos(records: Records, keys: string[], rename: Rename) {
 async function migrateOrientations(records: Records, rename: Rename) {
   const text = await records.getItem(ORIENTATIONS_KEY);
   if (text !== null) {
-    const entries = Object.entries(parseJson(text) ?? {}).map(([id, turn]) => [rename(id), turn]);
+    const entries = Object.entries(parseJson(text) ?? {}).map(([id, turn]: [string, unknown]) => [
+      rename(id),
+      turn,
+    ]);
     await records.setItem(ORIENTATIONS_KEY, JSON.stringify(Object.fromEntries(entries)));
   }
 }

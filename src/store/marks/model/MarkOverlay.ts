@@ -25,7 +25,7 @@ class Layer {
   show(marks: Mark[], size: Size): void {
     if (this.last?.size !== size || !sameMarks(this.last.marks, marks)) {
       this.last = { marks, size };
-      this.slot.offer({
+      void this.slot.offer({
         make: () => recordPicture(canvas => paintMarks(canvas, marks, { size, fonts: this.fonts })),
       });
     }
