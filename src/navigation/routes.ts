@@ -15,6 +15,7 @@ export type Routes = {
   Settings: undefined;
   // A route whose name ends in Sheet leaves the screen beneath it showing.
   TimeLapseSheet: undefined;
+  PdfSheet: UploadSubject;
   /** Without a subject, it shows the uploads that are not done. */
   UploadSheet: UploadSubject | undefined;
 };

@@ -6,6 +6,7 @@ import type {
 } from '@reduxjs/toolkit';
 import type { WirelessStreams } from './camera/mjpeg/WirelessStreams';
 import type { Discovery, Network, WiredCameras } from './camera/model/adapters';
+import type { Flattener, Glimpser } from './capture/model/adapters';
 import type { SaveQueue } from './capture/SaveQueue';
 import type { reducer } from './createStore';
 import type { Sharing } from './export/model/adapters';
@@ -19,6 +20,7 @@ import type { StoredFormat } from './library/format/StoredFormat';
 import type { Library } from './library/Library';
 import type { Files } from './library/model/adapters';
 import type { MarkFonts } from './marks/model/textLayout';
+import type { Surveyor } from './page/model/adapters';
 import type { Cloud } from './uploads/model/adapters';
 
 /** The adapters that the features declare, which `device/` provides. */
@@ -28,11 +30,14 @@ export interface Device {
   codec: Codec;
   discovery: Discovery;
   files: Files;
+  flatten: Flattener;
   fonts: MarkFonts;
+  glimpse: Glimpser;
   keychain: Keychain;
   network: Network;
   records: Records;
   sharing: Sharing;
+  survey: Surveyor;
   system: System;
   wired: WiredCameras;
 }

@@ -20,21 +20,21 @@ import {
 import { problemArose, problemEnded } from '../notices/noticesSlice';
 import { selectSettings } from '../settings/settingsSlice';
 import type { AppThunk } from '../types';
-import { flatten, type Finish } from './model/flatten';
+import type { Finish } from './model/flatten';
 import { NO_PICTURE, saveProblem } from './saveProblems';
 
 /** Adds a picture to the library, at the quality that is set. Rejects if that fails. */
 export const storePicture =
   (
     picture: SkImage,
-    finish: Omit<Finish, 'quality'>,
+    finish: Pick<Finish, 'marks' | 'look'>,
     label: PhotoLabel,
   ): AppThunk<Promise<Photo>> =>
   async (dispatch, getState, services) => {
     const quality = selectSettings(getState()).jpegQuality;
     const [full, flat] = await allEnded([
       isStorageFull(services.files),
-      flatten(picture, { ...finish, quality }, services),
+      services.flatten(picture, { ...finish, quality, keepFrame: false }),
     ]);
     if (full) {
       throw new StorageFullError();
@@ -69,7 +69,9 @@ export const savePicture =
     const orientation = board === 'live' ? selectOrientation(getState()) : AS_SENT;
     try {
       return await saves.add(sizeOf(picture.value), async () => {
-        const photo = await dispatch(storePicture(picture.value, { marks, orientation }, label));
+        const photo = await dispatch(
+          storePicture(picture.value, { marks, look: { corners: null, orientation } }, label),
+        );
         dispatch(
           boardSaved({ board, saved: { marks, picture: picture.number, photoId: photo.id } }),
         );

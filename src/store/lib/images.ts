@@ -1,5 +1,15 @@
+'worklet';
 import { Skia, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
 import type { Size } from './geometry';
+
+/** Runs `work`, then disposes of `object` whatever happened. */
+export function disposing<T extends { dispose(): void }, R>(object: T, work: (object: T) => R): R {
+  try {
+    return work(object);
+  } finally {
+    object.dispose();
+  }
+}
 
 /**
  * Reads only the header: Skia decodes the pixels when they are first drawn.
@@ -10,15 +20,6 @@ export function imageFromJpeg(jpeg: Uint8Array): SkImage | null {
 }
 
 export const sizeOf = (image: SkImage) => ({ width: image.width(), height: image.height() });
-
-/** Runs `work`, then disposes of `object` whatever happened. */
-export function disposing<T extends { dispose(): void }, R>(object: T, work: (object: T) => R): R {
-  try {
-    return work(object);
-  } finally {
-    object.dispose();
-  }
-}
 
 /** As `disposing`, for work that takes a while. */
 export const disposingAfter = <R>(object: { dispose(): void }, work: () => Promise<R>) =>

@@ -1,3 +1,4 @@
+'worklet';
 import * as v from 'valibot';
 import type { PictureChange, Point, Size } from './geometry';
 import { wholeNumberIn } from './numbers';
@@ -25,14 +26,17 @@ export const turned = ({ mirrored, turns }: Orientation, turn: Turn): Orientatio
 export const turnPoint = ({ x, y }: Point, turn: Turn): Point =>
   turn === 'rotate' ? { x: 1 - y, y: x } : { x: 1 - x, y };
 
+export const orientedSize = ({ width, height }: Size, { turns }: Orientation): Size =>
+  turns % 2 === 0 ? { width, height } : { width: height, height: width };
+
 export const turning = (before: Size, turn: Turn): PictureChange => ({
   before,
   after: orientedSize(before, turned(AS_SENT, turn)),
   move: point => turnPoint(point, turn),
 });
 
-const rotated = (point: Point, turns: number): Point =>
-  turns === 0 ? point : rotated(turnPoint(point, 'rotate'), turns - 1);
+const rotated = (point: Point, turns: number) =>
+  Array.from({ length: turns }).reduce<Point>(moved => turnPoint(moved, 'rotate'), point);
 
 const mirroredIf = (mirrored: boolean, point: Point) =>
   mirrored ? turnPoint(point, 'mirror') : point;
@@ -43,9 +47,6 @@ const orientPoint = (point: Point, { mirrored, turns }: Orientation) =>
 /** Where a point of the picture in one orientation is in another. */
 export const reorientPoint = (point: Point, from: Orientation, to: Orientation) =>
   orientPoint(mirroredIf(from.mirrored, rotated(point, 4 - from.turns)), to);
-
-export const orientedSize = ({ width, height }: Size, { turns }: Orientation): Size =>
-  turns % 2 === 0 ? { width, height } : { width: height, height: width };
 
 /** The 3 × 3 matrix, row by row, from a frame's own pixels to the oriented picture's. */
 export function orientingMatrix(frame: Size, orientation: Orientation): number[] {

@@ -40,7 +40,10 @@ export class Shooter {
     this.lastFrame = extra.frames.offered;
     this.unsaved++;
     const holding = extra.frames.holdNewest();
-    const finish = { marks: [], orientation: selectOrientation(getState()) };
+    const finish = {
+      marks: [],
+      look: { corners: null, orientation: selectOrientation(getState()) },
+    };
     void this.inOrder(async () => {
       const picture = await holding;
       try {

@@ -8,7 +8,11 @@ import { flatten } from './flatten';
 
 const page = imageFromJpeg(jpegOf(1280, 720));
 const save = (picture, finish) =>
-  flatten(picture, { marks: [], orientation: AS_SENT, quality: 90, ...finish }, { codec, fonts });
+  flatten(
+    picture,
+    { marks: [], look: { corners: null, orientation: AS_SENT }, quality: 90, ...finish },
+    { codec, fonts },
+  );
 const flat = async (...marks) => new Pixels((await save(page, { marks })).jpeg);
 const points = (...pairs) => pairs.map(([x, y]) => ({ x, y }));
 const text = (words, x, y) => ({

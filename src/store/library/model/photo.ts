@@ -36,6 +36,8 @@ export type PhotoLabel = Omit<Photo, keyof Size | 'sizeBytes' | 'annotated'>;
 export interface FlatPicture extends Size {
   jpeg: Uint8Array;
   thumbnail: Uint8Array;
+  /** The camera's own frame, as a JPEG. */
+  original?: Uint8Array;
 }
 
 export const photoFileName = (title: string) => `${title}.jpg`;

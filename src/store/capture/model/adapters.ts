@@ -1,0 +1,11 @@
+import type { SkImage } from '@shopify/react-native-skia';
+import type { FlatPicture } from '../../library/model/photo';
+import type { LitPage } from '../../page/model/survey';
+import type { Finish } from './flatten';
+import type { Glimpse } from './glimpse';
+
+// Each runs on a thread of its own. The frame must be held until it has answered.
+
+export type Flattener = (frame: SkImage, finish: Finish) => Promise<FlatPicture>;
+
+export type Glimpser = (frame: SkImage, page: LitPage) => Promise<Glimpse>;

@@ -1,0 +1,12 @@
+import { flatten } from '../capture/model/flatten';
+import { glimpse } from '../capture/model/glimpse';
+import { survey } from '../page/model/survey';
+import type { Device } from '../types';
+import { codec } from './codec';
+import { fonts } from './fonts';
+
+export const pictureWork: Pick<Device, 'flatten' | 'glimpse' | 'survey'> = {
+  flatten: (frame, finish) => flatten(frame, finish, { codec, fonts }),
+  glimpse: async (frame, page) => glimpse(frame, page),
+  survey: async (frame, request) => survey(frame, request),
+};

@@ -1,0 +1,23 @@
+'worklet';
+import { AlphaType, ColorType, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
+import type { Rect, Size } from './geometry';
+import { disposing, render } from './images';
+
+/** Red, green, blue and alpha, a byte each, row by row. */
+export interface Raster extends Size {
+  data: Uint8Array;
+}
+
+/** The area is in whole pixels, and lies inside the image. */
+export function readRaster(image: SkImage, { x, y, width, height }: Rect): Raster {
+  const info = { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul };
+  const data = image.readPixels(x, y, info);
+  if (!data) {
+    throw new Error('The picture could not be read.');
+  }
+  return { width, height, data: data as Uint8Array };
+}
+
+/** Has Skia draw a small picture, which is far quicker than resampling in JavaScript. */
+export const drawRaster = (size: Size, draw: (canvas: SkCanvas) => void): Raster =>
+  disposing(render(size, draw), image => readRaster(image, { x: 0, y: 0, ...size }));
