@@ -15,6 +15,7 @@ import { savePicture } from '../src/store/capture/capture';
 import { createStore } from '../src/store/createStore';
 import { createDevice } from '../src/store/device';
 import { createCloud } from '../src/store/device/cloud';
+import { createPictureWork } from '../src/store/device/pictureWork';
 import { launch as launchApp } from '../src/store/launch';
 import { disposing, imageFromJpeg } from '../src/store/lib/images';
 import type { Records } from '../src/store/lib/records';
@@ -136,6 +137,7 @@ export function newDevice({
   const device = createDevice();
   return {
     ...device,
+    ...createPictureWork(fonts),
     clock,
     fonts,
     cloud: createCloud(standInHosts(cloud?.url), { ...device, clock }),

@@ -9,7 +9,7 @@ import { files } from './files';
 import { fonts } from './fonts';
 import { keychain } from './keychain';
 import { network } from './network';
-import { pictureWork } from './pictureWork';
+import { createPictureWork } from './pictureWork';
 import { sharing } from './sharing';
 import { system } from './system';
 import { wired } from './wired';
@@ -28,5 +28,5 @@ export const createDevice = (): Device => ({
   sharing,
   system,
   wired,
-  ...pictureWork,
+  ...createPictureWork(fonts),
 });

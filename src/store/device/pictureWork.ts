@@ -3,10 +3,11 @@ import { glimpse } from '../capture/model/glimpse';
 import { survey } from '../page/model/survey';
 import type { Device } from '../types';
 import { codec } from './codec';
-import { fonts } from './fonts';
 
-export const pictureWork: Pick<Device, 'flatten' | 'glimpse' | 'survey'> = {
+export const createPictureWork = (
+  fonts: Device['fonts'],
+): Pick<Device, 'flatten' | 'glimpse' | 'survey'> => ({
   flatten: (frame, finish) => flatten(frame, finish, { codec, fonts }),
   glimpse: async (frame, page) => glimpse(frame, page),
   survey: async (frame, request) => survey(frame, request),
-};
+});
