@@ -4,7 +4,7 @@ import { EmptyState } from '../component/EmptyState';
 import { ToolButton } from '../component/ToolButton';
 import type { ScreenProps } from '../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { selectAlbum, selectShots } from '../store/library/librarySlice';
+import { selectTimeLapse, selectAlbumPhotos } from '../store/library/librarySlice';
 import { albumDeleteRequested } from '../store/timelapse/timeLapseSlice';
 import { PhotoBrowser } from './shared/PhotoBrowser';
 import { AlbumBar } from './shared/TimeLapseBar';
@@ -18,8 +18,8 @@ export function Album({
   },
 }: ScreenProps<'Album'>) {
   const dispatch = useAppDispatch();
-  const album = useAppSelector(state => selectAlbum(state, albumId));
-  const shots = useAppSelector(state => selectShots(state, albumId));
+  const album = useAppSelector(state => selectTimeLapse(state, albumId));
+  const shots = useAppSelector(state => selectAlbumPhotos(state, albumId));
   const deleting = useAppSelector(state => state.timeLapse.deleting.includes(albumId));
   const { known, warning } = useUnsentWarning(shots);
   const [asking, setAsking] = useState(false);

@@ -7,7 +7,7 @@ import { ToolButton } from '../component/ToolButton';
 import { Touchable } from '../component/Touchable';
 import type { ScreenProps } from '../navigation/routes';
 import { useAppSelector, useViewServices } from '../store/hooks';
-import { selectAlbum, selectShots } from '../store/library/librarySlice';
+import { selectAlbum, selectAlbumPhotos } from '../store/library/librarySlice';
 import { PLAYBACK_RATES } from '../store/timelapse/playback';
 import { usePlayback } from '../store/timelapse/usePlayback';
 import { radius, space, STRIP_TEXT_SCALE, themed } from '../theme';
@@ -49,7 +49,7 @@ export function Player({
   const styles = useStyles();
   const { fonts } = useViewServices();
   const title = useAppSelector(state => selectAlbum(state, albumId)?.title ?? '');
-  const shots = useAppSelector(state => selectShots(state, albumId));
+  const shots = useAppSelector(state => selectAlbumPhotos(state, albumId));
   const { slot, index, readable, fps, setFps, playing, setPlaying } = usePlayback(shots);
   return (
     <Screen

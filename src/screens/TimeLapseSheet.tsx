@@ -8,7 +8,7 @@ import { Sheet } from '../component/Sheet';
 import type { ScreenProps } from '../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { parseWholeNumber, type Range } from '../store/lib/numbers';
-import { selectAlbum } from '../store/library/librarySlice';
+import { selectTimeLapse } from '../store/library/librarySlice';
 import type { Problem } from '../store/notices/noticesSlice';
 import { INTERVAL_SECONDS } from '../store/settings/model/settings';
 import { DURATION_MINUTES, SHOT_COUNT } from '../store/timelapse/model/plan';
@@ -75,7 +75,7 @@ function PlanForm({ onStarted }: { onStarted(): void }) {
 /** Sets one up or, since only one runs at a time, shows the one that is running. */
 export function TimeLapseSheet({ navigation }: ScreenProps<'TimeLapseSheet'>) {
   const running = useAppSelector(state =>
-    state.timeLapse.running ? selectAlbum(state, state.timeLapse.albumId) : undefined,
+    state.timeLapse.running ? selectTimeLapse(state, state.timeLapse.albumId) : undefined,
   );
   const close = () => navigation.popTo('Camera');
   return (

@@ -1,8 +1,8 @@
 import { EmptyState } from '../../component/EmptyState';
 import { Tile, TileGrid } from '../../component/TileGrid';
 import { useAppSelector } from '../../store/hooks';
-import { selectAlbums, selectShots } from '../../store/library/librarySlice';
-import type { Album } from '../../store/library/model/album';
+import { selectAlbums, selectAlbumPhotos } from '../../store/library/librarySlice';
+import { isTimeLapse, type TimeLapse } from '../../store/library/model/album';
 import { albumCaption } from '../../store/library/model/titles';
 import { Thumbnail } from '../shared/Thumbnail';
 import { ALBUM_STATES, counted } from '../shared/words';
@@ -11,8 +11,8 @@ interface Props {
   onOpen(albumId: string): void;
 }
 
-function AlbumTile({ album, width, onOpen }: Props & { album: Album; width: number }) {
-  const shots = useAppSelector(state => selectShots(state, album.id));
+function AlbumTile({ album, width, onOpen }: Props & { album: TimeLapse; width: number }) {
+  const shots = useAppSelector(state => selectAlbumPhotos(state, album.id));
   const { word, icon } = ALBUM_STATES[album.state];
   const summary = `${word}, ${counted(shots.length, 'shot')}`;
   return (
@@ -28,7 +28,7 @@ function AlbumTile({ album, width, onOpen }: Props & { album: Album; width: numb
 }
 
 export function AlbumGrid({ onOpen }: Props) {
-  const albums = useAppSelector(selectAlbums);
+  const albums = useAppSelector(selectAlbums).filter(isTimeLapse);
   return albums.length === 0 ? (
     <EmptyState icon="timelapse" message="No time lapses yet. Start one from Live View." />
   ) : (

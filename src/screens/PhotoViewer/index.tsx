@@ -12,7 +12,7 @@ import {
   selectAlbum,
   selectPhoto,
   selectPhotos,
-  selectShots,
+  selectAlbumPhotos,
 } from '../../store/library/librarySlice';
 import type { Photo } from '../../store/library/model/photo';
 import { STRIP_TEXT_SCALE } from '../../theme';
@@ -29,7 +29,7 @@ type Props = ScreenProps<'PhotoViewer'>;
 export function PhotoViewer({ navigation, route }: Props) {
   const { albumId } = route.params;
   const photos = useAppSelector(state =>
-    albumId ? selectShots(state, albumId) : selectPhotos(state),
+    albumId ? selectAlbumPhotos(state, albumId) : selectPhotos(state),
   );
   const found = photos.findIndex(({ id }) => id === route.params.photoId);
   const [lastFound, setLastFound] = useState(found);

@@ -5,8 +5,8 @@ import { Icon } from '../../component/Icon';
 import { Label } from '../../component/Label';
 import { useAnnouncement } from '../../component/useAnnouncement';
 import { useAppDispatch, useAppSelector, useViewServices } from '../../store/hooks';
-import { selectAlbum } from '../../store/library/librarySlice';
-import type { Album } from '../../store/library/model/album';
+import { selectTimeLapse } from '../../store/library/librarySlice';
+import type { TimeLapse } from '../../store/library/model/album';
 import { shotsDue } from '../../store/timelapse/model/plan';
 import { endDismissed, stopRequested } from '../../store/timelapse/timeLapseSlice';
 import { size, space, STRIP_TEXT_SCALE, themed, useRoom } from '../../theme';
@@ -29,7 +29,7 @@ function Countdown() {
 }
 
 interface AlbumBarProps {
-  album: Album;
+  album: TimeLapse;
   /** How many of its shots have not been deleted. */
   kept?: number;
   /** Buttons for an album that has ended. */
@@ -84,7 +84,7 @@ export function AlbumBar({ album, kept = album.shotCount, children }: AlbumBarPr
 /** The running time lapse, and then how it ended, until that is dismissed. */
 export function TimeLapseBar({ onOpen }: { onOpen(albumId: string): void }) {
   const dispatch = useAppDispatch();
-  const album = useAppSelector(state => selectAlbum(state, state.timeLapse.albumId));
+  const album = useAppSelector(state => selectTimeLapse(state, state.timeLapse.albumId));
   useAnnouncement(album && albumStateWords(album));
   const dismiss = () => dispatch(endDismissed());
   return (

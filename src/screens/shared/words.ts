@@ -1,10 +1,10 @@
 import type { IconName } from '../../component/Icon';
 import type { Range } from '../../store/lib/numbers';
-import type { Album, Interruption } from '../../store/library/model/album';
+import type { TimeLapse, Interruption } from '../../store/library/model/album';
 
 export const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
-export const ALBUM_STATES: Record<Album['state'], { word: string; icon: IconName }> = {
+export const ALBUM_STATES: Record<TimeLapse['state'], { word: string; icon: IconName }> = {
   running: { word: 'Running', icon: 'timelapse' },
   completed: { word: 'Completed', icon: 'check-circle' },
   stopped: { word: 'Stopped', icon: 'stop-circle' },
@@ -21,7 +21,7 @@ const INTERRUPTIONS: Record<Interruption, string> = {
 };
 
 /** Such as "Time lapse interrupted: storage is full". */
-export const albumStateWords = ({ state, interruption }: Album) =>
+export const albumStateWords = ({ state, interruption }: TimeLapse) =>
   `Time lapse ${state}` + (interruption ? `: ${INTERRUPTIONS[interruption]}` : '');
 
 export const STOP_CONDITIONS = [

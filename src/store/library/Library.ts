@@ -1,10 +1,19 @@
 import { allEnded, createQueue } from '../lib/async';
 import { messageOf } from '../lib/errors';
+import { isWholeJpeg } from '../lib/JpegScanner';
 import { logError } from '../lib/log';
-import { batchesOf } from '../lib/records';
-import { albumTable, finishDeleting, photoTable, putFile, temporaryFor, type Disk } from './disk';
+import { batchesOf, parseJson } from '../lib/records';
+import {
+  albumTable,
+  EDITS_PREFIX,
+  finishDeleting,
+  photoTable,
+  putFile,
+  temporaryFor,
+  type Disk,
+} from './disk';
 import type { Album } from './model/album';
-import type { FlatPicture, Photo } from './model/photo';
+import { originalPath, type FlatPicture, type Photo } from './model/photo';
 import { recover, type Contents } from './recovery';
 
 /** The picture is safe on disk but has no record yet. */
@@ -42,13 +51,20 @@ export class Library {
     });
   }
 
-  /** Once the picture is there the photo cannot be lost: a launch can make all else from it. */
-  add(photo: Photo, { jpeg, thumbnail }: FlatPicture): Promise<void> {
+  /**
+   * Once the picture is there the photo cannot be lost: a launch can make all else from it. So an
+   * original goes before it, and before that its edits, whose key tells a launch what to clear away.
+   */
+  add(photo: Photo, { jpeg, thumbnail, original }: FlatPicture, edits?: object): Promise<void> {
     const { files, format, records } = this.disk;
     return this.inTurn(async () => {
       await format.checkWritable();
-      for (const path of [photo.fileUri, photo.thumbUri]) {
+      for (const path of [photo.fileUri, photo.thumbUri, originalPath(photo.id)]) {
         this.arriving?.add(path).add(temporaryFor(path));
+      }
+      if (original && edits) {
+        await records.setItem(EDITS_PREFIX + photo.id, JSON.stringify(edits));
+        await putFile(files, originalPath(photo.id), original);
       }
       const pictured = putFile(files, photo.fileUri, jpeg);
       try {
@@ -59,6 +75,19 @@ export class Library {
         throw new UnlistedPhotoError(messageOf(error));
       }
     });
+  }
+
+  /** The camera's own frame, and the edits that made the photo of it. Null unless both are whole. */
+  async readOriginal(photo: Photo): Promise<{ jpeg: Uint8Array; edits: unknown } | null> {
+    if (!photo.originalBytes) {
+      return null;
+    }
+    const [jpeg, text] = await Promise.all([
+      this.disk.files.read(originalPath(photo.id)).catch(logError),
+      this.disk.records.getItem(EDITS_PREFIX + photo.id).catch(logError),
+    ]);
+    const edits = text ? parseJson(text) : undefined;
+    return jpeg && isWholeJpeg(jpeg) && edits ? { jpeg, edits } : null;
   }
 
   /** Starts from what is stored, since the photo may have been deleted while this waited. */
@@ -91,8 +120,17 @@ export class Library {
     await finishDeleting(this.disk, photos);
   }
 
-  putAlbum(album: Album): Promise<void> {
-    return this.inTurn(() => albumTable.write(this.disk.records, [album]));
+  /**
+   * Stores and returns what `change` makes of the album as it is stored now, so that no change undoes
+   * another. If `change` returns nothing, nothing is written.
+   */
+  changeAlbum<T extends Album | undefined>(id: string, change: (stored?: Album) => T): Promise<T> {
+    const { records } = this.disk;
+    return this.inTurn(async () => {
+      const album = change(await albumTable.find(records, id));
+      await albumTable.write(records, album ? [album] : []);
+      return album;
+    });
   }
 
   removeAlbum(album: Album): Promise<void> {

@@ -3,9 +3,10 @@ import {
   createSlice,
   freeze,
   original,
+  weakMapMemoize,
   type PayloadAction,
 } from '@reduxjs/toolkit';
-import type { Album } from './model/album';
+import { isSet, isTimeLapse, type Album } from './model/album';
 import { withItem, withItems, type Photo } from './model/photo';
 import type { Contents } from './recovery';
 
@@ -43,6 +44,19 @@ const selectShotsByAlbum = createSelector(
     return albums;
   },
 );
+
+const byId = weakMapMemoize((photos: Photo[]) => {
+  const found = new Map<string, Photo>();
+  photos.forEach(photo => found.set(photo.id, photo));
+  return found;
+});
+
+const photosNamed = weakMapMemoize((photos: Photo[], ids: string[]) =>
+  ids.flatMap(id => byId(photos).get(id) ?? []),
+);
+
+const findAlbum = (state: LibraryState, id: string | null | undefined) =>
+  state.albums.find(album => album.id === id);
 
 function takenSinceLaunch({ photos, unchecked }: LibraryState): Photo[] {
   const earlier = new Set(unchecked);
@@ -83,6 +97,10 @@ export const librarySlice = createSlice({
     albumChanged(state, { payload }: PayloadAction<Album>) {
       state.albums = withItem(original(state).albums, payload);
     },
+    albumRenamed(state, { payload: { id, title } }: PayloadAction<Pick<Album, 'id' | 'title'>>) {
+      const { albums } = original(state);
+      state.albums = albums.map(album => (album.id === id ? { ...album, title } : album));
+    },
     albumDeleted(state, { payload: id }: PayloadAction<string>) {
       state.albums = state.albums.filter(album => album.id !== id);
     },
@@ -95,13 +113,26 @@ export const librarySlice = createSlice({
       (photos, id) => photos.find(photo => photo.id === id),
     ),
     selectAlbums: state => state.albums,
-    selectAlbum: (state, id: string | null | undefined) =>
-      state.albums.find(album => album.id === id),
-    /** In the order they were taken. */
-    selectShots: (state, albumId: string) => selectShotsByAlbum(state).get(albumId) ?? NO_SHOTS,
+    selectSets: createSelector(
+      (state: LibraryState) => state.albums,
+      albums => albums.filter(isSet),
+    ),
+    selectAlbum: findAlbum,
+    selectTimeLapse(state, id: string | null | undefined) {
+      const album = findAlbum(state, id);
+      return album && isTimeLapse(album) ? album : undefined;
+    },
+    /** A set's pages in its order, or a time lapse's shots as they were taken. */
+    selectAlbumPhotos(state, albumId: string): Photo[] {
+      const album = findAlbum(state, albumId);
+      return album && isSet(album)
+        ? photosNamed(state.photos, album.photoIds)
+        : (selectShotsByAlbum(state).get(albumId) ?? NO_SHOTS);
+    },
     selectBytesUsed: createSelector(
       (state: LibraryState) => state.photos,
-      photos => photos.reduce((sum, photo) => sum + photo.sizeBytes, 0),
+      photos =>
+        photos.reduce((sum, photo) => sum + photo.sizeBytes + (photo.originalBytes ?? 0), 0),
     ),
   },
 });
@@ -109,6 +140,7 @@ export const librarySlice = createSlice({
 export const {
   albumChanged,
   albumDeleted,
+  albumRenamed,
   libraryFailed,
   libraryOpened,
   newestListed,
@@ -119,9 +151,11 @@ export const {
 
 export const {
   selectAlbum,
+  selectAlbumPhotos,
   selectAlbums,
   selectBytesUsed,
   selectPhoto,
   selectPhotos,
-  selectShots,
+  selectSets,
+  selectTimeLapse,
 } = librarySlice.selectors;

@@ -4,16 +4,18 @@ import type { AppThunk } from '../types';
 import { isStorageFull, STORAGE_FULL, storageFreed } from './freeSpace';
 import {
   albumDeleted,
+  albumRenamed,
   libraryFailed,
   libraryOpened,
   newestListed,
   photoRenamed,
   photosDeleted,
   selectAlbum,
-  selectShots,
+  selectAlbumPhotos,
 } from './librarySlice';
 import type { Album } from './model/album';
 import type { Photo } from './model/photo';
+import { takeOutOfAllSets } from './sets';
 
 export const openLibrary =
   (): AppThunk<Promise<void>> =>
@@ -38,6 +40,16 @@ export const renamePhoto =
     dispatch(photoRenamed({ id, title }));
   };
 
+/** Rejects on failure, as `renamePhoto` does. Its photos keep their titles. */
+export const renameAlbum =
+  (id: string, title: string): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, { library }) => {
+    if (!(await library.changeAlbum(id, stored => stored && { ...stored, title }))) {
+      throw new Error('The album is no longer stored.');
+    }
+    dispatch(albumRenamed({ id, title }));
+  };
+
 /** The album goes last, so that a delete that fails leaves the rest of its photos in it. */
 export const deletePhotos =
   (photos: Photo[], album?: Album): AppThunk<Promise<void>> =>
@@ -49,6 +61,7 @@ export const deletePhotos =
         await library.removeAlbum(album);
         dispatch(albumDeleted(album.id));
       }
+      await dispatch(takeOutOfAllSets(photos.map(({ id }) => id)));
       dispatch(problemEnded(subject));
     } catch (error) {
       dispatch(problemArose({ title: 'Delete did not finish', detail: messageOf(error), subject }));
@@ -63,5 +76,8 @@ export const deleteAlbum =
   (id: string, withPhotos: boolean): AppThunk<Promise<void>> =>
   (dispatch, getState) =>
     dispatch(
-      deletePhotos(withPhotos ? selectShots(getState(), id) : [], selectAlbum(getState(), id)),
+      deletePhotos(
+        withPhotos ? selectAlbumPhotos(getState(), id) : [],
+        selectAlbum(getState(), id),
+      ),
     );

@@ -5,16 +5,19 @@ import { logError } from '../lib/log';
 import { BATCH_SIZE } from '../lib/records';
 import {
   albumTable,
+  EDITS_PREFIX,
   finishDeleting,
   photoTable,
   putFile,
+  removeOriginals,
   TEMPORARY_FOLDER,
   type Disk,
 } from './disk';
-import { labelShot, type Album } from './model/album';
+import { isTimeLapse, labelShot, type Album } from './model/album';
 import {
   labelPhoto,
   newestFirst,
+  originalPath,
   PHOTO_FOLDER,
   THUMBNAIL_FOLDER,
   type Photo,
@@ -65,13 +68,22 @@ async function rebuild({ codec, files }: Disk, label: PhotoLabel): Promise<Photo
 }
 
 /** Gives a picture without a readable record a new one. A broken file is left where it is. */
-async function adopt(disk: Disk, id: string, albums: Album[]): Promise<Photo | null> {
+async function adopt(
+  disk: Disk,
+  id: string,
+  albums: Album[],
+  edited: boolean,
+): Promise<Photo | null> {
   const time = timeOfId(id) ?? disk.clock.now();
-  const [asShot] = albums.flatMap(album => {
+  const [asShot] = albums.filter(isTimeLapse).flatMap(album => {
     const number = shotNumberIn(album.id, id);
     return number ? [labelShot(album, number, time)] : [];
   });
-  const photo = await rebuild(disk, asShot ?? labelPhoto(id, time));
+  const photo: Photo | null = await rebuild(disk, asShot ?? labelPhoto(id, time));
+  if (photo && edited) {
+    // Never 0, so that Delete still looks for an original that cannot be measured.
+    photo.originalBytes = (await disk.files.size(originalPath(id)).catch(logError)) || 1;
+  }
   await photoTable.write(disk.records, photo ? [photo] : []);
   return photo;
 }
@@ -92,10 +104,10 @@ async function findDamaged({ files, records }: Disk, newest: Photo[]): Promise<P
   return damaged;
 }
 
-async function recoverPhotos(disk: Disk, survey: Survey, albums: Album[]) {
+async function recoverPhotos(disk: Disk, survey: Survey, photoKeys: string[], albums: Album[]) {
   const { records } = disk;
   // Before the folders are listed, which keeps the disk from Gallery's first thumbnails.
-  const stored = await photoTable.read(records, survey.keys);
+  const stored = await photoTable.read(records, photoKeys);
   const [temporary, pictures, thumbnails] = await Promise.all([
     namesIn(disk, TEMPORARY_FOLDER, survey),
     namesIn(disk, PHOTO_FOLDER, survey),
@@ -106,10 +118,19 @@ async function recoverPhotos(disk: Disk, survey: Survey, albums: Album[]) {
   const marked = stored.filter(photo => photo.deleted);
   await repair(finishDeleting(disk, marked));
 
-  // Each photo claims its files, which leaves in the two sets only those of no photo.
+  const edited = new Set(
+    survey.keys
+      .filter(key => key.startsWith(EDITS_PREFIX))
+      .map(key => key.slice(EDITS_PREFIX.length)),
+  );
+
+  // Each photo claims its files and edits, which leaves in the three sets only those of no photo.
   const [present, withoutThumbnail]: [Photo[], Photo[]] = [[], []];
   for (const photo of stored) {
     const name = `${photo.id}.jpg`;
+    if (edited.size > 0 && !photo.deleted) {
+      edited.delete(photo.id);
+    }
     if (pictures.delete(name) && !photo.deleted) {
       present.push(photo);
       // A damaged photo keeps its thumbnail too, which is all that is left of it.
@@ -129,7 +150,7 @@ async function recoverPhotos(disk: Disk, survey: Survey, albums: Album[]) {
 
   for (const name of pictures) {
     const id = /^(.+)\.jpg$/.exec(name)?.[1];
-    const adopted = id && (await repair(adopt(disk, id, albums)));
+    const adopted = id && (await repair(adopt(disk, id, albums, edited.delete(id))));
     if (adopted) {
       photos.push(adopted);
       thumbnails.delete(name);
@@ -137,6 +158,7 @@ async function recoverPhotos(disk: Disk, survey: Survey, albums: Album[]) {
   }
 
   await removeAll(disk, THUMBNAIL_FOLDER, thumbnails);
+  await repair(removeOriginals(disk, [...edited]));
   return { photos: photos.sort(newestFirst), damaged };
 }
 
@@ -146,11 +168,15 @@ function recoverAlbums(albums: Album[], photos: Photo[]): Album[] {
   for (const { albumId, sequenceIndex = 0 } of photos) {
     lastShots.set(albumId, Math.max(sequenceIndex, lastShots.get(albumId) ?? 0));
   }
-  return albums.sort(newestFirst).map(album => ({
-    ...album,
-    ...(album.state === 'running' && { state: 'interrupted', interruption: 'app-closed' }),
-    shotCount: Math.max(album.shotCount, lastShots.get(album.id) ?? 0),
-  }));
+  return albums.sort(newestFirst).map(album =>
+    isTimeLapse(album)
+      ? {
+          ...album,
+          ...(album.state === 'running' && { state: 'interrupted', interruption: 'app-closed' }),
+          shotCount: Math.max(album.shotCount, lastShots.get(album.id) ?? 0),
+        }
+      : album,
+  );
 }
 
 /**
@@ -169,6 +195,6 @@ export async function recover(
   onNewest(newest.filter(photo => !photo.deleted && !photo.damaged).sort(newestFirst));
 
   const albums = await albumTable.read(records, survey.keys);
-  const { photos, damaged } = await recoverPhotos(disk, { ...survey, keys }, albums);
+  const { photos, damaged } = await recoverPhotos(disk, survey, keys, albums);
   return { photos, damaged, albums: recoverAlbums(albums, photos) };
 }

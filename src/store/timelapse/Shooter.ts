@@ -5,13 +5,19 @@ import { createQueue } from '../lib/async';
 import { logError } from '../lib/log';
 import { StorageFullError } from '../library/freeSpace';
 import { UnlistedPhotoError } from '../library/Library';
-import { albumChanged } from '../library/librarySlice';
-import { labelShot, type Album, type Ending } from '../library/model/album';
+import { albumChanged, selectAlbum } from '../library/librarySlice';
+import { labelShot, type Album, type Ending, type TimeLapse } from '../library/model/album';
 import type { Task } from '../types';
 import { runInterrupted } from './timeLapseSlice';
 
 /** Frames held for a slow disk. Beyond this, shots are skipped. */
 const MAX_UNSAVED = 3;
+
+/** The teacher may rename an album while it runs. Its shots all keep the title that it began with. */
+const titledAs = (current: Album | undefined, album: TimeLapse) => ({
+  ...album,
+  title: (current ?? album).title,
+});
 
 /** Takes one album's shots, saves them in order, and counts each as saved or skipped. */
 export class Shooter {
@@ -22,7 +28,7 @@ export class Shooter {
 
   constructor(
     private readonly task: Task,
-    private album: Album,
+    private album: TimeLapse,
   ) {
     this.inOrder(() => this.record()).catch(error => this.fail(error));
     this.change({});
@@ -84,13 +90,16 @@ export class Shooter {
     return this.record().catch(logError);
   }
 
-  private change(change: Partial<Pick<Album, 'shotCount' | 'skippedCount'>> | Ending): void {
+  private change(change: Partial<Pick<TimeLapse, 'shotCount' | 'skippedCount'>> | Ending): void {
     this.album = { ...this.album, ...change };
-    this.task.dispatch(albumChanged(this.album));
+    this.task.dispatch(
+      albumChanged(titledAs(selectAlbum(this.task.getState(), this.album.id), this.album)),
+    );
   }
 
-  private record(): Promise<void> {
-    return this.task.extra.library.putAlbum(this.album);
+  private async record(): Promise<void> {
+    const { album } = this;
+    await this.task.extra.library.changeAlbum(album.id, stored => titledAs(stored, album));
   }
 
   private fail(error: unknown): void {

@@ -2,7 +2,7 @@ import { selectConnection } from '../camera/connectionSlice';
 import { sleep } from '../lib/async';
 import { messageOf } from '../lib/errors';
 import { isStorageFull, STORAGE_FULL } from '../library/freeSpace';
-import { newAlbum, type Album, type Plan } from '../library/model/album';
+import { newAlbum, type TimeLapse, type Plan } from '../library/model/album';
 import type { Problem } from '../notices/noticesSlice';
 import type { AppThunk, Task } from '../types';
 import { shotsDue } from './model/plan';
@@ -44,7 +44,7 @@ export const startTimeLapse =
  */
 async function keepSchedule(
   { dispatch, extra: { clock }, signal }: Task,
-  album: Album,
+  album: TimeLapse,
   shooter: Shooter,
 ) {
   const start = clock.elapsed();
@@ -78,7 +78,7 @@ async function awaitNextPicture({ getState, extra: { clock, frames }, signal }: 
 }
 
 /** `task.signal` aborts when the run has an `ending`. */
-export async function runTimeLapse(task: Task, album: Album): Promise<void> {
+export async function runTimeLapse(task: Task, album: TimeLapse): Promise<void> {
   const { dispatch, getState, extra } = task;
   const letSleep = extra.system.keepAwake();
   const unlisten = extra.system.onLeave(() => dispatch(runInterrupted('background')));

@@ -10,7 +10,7 @@ import { cameraLeft, connectRequested, freezeToggled } from '../camera/connectio
 import { pictureTurned } from '../camera/orientationSlice';
 import { capture } from '../capture/capture';
 import { sharePhotos } from '../export/share';
-import { selectAlbums, selectShots } from '../library/librarySlice';
+import { selectAlbums, selectAlbumPhotos } from '../library/librarySlice';
 import { deletePhotos } from '../library/manage';
 import { edited } from '../marks/marksSlice';
 import { INK_COLORS } from '../marks/model/mark';
@@ -42,7 +42,7 @@ function slowDisk(device) {
 
 function watching(app) {
   const album = () => selectAlbums(app.getState())[0];
-  const shots = () => selectShots(app.getState(), album().id);
+  const shots = () => selectAlbumPhotos(app.getState(), album().id);
   return Object.assign(app, {
     album,
     shots,

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { cameraLeft, connectRequested, retriesRanOut } from '../camera/connectionSlice';
-import type { Album, Ending, Interruption } from '../library/model/album';
+import type { TimeLapse, Ending, Interruption } from '../library/model/album';
 
 export interface TimeLapseState {
   /** The running album, or the last one until the teacher dismisses the news of its end. */
@@ -30,7 +30,7 @@ export const timeLapseSlice = createSlice({
   name: 'timeLapse',
   initialState,
   reducers: {
-    runStarted: (state, { payload }: PayloadAction<Album>) => ({
+    runStarted: (state, { payload }: PayloadAction<TimeLapse>) => ({
       ...state,
       ...idle,
       albumId: payload.id,

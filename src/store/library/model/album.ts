@@ -27,7 +27,7 @@ export type Interruption = v.InferOutput<typeof InterruptionSchema>;
 export type Ending =
   { state: 'stopped' | 'completed' } | { state: 'interrupted'; interruption: Interruption };
 
-export const AlbumSchema = v.intersect([
+const TimeLapseSchema = v.intersect([
   PlanSchema,
   v.object({
     id: v.string(),
@@ -42,9 +42,36 @@ export const AlbumSchema = v.intersect([
   }),
 ]);
 
-export type Album = v.InferOutput<typeof AlbumSchema>;
+export type TimeLapse = v.InferOutput<typeof TimeLapseSchema>;
 
-export const newAlbum = (plan: Plan, time: number): Album => ({
+const PageSetSchema = v.object({
+  id: v.string(),
+  kind: v.literal('set'),
+  title: v.string(),
+  createdAt: v.string(),
+  /** In order. An id may have no photo: a page joins its set before it is saved. */
+  photoIds: v.array(v.string()),
+});
+
+export type PageSet = v.InferOutput<typeof PageSetSchema>;
+
+export const AlbumSchema = v.union([TimeLapseSchema, PageSetSchema]);
+
+export type Album = TimeLapse | PageSet;
+
+export const isTimeLapse = (album: Album) => album.kind === 'timelapse';
+
+export const isSet = (album: Album) => album.kind === 'set';
+
+export const newSet = (title: string, time: number): PageSet => ({
+  id: newId(time),
+  kind: 'set',
+  title,
+  createdAt: new Date(time).toISOString(),
+  photoIds: [],
+});
+
+export const newAlbum = (plan: Plan, time: number): TimeLapse => ({
   ...plan,
   id: newId(time),
   kind: 'timelapse',
@@ -55,7 +82,7 @@ export const newAlbum = (plan: Plan, time: number): Album => ({
   skippedCount: 0,
 });
 
-export const labelShot = (album: Album, number: number, time: number): PhotoLabel => ({
+export const labelShot = (album: TimeLapse, number: number, time: number): PhotoLabel => ({
   ...labelPhoto(shotId(time, album.id, number), time),
   title: shotTitle(album.title, number),
   albumId: album.id,

@@ -6,6 +6,8 @@ import { defaultTitle } from './titles';
 export const PHOTO_FOLDER = 'photos';
 export const THUMBNAIL_FOLDER = 'thumbnails';
 
+export const originalPath = (id: string) => `originals/${id}.jpg`;
+
 export const PhotoSchema = v.object({
   id: v.string(),
   /** Relative to the app's folder, as is `thumbUri`. */
@@ -14,6 +16,8 @@ export const PhotoSchema = v.object({
   width: v.number(),
   height: v.number(),
   sizeBytes: v.number(),
+  /** The size of the camera's own frame, if that is kept with the edits that made this of it. */
+  originalBytes: v.optional(v.number()),
   createdAt: v.string(),
   title: v.string(),
   annotated: v.boolean(),
@@ -31,7 +35,7 @@ export const PhotoSchema = v.object({
 export type Photo = v.InferOutput<typeof PhotoSchema>;
 
 /** What is known of a photo before its picture is saved. */
-export type PhotoLabel = Omit<Photo, keyof Size | 'sizeBytes' | 'annotated'>;
+export type PhotoLabel = Omit<Photo, keyof Size | 'sizeBytes' | 'originalBytes' | 'annotated'>;
 
 export interface FlatPicture extends Size {
   jpeg: Uint8Array;
