@@ -2,12 +2,38 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import type { Corners } from '../../page/model/corners';
 import type { LitPage } from '../../page/model/survey';
+import { findHand, type Hand } from './scan/hand';
+import { readInk, type Ink } from './scan/ink';
+import { readScene, type Scene } from './scan/scene';
+import { readSurround, standsOut } from './scan/surround';
+
+/** Print is this dark, for this many pixels at least. The grain of a desk is not. */
+const [PRINT_DEPTH, PRINT_PIXELS] = [50, 60];
+/** Nothing darker than this, out of 255, is paper unless its edges say so. */
+const DIMMEST_PAPER = 70;
 
 /** What Scan needs to know of one frame. Plain data, since it crosses threads. */
 export interface Glimpse {
   corners: Corners;
+  scene: Scene;
+  ink: Ink;
+  hand: Hand | null;
+  /** There is only desk between the corners, as can be when they were placed by hand. */
+  bare: boolean;
 }
 
-export function glimpse(_frame: SkImage, { corners }: LitPage): Glimpse {
-  return { corners };
+function isPrinted({ strokes, depth }: Ink): boolean {
+  let dark = 0;
+  for (let i = 0; i < strokes.length && dark < PRINT_PIXELS; i++) {
+    dark += Number(depth[strokes[i]!]! >= PRINT_DEPTH);
+  }
+  return dark >= PRINT_PIXELS;
+}
+
+export function glimpse(frame: SkImage, { corners }: LitPage): Glimpse {
+  const surround = readSurround(frame, corners);
+  const paper = surround.paper[1];
+  const ink = readInk(frame, corners, Math.max(paper, DIMMEST_PAPER));
+  const bare = !(paper > DIMMEST_PAPER && isPrinted(ink)) && !standsOut(surround);
+  return { corners, scene: readScene(frame), ink, hand: findHand(surround), bare };
 }
