@@ -7,6 +7,8 @@ const DEEPEST_SHADOW = 0.25;
 const FADE = 0.975;
 /** A patch that falls below this share of the light expected there is printed on. */
 const DROP = 0.945;
+/** A patch below this share of one close by lies on an edge, where the light may hardly fall at all. */
+const EDGE = { below: 0.93, drop: 0.98 };
 /** A step up by more than this leaves a shadow, and may have landed on something else than paper. */
 const CLIMB = 1.08;
 /** How far red and blue, each against green, may be from the paper's. Skin is redder than this. */
@@ -54,6 +56,29 @@ function paperOf({ colours }: Patches) {
   return { bright, hasTint };
 }
 
+/** 1 on the darker side of an edge. Without this, a slanted edge would be a gentle ramp into print. */
+function edgesOf({ width, height, colours, noise }: Patches): Uint8Array {
+  const sums = new Float32Array(width * height);
+  for (let patch = 0; patch < sums.length; patch++) {
+    sums[patch] = colours[patch * 3]! + colours[patch * 3 + 1]! + colours[patch * 3 + 2]!;
+  }
+  const edges = new Uint8Array(sums.length);
+  for (let y = 2; y < height - 2; y++) {
+    for (let patch = y * width + 2; patch < (y + 1) * width - 2; patch++) {
+      const limit = (sums[patch]! + 2 * noise) / EDGE.below;
+      if (
+        sums[patch - 2]! > limit ||
+        sums[patch + 2]! > limit ||
+        sums[patch - 2 * width]! > limit ||
+        sums[patch + 2 * width]! > limit
+      ) {
+        edges[patch] = 1;
+      }
+    }
+  }
+  return edges;
+}
+
 /**
  * Which patches are bare paper: 1 for those. A shadow comes in over the page's edge, while print
  * lies inside a margin. So paper is whatever can be reached from the margin without a sudden drop in
@@ -70,24 +95,27 @@ export function barePaper(patches: Patches): Uint8Array {
   const darkest = bright * DEEPEST_SHADOW;
   const queue = marginOf(patches).filter(i => colours[i * 3 + 1]! > darkest && hasTint(i * 3));
   queue.forEach(patch => (bare[patch] = 1));
+  const edges = edgesOf(patches);
   const expected = colours.slice();
   const steps = [-1, 1, -width, width];
   const spread = (first: number) => {
     for (let next = first; next < queue.length; next++) {
       const from = queue[next]!;
-      const red = expected[from * 3]! * FADE;
-      const green = expected[from * 3 + 1]! * FADE;
-      const blue = expected[from * 3 + 2]! * FADE;
       for (let step = 0; step < 4; step++) {
         const to = from + steps[step]!;
         if (bare[to] || !inside[to]) {
           continue;
         }
+        const fade = edges[to] ? 1 : FADE;
+        const drop = edges[to] ? EDGE.drop : DROP;
+        const red = expected[from * 3]! * fade;
+        const green = expected[from * 3 + 1]! * fade;
+        const blue = expected[from * 3 + 2]! * fade;
         const at = to * 3;
         const r = colours[at]!;
         const g = colours[at + 1]!;
         const b = colours[at + 2]!;
-        const drops = r + noise < red * DROP || g + noise < green * DROP || b + noise < blue * DROP;
+        const drops = r + noise < red * drop || g + noise < green * drop || b + noise < blue * drop;
         if (drops || g <= darkest || ((r > red * CLIMB || b > blue * CLIMB) && !hasTint(at))) {
           continue;
         }

@@ -1,6 +1,7 @@
 'worklet';
 import {
   AlphaType,
+  BlendMode,
   ClipOp,
   ColorType,
   FilterMode,
@@ -9,23 +10,24 @@ import {
   TileMode,
   type SkCanvas,
   type SkImage,
+  type SkPaint,
   type SkShader,
 } from '@shopify/react-native-skia';
 import type { Size } from '../../lib/geometry';
 import { disposing, sizeOf } from '../../lib/images';
 import { inOrder, inverse, project, scaling, type Matrix } from '../../lib/matrix';
 import type { Raster } from '../../lib/pixels';
-import { pageToFrame, type Corners } from './corners';
+import { pageToFrame } from './corners';
 import type { Light } from './light';
 import { lookMatrix, pictureSize, type Look } from './look';
-import { PAGE_SHADERS } from './pageShader';
+import { smoothed } from './smoothing';
 
 /** From this scale up, one sample for each pixel misses no line. */
 const FINE_SCALE = 0.6;
 /** Samples may lie this many of the frame's pixels apart. */
 const TAP_SPACING = 1.6;
-/** All is white from this share of the paper's colour, less so many deviations of the noise. */
-const WHITE = { share: 0.95, deviations: 2 };
+/** The share of the paper's colour that becomes black. Print is about this dark to a camera. */
+const BLACK = 0.25;
 /** The share of a cleaned page's shorter side that is left white all round, where desk may show. */
 const RIM = 0.012;
 
@@ -36,7 +38,7 @@ function imageShader(image: SkImage, matrix: Matrix): SkShader {
   );
 }
 
-function paperShader({ width, height, data }: Raster, fromPage: Matrix): SkShader {
+function rasterShader({ width, height, data }: Raster, fromPage: Matrix): SkShader {
   const info = { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Opaque };
   return disposing(Skia.Data.fromBytes(data), bytes =>
     disposing(Skia.Image.MakeImage(info, bytes, width * 4)!, image =>
@@ -59,32 +61,30 @@ function greatestStride(toFrame: Matrix, { width, height }: Size): number {
   return stride;
 }
 
-function pageShader(
-  frame: SkImage,
-  look: Look,
-  corners: Corners,
-  light: Light | null,
-  scale: number,
-): SkShader {
-  const size = sizeOf(frame);
-  const toPicture = lookMatrix(size, look);
-  const stride = greatestStride(inverse(toPicture), pictureSize(size, look));
-  const wanted = scale >= FINE_SCALE ? 1 : stride / scale / TAP_SPACING;
-  const effects =
-    PAGE_SHADERS.find(({ taps }) => taps >= wanted) ?? PAGE_SHADERS[PAGE_SHADERS.length - 1]!;
-  const pixel = [1 / scale, 1 / scale];
-  return disposing(imageShader(frame, toPicture), straight => {
-    if (!light) {
-      return effects.straightening.makeShaderWithChildren(pixel, [straight]);
-    }
-    const fromPage = inOrder(pageToFrame(corners), scaling(size.width, size.height), toPicture);
-    // But for rounding this has no perspective, and Skia samples more quickly without one.
-    const flat = [...fromPage.slice(0, 6).map(value => value / fromPage[8]!), 0, 0, 1];
-    const white = [WHITE.share, (WHITE.deviations * light.noise) / 255];
-    return disposing(paperShader(light.paper, flat), paper =>
-      effects.whitening.makeShaderWithChildren([...pixel, ...white], [straight, paper]),
-    );
-  });
+function straightShader(frame: SkImage, toPicture: Matrix, picture: Size, scale: number): SkShader {
+  const plain = imageShader(frame, toPicture);
+  const taps =
+    scale >= FINE_SCALE ? 1 : greatestStride(inverse(toPicture), picture) / scale / TAP_SPACING;
+  return taps > 1 ? disposing(plain, () => smoothed(plain, scale, taps)) : plain;
+}
+
+/** Skia's own blend and colour matrix take half the time of a runtime shader on the CPU. */
+function whiten(paint: SkPaint, straight: SkShader, light: Light, fromPage: Matrix): void {
+  // But for rounding this has no perspective, and Skia samples more quickly without one.
+  const flat = [...fromPage.slice(0, 6).map(value => value / fromPage[8]!), 0, 0, 1];
+  disposing(rasterShader(light.dodge, flat), dodge =>
+    disposing(Skia.Shader.MakeBlend(BlendMode.ColorDodge, straight, dodge), shader =>
+      paint.setShader(shader),
+    ),
+  );
+  const gain = 1 / (1 - BLACK);
+  const tone = [
+    [gain, 0, 0, 0, 1 - gain],
+    [0, gain, 0, 0, 1 - gain],
+    [0, 0, gain, 0, 1 - gain],
+    [0, 0, 0, 1, 0],
+  ];
+  disposing(Skia.ColorFilter.MakeMatrix(tone.flat()), filter => paint.setColorFilter(filter));
 }
 
 /**
@@ -116,10 +116,19 @@ export function drawLook(
         canvas.clipRect({ x: 0, y: 0, ...size }, ClipOp.Intersect, false);
         canvas.concat(inverse(toPicture));
       }
-      disposing(pageShader(frame, look, corners, light, scale), shader => {
-        paint.setShader(shader);
-        canvas.drawRect(inner, paint);
+      disposing(straightShader(frame, toPicture, { width, height }, scale), straight => {
+        if (light) {
+          const fromPage = inOrder(
+            pageToFrame(corners),
+            scaling(size.width, size.height),
+            toPicture,
+          );
+          whiten(paint, straight, light, fromPage);
+        } else {
+          paint.setShader(straight);
+        }
       });
+      canvas.drawRect(inner, paint);
     });
   } else {
     canvas.concat(toPicture);

@@ -4,6 +4,7 @@ import { inOrder, inverse, scaling } from '../../lib/matrix';
 import { drawRaster, type Raster } from '../../lib/pixels';
 import { barePaper } from './barePaper';
 import { pageToFrame, type Corners } from './corners';
+import { dodgeOf } from './dodge';
 import { paperMap } from './paperMap';
 import { PATCH, patchesOf } from './patches';
 
@@ -13,6 +14,8 @@ export interface Light {
   paper: Raster;
   /** The camera's noise: its standard deviation, in levels of 255. */
   noise: number;
+  /** What whitens the page, worked out from those once and not for each frame. */
+  dodge: Raster;
 }
 
 /** Patches along each side of the page, whatever its shape, so that any two lights compare. */
@@ -33,7 +36,8 @@ export function measureLight(frame: SkImage, corners: Corners): Light {
     canvas.drawImageOptions(frame, 0, 0, FilterMode.Nearest, MipmapMode.None);
   });
   const patches = patchesOf(copy);
-  return { paper: paperMap(patches, barePaper(patches)), noise: patches.noise };
+  const paper = paperMap(patches, barePaper(patches));
+  return { paper, noise: patches.noise, dodge: dodgeOf(copy, paper, patches.noise) };
 }
 
 /** A change of the paper's colour by less than this share does not show, over the page or at a spot. */
