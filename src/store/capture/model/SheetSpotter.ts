@@ -94,7 +94,8 @@ export class SheetSpotter {
       return false;
     }
     // What a hand hid may be the very name that tells this sheet from the next.
-    this.known = known.seen.hand && !seen.hand ? { ...known, seen, slip: NO_SLIP } : { ...known, slip };
+    this.known =
+      known.seen.hand && !seen.hand ? { ...known, seen, slip: NO_SLIP } : { ...known, slip };
     return true;
   }
 }

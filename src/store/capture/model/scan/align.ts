@@ -105,7 +105,8 @@ function refined(from: Ink, to: Ink, cell: number, start: Slip): Slip {
       if (toX >= 0 && toY >= 0 && toX < side - 1 && toY < side - 1) {
         const at = Math.floor(toY) * side + Math.floor(toX);
         const upper = target[at]! + (target[at + 1]! - target[at]!) * (toX % 1);
-        const lower = target[at + side]! + (target[at + side + 1]! - target[at + side]!) * (toX % 1);
+        const lower =
+          target[at + side]! + (target[at + side + 1]! - target[at + side]!) * (toX % 1);
         const error = value - gain * (upper + (lower - upper) * (toY % 1));
         for (let i = 0; i < 8; i++) {
           sums[i]! += slopes[i]! * error;

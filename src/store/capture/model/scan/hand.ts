@@ -124,7 +124,9 @@ export function findHand(surround: Surround): Hand | null {
   const crossed = inside.map((colour, place) => {
     const beyond = outside[place];
     return (
-      !!colour && contrast(colour, paper) > NOT_PAPER && (!beyond || contrast(colour, beyond) < ALIKE)
+      !!colour &&
+      contrast(colour, paper) > NOT_PAPER &&
+      (!beyond || contrast(colour, beyond) < ALIKE)
     );
   });
   const hidden = new Uint8Array(PAGE_CELLS * PAGE_CELLS);
@@ -141,7 +143,9 @@ export function findHand(surround: Surround): Hand | null {
     }
     // The desk shows through a tear, but a tear is shallow, and has no arm that hides the desk.
     const arm = typical(outside, stretch);
-    const desks = [from - 14, to + 4].map(place => typical(outside, { from: place, to: place + 10 }));
+    const desks = [from - 14, to + 4].map(place =>
+      typical(outside, { from: place, to: place + 10 }),
+    );
     const hidesDesk = !!arm && desks.every(desk => !desk || contrast(arm, desk) > ALIKE);
     const isDeep = !!arm && area > 0.3 * (to - from) ** 2 && area > 60;
     hand = { sure: (hand !== null && hand.sure) || hidesDesk || isDeep, hidden };

@@ -44,7 +44,10 @@ function countMissing(from: Glimpse, to: Glimpse, slip: Slip, way: 1 | -1, count
       other[at + INK_SIDE]! >= least ||
       other[at + INK_SIDE + 1]! >= least;
     if (!isThere && !from.hand?.hidden[cellOf(x, y)] && !to.hand?.hidden[cellOf(toX, toY)]) {
-      counts[Math.floor((way < 0 ? toY : y) / SQUARE) * SQUARES + Math.floor((way < 0 ? toX : x) / SQUARE)]!++;
+      counts[
+        Math.floor((way < 0 ? toY : y) / SQUARE) * SQUARES +
+          Math.floor((way < 0 ? toX : x) / SQUARE)
+      ]!++;
     }
   }
 }

@@ -26,8 +26,14 @@ function span(places: number[], cells: number): [number, number] {
 
 /** Whether anything has moved on the page or right beside it. A change of exposure is allowed for. */
 export function hasMoved(before: Scene, after: Scene, corners: Corners): boolean {
-  const [left, right] = span(corners.map(({ x }) => x), WIDTH);
-  const [top, bottom] = span(corners.map(({ y }) => y), HEIGHT);
+  const [left, right] = span(
+    corners.map(({ x }) => x),
+    WIDTH,
+  );
+  const [top, bottom] = span(
+    corners.map(({ y }) => y),
+    HEIGHT,
+  );
   let [sumBefore, sumAfter, brightest, changed] = [1, 1, 0, 0];
   for (let y = top; y < bottom; y += 3) {
     for (let at = 4 * (y * WIDTH + left) + 1; at < 4 * (y * WIDTH + right); at += 12) {
