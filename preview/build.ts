@@ -34,6 +34,13 @@ const worklets: Plugin = {
   },
 };
 
+const workerSkia: Plugin = {
+  name: 'worker-skia',
+  enforce: 'pre',
+  resolveId: id =>
+    id === '@shopify/react-native-skia' ? path.join(__dirname, 'workerSkia.ts') : null,
+};
+
 /** Bundles the page in the folder `root` for a browser, as a release build. */
 export async function buildPage(root: string, outDir: string): Promise<void> {
   // Not a static import, which tsx would turn into CommonJS; Vite breaks as that.
@@ -43,6 +50,7 @@ export async function buildPage(root: string, outDir: string): Promise<void> {
     configFile: false,
     logLevel: 'error',
     plugins: [worklets],
+    worker: { format: 'es', plugins: () => [workerSkia] },
     define: { global: 'globalThis', __DEV__: 'false', 'process.env': '{}' },
     resolve: {
       alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],

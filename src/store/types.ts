@@ -63,3 +63,6 @@ export interface Task {
   extra: Services;
   signal: AbortSignal;
 }
+
+/** The adapters that work on a frame's pixels. */
+export type PictureWork = Pick<Device, 'flatten' | 'glimpse' | 'survey'>;

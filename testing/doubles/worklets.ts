@@ -1,5 +1,6 @@
 import type * as Library from 'react-native-worklets';
 import { counted } from '../inFlight';
+import { crossed } from './crossing';
 
 // The parts of react-native-worklets that exist only on a tablet, run on the one thread there is.
 
@@ -16,11 +17,21 @@ export function createSynchronizable<T>(value: T): Partial<Library.Synchronizabl
 
 export const createWorkletRuntime = (config: { name: string }) => config;
 
-export const runOnRuntimeAsync = async <Args extends unknown[], Result>(
+/** As strict as the library: the work, its arguments and its outcome all cross runtimes. */
+export async function runOnRuntimeAsync<Args extends unknown[], Result>(
   _runtime: Library.WorkletRuntime,
   work: (...args: Args) => Result,
   ...args: Args
-) => work(...args);
+) {
+  const [there, given] = [crossed(work, work.name), crossed(args, 'arguments')];
+  // Never within the call, so what the caller disposes of too soon is gone.
+  await Promise.resolve();
+  try {
+    return crossed(there(...given), 'result');
+  } catch (error) {
+    throw crossed(error, 'error');
+  }
+}
 
 const shipped = jest.requireActual<typeof Library>('react-native-worklets');
 

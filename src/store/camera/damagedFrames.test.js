@@ -8,7 +8,6 @@ import { capture } from '../capture/capture';
 import { codec } from '../device/codec';
 import { connectRequested, freezeToggled } from './connectionSlice';
 import { decodeFrame } from './model/decodeFrame';
-import { codec as browserCodec } from '../device/codec.web';
 
 const GOOD = numberedJpeg(9, 320, 180);
 const markerAt = (jpeg, code) => Buffer.from(jpeg).indexOf(Buffer.from([0xff, code]));
@@ -71,12 +70,9 @@ describe.each(DAMAGED)('frames that %s', (_how, damaged) => {
   });
 });
 
-describe.each([
-  ['a tablet', codec],
-  ['the preview', browserCodec],
-])('on %s', (_host, decoder) => {
+describe('decoding a frame', () => {
   const decodes = async jpeg => {
-    const image = await decodeFrame(jpeg, decoder);
+    const image = await decodeFrame(jpeg, codec);
     image?.dispose();
     return image !== null;
   };

@@ -1,17 +1,13 @@
-import { ImageFormat, Skia } from '@shopify/react-native-skia';
 import type { Codec } from '../lib/codec';
-import { disposing } from '../lib/images';
+import { imageOf, rasterOf } from '../lib/pixels';
+import { decoder, encoder } from './runtimes.web';
 
-/** On the page's one thread: Skia's objects cannot leave it. */
+/** Skia's objects cannot leave their thread in a browser, so pixels go to and fro. */
 export const codec: Codec = {
   async decode(jpeg) {
-    // A tablet's decoder answers in a later task too. At once, it would run inside the animation
-    // frame, and replace the last picture before that was ever painted.
-    await new Promise(resolve => setTimeout(resolve));
-    // This decodes here and once. A plain image would decode when it is read, and again when drawn.
-    const still = Skia.AnimatedImage.MakeAnimatedImageFromEncoded(Skia.Data.fromBytes(jpeg));
-    return still && disposing(still, () => still.getCurrentFrame());
+    const raster = await decoder.run('decode', jpeg);
+    return raster && imageOf(raster);
   },
 
-  encode: async (image, quality) => image.encodeToBytes(ImageFormat.JPEG, quality),
+  encode: async (image, quality) => encoder.run('encode', rasterOf(image), quality),
 };

@@ -1,13 +1,20 @@
+import { runOnRuntimeAsync } from 'react-native-worklets';
 import { flatten } from '../capture/model/flatten';
 import { glimpse } from '../capture/model/glimpse';
+import { recordMarks } from '../capture/model/recordMarks';
+import { disposingAfter } from '../lib/images';
 import { survey } from '../page/model/survey';
-import type { Device } from '../types';
-import { codec } from './codec';
+import type { Device, PictureWork } from '../types';
+import { encoder, surveyor } from './runtimes';
 
-export const createPictureWork = (
-  fonts: Device['fonts'],
-): Pick<Device, 'flatten' | 'glimpse' | 'survey'> => ({
-  flatten: (frame, finish) => flatten(frame, finish, { codec, fonts }),
-  glimpse: async (frame, page) => glimpse(frame, page),
-  survey: async (frame, request) => survey(frame, request),
+export const createPictureWork = (fonts: Device['fonts']): PictureWork => ({
+  async flatten(frame, finish) {
+    const { look, quality, keepFrame } = finish;
+    const marks = recordMarks(frame, finish, fonts);
+    return disposingAfter(marks, () =>
+      runOnRuntimeAsync(encoder, flatten, frame, { look, quality, keepFrame }, marks),
+    );
+  },
+  glimpse: (frame, page) => runOnRuntimeAsync(surveyor(), glimpse, frame, page),
+  survey: (frame, request) => runOnRuntimeAsync(surveyor(), survey, frame, request),
 });

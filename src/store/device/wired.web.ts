@@ -1,11 +1,9 @@
-import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
 import type { WiredCameras } from '../camera/model/adapters';
 import { until } from '../lib/async';
+import { imageOf } from '../lib/pixels';
 
-function imageOf({ data, width, height }: ImageData) {
-  const info = { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Opaque };
-  return Skia.Image.MakeImage(info, Skia.Data.fromBytes(new Uint8Array(data.buffer)), width * 4);
-}
+const imageFrom = ({ data, width, height }: ImageData) =>
+  imageOf({ width, height, data: new Uint8Array(data.buffer) });
 
 const stop = (stream: MediaStream) => stream.getTracks().forEach(track => track.stop());
 
@@ -38,7 +36,7 @@ export const wired: WiredCameras = {
       const { videoWidth: width, videoHeight: height } = video;
       Object.assign(context.canvas, { width, height });
       context.drawImage(video, 0, 0);
-      onFrame({ make: () => imageOf(context.getImageData(0, 0, width, height)) });
+      onFrame({ make: () => imageFrom(context.getImageData(0, 0, width, height)) });
       request = video.requestVideoFrameCallback(onVideoFrame);
     };
     let request = video.requestVideoFrameCallback(onVideoFrame);

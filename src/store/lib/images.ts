@@ -1,5 +1,5 @@
 'worklet';
-import { Skia, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
+import { ImageFormat, Skia, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
 import type { Size } from './geometry';
 
 /** Runs `work`, then disposes of `object` whatever happened. */
@@ -17,6 +17,14 @@ export function disposing<T extends { dispose(): void }, R>(object: T, work: (ob
  */
 export function imageFromJpeg(jpeg: Uint8Array): SkImage | null {
   return disposing(Skia.Data.fromBytes(jpeg), data => Skia.Image.MakeImageFromEncoded(data));
+}
+
+export function jpegOf(image: SkImage, quality: number): Uint8Array {
+  const jpeg = image.encodeToBytes(ImageFormat.JPEG, quality) as Uint8Array | null;
+  if (!jpeg) {
+    throw new Error('The picture could not be encoded.');
+  }
+  return jpeg;
 }
 
 export const sizeOf = (image: SkImage) => ({ width: image.width(), height: image.height() });

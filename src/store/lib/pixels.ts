@@ -1,7 +1,7 @@
 'worklet';
-import { AlphaType, ColorType, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
+import { AlphaType, ColorType, Skia, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
 import type { Rect, Size } from './geometry';
-import { disposing, render } from './images';
+import { disposing, render, sizeOf } from './images';
 
 /** Red, green, blue and alpha, a byte each, row by row. */
 export interface Raster extends Size {
@@ -21,3 +21,17 @@ export function readRaster(image: SkImage, { x, y, width, height }: Rect): Raste
 /** Has Skia draw a small picture, which is far quicker than resampling in JavaScript. */
 export const drawRaster = (size: Size, draw: (canvas: SkCanvas) => void): Raster =>
   disposing(render(size, draw), image => readRaster(image, { x: 0, y: 0, ...size }));
+
+export const rasterOf = (image: SkImage) => readRaster(image, { x: 0, y: 0, ...sizeOf(image) });
+
+/** An opaque image. The data must fill its buffer. */
+export function imageOf({ width, height, data }: Raster): SkImage {
+  const info = { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Opaque };
+  const image = disposing(Skia.Data.fromBytes(data), bytes =>
+    Skia.Image.MakeImage(info, bytes, width * 4),
+  );
+  if (!image) {
+    throw new Error('There is not enough memory for the picture.');
+  }
+  return image;
+}

@@ -16,9 +16,12 @@ const FILLER = 128;
 /** The decoder reads a few bytes past the data that it needs. */
 const READ_AHEAD_BYTES = 16;
 
-function isFiller(image: SkImage, { x, y }: Point): boolean {
+/** The preview may decode a picture's second try with another decoder, which rounds otherwise. */
+const LEEWAY = { first: 1, second: 3 };
+
+function isFiller(image: SkImage, { x, y }: Point, leeway: number): boolean {
   const pixel = image.readPixels(x, y, ONE_PIXEL);
-  return pixel !== null && [0, 1, 2].every(i => Math.abs(pixel[i]! - FILLER) <= 1);
+  return pixel !== null && [0, 1, 2].every(i => Math.abs(pixel[i]! - FILLER) <= leeway);
 }
 
 /** EXIF can turn a picture, so its data may end in any of them. */
@@ -38,12 +41,12 @@ function withoutEndMarker(jpeg: Uint8Array): Uint8Array {
  */
 export async function decodeFrame(jpeg: Uint8Array, codec: Codec): Promise<SkImage | null> {
   const image = await codec.decode(jpeg);
-  const grey = image ? cornersOf(image).filter(corner => isFiller(image, corner)) : [];
+  const grey = image ? cornersOf(image).filter(corner => isFiller(image, corner, LEEWAY.first)) : [];
   if (grey.length === 0) {
     return image;
   }
   const again = await codec.decode(withoutEndMarker(jpeg)).catch(() => null);
-  if (again && disposing(again, () => grey.every(corner => isFiller(again, corner)))) {
+  if (again && disposing(again, () => grey.every(corner => isFiller(again, corner, LEEWAY.second)))) {
     return image;
   }
   image?.dispose();

@@ -1,17 +1,14 @@
 import { BLUE, GREEN, jpegOf, PAPER, Pixels, RED } from '../../../../testing/pixels';
-import { fonts } from '../../../../testing/tablet';
-import { codec } from '../../device/codec';
+import { newDevice } from '../../../../testing/tablet';
 import { imageFromJpeg } from '../../lib/images';
 import { AS_SENT } from '../../lib/orientation';
 import { INK_COLORS } from '../../marks/model/mark';
-import { flatten } from './flatten';
 
 const page = imageFromJpeg(jpegOf(1280, 720));
 const save = (picture, finish) =>
-  flatten(
+  newDevice().flatten(
     picture,
     { marks: [], look: { corners: null, orientation: AS_SENT }, quality: 90, ...finish },
-    { codec, fonts },
   );
 const flat = async (...marks) => new Pixels((await save(page, { marks })).jpeg);
 const points = (...pairs) => pairs.map(([x, y]) => ({ x, y }));
@@ -70,4 +67,15 @@ test('fine print averages out in a thumbnail rather than vanishing', async () =>
   const ruled = jpegOf(1280, 720, (_x, y) => (Math.round(y * 720) % 4 === 0 ? [0, 0, 0] : PAPER));
   const [grey] = new Pixels((await save(imageFromJpeg(ruled))).thumbnail).at(0.5, 0.5);
   expect(Math.abs(grey - 0.75 * PAPER[0])).toBeLessThan(15);
+});
+
+test('a kept frame is as the camera sent it: unturned, and without the marks', async () => {
+  const look = { corners: null, orientation: { mirrored: false, turns: 1 } };
+  const marks = [text('Step 1', 0.3, 0.3)];
+  const { jpeg, original } = await save(page, { marks, look, keepFrame: true });
+  expect(new Pixels(jpeg).count(GREEN)).toBeGreaterThan(200);
+  expect(new Pixels(original)).toMatchObject({ width: 1280, height: 720 });
+  expect(new Pixels(original).count(GREEN)).toBe(0);
+  expect(new Pixels(original).is(PAPER, 0.5, 0.5)).toBe(true);
+  expect((await save(page)).original).toBeUndefined();
 });

@@ -1,12 +1,9 @@
-import { type SkImage } from '@shopify/react-native-skia';
-import { allEnded } from '../../lib/async';
-import { encode, type Codec } from '../../lib/codec';
-import { disposingAfter, render, sizeOf } from '../../lib/images';
+'worklet';
+import type { SkImage, SkPicture } from '@shopify/react-native-skia';
+import { disposing, jpegOf, render, sizeOf } from '../../lib/images';
 import type { FlatPicture } from '../../library/model/photo';
-import { encodeThumbnail } from '../../library/model/thumbnail';
-import { paintMarks } from '../../marks/model/kinds';
+import { drawThumbnail, THUMBNAIL_QUALITY } from '../../library/model/thumbnail';
 import type { Mark } from '../../marks/model/mark';
-import type { MarkFonts } from '../../marks/model/textLayout';
 import { drawLook } from '../../page/model/drawLook';
 import { measureLight } from '../../page/model/light';
 import { pictureSize, type Look } from '../../page/model/look';
@@ -20,28 +17,29 @@ export interface Finish {
   keepFrame: boolean;
 }
 
-/** The thumbnail is drawn while the encoder's thread works on the picture. */
-async function encodeBoth(image: SkImage, quality: number, codec: Codec): Promise<FlatPicture> {
-  const [jpeg, thumbnail] = await allEnded([
-    encode(image, quality, codec),
-    encodeThumbnail(image, codec),
-  ]);
-  return { ...sizeOf(image), jpeg, thumbnail };
-}
+const ORIGINAL_QUALITY = 95;
 
-/** The whole picture at its own resolution, the right way up, with the marks on it. */
-export async function flatten(
-  picture: SkImage,
-  { marks, look, quality, keepFrame }: Finish,
-  { codec, fonts }: { codec: Codec; fonts: MarkFonts },
-): Promise<FlatPicture> {
+/** The whole picture at its own resolution, the right way up, under what `recordMarks` gave. */
+export function flatten(
+  frame: SkImage,
+  { look, quality, keepFrame }: Omit<Finish, 'marks'>,
+  marks: SkPicture,
+): FlatPicture {
+  const size = pictureSize(sizeOf(frame), look);
+  const light = look.corners && measureLight(frame, look.corners);
   // Drawn even when unchanged: on iOS, Skia's encoder labels any camera's own colour space Display P3.
-  const size = pictureSize(sizeOf(picture), look);
-  const light = look.corners && measureLight(picture, look.corners);
   const marked = render(size, canvas => {
-    drawLook(canvas, picture, look, light, 1);
-    paintMarks(canvas, marks, { size, fonts });
+    drawLook(canvas, frame, look, light, 1);
+    canvas.drawPicture(marks);
   });
-  const flat = await disposingAfter(marked, () => encodeBoth(marked, quality, codec));
-  return keepFrame ? { ...flat, original: await encode(picture, 95, codec) } : flat;
+  const flat = disposing(marked, () => ({
+    ...sizeOf(marked),
+    jpeg: jpegOf(marked, quality),
+    thumbnail: disposing(drawThumbnail(marked), small => jpegOf(small, THUMBNAIL_QUALITY)),
+  }));
+  if (!keepFrame) {
+    return flat;
+  }
+  const plain = render(sizeOf(frame), canvas => canvas.drawImage(frame, 0, 0));
+  return { ...flat, original: disposing(plain, () => jpegOf(plain, ORIGINAL_QUALITY)) };
 }

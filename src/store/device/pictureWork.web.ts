@@ -1,0 +1,24 @@
+import type { SkImage } from '@shopify/react-native-skia';
+import { rasterOf } from '../lib/pixels';
+import type { Device, PictureWork } from '../types';
+import { encoder, surveyor } from './runtimes.web';
+
+/** Which frame each run of the surveyor was sent last. It keeps that one. */
+const lastSent = new WeakMap<object, SkImage>();
+
+function unlessSent(frame: SkImage) {
+  const run = surveyor.start();
+  if (lastSent.get(run) === frame) {
+    return null;
+  }
+  const raster = rasterOf(frame);
+  lastSent.set(run, frame);
+  return raster;
+}
+
+/** Fonts cannot leave the page, so the encoder loads the same ones for itself. */
+export const createPictureWork = (_fonts: Device['fonts']): PictureWork => ({
+  flatten: async (frame, finish) => encoder.run('flatten', rasterOf(frame), finish),
+  glimpse: async (frame, page) => surveyor.run('glimpse', unlessSent(frame), page),
+  survey: async (frame, request) => surveyor.run('survey', unlessSent(frame), request),
+});

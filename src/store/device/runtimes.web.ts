@@ -1,0 +1,27 @@
+import type { DecoderJobs } from './workers/decoder.web';
+import type { EncoderJobs } from './workers/encoder.web';
+import type { SurveyorJobs } from './workers/surveyor.web';
+import { Thread } from './workers/Thread.web';
+
+// The bundler finds a worker's file only in this exact form of words.
+
+export const decoder = new Thread<DecoderJobs>(
+  'decoder',
+  () => new Worker(new URL('./workers/decoder.web.ts', import.meta.url), { type: 'module' }),
+);
+
+export const encoder = new Thread<EncoderJobs>(
+  'encoder',
+  () => new Worker(new URL('./workers/encoder.web.ts', import.meta.url), { type: 'module' }),
+);
+
+export const surveyor = new Thread<SurveyorJobs>(
+  'page finder',
+  () => new Worker(new URL('./workers/surveyor.web.ts', import.meta.url), { type: 'module' }),
+);
+
+/** The encoder has Skia and fonts to load: after the launch, and before a camera is connected. */
+const ENCODER_STARTS_MS = 500;
+
+decoder.start();
+setTimeout(() => encoder.start(), ENCODER_STARTS_MS);

@@ -1,0 +1,75 @@
+import { runOnRuntimeAsync } from 'react-native-worklets';
+import { jpegOf, PAPER } from '../../../testing/pixels';
+import { newDevice, pixelsOf } from '../../../testing/tablet';
+import { disposingAfter, imageFromJpeg, render, sizeOf } from '../lib/images';
+import { AS_SENT } from '../lib/orientation';
+import { drawLook } from '../page/model/drawLook';
+import { pictureSize } from '../page/model/look';
+
+const CORNERS = [
+  { x: 0.2, y: 0.1 },
+  { x: 0.8, y: 0.1 },
+  { x: 0.8, y: 0.9 },
+  { x: 0.2, y: 0.9 },
+];
+
+const frame = imageFromJpeg(
+  jpegOf(480, 360, (x, y) => (x > 0.2 && x < 0.8 && y > 0.1 && y < 0.9 ? PAPER : [60, 40, 30])),
+);
+
+const run = (work, ...args) => runOnRuntimeAsync({ name: 'test' }, work, ...args);
+
+test('a page is surveyed and glimpsed on another runtime', async () => {
+  const { glimpse, survey } = newDevice();
+  const page = await survey(frame, { corners: CORNERS, placed: true });
+  expect(page.corners).toEqual(CORNERS);
+  await expect(survey(frame, { corners: null, placed: false })).resolves.toBeDefined();
+  await expect(glimpse(frame, page)).resolves.toBeTruthy();
+});
+
+test.each([1, 0.3])('drawLook needs nothing that the UI runtime lacks, at %f×', async scale => {
+  const { light } = await newDevice().survey(frame, { corners: CORNERS, placed: true });
+  const look = { corners: CORNERS, orientation: AS_SENT };
+  const drawn = await run(() => {
+    'worklet';
+    return render(pictureSize(sizeOf(frame), look), canvas =>
+      drawLook(canvas, frame, look, light, scale),
+    );
+  });
+  const pixels = await disposingAfter(drawn, async () => pixelsOf(drawn));
+  expect(Math.min(...pixels.at(0.1, 0.5))).toBeGreaterThan(200);
+});
+
+describe('the double of another runtime', () => {
+  const plain = () => 1;
+  const callsPlain = () => {
+    'worklet';
+    return plain();
+  };
+  const callsLater = () => {
+    'worklet';
+    return later();
+  };
+  const later = () => {
+    'worklet';
+    return 1;
+  };
+  const same = value => {
+    'worklet';
+    return value;
+  };
+
+  test('refuses what a tablet would', async () => {
+    await expect(run(callsPlain)).rejects.toThrow('→ plain is not a worklet');
+    await expect(run(callsLater)).rejects.toThrow('later is used above its definition');
+    await expect(run(same, { at: new Date() })).rejects.toThrow('at is a Date');
+  });
+
+  test('copies data, and lends images', async () => {
+    const data = Uint8Array.of(1, 2);
+    const back = await run(same, { data, frame });
+    data[0] = 9;
+    expect([...back.data]).toEqual([1, 2]);
+    expect(back.frame).toBe(frame);
+  });
+});
