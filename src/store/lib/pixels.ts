@@ -1,5 +1,11 @@
 'worklet';
-import { AlphaType, ColorType, Skia, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
+import {
+  AlphaType,
+  ColorType,
+  Skia,
+  type SkCanvas,
+  type SkImage,
+} from '@shopify/react-native-skia';
 import type { Rect, Size } from './geometry';
 import { disposing, render, sizeOf } from './images';
 

@@ -41,12 +41,17 @@ function withoutEndMarker(jpeg: Uint8Array): Uint8Array {
  */
 export async function decodeFrame(jpeg: Uint8Array, codec: Codec): Promise<SkImage | null> {
   const image = await codec.decode(jpeg);
-  const grey = image ? cornersOf(image).filter(corner => isFiller(image, corner, LEEWAY.first)) : [];
+  const grey = image
+    ? cornersOf(image).filter(corner => isFiller(image, corner, LEEWAY.first))
+    : [];
   if (grey.length === 0) {
     return image;
   }
   const again = await codec.decode(withoutEndMarker(jpeg)).catch(() => null);
-  if (again && disposing(again, () => grey.every(corner => isFiller(again, corner, LEEWAY.second)))) {
+  if (
+    again &&
+    disposing(again, () => grey.every(corner => isFiller(again, corner, LEEWAY.second)))
+  ) {
     return image;
   }
   image?.dispose();

@@ -6,10 +6,12 @@ import { INK_COLORS } from '../../marks/model/mark';
 
 const page = imageFromJpeg(jpegOf(1280, 720));
 const save = (picture, finish) =>
-  newDevice().flatten(
-    picture,
-    { marks: [], look: { corners: null, orientation: AS_SENT }, quality: 90, ...finish },
-  );
+  newDevice().flatten(picture, {
+    marks: [],
+    look: { corners: null, orientation: AS_SENT },
+    quality: 90,
+    ...finish,
+  });
 const flat = async (...marks) => new Pixels((await save(page, { marks })).jpeg);
 const points = (...pairs) => pairs.map(([x, y]) => ({ x, y }));
 const text = (words, x, y) => ({
