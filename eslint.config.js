@@ -23,7 +23,7 @@ const ALL = Object.keys(FEATURES);
 
 /** What each folder under src may import besides itself. */
 const MAY_IMPORT = {
-  navigation: ['screens', 'theme', 'store/hooks.ts'],
+  navigation: ['screens', 'theme', 'store/hooks.ts', 'store/library/model'],
   screens: ['component', 'theme', ...inStore([...ALL, 'lib', 'hooks.ts'])],
   component: ['theme', ...modelsOf(ALL)],
   theme: [],

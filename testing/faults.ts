@@ -2,7 +2,7 @@ import { createQueue } from '../src/store/lib/async';
 import type { Device } from '../src/store/types';
 
 const STEPS = {
-  files: ['freeBytes', 'write', 'move', 'remove'],
+  files: ['freeBytes', 'write', 'writeInPieces', 'move', 'remove'],
   records: ['setItem', 'setMany', 'removeMany'],
   keychain: ['write', 'remove'],
 } as const satisfies { [Adapter in keyof Device]?: (keyof Device[Adapter])[] };

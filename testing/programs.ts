@@ -6,6 +6,8 @@ const PROGRAMS = {
   chromium: { setting: 'CHROMIUM_PATH', names: ['chromium', 'chromium-browser', 'google-chrome'] },
   ffmpeg: { setting: 'FFMPEG_PATH', names: ['ffmpeg'] },
   motion: { setting: 'MOTION_PATH', names: ['motion'] },
+  pdftoppm: { setting: 'PDFTOPPM_PATH', names: ['pdftoppm'], debian: 'poppler-utils' },
+  qpdf: { setting: 'QPDF_PATH', names: ['qpdf'] },
   ustreamer: { setting: 'USTREAMER_PATH', names: ['ustreamer'] },
 };
 
@@ -30,15 +32,15 @@ function installFromDebian(name: string): void {
 
 /** The program's path, from its setting or PATH; failing those, Debian's package is installed. */
 export function program(name: keyof typeof PROGRAMS): string {
-  const { setting, names } = PROGRAMS[name];
+  const { setting, names, debian } = { debian: name, ...PROGRAMS[name] };
   const found = process.env[setting] || onPath(names);
   if (found) {
     return found;
   }
   try {
-    installFromDebian(name);
+    installFromDebian(debian);
   } catch (cause) {
-    throw new Error(`Install ${name}, or set ${setting} to its path.`, { cause });
+    throw new Error(`Install ${debian}, or set ${setting} to its path.`, { cause });
   }
   return onPath(names)!;
 }

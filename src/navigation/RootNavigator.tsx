@@ -7,6 +7,7 @@ import { CameraConnect } from '../screens/CameraConnect';
 import { Gallery } from '../screens/Gallery';
 import { Guarded } from '../screens/Guarded';
 import { LiveView } from '../screens/LiveView';
+import { PdfSheet } from '../screens/PdfSheet';
 import { PhotoViewer } from '../screens/PhotoViewer';
 import { Player } from '../screens/Player';
 import { Settings } from '../screens/Settings';
@@ -46,6 +47,7 @@ export function RootNavigator() {
         <Stack.Screen name="Settings" component={Settings} />
         <Stack.Group screenOptions={{ presentation: 'transparentModal' }}>
           <Stack.Screen name="TimeLapseSheet" component={TimeLapseSheet} />
+          <Stack.Screen name="PdfSheet" component={PdfSheet} />
           <Stack.Screen name="UploadSheet" component={UploadSheet} />
         </Stack.Group>
       </Stack.Navigator>

@@ -1,4 +1,5 @@
 import type { StackScreenProps } from '@react-navigation/stack';
+import type { MadeFile } from '../store/library/model/madeFile';
 
 /** Photos, or all of an album's. */
 export type UploadSubject = { photoIds: string[] } | { albumId: string };
@@ -16,8 +17,8 @@ export type Routes = {
   // A route whose name ends in Sheet leaves the screen beneath it showing.
   TimeLapseSheet: undefined;
   PdfSheet: UploadSubject;
-  /** Without a subject, it shows the uploads that are not done. */
-  UploadSheet: UploadSubject | undefined;
+  /** Without a subject, it shows the uploads that are not done. It becomes a file's keeper. */
+  UploadSheet: UploadSubject | { file: MadeFile } | undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = StackScreenProps<Routes, Name>;

@@ -3,12 +3,14 @@ import { logError } from './lib/log';
 import { openLibrary } from './library/manage';
 import { recallSettings } from './settings/settingsSlice';
 import type { AppThunk } from './types';
+import { findLeftovers } from './uploads/recall';
 
 /** Reads back everything that is stored. The screens do not wait for it. */
 export const launch =
   (): AppThunk<Promise<unknown>> =>
   (dispatch, _getState, { sharing }) => {
     sharing.sweep().catch(logError);
+    dispatch(findLeftovers()).catch(logError);
     return Promise.all([
       dispatch(recallSettings()),
       dispatch(openLibrary()),

@@ -39,7 +39,7 @@ export const writeFile: typeof Library.writeFile = (file, content, encoding) =>
   counted(disk.writeFile(file, content, encoding === 'base64' ? 'base64' : 'utf8'));
 
 export const appendFile: typeof Library.appendFile = (file, content, encoding) =>
-  disk.appendFile(file, content, encoding === 'base64' ? 'base64' : 'utf8');
+  counted(disk.appendFile(file, content, encoding === 'base64' ? 'base64' : 'utf8'));
 
 export const copyFile: typeof Library.copyFile = (from, to) =>
   counted(disk.copyFile(from, to, constants.COPYFILE_EXCL));

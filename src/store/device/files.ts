@@ -1,4 +1,5 @@
 import {
+  appendFile,
   exists,
   getFSInfo,
   mkdir,
@@ -24,6 +25,12 @@ export const files: Files = {
   async write(path, bytes) {
     await makeFolderFor(path);
     await writeFile(absolutePath(path), fromByteArray(bytes), 'base64');
+  },
+
+  async writeInPieces(path, fill) {
+    await makeFolderFor(path);
+    await writeFile(absolutePath(path), '', 'utf8');
+    await fill(piece => appendFile(absolutePath(path), fromByteArray(piece), 'base64'));
   },
 
   async move(from, to) {

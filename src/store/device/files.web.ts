@@ -8,9 +8,17 @@ export const files: Files = {
 
   size: async path => (await blobAt(path)).size,
 
-  async write(path, bytes) {
+  write: (path, bytes) => files.writeInPieces(path, append => append(bytes)),
+
+  async writeInPieces(path, fill) {
     const stream = await (await fileAt(path, { create: true })).createWritable();
-    await stream.write(bytes as Uint8Array<ArrayBuffer>);
+    try {
+      await fill(piece => stream.write(piece as Uint8Array<ArrayBuffer>));
+    } catch (error) {
+      // An open file cannot be removed.
+      await stream.abort();
+      throw error;
+    }
     await stream.close();
   },
 

@@ -5,6 +5,10 @@ import { blobAt } from './privateFiles.web';
 /** Chromium drops downloads that start more than ten a second. */
 const DOWNLOAD_SPACING_MS = 120;
 
+/** The browser reads a file after it has been handed over, when the stored one may be gone. */
+const copyOf = async (file: File) =>
+  new File([await file.arrayBuffer()], file.name, { type: file.type });
+
 async function download(file: File): Promise<void> {
   const link = document.createElement('a');
   link.href = URL.createObjectURL(file);
@@ -21,11 +25,12 @@ export const sharing: Sharing = {
     );
     if (!navigator.canShare?.({ files })) {
       for (const file of files) {
-        await download(file);
+        await download(await copyOf(file));
       }
       return;
     }
-    await navigator.share({ files }).catch((error: DOMException) => {
+    const copies = await Promise.all(files.map(copyOf));
+    await navigator.share({ files: copies }).catch((error: DOMException) => {
       if (error.name !== 'AbortError') {
         throw error;
       }

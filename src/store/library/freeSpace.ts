@@ -3,7 +3,8 @@ import type { Files } from './model/adapters';
 
 const MIN_FREE_BYTES = 50 * 1024 * 1024;
 
-export const isStorageFull = async (files: Files) => (await files.freeBytes()) < MIN_FREE_BYTES;
+export const isStorageFull = async (files: Files, bytesToCome = 0) =>
+  (await files.freeBytes()) - bytesToCome < MIN_FREE_BYTES;
 
 export class StorageFullError extends Error {}
 

@@ -1,10 +1,12 @@
 import { messageOf } from '../lib/errors';
 import { logError } from '../lib/log';
+import { discardFile } from '../library/madeFiles';
+import type { MadeFile } from '../library/model/madeFile';
 import type { Photo } from '../library/model/photo';
 import { problemArose, problemEnded } from '../notices/noticesSlice';
 import type { AppThunk, RootState } from '../types';
 import type { CloudAccount, Provider } from './model/account';
-import { jobId, nameAt, UNKNOWN_OWNER, type UploadJob } from './model/job';
+import { isUnfinished, jobId, nameAt, UNKNOWN_OWNER, type UploadJob } from './model/job';
 import { accountTable, jobTable } from './tables';
 import {
   accountChanged,
@@ -20,10 +22,11 @@ export const inSendingOrder = (a: UploadJob, b: UploadJob) =>
 
 export const canRetry = (job: UploadJob) => job.state === 'failed' && job.owner !== UNKNOWN_OWNER;
 
-/** The job that takes a photo to an account's folder, as far as those three tell. */
-export function destination(account: CloudAccount, folder: string, { id: photoId }: Photo) {
+/** The job that takes a photo or a made file to an account's folder, as far as those three tell. */
+export function destination(account: CloudAccount, folder: string, sent: Photo | MadeFile) {
   const { id: provider, displayLabel: owner } = account;
-  const job = { provider, owner, photoId, folder: nameAt(provider, folder) };
+  const content = 'photoId' in sent ? { photoId: sent.photoId, made: sent } : { photoId: sent.id };
+  const job = { provider, owner, ...content, folder: nameAt(provider, folder) };
   return { ...job, id: jobId(job) };
 }
 
@@ -55,20 +58,34 @@ const queue =
 
 export const changeJobs =
   (jobs: UploadJob[], change: Partial<UploadJob>): AppThunk<Promise<void>> =>
-  (dispatch, _getState, { records }) => {
+  async (dispatch, _getState, { records }) => {
     const changed = jobs.map(job => ({ ...job, ...change }));
     const storing = jobTable.write(records, changed);
     dispatch(jobsChanged(changed));
-    return storing;
+    // Until a job's end is stored, the next launch would repeat it, and need its file.
+    await storing;
+    const spent = changed.flatMap(job => (job.made && !isUnfinished(job) ? job.made : []));
+    await Promise.all(spent.map(file => dispatch(discardFile(file))));
   };
 
-export const uploadPhotos =
-  (photos: Photo[], provider: Provider, folder: string): AppThunk<Promise<unknown>> =>
-  async (dispatch, getState, { clock, records }) => {
+/** The provider's account, which the Upload sheet will offer next time with this folder. */
+const chooseAccount =
+  (provider: Provider, folder: string): AppThunk<CloudAccount> =>
+  (dispatch, getState, { clock, records }) => {
     const account = getState().uploads.accounts[provider];
     if (!account) {
       throw new Error('No account is connected.');
     }
+    const used = { ...account, lastUpload: { folder, at: new Date(clock.now()).toISOString() } };
+    dispatch(accountChanged(used));
+    accountTable.write(records, [used]).catch(logError);
+    return used;
+  };
+
+export const uploadPhotos =
+  (photos: Photo[], provider: Provider, folder: string): AppThunk<Promise<unknown>> =>
+  async (dispatch, getState) => {
+    const account = dispatch(chooseAccount(provider, folder));
     const known = new Map(getState().uploads.jobs.map(job => [job.id, job]));
     const jobs = photos.map(photo => {
       const job = destination(account, folder, photo);
@@ -80,13 +97,29 @@ export const uploadPhotos =
     const replaced = selectJobs(getState()).filter(
       job => job.owner === UNKNOWN_OWNER && photoIds.has(job.photoId),
     );
-    const used = { ...account, lastUpload: { folder, at: new Date(clock.now()).toISOString() } };
-    dispatch(accountChanged(used));
-    accountTable.write(records, [used]).catch(logError);
     return Promise.all([
       dispatch(queue(jobs)),
       dispatch(changeJobs(replaced, { state: 'cancelled' })),
     ]);
+  };
+
+/** The queue becomes the file's keeper. */
+export const uploadMadeFile =
+  (file: MadeFile, provider: Provider, folder: string): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    const job = destination(dispatch(chooseAccount(provider, folder)), folder, file);
+    const earlier = getState().uploads.jobs.find(({ id }) => id === job.id);
+    // A queued job's own file may be going out just now. A failed job's may be what was wrong.
+    const [made, spare] =
+      earlier?.state === 'queued' ? [earlier.made, file] : [file, earlier?.made];
+    await dispatch(
+      queue([
+        { ...earlier, ...job, folder: earlier?.folder ?? job.folder, made, title: file.name },
+      ]),
+    );
+    if (spare) {
+      await dispatch(discardFile(spare));
+    }
   };
 
 /** Of these, only the failed jobs of an account that is connected. */

@@ -1,9 +1,11 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { logError } from '../lib/log';
 import { libraryOpened, photosDeleted } from '../library/librarySlice';
+import { discardFile } from '../library/madeFiles';
 import type { StartListening } from '../types';
 import { removeJobs } from './jobs';
-import { recallUploads } from './recall';
+import { keepsFile } from './model/job';
+import { leftoversFound, recallUploads } from './recall';
 import { UploadQueue } from './UploadQueue';
 import {
   accountChanged,
@@ -23,6 +25,20 @@ export function listenToUploads(startListening: StartListening): void {
   });
 
   startListening({
+    actionCreator: leftoversFound,
+    async effect({ payload: paths }, { dispatch, getState, take }) {
+      if (getState().uploads.status !== 'ready') {
+        await take(uploadsRecalled.match);
+      }
+      const { jobs } = getState().uploads;
+      const needed = new Set(jobs.filter(keepsFile).map(job => job.made?.path));
+      for (const path of paths.filter(one => !needed.has(one))) {
+        await dispatch(discardFile({ path }));
+      }
+    },
+  });
+
+  startListening({
     matcher: isAnyOf(uploadsRecalled, accountChanged, jobsQueued),
     effect: (_action, task) => queue.run(task),
   });
@@ -36,7 +52,7 @@ export function listenToUploads(startListening: StartListening): void {
     actionCreator: photosDeleted,
     effect: ({ payload }, { dispatch, getState }) => {
       const gone = new Set(payload);
-      const jobs = getState().uploads.jobs.filter(job => gone.has(job.photoId));
+      const jobs = getState().uploads.jobs.filter(job => gone.has(job.photoId) && !keepsFile(job));
       // If their records stay, the next launch removes them.
       return dispatch(removeJobs(jobs)).catch(logError);
     },

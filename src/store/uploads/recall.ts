@@ -1,10 +1,13 @@
+import { createAction } from '@reduxjs/toolkit';
 import { messageOf } from '../lib/errors';
 import { logError } from '../lib/log';
 import { selectPhotos } from '../library/librarySlice';
+import { MADE_FOLDER } from '../library/model/madeFile';
 import { problemArose } from '../notices/noticesSlice';
 import type { AppThunk } from '../types';
 import { resumeHeldJobs } from './accounts';
 import { inSendingOrder } from './jobs';
+import { keepsFile, type UploadJob } from './model/job';
 import { accountTable, jobTable } from './tables';
 import { recallFailed, uploadsRecalled } from './uploadsSlice';
 
@@ -20,10 +23,11 @@ export const recallUploads =
       const photoIds = new Set(
         stored.length > 0 ? selectPhotos(getState()).map(({ id }) => id) : [],
       );
-      const jobs = stored.filter(job => photoIds.has(job.photoId)).sort(inSendingOrder);
+      const isOfUse = (job: UploadJob) => photoIds.has(job.photoId) || keepsFile(job);
+      const jobs = stored.filter(isOfUse).sort(inSendingOrder);
       dispatch(uploadsRecalled({ accounts, jobs }));
       await dispatch(resumeHeldJobs());
-      const strays = stored.filter(job => !photoIds.has(job.photoId));
+      const strays = stored.filter(job => !isOfUse(job));
       await jobTable.remove(records, strays).catch(logError);
     } catch (error) {
       // No account can be used meanwhile: a new job would overwrite what the stored one knows.
@@ -33,4 +37,15 @@ export const recallUploads =
         problemArose({ title: 'Waiting uploads could not be read', detail, subject: 'jobs' }),
       );
     }
+  };
+
+/** The paths of the made files that earlier runs left. */
+export const leftoversFound = createAction<string[]>('uploads/leftoversFound');
+
+/** At the very start, so that a file that is made while the jobs are being read is not among them. */
+export const findLeftovers =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, { files }) => {
+    const names = await files.list(MADE_FOLDER);
+    dispatch(leftoversFound(names.map(name => `${MADE_FOLDER}/${name}`)));
   };

@@ -6,7 +6,7 @@ import { fileOf } from '../library/model/photo';
 import type { RootState, Task } from '../types';
 import { changeJobs } from './jobs';
 import { CloudError, type Upload, type Uploader } from './model/adapters';
-import { fileNameOf, type RemoteFile, type UploadJob } from './model/job';
+import { contentOf, fileNameOf, type RemoteFile, type UploadJob } from './model/job';
 import { holdupChanged, holdupOf, progressed, selectJobs } from './uploadsSlice';
 
 const ATTEMPTS = 2;
@@ -21,27 +21,29 @@ export const queuedJob = (state: RootState, id: string) =>
   selectJobs(state).find(job => job.id === id && job.state === 'queued');
 
 /** The file as it is on the disk, where a power cut can have left it shorter than it was written. */
-async function measured(file: OutgoingFile, files: Files): Promise<OutgoingFile> {
+async function measured(file: OutgoingFile, noun: string, files: Files) {
   const size = await files.size(file.path).catch(error => {
-    throw new Error(`The photo could not be read. ${messageOf(error)}`);
+    throw new Error(`The ${noun} could not be read. ${messageOf(error)}`);
   });
   if (size < file.size) {
-    throw new Error("The photo's file is damaged.");
+    throw new Error(`The ${noun}'s file is damaged.`);
   }
   return { ...file, size };
 }
 
 async function uploadFor({ dispatch, getState, extra, signal }: Task, job: UploadJob) {
-  const photo = selectPhoto(getState(), job.photoId)!;
-  const file = await measured({ ...fileOf(photo), name: fileNameOf(job) }, extra.files);
+  const source = job.made ?? fileOf(selectPhoto(getState(), job.photoId)!);
+  const noun = job.made ? 'upload' : 'photo';
+  const file = await measured({ ...source, name: fileNameOf(job) }, noun, extra.files);
   const upload: Upload = {
     ...job,
+    contentId: contentOf(job),
     file,
     signal,
     onProgress: progress => dispatch(progressed({ id: job.id, progress })),
     isAnothers: remoteId =>
       selectJobs(getState()).some(
-        other => other.remoteId === remoteId && other.photoId !== job.photoId,
+        other => other.remoteId === remoteId && contentOf(other) !== contentOf(job),
       ),
     async keep(remote) {
       Object.assign(upload, remote);

@@ -96,7 +96,7 @@ export const uploadsSlice = createSlice({
     /** Photos that some account, connected or not, is still to get. */
     selectUnsentPhotoIds: createSelector(
       (state: UploadsState) => state.jobs,
-      jobs => new Set(jobs.filter(isUnfinished).map(job => job.photoId)),
+      jobs => new Set(jobs.filter(job => isUnfinished(job) && !job.made).map(job => job.photoId)),
     ),
   },
 });

@@ -108,7 +108,7 @@ export function createDropbox(
       if (file) {
         return { remoteId: file.id, remoteName: file.name };
       }
-      name = name.replace(/\.\w+$/, ` (${upload.photoId.slice(-8)})$&`);
+      name = name.replace(/\.\w+$/, ` (${upload.contentId.slice(-8)})$&`);
     }
     throw new CloudError('refused', `${host.name} has other files under this name.`);
   }

@@ -1,3 +1,6 @@
+/** Adds to the end of a file. Each call must have ended before the next. */
+export type Append = (piece: Uint8Array) => Promise<void>;
+
 /** Paths are `folder/name`, relative to the app's own folder, which iOS moves on update. */
 export interface Files {
   /** The names in a folder; none if it does not exist. */
@@ -5,6 +8,8 @@ export interface Files {
   read(path: string): Promise<Uint8Array>;
   size(path: string): Promise<number>;
   write(path: string, bytes: Uint8Array): Promise<void>;
+  /** For a file too large to hold in memory. If `fill` fails, a part of the file may be left. */
+  writeInPieces(path: string, fill: (append: Append) => Promise<void>): Promise<void>;
   /** The target must not exist. */
   move(from: string, to: string): Promise<void>;
   /** Succeeds if the file is already gone. */

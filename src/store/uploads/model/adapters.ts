@@ -25,12 +25,14 @@ export class CloudError extends Error {
 
 export const signedOut = () => new CloudError('signed-out', RECONNECT);
 
-export interface Upload extends RemoteFile, Pick<UploadJob, 'photoId' | 'folder'> {
+export interface Upload extends RemoteFile, Pick<UploadJob, 'folder'> {
+  /** Of the photo or the made file. */
+  contentId: string;
   /** Its name is one that the provider takes. */
   file: OutgoingFile;
   /** Stores where the file is about to go. A repeat is given the same, so it finds the file there. */
   keep(file: RemoteFile): Promise<void>;
-  /** Whether that file is already some other photo's. */
+  /** Whether that file is already some other photo's or made file's. */
   isAnothers(remoteId: string): boolean;
   onProgress(fraction: number): void;
   signal: AbortSignal;

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { MadeFileSchema } from '../../library/model/madeFile';
 import { photoFileName } from '../../library/model/photo';
 import { PROVIDERS, type Provider } from './account';
 
@@ -6,8 +7,8 @@ import { PROVIDERS, type Provider } from './account';
 export const UNKNOWN_OWNER = '';
 
 /**
- * There is one for each account, photo and folder. It is kept for as long as the photo is, because
- * what it knows of the remote file is what keeps a repeat from making a second one.
+ * There is one for each account, folder, and photo or made file. It is kept for as long as the photo
+ * is, because what it knows of the remote file is what keeps a repeat from making a second one.
  */
 export const JobSchema = v.object({
   id: v.string(),
@@ -15,9 +16,11 @@ export const JobSchema = v.object({
   /** The address of the account that it was queued for. It is sent to no other. */
   owner: v.string(),
   photoId: v.string(),
+  /** What is sent in place of the photo. It is on the disk until the job is done or cancelled. */
+  made: v.optional(MadeFileSchema),
   /** As the provider names it. */
   folder: v.string(),
-  /** The photo's, when it was last queued. */
+  /** The photo's when it was last queued, or the made file's name. */
   title: v.string(),
   queuedAt: v.string(),
   /** One that is being sent is still `queued`, which is what a restart should find. */
@@ -34,6 +37,12 @@ export type RemoteFile = Pick<UploadJob, 'remoteId' | 'remoteName'>;
 
 export const isUnfinished = ({ state }: UploadJob) => state === 'queued' || state === 'failed';
 
+/** The id of what the job sends. */
+export const contentOf = (job: Pick<UploadJob, 'photoId' | 'made'>) => job.made?.id ?? job.photoId;
+
+/** Whether it has a file of its own still to send, and so goes on without its photo. */
+export const keepsFile = (job: UploadJob) => job.made !== undefined && isUnfinished(job);
+
 /** Dropbox has refused emoji, drops a last space or dot, and cannot sync some signs to Windows. */
 const dropboxName = (text: string) =>
   text
@@ -45,14 +54,14 @@ const dropboxName = (text: string) =>
 export const nameAt = (provider: Provider, name: string) =>
   provider === 'dropbox' ? dropboxName(name) : name;
 
-export const fileNameOf = ({ provider, title }: UploadJob) =>
-  nameAt(provider, photoFileName(title));
+export const fileNameOf = ({ provider, title, made }: UploadJob) =>
+  nameAt(provider, made?.name ?? photoFileName(title));
 
 /** Folder names that come to the same in Dropbox, which ignores case, give the same job. */
-export const jobId = (job: Pick<UploadJob, 'provider' | 'owner' | 'photoId' | 'folder'>) =>
+export const jobId = (job: Pick<UploadJob, 'provider' | 'owner' | 'photoId' | 'made' | 'folder'>) =>
   [
     job.provider,
     job.owner,
-    job.photoId,
+    contentOf(job),
     job.provider === 'dropbox' ? dropboxName(job.folder).toLowerCase() : job.folder,
   ].join('/');

@@ -1,0 +1,8 @@
+/** What the making of a file is given. */
+export interface Making {
+  /** Without an extension. */
+  name: string;
+  /** 0–1. */
+  onProgress(fraction: number): void;
+  signal: AbortSignal;
+}

@@ -1,0 +1,40 @@
+import moment from 'moment';
+import type { Size } from '../../lib/geometry';
+import type { OutgoingFile } from '../../library/model/adapters';
+
+export const MAX_PDF_PAGES = 500;
+
+/** Of pictures. With all else, the file stays within the 150 MiB that Dropbox takes in one call. */
+export const MAX_PDF_MEGABYTES = 150;
+
+/** In points. */
+const A4 = { short: 595.28, long: 841.89 };
+
+export const bytesIn = (pages: OutgoingFile[]) => pages.reduce((sum, { size }) => sum + size, 0);
+
+export const megabytes = (bytes: number) => Math.ceil(bytes / 1e6);
+
+/** Why these pages cannot be one PDF, if so. */
+export function pdfRefusal(pages: OutgoingFile[]): string | undefined {
+  const size = megabytes(bytesIn(pages));
+  if (pages.length === 0) {
+    return 'There are no pages.';
+  }
+  if (pages.length > MAX_PDF_PAGES) {
+    return `A PDF has at most ${MAX_PDF_PAGES} pages; this would have ${pages.length}. Select fewer.`;
+  }
+  return size > MAX_PDF_MEGABYTES
+    ? `A PDF holds at most ${MAX_PDF_MEGABYTES} MB; these pages come to ${size} MB. Select fewer.`
+    : undefined;
+}
+
+/** The picture's own shape, as large as fits A4 the same way up. */
+export function paperFor({ width, height }: Size): Size {
+  const scale = Math.min(A4.long / Math.max(width, height), A4.short / Math.min(width, height));
+  const points = (pixels: number) => Math.round(pixels * scale * 100) / 100;
+  return { width: points(width), height: points(height) };
+}
+
+/** After the first page's time and not today's, so that the same pages make the same file. */
+export const datedPdfName = (createdAt: string | undefined) =>
+  `Pages ${moment(createdAt).format('YYYY-MM-DD HH.mm')}`;

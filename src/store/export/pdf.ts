@@ -1,0 +1,72 @@
+import { messageOf } from '../lib/errors';
+import { idFor, randomId } from '../lib/ids';
+import { isWholeJpeg } from '../lib/JpegScanner';
+import { isStorageFull } from '../library/freeSpace';
+import { discardFile } from '../library/madeFiles';
+import type { Files } from '../library/model/adapters';
+import { MADE_FOLDER, type MadeFile } from '../library/model/madeFile';
+import { fileOf, type Photo } from '../library/model/photo';
+import type { AppThunk } from '../types';
+import type { Making } from './model/making';
+import { bytesIn, megabytes, pdfRefusal } from './model/pdfRules';
+
+async function readPage(files: Files, photo: Photo, number: number): Promise<Uint8Array> {
+  const page = `Page ${number}, "${photo.title}",`;
+  const jpeg = await files.read(fileOf(photo).path).catch(error => {
+    throw new Error(`${page} could not be read. ${messageOf(error)}`);
+  });
+  if (!isWholeJpeg(jpeg)) {
+    throw new Error(`${page} is damaged. Leave it out and try again.`);
+  }
+  return jpeg;
+}
+
+/**
+ * Resolves with the file, which the caller is to discard or hand on, or with null if it was cancelled.
+ * Rejects with the cause. One page is in memory at a time, and the thread is free while each is read
+ * and written.
+ */
+export const makePdf =
+  (photos: Photo[], { name, onProgress, signal }: Making): AppThunk<Promise<MadeFile | null>> =>
+  async (dispatch, _getState, { files }) => {
+    const pages = photos.map(fileOf);
+    const refusal = pdfRefusal(pages);
+    if (refusal) {
+      throw new Error(refusal);
+    }
+    if (await isStorageFull(files, bytesIn(pages))) {
+      const needed = megabytes(bytesIn(pages));
+      throw new Error(
+        `Storage is too full for a PDF of ${needed} MB. Delete some photos and try again.`,
+      );
+    }
+
+    // Not at launch, which pdf-lib would slow.
+    const pdf = new (await import('./model/PdfPieces')).PdfPieces();
+    const path = `${MADE_FOLDER}/${randomId()}.pdf`;
+    try {
+      await files.writeInPieces(path, async append => {
+        for (let page = 1; page <= photos.length && !signal.aborted; page++) {
+          await append(await pdf.page(await readPage(files, photos[page - 1]!, page)));
+          onProgress(page / photos.length);
+        }
+        await append(pdf.end(name));
+      });
+    } catch (error) {
+      await dispatch(discardFile({ path }));
+      throw error;
+    }
+    if (signal.aborted) {
+      await dispatch(discardFile({ path }));
+      return null;
+    }
+    return {
+      // A photo's picture never changes, so its id stands for its bytes.
+      id: idFor([name, photos.map(({ id }) => id)]),
+      photoId: photos[0]!.id,
+      path,
+      name: `${name}.pdf`,
+      type: 'application/pdf',
+      size: pdf.size,
+    };
+  };
