@@ -4,6 +4,8 @@ import { PATCH } from './patches';
 
 /** All is white from this share of the paper's colour, less so many deviations of the noise. */
 const WHITE = { share: 0.955, deviations: 1.8 };
+/** However noisy the frame, this share is not yet white: the print matters more than the specks. */
+const LEAST_WHITE = 0.8;
 /** A sliver of desk is up to this many of the small copy's pixels deep. */
 const DEEPEST_SLIVER = 2 * PATCH;
 /** Below this share of the paper's colour, in any channel, a pixel at the rim is not paper. */
@@ -53,7 +55,7 @@ function slivers(copy: Raster, paper: Raster): number[] {
 export function dodgeOf(copy: Raster, paper: Raster, noise: number): Raster {
   const levels = Uint8ClampedArray.from(
     { length: 256 },
-    (_, level) => 255 - level * WHITE.share + noise * WHITE.deviations,
+    (_, level) => 255 - Math.max(level * WHITE.share - noise * WHITE.deviations, level * LEAST_WHITE),
   );
   const data = new Uint8Array(paper.data.length).fill(255);
   for (let at = 0; at < data.length; at += 4) {

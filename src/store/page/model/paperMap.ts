@@ -2,9 +2,11 @@
 import type { Raster } from '../../lib/pixels';
 import type { Patches } from './patches';
 
+const LEAN = 0.7;
+
 /**
  * A patch on a shadow's edge has the colour of its brighter side, which would leave a grey line
- * along the darker one. So each bare patch moves halfway to its darkest bare neighbour.
+ * along the darker one. So each bare patch moves most of the way to its darkest bare neighbour.
  */
 function leanedToShadows({ width, colours }: Patches, bare: Uint8Array): Float32Array {
   const leaned = new Float32Array(colours.length);
@@ -19,9 +21,9 @@ function leanedToShadows({ width, colours }: Patches, bare: Uint8Array): Float32
           darkest = other * 3;
         }
       }
-      leaned[at] = (colours[at]! + colours[darkest]!) / 2;
-      leaned[at + 1] = (colours[at + 1]! + colours[darkest + 1]!) / 2;
-      leaned[at + 2] = (colours[at + 2]! + colours[darkest + 2]!) / 2;
+      leaned[at] = colours[at]! * (1 - LEAN) + colours[darkest]! * LEAN;
+      leaned[at + 1] = colours[at + 1]! * (1 - LEAN) + colours[darkest + 1]! * LEAN;
+      leaned[at + 2] = colours[at + 2]! * (1 - LEAN) + colours[darkest + 2]! * LEAN;
     }
   }
   return leaned;
