@@ -8,12 +8,12 @@ import { createStore } from './src/store/createStore';
 import { createDevice } from './src/store/device';
 import { ViewServicesContext } from './src/store/hooks';
 import { launch } from './src/store/launch';
-import { createFrameSlot } from './src/store/lib/Slot';
+import { createSlots } from './src/store/lib/Slot';
 
 const device = createDevice();
-const frames = createFrameSlot();
-const store = createStore(device, frames);
-const viewServices = { ...device, frames };
+const slots = createSlots();
+const store = createStore(device, slots);
+const viewServices = { ...device, slots };
 
 void store.dispatch(launch());
 

@@ -34,12 +34,14 @@ test('Rotate and Mirror turn the view, its marks and the capture, and are rememb
   camera,
   page,
 }) => {
-  await teacher.press('Rotate');
+  await teacher.press('View', 'Rotate', 'View');
   teacher.aspect = 9 / 16;
   await teacher.expectToSee(markedAt(0.8, 0.2)).toEqual(YES);
+  await teacher.press('View');
   await teacher.get('switch', 'Mirror').click();
+  await teacher.press('View');
   await teacher.expectToSee(markedAt(0.2, 0.2)).toEqual(YES);
-  await teacher.press('Rotate', 'Rotate');
+  await teacher.press('View', 'Rotate', 'Rotate', 'View');
   await teacher.drag([0.3, 0.5], [0.7, 0.5]);
 
   const photo = await teacher.capture();
@@ -48,7 +50,9 @@ test('Rotate and Mirror turn the view, its marks and the capture, and are rememb
 
   await page.reload();
   await teacher.connect(camera);
+  await teacher.press('View');
   await expect(teacher.get('switch', 'Mirror')).toBeChecked();
+  await teacher.press('View');
   await teacher.expectToSee(picture => picture.is(BLUE, 0.8, 0.8)).toBe(true);
 });
 

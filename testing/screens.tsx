@@ -19,7 +19,7 @@ export async function open() {
   await render(
     <GestureHandlerRootView>
       <Provider store={app}>
-        <ViewServicesContext value={{ ...app.device, frames: app.frames }}>
+        <ViewServicesContext value={{ ...app.device, slots: app.slots }}>
           <RootNavigator />
         </ViewServicesContext>
       </Provider>

@@ -11,7 +11,7 @@ import {
   connectRequested,
   type ConnectTarget,
 } from '../src/store/camera/connectionSlice';
-import { savePicture } from '../src/store/capture/capture';
+import { saveBoard } from '../src/store/capture/capture';
 import { createStore } from '../src/store/createStore';
 import { createDevice } from '../src/store/device';
 import { createCloud } from '../src/store/device/cloud';
@@ -19,7 +19,7 @@ import { createPictureWork } from '../src/store/device/pictureWork';
 import { launch as launchApp } from '../src/store/launch';
 import { disposing, imageFromJpeg } from '../src/store/lib/images';
 import type { Records } from '../src/store/lib/records';
-import { createFrameSlot } from '../src/store/lib/Slot';
+import { createSlots, type Held } from '../src/store/lib/Slot';
 import { selectPhotos } from '../src/store/library/librarySlice';
 import type { Device, RootState } from '../src/store/types';
 import { tabletDisk } from './doubles/fs';
@@ -160,14 +160,16 @@ export async function launch({
   places = [],
   opened = true,
 }: LaunchOptions = {}) {
-  const frames = createFrameSlot();
-  const store = createStore(device, frames, places);
+  const slots = createSlots();
+  const frames = slots.live;
+  const store = createStore(device, slots, places);
   cleanups.push(() => store.dispatch(cameraLeft()));
   const launching = store.dispatch(launchApp());
   const app = {
     ...store,
     device,
     frames,
+    slots,
     clock: device.clock,
     connection: () => store.getState().connection,
     photos: () => selectPhotos(store.getState()),
@@ -200,7 +202,13 @@ export type App = Awaited<ReturnType<typeof launch>>;
 /** A photo of `numberedJpeg(n)`, saved as a capture is. */
 export function savePhoto(app: App, n: number) {
   const value = imageFromJpeg(numberedJpeg(n, 160, 96))!;
-  return app.dispatch(savePicture({ value, number: n, release: () => value.dispose() }, 'live'));
+  const frame: Held<SkImage> = {
+    value,
+    number: n,
+    release: () => value.dispose(),
+    again: () => frame,
+  };
+  return app.dispatch(saveBoard(frame, 'live'));
 }
 
 export const allRecords = async ({ records }: Pick<Device, 'records'>) =>

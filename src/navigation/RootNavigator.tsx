@@ -2,7 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
 import { Album } from '../screens/Album';
-import { AnnotateCopy } from '../screens/AnnotateCopy';
+import { PhotoCopy } from '../screens/PhotoCopy';
 import { CameraConnect } from '../screens/CameraConnect';
 import { Gallery } from '../screens/Gallery';
 import { Guarded } from '../screens/Guarded';
@@ -43,7 +43,7 @@ export function RootNavigator() {
         <Stack.Screen name="Album" component={Album} />
         <Stack.Screen name="Player" component={Player} />
         <Stack.Screen name="PhotoViewer" component={PhotoViewer} />
-        <Stack.Screen name="AnnotateCopy" component={AnnotateCopy} />
+        <Stack.Screen name="PhotoCopy" component={PhotoCopy} />
         <Stack.Screen name="Settings" component={Settings} />
         <Stack.Group screenOptions={{ presentation: 'transparentModal' }}>
           <Stack.Screen name="TimeLapseSheet" component={TimeLapseSheet} />

@@ -12,7 +12,7 @@ export type Routes = {
   Player: { albumId: string };
   /** With an album, swipes stay within it. `copyId` is a copy that has just been saved outside it. */
   PhotoViewer: { photoId: string; albumId?: string; copyId?: string };
-  AnnotateCopy: { photoId: string; albumId?: string };
+  PhotoCopy: { photoId: string; albumId?: string; toDo: 'annotate' | 'clean' | 'corners' };
   Settings: undefined;
   // A route whose name ends in Sheet leaves the screen beneath it showing.
   TimeLapseSheet: undefined;

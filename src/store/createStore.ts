@@ -5,14 +5,20 @@ import { listenToCamera } from './camera/listeners';
 import { WirelessStreams } from './camera/mjpeg/WirelessStreams';
 import { USUAL_PLACES } from './camera/model/places';
 import { orientationSlice } from './camera/orientationSlice';
+import { copySlice } from './capture/copySlice';
 import { listenToCapture } from './capture/listeners';
+import { listenToLooks } from './capture/lookListeners';
 import { SaveQueue } from './capture/SaveQueue';
-import type { FrameSlot } from './lib/Slot';
+import { listenToScan } from './capture/scan';
+import { Scanner } from './capture/Scanner';
+import { scanSlice } from './capture/scanSlice';
+import type { Slots } from './lib/Slot';
 import { StoredFormat } from './library/format/StoredFormat';
 import { Library } from './library/Library';
 import { librarySlice } from './library/librarySlice';
 import { marksSlice } from './marks/marksSlice';
 import { noticesSlice } from './notices/noticesSlice';
+import { pageSlice } from './page/pageSlice';
 import { settingsSlice } from './settings/settingsSlice';
 import { listenToTimeLapse } from './timelapse/listeners';
 import { timeLapseSlice } from './timelapse/timeLapseSlice';
@@ -23,28 +29,35 @@ import { uploadsSlice } from './uploads/uploadsSlice';
 export const reducer = combineSlices(
   cameraListSlice,
   connectionSlice,
+  copySlice,
   librarySlice,
   marksSlice,
   noticesSlice,
   orientationSlice,
+  pageSlice,
+  scanSlice,
   settingsSlice,
   timeLapseSlice,
   uploadsSlice,
 );
 
-export function createStore(device: Device, frames: FrameSlot, places = USUAL_PLACES) {
+export function createStore(device: Device, slots: Slots, places = USUAL_PLACES) {
   const format = new StoredFormat(device);
   const guarded = { ...device, format, records: format.records };
   const services: Services = {
     ...guarded,
-    frames,
+    frames: slots.live,
+    slots,
     library: new Library(guarded),
     saves: new SaveQueue(),
+    scanner: new Scanner(),
     streams: new WirelessStreams(device, places),
   };
   const listeners = createListenerMiddleware<RootState, AppDispatch, Services>({ extra: services });
   listenToCamera(listeners.startListening);
   listenToCapture(listeners.startListening);
+  listenToLooks(listeners.startListening);
+  listenToScan(listeners.startListening);
   listenToTimeLapse(listeners.startListening);
   listenToUploads(listeners.startListening);
   return configureStore({

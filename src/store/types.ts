@@ -8,13 +8,14 @@ import type { WirelessStreams } from './camera/mjpeg/WirelessStreams';
 import type { Discovery, Network, WiredCameras } from './camera/model/adapters';
 import type { Flattener, Glimpser } from './capture/model/adapters';
 import type { SaveQueue } from './capture/SaveQueue';
+import { Scanner } from './capture/Scanner';
 import type { reducer } from './createStore';
 import type { Sharing } from './export/model/adapters';
 import type { Clock } from './lib/clock';
 import type { Codec } from './lib/codec';
 import type { Keychain } from './lib/keychain';
 import type { Records } from './lib/records';
-import type { FrameSlot } from './lib/Slot';
+import type { FrameSlot, Slots } from './lib/Slot';
 import type { System } from './lib/system';
 import type { StoredFormat } from './library/format/StoredFormat';
 import type { Library } from './library/Library';
@@ -45,9 +46,12 @@ export interface Device {
 /** What thunks and listeners are given. */
 export interface Services extends Device {
   format: StoredFormat;
+  /** The camera's, which is also `slots.live`. */
   frames: FrameSlot;
+  slots: Slots;
   library: Library;
   saves: SaveQueue;
+  scanner: Scanner;
   streams: WirelessStreams;
 }
 

@@ -19,6 +19,8 @@ export const light = {
   onDanger: '#FFFFFF',
   stage: '#070B1F',
   scrim: '#070B1FB3',
+  /** Over the part of a picture that is cropped away. */
+  shade: '#070B1F66',
   /** Cannot be seen. Android's gestures pass through a view that has no colour at all. */
   unseen: '#00000001',
 };

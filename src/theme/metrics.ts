@@ -24,6 +24,8 @@ export const size = {
   sheet: 640,
   tile: 240,
   savedThumbnail: 200,
+  magnifier: 132,
+  menu: 280,
 } as const;
 
 export const iconSize = { small: 20, medium: 26, large: 34, huge: 72 } as const;
@@ -31,6 +33,8 @@ export const iconSize = { small: 20, medium: 26, large: 34, huge: 72 } as const;
 export const opacity = { pressed: 0.65, disabled: 0.4 } as const;
 
 export const type = {
+  /** A count that is read from across the room. */
+  huge: { fontSize: 96, fontWeight: '800' },
   title: { fontSize: 26, fontWeight: '800' },
   heading: { fontSize: 20, fontWeight: '800' },
   label: { fontSize: 17, fontWeight: '700' },

@@ -1,22 +1,26 @@
 import type { SkImage } from '@shopify/react-native-skia';
-import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 import type { Size } from '../../store/lib/geometry';
-import { AS_SENT, orientedSize } from '../../store/lib/orientation';
 import type { Mark } from '../../store/marks/model/mark';
 import type { Scene } from '../../store/marks/model/stage/StageController';
+import type { Light } from '../../store/page/model/light';
+import { pictureSize, PLAIN, type Look } from '../../store/page/model/look';
 import { themed } from '../../theme';
 import { MarksCanvas, PictureCanvas } from './StageCanvases';
+import { useMeasured } from './useMeasured';
 import { usePictureSize } from './usePictureSize';
 import { useStage } from './useStage';
 
 const NO_MARKS: Mark[] = [];
 
-export interface StageProps extends Omit<Scene, 'layout' | 'marks'> {
+export interface StageProps extends Omit<Scene, 'layout' | 'marks' | 'orientation'> {
   name: string;
   picture: SharedValue<SkImage | null>;
+  look?: Look;
+  light?: Light | null;
   /** The zoom starts over when this changes. */
   pictureKey?: string;
   marks?: Mark[];
@@ -29,14 +33,8 @@ export interface StageProps extends Omit<Scene, 'layout' | 'marks'> {
 /** A picture that can be zoomed, panned, swiped and marked. */
 export function Stage({ children, ...props }: StageProps) {
   const styles = useStyles();
-  const [stageSize, setStageSize] = useState<Size | null>(null);
+  const [stageSize, onLayout] = useMeasured();
   const frameSize = usePictureSize(props.picture);
-  const onLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
-    // A browser lays a covered screen out at no size.
-    if (layout.width > 0 && layout.height > 0) {
-      setStageSize({ width: layout.width, height: layout.height });
-    }
-  };
   return (
     <View style={styles.stage} onLayout={onLayout}>
       {stageSize && frameSize && (
@@ -48,12 +46,13 @@ export function Stage({ children, ...props }: StageProps) {
 }
 
 function SizedStage(props: StageProps & { stageSize: Size; frameSize: Size }) {
-  const { name, picture, pictureKey, hidden, stageSize, frameSize, orientation = AS_SENT } = props;
+  const { name, picture, pictureKey, hidden, stageSize, frameSize, look = PLAIN, light } = props;
+  const { orientation } = look;
   const { marks = NO_MARKS, fonts, ink, typing, onEdit, onMarking, onSwipe } = props;
-  const pictureSize = useMemo(() => orientedSize(frameSize, orientation), [frameSize, orientation]);
+  const size = useMemo(() => pictureSize(frameSize, look), [frameSize, look]);
   const scene = useMemo(
     () => ({
-      layout: { stage: stageSize, picture: pictureSize },
+      layout: { stage: stageSize, picture: size },
       orientation,
       marks,
       fonts,
@@ -63,18 +62,18 @@ function SizedStage(props: StageProps & { stageSize: Size; frameSize: Size }) {
       onMarking,
       onSwipe,
     }),
-    [stageSize, pictureSize, orientation, marks, fonts, ink, typing, onEdit, onMarking, onSwipe],
+    [stageSize, size, orientation, marks, fonts, ink, typing, onEdit, onMarking, onSwipe],
   );
-  const { gesture, overlay, transform } = useStage(scene, pictureKey);
+  const { gesture, overlay, place } = useStage(scene, pictureKey);
 
-  const onPicture = { pictureSize, transform };
+  const onPicture = { pictureSize: size, place };
 
   return (
     <GestureDetector gesture={gesture}>
       <View accessible role="img" aria-label={name} style={StyleSheet.absoluteFill}>
         {!hidden && (
           <>
-            <PictureCanvas {...{ picture, frameSize, orientation, transform }} />
+            <PictureCanvas {...{ picture, look, light, place }} />
             {(ink || marks.length > 0) && (
               <MarksCanvas {...onPicture} marks={overlay.settled.slot.shared} />
             )}

@@ -1,59 +1,47 @@
-import {
-  Canvas,
-  FilterMode,
-  Group,
-  Image,
-  MipmapMode,
-  Picture,
-  type SkImage,
-  type SkPicture,
-  type Transforms3d,
-} from '@shopify/react-native-skia';
+import { Canvas, Group, Picture, type SkImage, type SkPicture } from '@shopify/react-native-skia';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import type { SharedValue } from 'react-native-reanimated';
-import type { Size } from '../../store/lib/geometry';
-import { orientingMatrix, type Orientation } from '../../store/lib/orientation';
+import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
+import type { Rect, Size } from '../../store/lib/geometry';
+import type { Light } from '../../store/page/model/light';
+import type { Look } from '../../store/page/model/look';
+import { useDrawnPicture } from './useDrawnPicture';
 
-// Both are memoised, because Skia records a canvas's children anew whenever they are new elements.
-
-const SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.None };
+// The canvases are memoised, because Skia records their children anew whenever those are new elements.
 
 interface Placed {
-  /** From the oriented picture's pixels to the stage. */
-  transform: SharedValue<Transforms3d>;
+  /** Where the picture lies on the canvas. */
+  place: SharedValue<Rect>;
 }
 
 interface PictureProps extends Placed {
   picture: SharedValue<SkImage | null>;
-  frameSize: Size;
-  orientation: Orientation;
+  look: Look;
+  light?: Light | null;
 }
 
-export const PictureCanvas = memo(function Frames(props: PictureProps) {
-  const { picture, frameSize, orientation, transform } = props;
+const Recorded = memo(function Frames({ drawn }: { drawn: SharedValue<SkPicture> }) {
   return (
     <Canvas colorSpace="srgb" style={StyleSheet.absoluteFill}>
-      <Group transform={transform}>
-        <Group matrix={orientingMatrix(frameSize, orientation)}>
-          <Image
-            image={picture}
-            rect={{ x: 0, y: 0, ...frameSize }}
-            fit="contain"
-            sampling={SAMPLING}
-          />
-        </Group>
-      </Group>
+      <Picture picture={drawn} />
     </Canvas>
   );
 });
+
+export function PictureCanvas({ picture, look, light = null, place }: PictureProps) {
+  return <Recorded drawn={useDrawnPicture(picture, look, light, place)} />;
+}
 
 interface MarksProps extends Placed {
   marks: SharedValue<SkPicture>;
   pictureSize: Size;
 }
 
-export const MarksCanvas = memo(function Marks({ marks, pictureSize, transform }: MarksProps) {
+export const MarksCanvas = memo(function Marks({ marks, pictureSize, place }: MarksProps) {
+  const transform = useDerivedValue(() => {
+    const { x, y, width } = place.value;
+    return [{ translateX: x }, { translateY: y }, { scale: width / pictureSize.width }];
+  });
   return (
     <Canvas colorSpace="srgb" style={StyleSheet.absoluteFill}>
       <Group transform={transform} clip={{ x: 0, y: 0, ...pictureSize }}>

@@ -1,21 +1,20 @@
-import type { Transforms3d } from '@shopify/react-native-skia';
 import { useEffect, useLayoutEffect, useState } from 'react';
 import { usePanGesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
+import type { Rect } from '../../store/lib/geometry';
 import { MarkOverlay } from '../../store/marks/model/MarkOverlay';
 import { StageController, type Scene } from '../../store/marks/model/stage/StageController';
 
 /** Connects touches to a `StageController`, and the controller to what the canvas draws. */
 export function useStage(scene: Scene, pictureKey: string | undefined) {
-  const transform = useSharedValue<Transforms3d>([{ scale: 0 }]);
+  const place = useSharedValue<Rect>({ x: 0, y: 0, width: 0, height: 0 });
   const [overlay] = useState(() => new MarkOverlay(scene.fonts));
   const [controller] = useState(
     () =>
       new StageController(
         scene,
         {
-          place: ({ x, y, width }, { picture }) =>
-            transform.set([{ translateX: x }, { translateY: y }, { scale: width / picture.width }]),
+          place: rect => place.set(rect),
           paint: (marks, pending, { picture }) => overlay.show(marks, pending, picture),
         },
         Date.now,
@@ -24,7 +23,13 @@ export function useStage(scene: Scene, pictureKey: string | undefined) {
 
   useLayoutEffect(() => controller.update(scene), [controller, scene]);
   useLayoutEffect(() => controller.showWholePicture(), [controller, pictureKey]);
-  useEffect(() => () => overlay.clear(), [overlay]);
+  useEffect(
+    () => () => {
+      controller.fingers.cancel();
+      overlay.clear();
+    },
+    [controller, overlay],
+  );
 
   // Only the raw touches are used: the recognisers let a pinch's first finger through as ink.
   const { fingers } = controller;
@@ -43,5 +48,5 @@ export function useStage(scene: Scene, pictureKey: string | undefined) {
     onTouchesCancel: () => fingers.cancel(),
   });
 
-  return { gesture, overlay, transform };
+  return { gesture, overlay, place };
 }

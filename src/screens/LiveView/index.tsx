@@ -5,51 +5,75 @@ import { BackButton, Screen, ScreenTitle } from '../../component/Screen';
 import { ToolButton } from '../../component/ToolButton';
 import { useAndroidBack } from '../../component/useAndroidBack';
 import type { ScreenProps } from '../../navigation/routes';
-import { selectOrientation } from '../../store/camera/orientationSlice';
 import { useAppDispatch, useAppSelector, useViewServices } from '../../store/hooks';
 import { typingEnded } from '../../store/marks/marksSlice';
+import { cleanSwitched } from '../../store/page/pageSlice';
 import { MarkedStage, TextEntry, useIsTyping } from '../shared/annotation';
+import { CleanSwitch, CornersStage } from '../shared/cleaning';
 import { Notices } from '../shared/Notices';
 import { problemWords } from '../shared/problemWords';
 import { SavedCard } from '../shared/SavedCard';
 import { TimeLapseBar } from '../shared/TimeLapseBar';
 import { useIsShowing } from '../shared/useIsShowing';
 import { LiveStatus } from './LiveStatus';
+import { LiveToolbar, MoreMenu, type Destination } from './LiveToolbar';
 import { PageQuestion } from './PageQuestion';
+import { ScanBar, ScanFlash } from './Scanning';
 import { useLivePage } from './useLivePage';
+import { ViewMenu } from './ViewMenu';
 
 export function LiveView({ navigation }: ScreenProps<'Camera'>) {
   const dispatch = useAppDispatch();
-  const { frames, system } = useViewServices();
+  const { slots, system } = useViewServices();
   const name = useAppSelector(state => state.connection.camera?.name ?? '');
   const pause = useAppSelector(state => state.connection.pause);
   const typing = useIsTyping('live');
-  const orientation = useAppSelector(selectOrientation);
   const focused = useIsFocused();
   const showing = useIsShowing();
-  const { frozen, question, ...page } = useLivePage();
+  const page = useLivePage();
   const [annotating, setAnnotating] = useState(false);
+  const [open, setOpen] = useState<'view' | 'more' | 'corners' | null>(null);
+  const close = () => setOpen(null);
 
   useAndroidBack(focused, page.requestLeave);
 
   useEffect(() => (showing ? system.keepAwake() : undefined), [showing, system]);
 
   useEffect(() => {
-    frames.setPaused('hidden', !showing);
-    return () => frames.setPaused('hidden', false);
-  }, [frames, showing]);
+    slots.live.setPaused('hidden', !showing);
+    return () => slots.live.setPaused('hidden', false);
+  }, [slots, showing]);
 
-  const endTyping = () => dispatch(typingEnded({ board: 'live' }));
+  const settle = () => {
+    dispatch(typingEnded({ board: 'live' }));
+    close();
+  };
 
   const toggleAnnotating = () => {
-    endTyping();
-    setAnnotating(!annotating);
+    settle();
+    setAnnotating(!annotating || open === 'corners');
   };
 
-  const opening = (route: 'Gallery' | 'Settings' | 'TimeLapseSheet') => () => {
-    endTyping();
+  const goTo = (route: Destination) => {
+    settle();
     navigation.navigate(route);
   };
+
+  const placeCorners = () => {
+    dispatch(cleanSwitched({ board: 'live', clean: true }));
+    setOpen('corners');
+  };
+
+  const overlays = (
+    <>
+      {page.lastPhoto && <SavedCard key={page.lastPhoto.id} photo={page.lastPhoto} />}
+      {page.scanId && <ScanFlash setId={page.scanId} />}
+      <NoticeLayer>
+        {pause && <Notice {...problemWords({ cause: pause, subject: name })} />}
+        <Notices />
+      </NoticeLayer>
+    </>
+  );
 
   return (
     <Screen
@@ -67,72 +91,49 @@ export function LiveView({ navigation }: ScreenProps<'Camera'>) {
       actions={
         !typing && (
           <>
+            <CleanSwitch board="live" disabled={page.scanId !== undefined || open === 'corners'} />
             <ToolButton
               small
-              repeats
-              label="Rotate"
-              icon="rotate-right"
-              onPress={() => page.turn('rotate')}
-            />
-            <ToolButton
-              small
-              role="switch"
-              label="Mirror"
-              icon="flip-horizontal"
-              lit={orientation.mirrored}
-              aria-checked={orientation.mirrored}
-              onPress={() => page.turn('mirror')}
+              label="View"
+              icon="tune-variant"
+              lit={open === 'view'}
+              aria-expanded={open === 'view'}
+              onPress={() => setOpen(open === 'view' ? null : 'view')}
             />
           </>
         )
       }
       toolbar={
-        <>
-          <ToolButton
-            label={frozen ? 'Unfreeze' : 'Freeze'}
-            icon={frozen ? 'play' : 'snowflake'}
-            lit={frozen}
-            onPress={page.toggleFreeze}
-          />
-          <ToolButton
-            label="Annotate"
-            icon="draw"
-            lit={annotating}
-            aria-expanded={annotating}
-            onPress={toggleAnnotating}
-          />
-          <ToolButton main repeats label="Capture" icon="camera" onPress={page.capture} />
-          <ToolButton
-            label="Time Lapse"
-            icon="timelapse"
-            lit={page.shooting}
-            onPress={opening('TimeLapseSheet')}
-          />
-          <ToolButton label="Gallery" icon="image-multiple" onPress={opening('Gallery')} />
-          <ToolButton label="Settings" icon="cog" onPress={opening('Settings')} />
-        </>
+        <LiveToolbar
+          page={page}
+          annotating={annotating && open !== 'corners'}
+          moreOpen={open === 'more'}
+          onAnnotate={toggleAnnotating}
+          onMore={() => setOpen(open === 'more' ? null : 'more')}
+          onOpen={goTo}
+        />
       }
     >
       <TimeLapseBar onOpen={albumId => navigation.navigate('Album', { albumId })} />
-      <MarkedStage
-        board="live"
-        name="Camera picture"
-        picture={frames.shared}
-        annotating={annotating}
-        orientation={orientation}
-        hidden={!showing}
-      >
-        {page.lastPhoto && <SavedCard key={page.lastPhoto.id} photo={page.lastPhoto} />}
-        <NoticeLayer>
-          {pause && <Notice {...problemWords({ cause: pause, subject: name })} />}
-          <Notices />
-        </NoticeLayer>
-      </MarkedStage>
-      {question && (
+      {page.scanId && open !== 'corners' && (
+        <ScanBar setId={page.scanId} onDone={page.toggleScan} />
+      )}
+      {open === 'corners' && showing ? (
+        <CornersStage board="live" name="Camera picture" onDone={close}>
+          {overlays}
+        </CornersStage>
+      ) : (
+        <MarkedStage board="live" name="Camera picture" annotating={annotating} hidden={!showing}>
+          {overlays}
+        </MarkedStage>
+      )}
+      {open === 'view' && <ViewMenu onCorners={placeCorners} onClose={close} />}
+      {open === 'more' && <MoreMenu onOpen={goTo} onClose={close} />}
+      {page.question && (
         <PageQuestion
-          {...question}
+          {...page.question}
           shooting={page.shooting}
-          onConfirm={() => page.goAhead(question.before)}
+          onConfirm={() => page.goAhead(page.question!.before)}
           onCancel={page.stay}
         />
       )}

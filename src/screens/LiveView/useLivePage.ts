@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { cameraLeft, freezeToggled } from '../../store/camera/connectionSlice';
-import { pictureTurned } from '../../store/camera/orientationSlice';
 import { capture, isPageUnsaved } from '../../store/capture/capture';
+import { finishScan, startScan } from '../../store/capture/scan';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import type { Turn } from '../../store/lib/orientation';
 import type { Photo } from '../../store/library/model/photo';
 import { boardDiscarded } from '../../store/marks/marksSlice';
 
@@ -14,14 +13,14 @@ export interface Question {
   unsaved: boolean;
 }
 
-/** Freezing, turning, capturing and leaving, with a question first where that would lose anything. */
+/** Freezing, capturing, scanning and leaving, with a question first where that would lose anything. */
 export function useLivePage() {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const status = useAppSelector(state => state.connection.status);
   const frozen = useAppSelector(state => state.connection.frozen);
-  const cameraId = useAppSelector(state => state.connection.camera?.id ?? '');
   const shooting = useAppSelector(state => state.timeLapse.running);
+  const scanId = useAppSelector(state => state.scan.set?.id);
   const [lastPhoto, setLastPhoto] = useState<Photo>();
   const [question, setQuestion] = useState<Question | null>(null);
 
@@ -56,6 +55,7 @@ export function useLivePage() {
     frozen,
     lastPhoto,
     shooting,
+    scanId,
     question,
     goAhead,
     requestLeave: () => request('leaving'),
@@ -70,11 +70,16 @@ export function useLivePage() {
       }
     },
 
-    turn: (turn: Turn) => dispatch(pictureTurned({ cameraId, turn })),
+    async toggleScan() {
+      const albumId = scanId ? await dispatch(finishScan()) : dispatch(startScan());
+      if (albumId && navigation.isFocused()) {
+        navigation.navigate('Album', { albumId });
+      }
+    },
 
     async capture() {
       const photo = await dispatch(capture());
-      if (photo) {
+      if (photo && !scanId) {
         setLastPhoto(photo);
       }
     },

@@ -4,15 +4,15 @@ import { NoticeLayer } from '../../component/Notice';
 import { BackButton, Screen, ScreenTitle } from '../../component/Screen';
 import { Stage } from '../../component/stage/Stage';
 import { ToolButton } from '../../component/ToolButton';
-import type { ScreenProps } from '../../navigation/routes';
+import type { Routes, ScreenProps } from '../../navigation/routes';
 import { sharePhotos } from '../../store/export/share';
 import { useAppDispatch, useAppSelector, useViewServices } from '../../store/hooks';
 import { usePhotoPicture } from '../../store/library/hooks';
 import {
   selectAlbum,
+  selectAlbumPhotos,
   selectPhoto,
   selectPhotos,
-  selectAlbumPhotos,
 } from '../../store/library/librarySlice';
 import type { Photo } from '../../store/library/model/photo';
 import { STRIP_TEXT_SCALE } from '../../theme';
@@ -71,6 +71,9 @@ function Viewer({ navigation, route, photos, index, photo }: ViewerProps) {
   const [dialog, setDialog] = useState<'rename' | 'delete' | null>(null);
   const closeDialog = () => setDialog(null);
 
+  const copyTo = (toDo: Routes['PhotoCopy']['toDo']) => () =>
+    navigation.navigate('PhotoCopy', { photoId: photo.id, albumId, toDo });
+
   const turn = (step: number) => {
     const next = photos[index + step];
     if (next) {
@@ -109,6 +112,24 @@ function Viewer({ navigation, route, photos, index, photo }: ViewerProps) {
           />
         </>
       }
+      actions={
+        <>
+          <ToolButton
+            small
+            label="Clean page"
+            icon="auto-fix"
+            disabled={error !== null}
+            onPress={copyTo('clean')}
+          />
+          <ToolButton
+            small
+            label="Corners"
+            icon="crop-free"
+            disabled={error !== null}
+            onPress={copyTo('corners')}
+          />
+        </>
+      }
       toolbar={
         <>
           {album && (
@@ -122,7 +143,7 @@ function Viewer({ navigation, route, photos, index, photo }: ViewerProps) {
             label="Annotate"
             icon="draw"
             disabled={error !== null}
-            onPress={() => navigation.navigate('AnnotateCopy', { photoId: photo.id, albumId })}
+            onPress={copyTo('annotate')}
           />
           <ToolButton label="Rename" icon="form-textbox" onPress={() => setDialog('rename')} />
           <ToolButton

@@ -1,15 +1,12 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Bar } from '../../component/Bar';
 import { Button } from '../../component/Button';
-import { Icon } from '../../component/Icon';
-import { Label } from '../../component/Label';
 import { useAnnouncement } from '../../component/useAnnouncement';
 import { useAppDispatch, useAppSelector, useViewServices } from '../../store/hooks';
 import { selectTimeLapse } from '../../store/library/librarySlice';
 import type { TimeLapse } from '../../store/library/model/album';
 import { shotsDue } from '../../store/timelapse/model/plan';
 import { endDismissed, stopRequested } from '../../store/timelapse/timeLapseSlice';
-import { size, space, STRIP_TEXT_SCALE, themed, useRoom } from '../../theme';
 import { ALBUM_STATES, albumStateWords } from './words';
 
 const TICK_MS = 250;
@@ -38,15 +35,8 @@ interface AlbumBarProps {
 
 /** An album's state and counts; while it runs, with the countdown and Stop. */
 export function AlbumBar({ album, kept = album.shotCount, children }: AlbumBarProps) {
-  const styles = useStyles();
   const dispatch = useAppDispatch();
-  const { compact } = useRoom();
   const running = album.state === 'running';
-  const lit = running || album.state === 'interrupted';
-  const words = {
-    color: lit ? 'onSignal' : 'onStrip',
-    maxFontSizeMultiplier: STRIP_TEXT_SCALE,
-  } as const;
   const counts = [
     `${album.shotCount} of ${shotsDue(album)} shots taken`,
     `${album.skippedCount} skipped`,
@@ -54,30 +44,20 @@ export function AlbumBar({ album, kept = album.shotCount, children }: AlbumBarPr
     `every ${album.intervalSec} s`,
   ];
   return (
-    <View
-      role="group"
-      aria-label="Time lapse"
-      style={[styles.bar, compact && styles.tight, lit && styles.lit]}
+    <Bar
+      name="Time lapse"
+      icon={ALBUM_STATES[album.state].icon}
+      headline={running ? <Countdown /> : albumStateWords(album)}
+      ticking={running}
+      detail={counts.filter(Boolean).join(', ')}
+      lit={running || album.state === 'interrupted'}
     >
-      {!compact && <Icon name={ALBUM_STATES[album.state].icon} color={words.color} size="large" />}
-      <View style={styles.words}>
-        <Label
-          {...words}
-          kind={compact ? 'caption' : 'label'}
-          aria-live={running ? 'off' : 'polite'}
-        >
-          {running ? <Countdown /> : albumStateWords(album)}
-        </Label>
-        <Label {...words} kind={compact ? 'fine' : 'body'}>
-          {counts.filter(Boolean).join(', ')}
-        </Label>
-      </View>
       {running ? (
         <Button label="Stop" tone="strip" icon="stop" onPress={() => dispatch(stopRequested())} />
       ) : (
         children
       )}
-    </View>
+    </Bar>
   );
 }
 
@@ -103,20 +83,3 @@ export function TimeLapseBar({ onOpen }: { onOpen(albumId: string): void }) {
     )
   );
 }
-
-const useStyles = themed(colors =>
-  StyleSheet.create({
-    bar: {
-      minHeight: size.header,
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: space.small,
-      paddingHorizontal: space.medium,
-      paddingVertical: space.hair,
-      backgroundColor: colors.toolStrip,
-    },
-    tight: { minHeight: size.field, gap: space.hair, paddingStart: 0, paddingEnd: space.small },
-    lit: { backgroundColor: colors.signal },
-    words: { flex: 1, marginStart: space.small },
-  }),
-);

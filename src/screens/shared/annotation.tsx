@@ -3,34 +3,40 @@ import { Button } from '../../component/Button';
 import { MarkTools } from '../../component/marks/MarkTools';
 import { Stage, type StageProps } from '../../component/stage/Stage';
 import { TextField } from '../../component/TextField';
+import { selectLook } from '../../store/capture/looks';
 import { useAppDispatch, useAppSelector, useViewServices } from '../../store/hooks';
+import type { BoardName } from '../../store/lib/boards';
 import {
   cleared,
   edited,
   inkChosen,
+  markingChanged,
   redone,
   selectHistory,
   selectMarks,
   textTyped,
   typingEnded,
   undone,
-  type BoardName,
 } from '../../store/marks/marksSlice';
 import { MAX_TEXT_LENGTH, type MarkEdit } from '../../store/marks/model/mark';
+import { selectPage } from '../../store/page/pageSlice';
+import { NoPage } from './cleaning';
 
 interface OnBoard {
   board: BoardName;
 }
 
 type MarkedStageProps = OnBoard &
-  Pick<StageProps, 'name' | 'picture' | 'orientation' | 'hidden' | 'onMarking' | 'children'> & {
+  Pick<StageProps, 'name' | 'hidden' | 'children'> & {
     annotating: boolean;
   };
 
-/** A picture with a board's marks and, while annotating, the tools under it. */
-export function MarkedStage({ board, annotating, ...stage }: MarkedStageProps) {
+/** A board's picture with its marks and, while annotating, the tools under it. */
+export function MarkedStage({ board, annotating, children, ...stage }: MarkedStageProps) {
   const dispatch = useAppDispatch();
-  const { fonts } = useViewServices();
+  const { fonts, slots } = useViewServices();
+  const look = useAppSelector(state => selectLook(state, board));
+  const { clean, light, found } = useAppSelector(state => selectPage(state, board));
   const ink = useAppSelector(state => state.marks.ink);
   const marks = useAppSelector(state => selectMarks(state, board));
   const typing = useAppSelector(state => state.marks[board].typing);
@@ -40,16 +46,25 @@ export function MarkedStage({ board, annotating, ...stage }: MarkedStageProps) {
     (edit: MarkEdit) => dispatch(edited({ board, edit })),
     [board, dispatch],
   );
+  const onMarking = useCallback((now: boolean) => dispatch(markingChanged(now)), [dispatch]);
   return (
     <>
       <Stage
         {...stage}
+        picture={slots[board].shared}
+        pictureKey={look.corners ? 'page' : 'frame'}
+        look={look}
+        light={light}
+        onMarking={onMarking}
         fonts={fonts}
         marks={marks}
         ink={annotating ? ink : undefined}
         typing={typing}
         onEdit={onEdit}
-      />
+      >
+        {clean && found === null && <NoPage />}
+        {children}
+      </Stage>
       {annotating && (
         <MarkTools
           ink={ink}

@@ -3,13 +3,13 @@ import { mjpegPart } from '../../../preview/mjpegServer';
 import { BLUE, GREEN, jpegOf, PAPER, RED } from '../../../testing/pixels';
 import { fonts, launch, pixelsOf, wirelessCamera } from '../../../testing/tablet';
 import { eventually } from '../../../testing/time';
-import { capture, savePicture } from '../capture/capture';
-import { AS_SENT, orientedSize, turned, turnPoint } from '../lib/orientation';
+import { capture, saveBoard } from '../capture/capture';
+import { AS_SENT, turned, turnPoint } from '../lib/orientation';
 import { edited, selectMarks, undone } from '../marks/marksSlice';
+import { kindOf } from '../marks/model/kinds';
 import { INK_COLORS } from '../marks/model/mark';
 import { textBox } from '../marks/model/textLayout';
-import { kindOf } from '../marks/model/kinds';
-import { turning } from '../lib/orientation';
+import { lookChange } from '../page/model/look';
 import { cameraLeft } from './connectionSlice';
 import { pictureTurned, selectOrientation } from './orientationSlice';
 
@@ -95,8 +95,15 @@ test('text comes back to its place whenever the picture does, even from an edge'
     fc.property(turns, unit, unit, (some, x, y) => {
       let [mark, orientation] = [{ ...word, at: { x, y } }, AS_SENT];
       const turn = how => {
-        const before = orientedSize({ width: 1920, height: 1080 }, orientation);
-        mark = kindOf(mark).transform(mark, turning(before, how), fonts);
+        const [from, to] = [orientation, turned(orientation, how)].map(way => ({
+          corners: null,
+          orientation: way,
+        }));
+        mark = kindOf(mark).transform(
+          mark,
+          lookChange({ width: 1920, height: 1080 }, from, to),
+          fonts,
+        );
         orientation = turned(orientation, how);
       };
       some.forEach(turn);
@@ -124,7 +131,7 @@ test('a turn is no undo step, and what Undo brings back is turned too', async ()
 test('it is remembered for each camera, and not applied to a copy of a photo', async () => {
   const app = await live();
   app.turn('rotate');
-  expect(await app.dispatch(savePicture(app.frames.hold(), 'copy'))).toMatchObject({ width: 320 });
+  expect(await app.dispatch(saveBoard(app.frames.hold(), 'copy'))).toMatchObject({ width: 320 });
   app.dispatch(cameraLeft());
 
   const next = await launch(app);

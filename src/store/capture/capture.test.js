@@ -13,7 +13,8 @@ import { deletePhotos, renamePhoto } from '../library/manage';
 import { edited } from '../marks/marksSlice';
 import { INK_COLORS } from '../marks/model/mark';
 import { noticeDismissed } from '../notices/noticesSlice';
-import { capture, isPageUnsaved, saveCopy } from './capture';
+import { capture, isPageUnsaved } from './capture';
+import { openCopy, saveCopy } from './copy';
 import { SaveQueue } from './SaveQueue';
 
 let app;
@@ -175,7 +176,8 @@ test.each([
   ['🐸'.repeat(60), `${'🐸'.repeat(53)} (copy)`],
 ])('a copy of %s is titled after it, and joins no album', async (title, expected) => {
   const original = { ...(await app.dispatch(capture())), title, albumId: 'album' };
-  const copy = await app.dispatch(saveCopy(app.frames.hold(), original));
+  await app.dispatch(openCopy(original, new AbortController().signal));
+  const copy = await app.dispatch(saveCopy(original));
   expect([copy.title, copy.albumId]).toEqual([expected, undefined]);
 });
 

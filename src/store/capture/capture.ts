@@ -1,40 +1,33 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import { selectConnection } from '../camera/connectionSlice';
-import { selectOrientation } from '../camera/orientationSlice';
 import { allEnded } from '../lib/async';
+import type { BoardName } from '../lib/boards';
+import { messageOf } from '../lib/errors';
 import { newId } from '../lib/ids';
 import { sizeOf } from '../lib/images';
-import { AS_SENT } from '../lib/orientation';
 import type { Held } from '../lib/Slot';
 import { isStorageFull, storageFreed, StorageFullError } from '../library/freeSpace';
 import { photoStored } from '../library/librarySlice';
+import type { PageSet } from '../library/model/album';
 import { labelPhoto, type Photo, type PhotoLabel } from '../library/model/photo';
-import { copyTitle } from '../library/model/titles';
-import {
-  boardSaved,
-  selectBoard,
-  selectMarks,
-  selectMarksUnsaved,
-  type BoardName,
-} from '../marks/marksSlice';
+import { putInSet } from '../library/sets';
+import { boardSaved, selectBoard, selectMarks, selectMarksUnsaved } from '../marks/marksSlice';
 import { problemArose, problemEnded } from '../notices/noticesSlice';
 import { selectSettings } from '../settings/settingsSlice';
 import type { AppThunk } from '../types';
-import type { Finish } from './model/flatten';
-import { NO_PICTURE, saveProblem } from './saveProblems';
+import { selectLook } from './looks';
+import { storedEdits, type Edits } from './model/edits';
+import { NO_PICTURE, notInSet, saveProblem } from './saveProblems';
 
-/** Adds a picture to the library, at the quality that is set. Rejects if that fails. */
+/** Adds a frame's picture to the library, at the quality that is set. Rejects if that fails. */
 export const storePicture =
-  (
-    picture: SkImage,
-    finish: Pick<Finish, 'marks' | 'look'>,
-    label: PhotoLabel,
-  ): AppThunk<Promise<Photo>> =>
+  (frame: SkImage, edits: Edits, label: PhotoLabel): AppThunk<Promise<Photo>> =>
   async (dispatch, getState, services) => {
     const quality = selectSettings(getState()).jpegQuality;
+    const kept = storedEdits(edits);
     const [full, flat] = await allEnded([
       isStorageFull(services.files),
-      services.flatten(picture, { ...finish, quality, keepFrame: false }),
+      services.flatten(frame, { ...edits, quality, keepFrame: kept !== undefined }),
     ]);
     if (full) {
       throw new StorageFullError();
@@ -45,62 +38,81 @@ export const storePicture =
       width: flat.width,
       height: flat.height,
       sizeBytes: flat.jpeg.length,
-      annotated: finish.marks.length > 0,
+      annotated: edits.marks.length > 0,
+      ...(flat.original && { originalBytes: flat.original.length }),
     };
-    await services.library.add(photo, flat);
+    await services.library.add(photo, flat, kept);
     dispatch(photoStored(photo));
     return photo;
   };
 
-/**
- * Saves a picture with a board's marks as a new photo, and releases it. Null if that failed.
- * With a `subject`, a failure's notice goes when a later save of that subject succeeds.
- */
-export const savePicture =
+export interface Details extends Partial<PhotoLabel> {
+  /** A failure's notice goes when a later save of this subject succeeds. */
+  subject?: string;
+  /** The photo goes at the end of it. */
+  set?: PageSet | null;
+  /** Called before any later save begins. */
+  onSaved?(photo: Photo): void;
+}
+
+/** Saves a frame as a new photo, and releases it. Null if that failed, which a notice then tells. */
+export const saveFrame =
   (
-    picture: Held<SkImage>,
-    board: BoardName,
-    { subject, ...details }: Partial<PhotoLabel> & { subject?: string } = {},
+    frame: Held<SkImage>,
+    edits: Edits,
+    { subject, set, onSaved, ...details }: Details,
   ): AppThunk<Promise<Photo | null>> =>
-  async (dispatch, getState, { clock, saves }) => {
+  async (dispatch, _getState, { clock, saves }) => {
     const time = clock.now();
     const label = { ...labelPhoto(newId(time), time), ...details };
-    const marks = selectMarks(getState(), board);
-    const orientation = board === 'live' ? selectOrientation(getState()) : AS_SENT;
     try {
-      return await saves.add(sizeOf(picture.value), async () => {
-        const photo = await dispatch(
-          storePicture(picture.value, { marks, look: { corners: null, orientation } }, label),
-        );
-        dispatch(
-          boardSaved({ board, saved: { marks, picture: picture.number, photoId: photo.id } }),
-        );
+      return await saves.add(sizeOf(frame.value), async () => {
+        // The set first, so that no kill can leave a page outside it.
+        const outside = set && (await dispatch(putInSet(set, [label.id])).catch(messageOf));
+        const photo = await dispatch(storePicture(frame.value, edits, label));
+        onSaved?.(photo);
         dispatch(problemEnded(subject ?? label.id));
+        if (outside) {
+          dispatch(problemArose(notInSet(photo, outside)));
+        }
         return photo;
       });
     } catch (error) {
       dispatch(problemArose({ ...saveProblem(error, time), subject: subject ?? label.id }));
       return null;
     } finally {
-      picture.release();
+      frame.release();
     }
   };
 
-/** The copy is named after its original, and joins no album. */
-export const saveCopy = (picture: Held<SkImage>, { id, title, sourceCameraId }: Photo) =>
-  savePicture(picture, 'copy', { title: copyTitle(title), sourceCameraId, subject: `copy/${id}` });
+/** As `saveFrame`, with the look and the marks that a board has at the moment of the call. */
+export const saveBoard =
+  (
+    frame: Held<SkImage>,
+    board: BoardName,
+    details: Details = {},
+  ): AppThunk<Promise<Photo | null>> =>
+  (dispatch, getState) => {
+    const marks = selectMarks(getState(), board);
+    const onSaved = ({ id: photoId }: Photo) =>
+      dispatch(boardSaved({ board, saved: { marks, picture: frame.number, photoId } }));
+    const edits = { marks, look: selectLook(getState(), board) };
+    return dispatch(saveFrame(frame, edits, { ...details, onSaved }));
+  };
 
-/** Saves the frame that is on the screen at the moment of the call. */
+/** Saves the frame that is on the screen at the moment of the call. During a scan it joins the set. */
 export const capture =
   (): AppThunk<Promise<Photo | null>> =>
-  async (dispatch, getState, { frames }) => {
+  async (dispatch, getState, { frames, scanner }) => {
     const { camera, frozen, status } = selectConnection(getState());
-    const picture = frozen || status === 'connected' ? frames.hold() : null;
-    if (!picture) {
+    const frame = frozen || status === 'connected' ? frames.hold() : null;
+    if (!frame) {
       dispatch(problemArose(NO_PICTURE));
       return null;
     }
-    return dispatch(savePicture(picture, 'live', { sourceCameraId: camera?.id }));
+    scanner.spotter.noteTaken();
+    const { set } = getState().scan;
+    return dispatch(saveBoard(frame, 'live', { sourceCameraId: camera?.id, set }));
   };
 
 /** Whether Live View has marks or a frozen page that no photo has. Waits for captures under way. */

@@ -1,11 +1,7 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { cameraLeft, connected, freezeToggled, retriesRanOut } from '../camera/connectionSlice';
-import { pictureTurned, selectOrientation } from '../camera/orientationSlice';
-import { sizeOf } from '../lib/images';
-import { orientedSize, turning } from '../lib/orientation';
 import { photosDeleted } from '../library/librarySlice';
 import { boardSaved, cameraShown, selectBoard } from '../marks/marksSlice';
-import { moveMarks } from '../marks/moveMarks';
 import { problemEnded } from '../notices/noticesSlice';
 import type { StartListening } from '../types';
 import { NO_PICTURE } from './saveProblems';
@@ -15,18 +11,6 @@ export function listenToCapture(startListening: StartListening): void {
     actionCreator: connected,
     effect({ payload }, { dispatch }) {
       dispatch(cameraShown(payload.id));
-    },
-  });
-
-  startListening({
-    actionCreator: pictureTurned,
-    effect({ payload: { turn } }, { dispatch, getOriginalState, extra: { frames } }) {
-      const frame = frames.hold();
-      if (frame) {
-        const before = orientedSize(sizeOf(frame.value), selectOrientation(getOriginalState()));
-        frame.release();
-        dispatch(moveMarks('live', turning(before, turn)));
-      }
     },
   });
 

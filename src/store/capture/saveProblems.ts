@@ -1,6 +1,7 @@
 import { messageOf } from '../lib/errors';
 import { NOT_SAVED, STORAGE_FULL, StorageFullError } from '../library/freeSpace';
 import { UnlistedPhotoError } from '../library/Library';
+import type { Photo } from '../library/model/photo';
 import { timeOfDay } from '../library/model/titles';
 import type { Problem } from '../notices/noticesSlice';
 import { TooManySavesError } from './SaveQueue';
@@ -31,3 +32,9 @@ export function saveProblem(error: unknown, time: number): Problem {
       }
     : { title: NOT_SAVED, detail: `It was taken at ${timeOfDay(time)}. ${messageOf(error)}` };
 }
+
+export const notInSet = ({ id, title }: Photo, cause: string) => ({
+  subject: id,
+  title: 'A page is not in its album',
+  detail: `"${title}" is saved under All. ${cause}`,
+});

@@ -1,6 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import { makeMutable, type SharedValue } from 'react-native-reanimated';
 import { runOnUIAsync } from 'react-native-worklets';
+import type { BoardName } from './boards';
 import { logError } from './log';
 
 interface SkiaObject {
@@ -19,6 +20,8 @@ export interface Held<T> {
   /** Which offer it was, counted from 1. */
   number: number;
   release(): void;
+  /** A second hold, for work that goes on after this one is released. */
+  again(): Held<T>;
 }
 
 /** An offer that is made when it is first wanted, and disposed of when its last user lets go. */
@@ -37,13 +40,22 @@ class Entry<T extends SkiaObject> {
     if (!value) {
       this.release();
     }
-    return value && { value, number: this.number, release: this.release };
+    return value && this.held(value);
   }
 
   /** For one who holds it already, so nothing is waited for. */
   holdAgain(value: T): Held<T> {
     this.users++;
-    return { value, number: this.number, release: this.release };
+    return this.held(value);
+  }
+
+  private held(value: T): Held<T> {
+    return {
+      value,
+      number: this.number,
+      release: this.release,
+      again: () => this.holdAgain(value),
+    };
   }
 
   readonly release = () => {
@@ -171,3 +183,8 @@ export class Slot<T extends SkiaObject, Blank = null> {
 export type FrameSlot = Slot<SkImage>;
 
 export const createFrameSlot = (): FrameSlot => new Slot<SkImage>(null);
+
+/** Each board's frame. */
+export type Slots = Record<BoardName, FrameSlot>;
+
+export const createSlots = (): Slots => ({ live: createFrameSlot(), copy: createFrameSlot() });

@@ -1,9 +1,12 @@
+import * as v from 'valibot';
 import { clamp } from './numbers';
 
 export interface Point {
   x: number;
   y: number;
 }
+
+export const PointSchema = v.object({ x: v.number(), y: v.number() });
 
 export interface Size {
   width: number;

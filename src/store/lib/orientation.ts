@@ -1,6 +1,6 @@
 'worklet';
 import * as v from 'valibot';
-import type { PictureChange, Point, Size } from './geometry';
+import type { Point, Size } from './geometry';
 import { wholeNumberIn } from './numbers';
 
 /** How a camera's picture is put right: mirrored left to right, then turned clockwise. */
@@ -28,12 +28,6 @@ export const turnPoint = ({ x, y }: Point, turn: Turn): Point =>
 
 export const orientedSize = ({ width, height }: Size, { turns }: Orientation): Size =>
   turns % 2 === 0 ? { width, height } : { width: height, height: width };
-
-export const turning = (before: Size, turn: Turn): PictureChange => ({
-  before,
-  after: orientedSize(before, turned(AS_SENT, turn)),
-  move: point => turnPoint(point, turn),
-});
 
 const rotated = (point: Point, turns: number) =>
   Array.from({ length: turns }).reduce<Point>(moved => turnPoint(moved, 'rotate'), point);

@@ -53,6 +53,12 @@ const without = (gone: ReadonlySet<string>) => (ids: string[]) => ids.filter(id 
 export const takeOutOfSet = (setId: string, photoIds: string[]) =>
   arrange(setId, without(new Set(photoIds)));
 
+/** The old photo stays in the library. A failure raises a notice. */
+export const replaceInSet = (setId: string, oldId: string, newId: string) =>
+  arrange(setId, ids =>
+    ids.includes(oldId) ? ids.map(id => (id === oldId ? newId : id)) : [...ids, newId],
+  );
+
 /** Moves the pages by one place. A failure raises a notice. */
 export const moveInSet =
   (setId: string, photoIds: string[], direction: Direction): AppThunk<Promise<void>> =>

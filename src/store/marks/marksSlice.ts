@@ -1,4 +1,5 @@
 import { createSelector, createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import type { BoardName } from '../lib/boards';
 import { emptyHistory, record, redo, undo, type History } from './model/history';
 import {
   eraseMarks,
@@ -12,9 +13,6 @@ import {
   type TextMark,
 } from './model/mark';
 
-/** Live View's marks, and those on a copy of a photo. */
-export type BoardName = 'live' | 'copy';
-
 export interface Board {
   history: History;
   /** Text that is being typed. It enters the history, as one step, when typing ends. */
@@ -27,8 +25,8 @@ export interface MarksState extends Record<BoardName, Board> {
   ink: Ink;
   /** The camera whose page the live marks are on. */
   cameraId: string | null;
-  /** The photo that the copy's marks are on. */
-  photoId: string | null;
+  /** A finger or a pen is making a mark. */
+  marking: boolean;
 }
 
 const emptyBoard: Board = {
@@ -40,7 +38,7 @@ const emptyBoard: Board = {
 const initialState: MarksState = {
   ink: { tool: 'pen', color: INK_COLORS.Red, width: 4 },
   cameraId: null,
-  photoId: null,
+  marking: false,
   live: emptyBoard,
   copy: emptyBoard,
 };
@@ -90,9 +88,9 @@ export const marksSlice = createSlice({
   initialState,
   reducers: {
     inkChosen(state, { payload }: PayloadAction<Partial<Ink>>): MarksState {
-      const { ink, live, copy, ...pictures } = original(state);
+      const { ink, live, copy, ...rest } = original(state);
       return {
-        ...pictures,
+        ...rest,
         ink: { ...ink, ...payload },
         live: applyInk(live, payload),
         copy: applyInk(copy, payload),
@@ -105,12 +103,13 @@ export const marksSlice = createSlice({
         state.live = emptyBoard;
       }
     },
-    /** The same goes for a photo's marks, which outlast a screen that fails. */
-    photoShown(state, { payload: photoId }: PayloadAction<string>) {
-      if (photoId !== state.photoId) {
-        state.photoId = photoId;
-        state.copy = emptyBoard;
-      }
+    /** The marks that a photo was saved with. */
+    marksOpened: onBoard<{ marks: Mark[] }>((_board, { marks }) => ({
+      ...atRest({ ...emptyHistory, present: marks }),
+      saved: { marks },
+    })),
+    markingChanged(state, { payload }: PayloadAction<boolean>) {
+      state.marking = payload;
     },
     edited: onBoard<{ edit: MarkEdit }>((board, { edit }) => applyEdit(board, edit)),
     textTyped: onBoard<{ text: string }>((board, { text }) => ({
@@ -129,6 +128,8 @@ export const marksSlice = createSlice({
   },
   selectors: {
     selectBoard: (state, board: BoardName) => state[board],
+    selectIsMarking: (state, board: BoardName) => state.marking || state[board].typing !== null,
+    selectMarksCamera: state => state.cameraId,
     selectHistory: selectSettled,
     selectMarks: (state, board: BoardName): Mark[] => selectSettled(state, board).present,
     selectMarksUnsaved(state, board: BoardName): boolean {
@@ -146,11 +147,19 @@ export const {
   edited,
   inkChosen,
   marksMoved,
-  photoShown,
+  markingChanged,
+  marksOpened,
   redone,
   textTyped,
   typingEnded,
   undone,
 } = marksSlice.actions;
 
-export const { selectBoard, selectHistory, selectMarks, selectMarksUnsaved } = marksSlice.selectors;
+export const {
+  selectBoard,
+  selectHistory,
+  selectIsMarking,
+  selectMarks,
+  selectMarksCamera,
+  selectMarksUnsaved,
+} = marksSlice.selectors;

@@ -1,7 +1,8 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
+import type { BoardName } from '../lib/boards';
 import type { PictureChange } from '../lib/geometry';
 import type { AppThunk } from '../types';
-import { marksMoved, selectBoard, selectHistory, type BoardName } from './marksSlice';
+import { marksMoved, selectBoard, selectHistory } from './marksSlice';
 import { kindOf } from './model/kinds';
 import type { Mark } from './model/mark';
 

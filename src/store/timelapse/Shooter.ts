@@ -1,6 +1,6 @@
 import { selectConnection } from '../camera/connectionSlice';
-import { selectOrientation } from '../camera/orientationSlice';
 import { storePicture } from '../capture/capture';
+import { lookFor } from '../capture/looks';
 import { createQueue } from '../lib/async';
 import { logError } from '../lib/log';
 import { StorageFullError } from '../library/freeSpace';
@@ -46,10 +46,6 @@ export class Shooter {
     this.lastFrame = extra.frames.offered;
     this.unsaved++;
     const holding = extra.frames.holdNewest();
-    const finish = {
-      marks: [],
-      look: { corners: null, orientation: selectOrientation(getState()) },
-    };
     void this.inOrder(async () => {
       const picture = await holding;
       try {
@@ -57,7 +53,8 @@ export class Shooter {
         if (picture && !this.failed) {
           const shotCount = this.album.shotCount + 1;
           const label = { ...labelShot(this.album, shotCount, time), sourceCameraId: camera?.id };
-          await dispatch(storePicture(picture.value, finish, label));
+          const look = await dispatch(lookFor(picture.value));
+          await dispatch(storePicture(picture.value, { marks: [], look }, label));
           this.change({ shotCount });
           this.record().catch(logError);
         } else {

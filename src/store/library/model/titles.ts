@@ -11,6 +11,8 @@ export const defaultTitle = (time: number) => `IMG ${stamp(time)}`;
 
 export const albumTitle = (time: number) => `Time lapse ${stamp(time)}`;
 
+export const scanTitle = (time: number) => `Scan ${stamp(time)}`;
+
 const shotNumber = (number: number) => `#${String(number).padStart(4, '0')}`;
 
 export const shotTitle = (album: string, number: number) => `${album} ${shotNumber(number)}`;

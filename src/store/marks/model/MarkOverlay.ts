@@ -1,23 +1,14 @@
-import { Skia, type SkCanvas, type SkPicture } from '@shopify/react-native-skia';
+import { type SkPicture } from '@shopify/react-native-skia';
 import type { Size } from '../../lib/geometry';
-import { disposing } from '../../lib/images';
+import { blankPicture, recordPicture } from '../../lib/recording';
 import { Slot } from '../../lib/Slot';
 import { paintMarks } from './kinds';
 import { eraseMarks, sameMarks, type Mark, type MarkEdit } from './mark';
 import type { MarkFonts } from './textLayout';
 
-function recordPicture(draw: (canvas: SkCanvas) => void): SkPicture {
-  return disposing(Skia.PictureRecorder(), recorder => {
-    draw(recorder.beginRecording());
-    return recorder.finishRecordingAsPicture();
-  });
-}
-
-let blank: SkPicture | undefined;
-
 /** Marks for one canvas, recorded again only when they change. */
 class Layer {
-  readonly slot = new Slot<SkPicture, SkPicture>((blank ??= recordPicture(() => {})));
+  readonly slot = new Slot<SkPicture, SkPicture>(blankPicture());
   private last: { marks: Mark[]; size: Size } | null = null;
 
   constructor(private readonly fonts: MarkFonts) {}

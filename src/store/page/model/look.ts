@@ -1,7 +1,7 @@
 'worklet';
 import type { PictureChange, Size } from '../../lib/geometry';
 import { inOrder, inverse, project, scaling, type Matrix } from '../../lib/matrix';
-import { orientedSize, orientingMatrix, type Orientation } from '../../lib/orientation';
+import { AS_SENT, orientedSize, orientingMatrix, type Orientation } from '../../lib/orientation';
 import { pageToFrame, type Corners } from './corners';
 import { pageSize } from './proportions';
 
@@ -11,6 +11,8 @@ export interface Look {
   corners: Corners | null;
   orientation: Orientation;
 }
+
+export const PLAIN: Look = { corners: null, orientation: AS_SENT };
 
 const unturnedSize = (frame: Size, { corners }: Look) =>
   corners ? pageSize(corners, frame) : frame;

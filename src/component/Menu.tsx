@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { Pressable, ScrollView, StyleSheet, View, type PressableProps } from 'react-native';
+import { radius, size, space, themed } from '../theme';
+import { Icon, type IconName } from './Icon';
+import { Label } from './Label';
+import { Touchable } from './Touchable';
+import { useAndroidBack } from './useAndroidBack';
+
+interface Props {
+  name: string;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** Hangs over the top corner of a screen's content. The strips stay in use, and a tap beside it closes it. */
+export function Menu({ name, onClose, children }: Props) {
+  const styles = useStyles();
+  useAndroidBack(true, onClose);
+  return (
+    <View style={styles.layer}>
+      <Pressable aria-hidden focusable={false} style={styles.beside} onPress={onClose} />
+      <View role="dialog" aria-label={name} style={styles.menu} onAccessibilityEscape={onClose}>
+        <ScrollView contentContainerStyle={styles.items}>{children}</ScrollView>
+      </View>
+    </View>
+  );
+}
+
+interface ItemProps extends Pick<PressableProps, 'role'> {
+  label: string;
+  icon: IconName;
+  onPress(): void;
+  /** For a switch or a choice. */
+  checked?: boolean;
+  repeats?: boolean;
+}
+
+export function MenuItem({ label, icon, checked, ...touchable }: ItemProps) {
+  const styles = useStyles();
+  const ink = checked ? 'onSignal' : 'onStrip';
+  return (
+    <Touchable
+      {...touchable}
+      name={label}
+      aria-checked={checked}
+      style={[styles.item, checked && styles.checked]}
+    >
+      <Icon name={icon} color={ink} />
+      <Label kind="label" color={ink} style={styles.label}>
+        {label}
+      </Label>
+      {checked && <Icon name="check-bold" color={ink} size="small" />}
+    </Touchable>
+  );
+}
+
+const useStyles = themed(colors =>
+  StyleSheet.create({
+    layer: { position: 'absolute', inset: 0, alignItems: 'flex-end', padding: space.small },
+    beside: { position: 'absolute', inset: 0, backgroundColor: colors.unseen },
+    menu: {
+      flexShrink: 1,
+      width: size.menu,
+      borderRadius: radius.key,
+      borderWidth: size.outline,
+      borderColor: colors.onStrip,
+      backgroundColor: colors.toolStrip,
+    },
+    items: { padding: space.small, gap: space.hair },
+    item: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: space.medium,
+      paddingHorizontal: space.medium,
+      borderRadius: radius.key,
+    },
+    checked: { backgroundColor: colors.signal },
+    label: { flex: 1 },
+  }),
+);

@@ -1,0 +1,66 @@
+import { type SkImage, type SkPicture } from '@shopify/react-native-skia';
+import { useEffect, useLayoutEffect } from 'react';
+import { PixelRatio } from 'react-native';
+import { startMapper, stopMapper, useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
+import type { Rect } from '../../store/lib/geometry';
+import { sizeOf } from '../../store/lib/images';
+import { blankPicture, recordPicture } from '../../store/lib/recording';
+import { drawLook } from '../../store/page/model/drawLook';
+import type { Light } from '../../store/page/model/light';
+import { pictureSize, type Look } from '../../store/page/model/look';
+
+/** On the JavaScript thread, where Skia may be reading it to set a canvas up. */
+const disposeOf = (picture: SkPicture) => picture.dispose();
+
+/** Records each frame as the screen is to show it, on the UI runtime and without React. */
+export function useDrawnPicture(
+  frame: SharedValue<SkImage | null>,
+  look: Look,
+  light: Light | null,
+  place: SharedValue<Rect>,
+): SharedValue<SkPicture> {
+  const drawn = useSharedValue(blankPicture());
+  const owned = useSharedValue<SkPicture | null>(null);
+
+  useLayoutEffect(() => {
+    const density = PixelRatio.get();
+    const record = () => {
+      'worklet';
+      const previous = owned.value;
+      const image = frame.value;
+      const { x, y, width, height } = place.value;
+      drawn.value = owned.value = recordPicture(canvas => {
+        if (image && width > 0) {
+          // By this frame's own size, which `place` may not have caught up with.
+          const size = pictureSize(sizeOf(image), look);
+          const scale = Math.min(width / size.width, height / size.height);
+          canvas.translate(
+            x + (width - size.width * scale) / 2,
+            y + (height - size.height * scale) / 2,
+          );
+          canvas.scale(scale, scale);
+          drawLook(canvas, image, look, light, scale * density);
+        }
+      });
+      if (previous) {
+        scheduleOnRN(disposeOf, previous);
+      }
+    };
+    const mapper = startMapper(record, [frame, place], [drawn as SharedValue<unknown>]);
+    return () => stopMapper(mapper);
+  }, [drawn, frame, light, look, owned, place]);
+
+  useEffect(
+    () => () =>
+      scheduleOnUI(() => {
+        'worklet';
+        if (owned.value) {
+          scheduleOnRN(disposeOf, owned.value);
+        }
+      }),
+    [owned],
+  );
+
+  return drawn;
+}

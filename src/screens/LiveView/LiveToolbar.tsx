@@ -1,0 +1,75 @@
+import { Menu, MenuItem } from '../../component/Menu';
+import { ToolButton } from '../../component/ToolButton';
+import { useRoom } from '../../theme';
+import { useLivePage } from './useLivePage';
+
+export type Destination = 'Gallery' | 'Settings' | 'TimeLapseSheet';
+
+interface Props {
+  page: ReturnType<typeof useLivePage>;
+  annotating: boolean;
+  moreOpen: boolean;
+  onAnnotate(): void;
+  onMore(): void;
+  onOpen(route: Destination): void;
+}
+
+/** A small window has room for six buttons, so there Time Lapse and Settings fold into More. */
+export function LiveToolbar({ page, annotating, moreOpen, onAnnotate, onMore, onOpen }: Props) {
+  const { compact } = useRoom();
+  const scanning = page.scanId !== undefined;
+  return (
+    <>
+      <ToolButton
+        label={page.frozen ? 'Unfreeze' : 'Freeze'}
+        icon={page.frozen ? 'play' : 'snowflake'}
+        lit={page.frozen}
+        onPress={page.toggleFreeze}
+      />
+      <ToolButton
+        label="Annotate"
+        icon="draw"
+        lit={annotating}
+        aria-expanded={annotating}
+        onPress={onAnnotate}
+      />
+      <ToolButton main repeats label="Capture" icon="camera" onPress={page.capture} />
+      <ToolButton
+        label="Scan"
+        icon="scanner"
+        lit={scanning}
+        aria-expanded={scanning}
+        onPress={page.toggleScan}
+      />
+      {!compact && (
+        <ToolButton
+          label="Time Lapse"
+          icon="timelapse"
+          lit={page.shooting}
+          onPress={() => onOpen('TimeLapseSheet')}
+        />
+      )}
+      <ToolButton label="Gallery" icon="image-multiple" onPress={() => onOpen('Gallery')} />
+      {compact ? (
+        <ToolButton
+          label="More"
+          icon="dots-horizontal"
+          lit={moreOpen}
+          aria-expanded={moreOpen}
+          onPress={onMore}
+        />
+      ) : (
+        <ToolButton label="Settings" icon="cog" onPress={() => onOpen('Settings')} />
+      )}
+    </>
+  );
+}
+
+export function MoreMenu({ onOpen, onClose }: Pick<Props, 'onOpen'> & { onClose(): void }) {
+  return (
+    <Menu name="More" onClose={onClose}>
+      <MenuItem label="Time Lapse" icon="timelapse" onPress={() => onOpen('TimeLapseSheet')} />
+      <MenuItem label="Settings" icon="cog" onPress={() => onOpen('Settings')} />
+    </Menu>
+  );
+}

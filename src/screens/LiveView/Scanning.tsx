@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { Bar } from '../../component/Bar';
+import { Button } from '../../component/Button';
+import { Flash } from '../../component/Flash';
+import { useAnnouncement } from '../../component/useAnnouncement';
+import type { Waiting } from '../../store/capture/model/SheetSpotter';
+import { retake } from '../../store/capture/scan';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectAlbumPhotos } from '../../store/library/librarySlice';
+import { useRoom } from '../../theme';
+import { counted } from '../shared/words';
+
+const ADVICE: Record<Waiting, string> = {
+  'no-page': 'Lay a sheet down',
+  hand: 'Take your hand away',
+  moving: 'Let it lie still',
+  taken: 'Next sheet',
+};
+
+const usePageCount = (setId: string) =>
+  useAppSelector(state => selectAlbumPhotos(state, setId).length);
+
+export function ScanBar({ setId, onDone }: { setId: string; onDone(): Promise<void> }) {
+  const dispatch = useAppDispatch();
+  const { compact } = useRoom();
+  const count = usePageCount(setId);
+  const advice = useAppSelector(({ connection: { frozen, status }, scan }) =>
+    frozen
+      ? 'Unfreeze to go on'
+      : status === 'connected'
+        ? ADVICE[scan.waiting]
+        : 'Waiting for the camera',
+  );
+  const headline = counted(count, 'page');
+  useAnnouncement(headline);
+  return (
+    <Bar lit name="Scan" icon="scanner" headline={headline} detail={advice}>
+      <Button
+        label="Retake"
+        tone="strip"
+        icon={compact ? undefined : 'undo'}
+        disabled={count === 0}
+        onPress={() => dispatch(retake())}
+      />
+      <Button
+        label="Done"
+        tone="strip"
+        icon={compact ? undefined : 'check-bold'}
+        onPress={onDone}
+      />
+    </Bar>
+  );
+}
+
+/** Flashes when a page has been saved, but not when Retake drops one. */
+export function ScanFlash({ setId }: { setId: string }) {
+  const count = usePageCount(setId);
+  const [last, setLast] = useState({ count, rose: false });
+  if (count !== last.count) {
+    setLast({ count, rose: count > last.count });
+  }
+  return last.rose && <Flash key={count} count={count} />;
+}

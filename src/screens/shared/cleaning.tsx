@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '../../component/Badge';
+import { Bar } from '../../component/Bar';
+import { Button } from '../../component/Button';
+import { CornerEditor } from '../../component/corners/CornerEditor';
+import { ToolButton } from '../../component/ToolButton';
+import { useAndroidBack } from '../../component/useAndroidBack';
+import { selectLook } from '../../store/capture/looks';
+import { useAppDispatch, useAppSelector, useViewServices } from '../../store/hooks';
+import type { BoardName } from '../../store/lib/boards';
+import { cleanSwitched, cornersPlaced, selectPage } from '../../store/page/pageSlice';
+import { space, useRoom } from '../../theme';
+
+export function CleanSwitch({ board, disabled }: { board: BoardName; disabled?: boolean }) {
+  const dispatch = useAppDispatch();
+  const clean = useAppSelector(state => selectPage(state, board).clean);
+  return (
+    <ToolButton
+      small
+      role="switch"
+      label="Clean page"
+      icon="auto-fix"
+      lit={clean}
+      aria-checked={clean}
+      disabled={disabled}
+      onPress={() => dispatch(cleanSwitched({ board, clean: !clean }))}
+    />
+  );
+}
+
+export function NoPage() {
+  return (
+    <View style={styles.corner}>
+      <Badge lit icon="file-search-outline" label="No page in sight" />
+    </View>
+  );
+}
+
+interface CornersProps {
+  board: BoardName;
+  name: string;
+  onDone(): void;
+  children: ReactNode;
+}
+
+/** Takes the stage's place while the teacher sets a board's corners. */
+export function CornersStage({ board, name, onDone, children }: CornersProps) {
+  const dispatch = useAppDispatch();
+  const { slots } = useViewServices();
+  const { compact } = useRoom();
+  const look = useAppSelector(state => selectLook(state, board));
+  const byHand = useAppSelector(state => selectPage(state, board).placed !== null);
+  useAndroidBack(true, onDone);
+  return (
+    <>
+      <Bar
+        name="Corners"
+        icon="crop-free"
+        headline="Drag the corners"
+        detail={
+          byHand ? 'Placed by hand' : look.corners ? 'Found automatically' : 'No page in sight'
+        }
+      >
+        <Button
+          label="Automatic"
+          tone="key"
+          disabled={!byHand}
+          onPress={() => dispatch(cornersPlaced({ board, placed: null }))}
+        />
+        <Button label="Done" tone="key" icon="check-bold" iconOnly={compact} onPress={onDone} />
+      </Bar>
+      <CornerEditor
+        {...look}
+        name={name}
+        picture={slots[board].shared}
+        onPlace={placed => dispatch(cornersPlaced({ board, placed }))}
+      >
+        {children}
+      </CornerEditor>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  corner: { position: 'absolute', left: space.small, bottom: space.small, pointerEvents: 'none' },
+});

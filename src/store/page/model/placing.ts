@@ -1,0 +1,41 @@
+import * as v from 'valibot';
+import { PointSchema, type Point } from '../../lib/geometry';
+import { clamp } from '../../lib/numbers';
+import type { Corners } from './corners';
+
+/** Of the frame's area, for the triangle that a corner makes with its two neighbours. */
+const MIN_CORNER_AREA = 0.002;
+
+/** Clockwise, with no corner folded in or flattened. Only then is there a page to straighten. */
+const isPageShaped = (corners: Corners) =>
+  corners.every((at, i) => {
+    const [next, last] = [corners[(i + 1) % 4]!, corners[(i + 3) % 4]!];
+    const cross = (next.x - at.x) * (last.y - at.y) - (next.y - at.y) * (last.x - at.x);
+    return cross / 2 >= MIN_CORNER_AREA;
+  });
+
+export const CornersSchema = v.tuple([PointSchema, PointSchema, PointSchema, PointSchema]);
+
+const inFrame = ({ x, y }: Point): Point => ({ x: clamp(x, 0, 1), y: clamp(y, 0, 1) });
+
+const FIRST_GUESS: Corners = [
+  { x: 0.15, y: 0.15 },
+  { x: 0.85, y: 0.15 },
+  { x: 0.85, y: 0.85 },
+  { x: 0.15, y: 0.85 },
+];
+
+/** Where the handles stand for a page, or for none. They stay on the frame, within reach. */
+export function handlesFor(page: Corners | null): Corners {
+  const handles = page?.map(inFrame) as Corners | undefined;
+  return handles && isPageShaped(handles) ? handles : FIRST_GUESS;
+}
+
+/** The corners as they are if the move would leave no page. */
+export function withCornerAt(corners: Corners, index: number, point: Point): Corners {
+  const moved = corners.map((corner, i) => (i === index ? inFrame(point) : corner)) as Corners;
+  return isPageShaped(moved) ? moved : corners;
+}
+
+export const sameCorners = (a: Corners | null, b: Corners | null) =>
+  a && b ? a.every(({ x, y }, i) => x === b[i]!.x && y === b[i]!.y) : a === b;
