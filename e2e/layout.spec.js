@@ -137,3 +137,44 @@ test('nothing is cut off in Gallery, uploads and Settings', async ({
   await teacher.press('Close', 'Back', 'Settings');
   await look('settings');
 });
+
+test('nothing is cut off in a set of pages', async ({ teacher, camera, page, look }) => {
+  await teacher.connect(camera);
+  await teacher.press('Rotate');
+  for (let n = 0; n < 3; n++) {
+    await teacher.capture();
+  }
+  await teacher.press('Gallery');
+  await teacher.get('tab', 'Albums').click();
+  await look('no sets');
+  await teacher.get('tab', 'All').click();
+  await teacher.press('Select');
+  for (const tile of await page.getByRole('checkbox').all()) {
+    await tile.check();
+  }
+  await look('selected pages');
+  await teacher.press('To album');
+  await teacher.fill({
+    'Title of a new album': 'Exit tickets on equivalent fractions, Year 4 Maple',
+  });
+  await teacher.confirm('Create');
+  await expect(teacher.get('button', 'Rename')).toBeVisible();
+  await look('set');
+  await teacher.press('Select');
+  await page.getByRole('checkbox').nth(1).check();
+  await look('arranging');
+  await teacher.press('Done', 'Back', 'Select');
+  await page.getByRole('checkbox').first().check();
+  await teacher.press('To album');
+  await teacher.confirm('Create');
+  await look('add to album');
+  await teacher.fill({ 'Title of a new album': 'Best work' });
+  await teacher.confirm('Create');
+  await expect(teacher.get('heading', 'Best work')).toBeVisible();
+  await teacher.press('Delete');
+  await look('delete set');
+  await teacher.confirm('Cancel');
+  await teacher.press('Back');
+  await teacher.get('tab', 'Albums').click();
+  await look('sets');
+});

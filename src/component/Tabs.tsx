@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { radius, size, space, themed, useRoom } from '../theme';
+import { radius, size, space, STRIP_TEXT_SCALE, themed, useRoom } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Label } from './Label';
 import { Touchable } from './Touchable';
@@ -12,7 +12,9 @@ interface Props<Key> {
 
 export function Tabs<Key extends string>({ tabs, selected, onSelect }: Props<Key>) {
   const styles = useStyles();
-  const { compact } = useRoom();
+  const { compact, narrow } = useRoom();
+  // Three words fill a phone's width, so they go without pictograms and share it by their length.
+  const crowded = narrow && tabs.length > 2;
   return (
     <View role="tablist" style={styles.tabs}>
       {tabs.map(({ key, label, icon }) => {
@@ -25,10 +27,19 @@ export function Tabs<Key extends string>({ tabs, selected, onSelect }: Props<Key
             name={label}
             aria-selected={chosen}
             onPress={() => onSelect(key)}
-            style={[styles.tab, compact && styles.tight, chosen && styles.chosen]}
+            style={[
+              styles.tab,
+              compact && styles.tight,
+              crowded && styles.crowded,
+              chosen && styles.chosen,
+            ]}
           >
-            <Icon name={icon} color={ink} size={compact ? 'medium' : 'large'} />
-            <Label kind={compact ? 'label' : 'heading'} color={ink}>
+            {!crowded && <Icon name={icon} color={ink} size={compact ? 'medium' : 'large'} />}
+            <Label
+              kind={compact ? 'label' : 'heading'}
+              color={ink}
+              maxFontSizeMultiplier={crowded ? STRIP_TEXT_SCALE : undefined}
+            >
               {label}
             </Label>
           </Touchable>
@@ -42,7 +53,8 @@ const useStyles = themed(colors =>
   StyleSheet.create({
     tabs: { flexDirection: 'row', borderRadius: radius.pill, backgroundColor: colors.block },
     tab: {
-      flex: 1,
+      flexGrow: 1,
+      flexBasis: 0,
       minHeight: size.header,
       flexDirection: 'row',
       alignItems: 'center',
@@ -51,6 +63,7 @@ const useStyles = themed(colors =>
       borderRadius: radius.pill,
     },
     tight: { minHeight: size.target, gap: space.small },
+    crowded: { flexBasis: 'auto', paddingHorizontal: space.hair },
     chosen: { backgroundColor: colors.action },
   }),
 );

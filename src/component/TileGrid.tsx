@@ -1,11 +1,16 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View, type PressableProps } from 'react-native';
-import { radius, size, space, STRIP_TEXT_SCALE, themed } from '../theme';
+import { radius, size, space, STRIP_TEXT_SCALE, themed, useRoom } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Label } from './Label';
 import { Touchable } from './Touchable';
 
-export const THUMBNAIL_ASPECT = 16 / 9;
+export const TILE_SHAPES = {
+  wide: { aspect: 16 / 9, width: size.tile, shortWidth: size.tile },
+  page: { aspect: 3 / 4, width: size.pageTile, shortWidth: size.shortPageTile },
+};
+
+export type TileShape = keyof typeof TILE_SHAPES;
 
 interface CaptionProps {
   text: string;
@@ -54,32 +59,33 @@ interface Props<Item> {
   items: Item[];
   /** How many each tile has. Rows of one known height let a list of any length scroll. */
   captions: number;
-  renderTile(item: Item, width: number): ReactElement;
+  shape: TileShape;
+  renderTile(item: Item, width: number, index: number): ReactElement;
 }
 
 export function TileGrid<Item extends { id: string }>({
   items,
   captions,
+  shape,
   renderTile,
 }: Props<Item>) {
   const styles = useStyles();
   // By the window, so that the toolbar's arrival narrows the tiles but does not shuffle them.
   const window = useWindowDimensions();
-  const columns = Math.max(2, Math.floor(window.width / (size.tile + space.medium * 1.5)));
+  const { aspect, ...widths } = TILE_SHAPES[shape];
+  const least = useRoom().short ? widths.shortWidth : widths.width;
+  const columns = Math.max(2, Math.floor(window.width / (least + space.medium * 1.5)));
   const [gridWidth, setGridWidth] = useState(window.width);
   const width = Math.floor((gridWidth - space.medium) / columns - space.medium);
   const rowHeight =
-    (width - 2 * size.ring) / THUMBNAIL_ASPECT +
-    2 * size.ring +
-    captions * size.badge +
-    space.medium;
+    (width - 2 * size.ring) / aspect + 2 * size.ring + captions * size.badge + space.medium;
   return (
     <FlatList
       key={columns}
       data={items}
       numColumns={columns}
       keyExtractor={item => item.id}
-      renderItem={({ item }) => renderTile(item, width)}
+      renderItem={({ item, index }) => renderTile(item, width, index)}
       getItemLayout={(_, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
       initialNumToRender={Math.ceil(window.height / rowHeight)}
       windowSize={5}

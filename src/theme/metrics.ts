@@ -23,6 +23,9 @@ export const size = {
   dialog: 520,
   sheet: 640,
   tile: 240,
+  pageTile: 200,
+  /** In a short window, so that a whole page and its number can be seen. */
+  shortPageTile: 112,
   savedThumbnail: 200,
   magnifier: 132,
   menu: 280,

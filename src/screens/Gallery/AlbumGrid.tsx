@@ -1,41 +1,67 @@
 import { EmptyState } from '../../component/EmptyState';
-import { Tile, TileGrid } from '../../component/TileGrid';
+import { Tile, TileGrid, type TileShape } from '../../component/TileGrid';
 import { useAppSelector } from '../../store/hooks';
-import { selectAlbums, selectAlbumPhotos } from '../../store/library/librarySlice';
-import { isTimeLapse, type TimeLapse } from '../../store/library/model/album';
+import { selectAlbumPhotos, selectAlbums } from '../../store/library/librarySlice';
+import { isSet, type Album } from '../../store/library/model/album';
 import { albumCaption } from '../../store/library/model/titles';
-import { Thumbnail } from '../shared/Thumbnail';
-import { ALBUM_STATES, counted } from '../shared/words';
+import { shapeFor, Thumbnail } from '../shared/Thumbnail';
+import { ALBUM_STATES, counted, SET_ICON } from '../shared/words';
 
-interface Props {
+const EMPTY = {
+  set: {
+    icon: SET_ICON,
+    message: 'No albums yet. Scan from Live View, or select photos under All and press To album.',
+  },
+  timelapse: { icon: 'timelapse', message: 'No time lapses yet. Start one from Live View.' },
+} as const;
+
+interface TileProps {
+  album: Album;
+  width: number;
+  shape: TileShape;
   onOpen(albumId: string): void;
 }
 
-function AlbumTile({ album, width, onOpen }: Props & { album: TimeLapse; width: number }) {
-  const shots = useAppSelector(state => selectAlbumPhotos(state, album.id));
+function summaryOf(album: Album, count: number) {
+  if (isSet(album)) {
+    return { text: counted(count, 'page'), before: SET_ICON };
+  }
   const { word, icon } = ALBUM_STATES[album.state];
-  const summary = `${word}, ${counted(shots.length, 'shot')}`;
+  return { text: `${word}, ${counted(count, 'shot')}`, before: icon };
+}
+
+function AlbumTile({ album, width, shape, onOpen }: TileProps) {
+  const photos = useAppSelector(state => selectAlbumPhotos(state, album.id));
+  const summary = summaryOf(album, photos.length);
   return (
     <Tile
-      name={`${album.title}, ${summary}`}
+      name={`${album.title}, ${summary.text}`}
       width={width}
-      captions={[{ text: albumCaption(album) }, { text: summary, before: icon }]}
+      captions={[{ text: albumCaption(album) }, summary]}
       onPress={() => onOpen(album.id)}
     >
-      <Thumbnail photo={shots[0]} />
+      <Thumbnail photo={photos[0]} shape={shape} />
     </Tile>
   );
 }
 
-export function AlbumGrid({ onOpen }: Props) {
-  const albums = useAppSelector(selectAlbums).filter(isTimeLapse);
+export function AlbumGrid({ kind, onOpen }: Pick<TileProps, 'onOpen'> & { kind: Album['kind'] }) {
+  const albums = useAppSelector(selectAlbums).filter(album => album.kind === kind);
+  const shape = useAppSelector(state =>
+    kind === 'set'
+      ? shapeFor(albums.flatMap(({ id }) => selectAlbumPhotos(state, id)[0] ?? []))
+      : 'wide',
+  );
   return albums.length === 0 ? (
-    <EmptyState icon="timelapse" message="No time lapses yet. Start one from Live View." />
+    <EmptyState {...EMPTY[kind]} />
   ) : (
     <TileGrid
       items={albums}
       captions={2}
-      renderTile={(album, width) => <AlbumTile album={album} width={width} onOpen={onOpen} />}
+      shape={shape}
+      renderTile={(album, width) => (
+        <AlbumTile album={album} width={width} shape={shape} onOpen={onOpen} />
+      )}
     />
   );
 }

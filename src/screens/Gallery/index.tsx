@@ -10,12 +10,14 @@ import { size, space } from '../../theme';
 import { PhotoBrowser } from '../shared/PhotoBrowser';
 import { TimeLapseBar } from '../shared/TimeLapseBar';
 import { useUploadsButton } from '../shared/useUploadsButton';
+import { SET_ICON } from '../shared/words';
 import { AlbumGrid } from './AlbumGrid';
 import { useStillPhotos } from './useStillPhotos';
 
 const FILTERS = [
   { key: 'all', label: 'All', icon: 'image-multiple' },
-  { key: 'albums', label: 'Time lapses', icon: 'timelapse' },
+  { key: 'set', label: 'Albums', icon: SET_ICON },
+  { key: 'timelapse', label: 'Time lapses', icon: 'timelapse' },
 ] as const;
 
 export function Gallery({ navigation }: ScreenProps<'Gallery'>) {
@@ -41,8 +43,8 @@ export function Gallery({ navigation }: ScreenProps<'Gallery'>) {
           <EmptyState icon="alert" message={`Gallery could not be opened. ${openError}`}>
             <Button label="Retry" icon="refresh" onPress={() => dispatch(openLibrary())} />
           </EmptyState>
-        ) : filter === 'albums' ? (
-          <AlbumGrid onOpen={openAlbum} />
+        ) : filter !== 'all' ? (
+          <AlbumGrid kind={filter} onOpen={openAlbum} />
         ) : (
           <EmptyState icon="image-multiple" message="No images yet. Capture from Live View." />
         )
@@ -59,7 +61,7 @@ export function Gallery({ navigation }: ScreenProps<'Gallery'>) {
 const styles = StyleSheet.create({
   filter: {
     width: '100%',
-    maxWidth: size.dialog,
+    maxWidth: size.column,
     alignSelf: 'center',
     paddingHorizontal: space.medium,
     paddingVertical: space.small,

@@ -14,6 +14,7 @@ import {
   selectPhoto,
   selectPhotos,
 } from '../../store/library/librarySlice';
+import { renamePhoto } from '../../store/library/manage';
 import type { Photo } from '../../store/library/model/photo';
 import { STRIP_TEXT_SCALE } from '../../theme';
 import { DeleteDialog } from '../shared/DeleteDialog';
@@ -21,7 +22,7 @@ import { Notices } from '../shared/Notices';
 import { SavedCard } from '../shared/SavedCard';
 import { UnreadablePhoto } from '../shared/UnreadablePhoto';
 import { useIsShowing } from '../shared/useIsShowing';
-import { RenameDialog } from './RenameDialog';
+import { RenameDialog } from '../shared/RenameDialog';
 
 type Props = ScreenProps<'PhotoViewer'>;
 
@@ -175,7 +176,13 @@ function Viewer({ navigation, route, photos, index, photo }: ViewerProps) {
           <Notices />
         </NoticeLayer>
       </Stage>
-      {dialog === 'rename' && <RenameDialog photo={photo} onClose={closeDialog} />}
+      {dialog === 'rename' && (
+        <RenameDialog
+          title={photo.title}
+          onRename={title => dispatch(renamePhoto(photo, title))}
+          onClose={closeDialog}
+        />
+      )}
       {dialog === 'delete' && <DeleteDialog photos={[photo]} onClose={closeDialog} />}
     </Screen>
   );

@@ -8,10 +8,13 @@ import { ToolButton } from '../../component/ToolButton';
 import { useAndroidBack } from '../../component/useAndroidBack';
 import { sharePhotos } from '../../store/export/share';
 import { useAppDispatch } from '../../store/hooks';
+import { isSet, type Album } from '../../store/library/model/album';
 import type { Photo } from '../../store/library/model/photo';
 import { useRoom } from '../../theme';
+import { AddToAlbumDialog } from './AddToAlbumDialog';
 import { DeleteDialog } from './DeleteDialog';
 import { Notices } from './Notices';
+import { PagesBar } from './PagesBar';
 import { PhotoGrid } from './PhotoGrid';
 
 type Selection = ReadonlySet<string> | null;
@@ -27,38 +30,40 @@ function toggled(selection: Selection, id: string): Selection {
 interface Props {
   title: string;
   photos: Photo[];
-  /** The album that they are the shots of. */
-  albumId?: string;
+  /** The album that they are the photos of. Without one, they are newest first. */
+  album?: Album;
   status?: ReactNode;
   /** Gives way to the selection's own. */
   toolbar?: ReactNode;
   /** Takes the grid's place when there are no photos. */
   otherwise: ReactNode;
   /** Above the grid. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
-/** A screen of photos that can be opened, or selected to share, upload or delete. */
-export function PhotoBrowser({ title, photos, albumId, ...slots }: Props) {
+/** A screen of photos that can be opened, or selected to send, put in an album or delete. */
+export function PhotoBrowser({ title, photos, album, ...slots }: Props) {
+  const albumId = album?.id;
   const dispatch = useAppDispatch();
   const { narrow } = useRoom();
   const navigation = useNavigation();
   const [selection, setSelection] = useState<Selection>(null);
-  const [deleting, setDeleting] = useState(false);
+  const [dialog, setDialog] = useState<'add' | 'delete' | null>(null);
 
   const selected = useMemo(
     () => (selection ? photos.filter(photo => selection.has(photo.id)) : []),
     [photos, selection],
   );
+  // Outside an album the newest are shown first, but pages are read oldest first.
+  const photoIds = (album ? selected : [...selected].reverse()).map(({ id }) => id);
   const disabled = selected.length === 0;
+  const numbered = album !== undefined && isSet(album);
   const endSelecting = () => setSelection(null);
   const toggle = useCallback((id: string) => setSelection(now => toggled(now, id)), []);
   const open = useCallback(
     (photoId: string) => navigation.navigate('PhotoViewer', { photoId, albumId }),
     [albumId, navigation],
   );
-  const upload = () =>
-    navigation.navigate('UploadSheet', { photoIds: selected.map(({ id }) => id) });
 
   useAndroidBack(useIsFocused() && selection !== null, endSelecting);
 
@@ -100,12 +105,29 @@ export function PhotoBrowser({ title, photos, albumId, ...slots }: Props) {
               disabled={disabled}
               onPress={() => dispatch(sharePhotos(selected))}
             />
-            <ToolButton label="Upload" icon="cloud-upload" disabled={disabled} onPress={upload} />
+            <ToolButton
+              label="Upload"
+              icon="cloud-upload"
+              disabled={disabled}
+              onPress={() => navigation.navigate('UploadSheet', { photoIds })}
+            />
+            <ToolButton
+              label="PDF"
+              icon="file-document"
+              disabled={disabled}
+              onPress={() => navigation.navigate('PdfSheet', { photoIds })}
+            />
+            <ToolButton
+              label="To album"
+              icon="book-plus"
+              disabled={disabled}
+              onPress={() => setDialog('add')}
+            />
             <ToolButton
               label="Delete"
               icon="delete"
               disabled={disabled}
-              onPress={() => setDeleting(true)}
+              onPress={() => setDialog('delete')}
             />
           </>
         ) : (
@@ -114,9 +136,23 @@ export function PhotoBrowser({ title, photos, albumId, ...slots }: Props) {
       }
     >
       {slots.children}
+      {numbered && (
+        <PagesBar
+          setId={album.id}
+          pages={photos}
+          selected={selection && photoIds}
+          onTakenOut={endSelecting}
+        />
+      )}
       <View style={styles.grid}>
         {photos.length > 0 ? (
-          <PhotoGrid photos={photos} selection={selection} onOpen={open} onToggle={toggle} />
+          <PhotoGrid
+            photos={photos}
+            numbered={numbered}
+            selection={selection}
+            onOpen={open}
+            onToggle={toggle}
+          />
         ) : (
           slots.otherwise
         )}
@@ -124,11 +160,23 @@ export function PhotoBrowser({ title, photos, albumId, ...slots }: Props) {
           <Notices />
         </NoticeLayer>
       </View>
-      {deleting && (
+      {dialog === 'add' && (
+        <AddToAlbumDialog
+          photoIds={photoIds}
+          fromId={albumId}
+          onCancel={() => setDialog(null)}
+          onAdded={id => {
+            setDialog(null);
+            endSelecting();
+            navigation.navigate('Album', { albumId: id });
+          }}
+        />
+      )}
+      {dialog === 'delete' && (
         <DeleteDialog
           photos={selected}
           onClose={confirmed => {
-            setDeleting(false);
+            setDialog(null);
             if (confirmed) {
               endSelecting();
             }

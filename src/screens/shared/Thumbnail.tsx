@@ -1,5 +1,5 @@
 import { Image, StyleSheet, View } from 'react-native';
-import { THUMBNAIL_ASPECT } from '../../component/TileGrid';
+import { TILE_SHAPES, type TileShape } from '../../component/TileGrid';
 import { useFileUri } from '../../store/library/hooks';
 import type { Photo } from '../../store/library/model/photo';
 import { themed } from '../../theme';
@@ -11,10 +11,27 @@ function StoredImage({ path }: { path: string }) {
   ) : null;
 }
 
+/** About what a grid's first screens hold. */
+const SAMPLE = 30;
+
+/** The shape that shows most of these photos best. */
+export function shapeFor(photos: Photo[]): TileShape {
+  const first = photos.slice(0, SAMPLE);
+  return first.filter(photo => photo.height > photo.width).length * 2 >= first.length
+    ? 'page'
+    : 'wide';
+}
+
 /** Without a photo, an empty frame. */
-export function Thumbnail({ photo }: { photo: Photo | undefined }) {
+export function Thumbnail({
+  photo,
+  shape = 'wide',
+}: {
+  photo: Photo | undefined;
+  shape?: TileShape;
+}) {
   return (
-    <View aria-hidden style={useStyles().frame}>
+    <View aria-hidden style={[useStyles().frame, { aspectRatio: TILE_SHAPES[shape].aspect }]}>
       {photo && <StoredImage path={photo.thumbUri} />}
     </View>
   );
@@ -22,6 +39,6 @@ export function Thumbnail({ photo }: { photo: Photo | undefined }) {
 
 const useStyles = themed(colors =>
   StyleSheet.create({
-    frame: { width: '100%', aspectRatio: THUMBNAIL_ASPECT, backgroundColor: colors.stage },
+    frame: { width: '100%', backgroundColor: colors.stage },
   }),
 );

@@ -4,6 +4,8 @@ import type { TimeLapse, Interruption } from '../../store/library/model/album';
 
 export const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
+export const SET_ICON = 'book-open-page-variant' as const satisfies IconName;
+
 export const ALBUM_STATES: Record<TimeLapse['state'], { word: string; icon: IconName }> = {
   running: { word: 'Running', icon: 'timelapse' },
   completed: { word: 'Completed', icon: 'check-circle' },

@@ -58,6 +58,14 @@ const photosNamed = weakMapMemoize((photos: Photo[], ids: string[]) =>
 const findAlbum = (state: LibraryState, id: string | null | undefined) =>
   state.albums.find(album => album.id === id);
 
+/** A set's pages in its order, or a time lapse's shots as they were taken. */
+function photosOfAlbum(state: LibraryState, albumId: string): Photo[] {
+  const album = findAlbum(state, albumId);
+  return album && isSet(album)
+    ? photosNamed(state.photos, album.photoIds)
+    : (selectShotsByAlbum(state).get(albumId) ?? NO_SHOTS);
+}
+
 function takenSinceLaunch({ photos, unchecked }: LibraryState): Photo[] {
   const earlier = new Set(unchecked);
   return photos.filter(({ id }) => !earlier.has(id));
@@ -122,13 +130,19 @@ export const librarySlice = createSlice({
       const album = findAlbum(state, id);
       return album && isTimeLapse(album) ? album : undefined;
     },
-    /** A set's pages in its order, or a time lapse's shots as they were taken. */
-    selectAlbumPhotos(state, albumId: string): Photo[] {
-      const album = findAlbum(state, albumId);
-      return album && isSet(album)
-        ? photosNamed(state.photos, album.photoIds)
-        : (selectShotsByAlbum(state).get(albumId) ?? NO_SHOTS);
-    },
+    selectAlbumPhotos: photosOfAlbum,
+    /** How many of an album's photos another album has too. */
+    selectCountInOtherAlbums: createSelector(
+      (state: LibraryState) => state.albums,
+      photosOfAlbum,
+      (_state: LibraryState, albumId: string) => albumId,
+      (albums, photos, albumId) => {
+        const others = albums.filter(({ id }) => id !== albumId);
+        const theirs = new Set(others.flatMap(album => (isSet(album) ? album.photoIds : album.id)));
+        return photos.filter(photo => theirs.has(photo.id) || theirs.has(photo.albumId ?? ''))
+          .length;
+      },
+    ),
     selectBytesUsed: createSelector(
       (state: LibraryState) => state.photos,
       photos =>
@@ -154,6 +168,7 @@ export const {
   selectAlbumPhotos,
   selectAlbums,
   selectBytesUsed,
+  selectCountInOtherAlbums,
   selectPhoto,
   selectPhotos,
   selectSets,

@@ -11,7 +11,7 @@ import { pictureTurned } from '../camera/orientationSlice';
 import { capture } from '../capture/capture';
 import { sharePhotos } from '../export/share';
 import { selectAlbums, selectAlbumPhotos } from '../library/librarySlice';
-import { deletePhotos } from '../library/manage';
+import { deletePhotos, renameAlbum } from '../library/manage';
 import { edited } from '../marks/marksSlice';
 import { INK_COLORS } from '../marks/model/mark';
 import { shotsDue } from './model/plan';
@@ -447,4 +447,15 @@ test.each([
   });
   await expectAlbum(app, interrupted('camera-lost', 2));
   expect(await app.numbers()).toEqual([1, 2]);
+});
+
+test('a time lapse that is renamed while it runs keeps its new title', async () => {
+  const { app, pass, start } = await lesson();
+  await start({ intervalSec: 1, plannedShots: 3 });
+  await pass(1000);
+  await Promise.all([app.dispatch(renameAlbum(app.album().id, 'Cress')), pass(1000 + FRAME_MS)]);
+  await pass(FRAME_MS);
+  await app.ends();
+  const renamed = { title: 'Cress', state: 'completed', shotCount: 3 };
+  expect([app.album(), watching(await launch(app)).album()]).toMatchObject([renamed, renamed]);
 });

@@ -3,7 +3,17 @@ import type { Device } from '../../types';
 import { migrateToFormat2 } from './toFormat2';
 
 const KEY = 'format';
-export const FORMAT_VERSION = 2;
+
+type Storage = Pick<Device, 'keychain' | 'records'>;
+
+/** In order. Each can be run again after a kill, and its number is stored once it is done. */
+const MIGRATIONS: { to: number; migrate?(device: Storage): Promise<void> }[] = [
+  { to: 2, migrate: migrateToFormat2 },
+  // Format 3 only adds. Its number keeps out the releases that would leave originals behind.
+  { to: 3 },
+];
+
+export const FORMAT_VERSION = MIGRATIONS.at(-1)!.to;
 
 function refuseNewer(version: number): void {
   if (version > FORMAT_VERSION) {
@@ -19,7 +29,7 @@ export class StoredFormat {
   /** The device's records, whose every write first passes `checkWritable`. */
   readonly records: Records;
 
-  constructor(private readonly device: Pick<Device, 'keychain' | 'records'>) {
+  constructor(private readonly device: Storage) {
     const { records } = device;
     this.records = {
       getItem: key => records.getItem(key),
@@ -48,10 +58,14 @@ export class StoredFormat {
   async upgraded(): Promise<void> {
     const version = await this.readVersion();
     refuseNewer(version);
-    if (version !== FORMAT_VERSION) {
-      await (this.upgrading ??= migrateToFormat2(this.device).then(() =>
-        this.device.records.setItem(KEY, String(FORMAT_VERSION)),
-      ));
+    await (this.upgrading ??= this.migrateFrom(version));
+  }
+
+  /** A version that is missing or is no number counts as the first. */
+  private async migrateFrom(version: number): Promise<void> {
+    for (const step of MIGRATIONS.filter(({ to }) => to > (version || 1))) {
+      await step.migrate?.(this.device);
+      await this.device.records.setItem(KEY, String(step.to));
     }
   }
 

@@ -1,4 +1,4 @@
-import { cpSync, readdirSync, readFileSync } from 'node:fs';
+import { cpSync, existsSync, readdirSync, readFileSync } from 'node:fs';
 import { TEACHER } from '../../../../preview/cloud/SignIns';
 import { DocumentDirectoryPath, tabletDisk } from '../../../../testing/doubles/fs';
 import { secrets } from '../../../../testing/doubles/keychain';
@@ -17,44 +17,61 @@ import { changeSettings } from '../../settings/settingsSlice';
 import { startTimeLapse } from '../../timelapse/run';
 import { connectAccount } from '../../uploads/accounts';
 import { retryJobs, uploadPhotos } from '../../uploads/jobs';
+import { CloudError } from '../../uploads/model/adapters';
 import { selectJobs } from '../../uploads/uploadsSlice';
 import { openLibrary } from '../manage';
 import { FORMAT_VERSION } from './StoredFormat';
 
 const LIBRARIES = `${__dirname}/../../../../testing/libraries`;
 
+/** Waiting uploads stay as they are on it. */
+function offlineDevice() {
+  const device = newDevice();
+  for (const client of Object.values(device.cloud)) {
+    client.newUploader = () => () => Promise.reject(new CloudError('offline', 'No internet'));
+  }
+  return device;
+}
+
 /** Puts what a release stored on an empty tablet. */
-async function install(release, device = newDevice()) {
+async function install(release, device = offlineDevice()) {
   const folder = `${LIBRARIES}/${release}`;
   const records = JSON.parse(readFileSync(`${folder}/records.json`, 'utf8'));
   tabletDisk.wipe();
   secrets.clear();
   cpSync(folder, DocumentDirectoryPath, { recursive: true });
   await device.records.setMany(records);
+  const keychain = existsSync(`${folder}/keychain.json`)
+    ? JSON.parse(readFileSync(`${folder}/keychain.json`, 'utf8'))
+    : {};
+  Object.entries(keychain).forEach(([service, entry]) => secrets.set(service, entry));
+  const secretPath = id =>
+    Object.values(keychain).find(entry => entry.username === `camera.${id}`)?.password;
   const all = prefix =>
     Object.keys(records)
       .filter(key => key.startsWith(prefix))
       .map(key => JSON.parse(records[key]));
-  return { device, folder, all };
+  return { device, folder, all, secretPath };
 }
 
 const byId = items => Object.fromEntries(items.map(item => [item.id, item]));
 
-async function expectWhole({ device, folder, all }) {
+async function expectWhole({ device, folder, all, secretPath }) {
   const app = await launch({ device });
   const { cameraList, library, orientations, settings, uploads } = app.getState();
 
   const cameras = Object.values(cameraList.known);
   const newId = id => {
-    const { name } = byId(all('camera/'))[id];
-    return cameras.find(camera => camera.name === name).id;
+    const { name, port } = byId(all('camera/'))[id];
+    return cameras.find(camera => camera.name === name && camera.port === port).id;
   };
   expect(cameraList.known).toEqual(
     byId(
       all('camera/').map(camera => ({
         ...camera,
         id: newId(camera.id),
-        announced: camera.id.startsWith('service:') || undefined,
+        path: camera.path ?? secretPath(camera.id),
+        announced: camera.id.startsWith('service:') || camera.announced,
       })),
     ),
   );
@@ -107,12 +124,19 @@ describe.each(readdirSync(LIBRARIES))('a library stored by %s', release => {
         await launch({ device: fault.device });
         await expectWhole(library);
         if (fault.steps < target) {
-          expect(target).toBeGreaterThan(5);
+          expect(target).toBeGreaterThan(library.all('format')[0] === 1 ? 5 : 1);
           return;
         }
       }
     },
   );
+});
+
+test("0.2.1's records stay exactly as they are, under the new number", async () => {
+  const { device } = await install('0.2.1');
+  const before = await allRecords(device);
+  await launch({ device });
+  expect([before.format, await allRecords(device)]).toEqual(['2', { ...before, format: '3' }]);
 });
 
 test("0.2.0's uploads are sent to nobody on a guess, and make no second file when asked for again", async () => {

@@ -5,6 +5,8 @@ const MAX_NAME_LENGTH = 60;
 
 const stamp = (time: number) => moment(time).format('YYYY-MM-DD HH:mm:ss');
 
+const STAMP = '\\d{4}-\\d\\d-\\d\\d \\d\\d:\\d\\d:\\d\\d';
+
 export const timeOfDay = (time: number) => moment(time).format('HH:mm:ss');
 
 export const defaultTitle = (time: number) => `IMG ${stamp(time)}`;
@@ -25,8 +27,13 @@ export function photoCaption({ title, sequenceIndex }: { title: string; sequence
     : title;
 }
 
-/** For a tile among other time lapses, where the date is what tells them apart. */
-export const albumCaption = ({ createdAt }: { createdAt: string }) => stamp(Date.parse(createdAt));
+/** For a tile among other time lapses, where the date is what tells the unnamed ones apart. */
+export const albumCaption = ({ title }: { title: string }) =>
+  title.replace(new RegExp(`^Time lapse (${STAMP})$`), '$1');
+
+/** A page is known by its number, and by its title only if the teacher gave it one. */
+export const pageCaption = ({ title }: { title: string }, number: number) =>
+  new RegExp(`^IMG ${STAMP}$`).test(title) ? `Page ${number}` : `${number}. ${title}`;
 
 const COPY = ' (copy)';
 

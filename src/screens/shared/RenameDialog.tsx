@@ -1,27 +1,25 @@
 import { useState } from 'react';
 import { Dialog } from '../../component/Dialog';
 import { LabelledField } from '../../component/LabelledField';
-import { useAppDispatch } from '../../store/hooks';
 import { messageOf } from '../../store/lib/errors';
-import { renamePhoto } from '../../store/library/manage';
-import type { Photo } from '../../store/library/model/photo';
 import { parseTitle } from '../../store/library/model/titles';
 
 interface Props {
-  photo: Photo;
+  title: string;
+  /** Rejects on failure, and the dialog stays with what was typed. */
+  onRename(title: string): Promise<void>;
   onClose(): void;
 }
 
-export function RenameDialog({ photo, onClose }: Props) {
-  const dispatch = useAppDispatch();
-  const [text, setText] = useState(photo.title);
+export function RenameDialog({ title, onRename, onClose }: Props) {
+  const [text, setText] = useState(title);
   const [error, setError] = useState<string>();
 
   const save = () => {
     const parsed = parseTitle(text);
     setError(parsed.error);
     if (parsed.value !== undefined) {
-      dispatch(renamePhoto(photo, parsed.value)).then(onClose, reason =>
+      onRename(parsed.value).then(onClose, reason =>
         setError(`The title was not saved. ${messageOf(reason)}`),
       );
     }

@@ -1,0 +1,44 @@
+import { Dialog } from '../../component/Dialog';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectAlbumPhotos, selectCountInOtherAlbums } from '../../store/library/librarySlice';
+import { isTimeLapse, type Album } from '../../store/library/model/album';
+import { albumDeleteRequested } from '../../store/timelapse/timeLapseSlice';
+import { useUnsentWarning } from '../shared/useUnsentWarning';
+import { counted } from '../shared/words';
+
+export function DeleteAlbumDialog({ album, onClose }: { album: Album; onClose(): void }) {
+  const dispatch = useAppDispatch();
+  const photos = useAppSelector(state => selectAlbumPhotos(state, album.id));
+  const elsewhere = useAppSelector(state => selectCountInOtherAlbums(state, album.id));
+  const { known, warning } = useUnsentWarning(photos);
+  const any = photos.length > 0;
+
+  const remove = (withPhotos: boolean) => () => {
+    onClose();
+    dispatch(albumDeleteRequested({ id: album.id, withPhotos }));
+  };
+  const question = [
+    isTimeLapse(album) && album.state === 'running' && 'The time lapse stops first.',
+    any && `Its ${counted(photos.length, 'photo')} can stay under All, or be deleted for good.`,
+  ];
+  const costs = [
+    elsewhere > 0 && `Deleting also takes ${counted(elsewhere, 'photo')} from other albums.`,
+    warning,
+  ];
+
+  return (
+    <Dialog
+      title="Delete this album?"
+      message={question.filter(Boolean).join(' ')}
+      warning={costs.filter(Boolean).join(' ')}
+      other={any ? { label: 'Keep photos', onPress: remove(false) } : undefined}
+      confirm={{
+        label: any ? 'Delete photos' : 'Delete',
+        tone: 'danger',
+        disabled: !known,
+        onPress: remove(any),
+      }}
+      onCancel={onClose}
+    />
+  );
+}

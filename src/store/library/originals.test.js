@@ -1,0 +1,154 @@
+import { tabletDisk } from '../../../testing/doubles/fs';
+import { faulty } from '../../../testing/faults';
+import { settled } from '../../../testing/inFlight';
+import { numberedJpeg, Pixels } from '../../../testing/pixels';
+import { launch, newDevice } from '../../../testing/tablet';
+import { newId } from '../lib/ids';
+import { photoStored, selectAlbumPhotos, selectBytesUsed } from './librarySlice';
+import { deletePhotos } from './manage';
+import { newSet } from './model/album';
+import { labelPhoto, originalPath } from './model/photo';
+import { putInSet } from './sets';
+
+const libraryOf = app => app.dispatch((_dispatch, _getState, { library }) => library);
+
+/** Saves picture `n`, made of frame `100 + n`. As in a scan, it first joins the `set`, if there is one. */
+async function saveEdited(app, n, set) {
+  const time = app.clock.now() + n;
+  const [jpeg, original] = [numberedJpeg(n, 160, 96), numberedJpeg(100 + n, 320, 180)];
+  const photo = {
+    ...labelPhoto(newId(time), time),
+    width: 160,
+    height: 96,
+    sizeBytes: jpeg.length,
+    originalBytes: original.length,
+    annotated: false,
+  };
+  if (set) {
+    await app.dispatch(putInSet(set, [photo.id]));
+  }
+  await libraryOf(app).add(photo, { jpeg, thumbnail: jpeg, original }, { n });
+  app.dispatch(photoStored(photo));
+  return photo;
+}
+
+/** Restarts, checks that each photo has all its parts and that no others are left, and returns their numbers. */
+async function numbersAfterRestart(device, set) {
+  const app = await launch({ device });
+  const photos = [...app.photos()].reverse();
+  const ids = photos.map(({ id }) => id);
+  for (const folder of ['photos', 'thumbnails', 'originals']) {
+    expect((await device.files.list(folder)).sort()).toEqual(ids.map(id => `${id}.jpg`));
+  }
+  expect(await device.files.list('tmp')).toEqual([]);
+  expect((await device.records.getAllKeys()).sort()).toEqual(
+    ['format', `album/${set.id}`, ...ids.flatMap(id => [`photo/${id}`, `edits/${id}`])].sort(),
+  );
+  expect(selectAlbumPhotos(app.getState(), set.id)).toEqual(photos);
+  let numbers = '';
+  for (const photo of photos) {
+    const { number } = await app.read(photo.fileUri);
+    const { jpeg, edits } = await libraryOf(app).readOriginal(photo);
+    expect([new Pixels(jpeg).number, jpeg.length, edits]).toEqual([
+      100 + number,
+      photo.originalBytes,
+      { n: number },
+    ]);
+    numbers += number;
+  }
+  return numbers;
+}
+
+async function failEachStep(how, act) {
+  const outcomes = [];
+  for (let target = 1; ; target++) {
+    tabletDisk.wipe();
+    const device = newDevice();
+    const fault = faulty(device, { ...how, target });
+    const app = await launch({ device: fault.device });
+    const set = newSet('Tickets', 0);
+    const photos = [await saveEdited(app, 1, set), await saveEdited(app, 2, set)];
+    fault.armed = true;
+    await act(app, photos, set).catch(error => expect(error.message).toBe('Disk error'));
+    await settled();
+    if (fault.steps < target) {
+      return outcomes;
+    }
+    outcomes.push(await numbersAfterRestart(device, set));
+  }
+}
+
+describe.each([
+  { when: 'before', dies: false },
+  { when: 'before', dies: true },
+  { when: 'after', dies: false },
+  { when: 'after', dies: true },
+])('a failure $when each step (the app dies: $dies)', how => {
+  test('of a scanned page leaves it whole, with its original and in its set, or not at all', async () => {
+    const outcomes = await failEachStep(how, (app, _photos, set) => saveEdited(app, 3, set));
+    // The set, the edits, the original's write and move; then the five steps of any photo.
+    expect(outcomes).toEqual([
+      ...Array(5).fill('12'),
+      how.dies ? '12' : '123',
+      how.when === 'after' ? '123' : '12',
+      '123',
+      '123',
+    ]);
+  });
+
+  test('of a delete leaves no original behind', async () => {
+    jest.spyOn(console, 'warn').mockImplementation(() => {});
+    const outcomes = await failEachStep(how, (app, [first]) => app.dispatch(deletePhotos([first])));
+    expect(outcomes).toEqual([how.when === 'after' ? '2' : '12', ...Array(6).fill('2')]);
+  });
+});
+
+test('an original counts as storage used, and goes as soon as its photo does', async () => {
+  const app = await launch();
+  const photo = await saveEdited(app, 1);
+  expect(selectBytesUsed(app.getState())).toBe(photo.sizeBytes + photo.originalBytes);
+  await app.dispatch(deletePhotos([photo]));
+  expect([await app.device.files.list('originals'), await app.device.records.getAllKeys()]).toEqual(
+    [[], ['format']],
+  );
+});
+
+test.each([
+  ['a missing frame', ({ files }, id) => files.remove(originalPath(id))],
+  [
+    'a frame that is cut short',
+    ({ files }, id) => files.write(originalPath(id), numberedJpeg(1).slice(0, 900)),
+  ],
+  ['missing edits', ({ records }, id) => records.removeMany([`edits/${id}`])],
+  ['damaged edits', ({ records }, id) => records.setItem(`edits/${id}`, '{"n":')],
+])('a photo with %s is listed, and has no original', async (_name, spoil) => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const app = await launch();
+  const photo = await saveEdited(app, 1);
+  await spoil(app.device, photo.id);
+  const next = await launch(app);
+  expect([next.photos(), await libraryOf(next).readOriginal(photo)]).toEqual([[photo], null]);
+});
+
+test('a launch neither reads edits nor lists originals, and spares those saved while it runs', async () => {
+  const first = await launch();
+  const set = newSet('Tickets', 0);
+  await saveEdited(first, 1, set);
+  const { files, records } = first.device;
+  const [slow, { list }] = [Promise.withResolvers(), files];
+  const listing = jest
+    .spyOn(files, 'list')
+    .mockImplementation(folder => slow.promise.then(() => list(folder)));
+  const reading = [jest.spyOn(records, 'getMany'), jest.spyOn(records, 'getItem')];
+  const app = await launch({ device: first.device, opened: false });
+  await settled();
+  await saveEdited(app, 2, set);
+  expect(app.getState().library.status).toBe('opening');
+  slow.resolve();
+  await app.opened();
+  expect(selectAlbumPhotos(app.getState(), set.id)).toHaveLength(2);
+  expect(JSON.stringify([listing, ...reading].map(spy => spy.mock.calls))).not.toMatch(
+    /edits|originals/,
+  );
+  expect(await numbersAfterRestart(first.device, set)).toBe('12');
+});
