@@ -1,0 +1,129 @@
+'worklet';
+/* eslint-disable no-bitwise */
+import type { SkImage } from '@shopify/react-native-skia';
+import { distance, type Point, type Size } from '../../../lib/geometry';
+import { sizeOf } from '../../../lib/images';
+import { readRaster } from '../../../lib/pixels';
+import { addPoint, depth, fitted, lineThrough, pointOn, reversed, type Line, type Moments } from './polygons';
+import { LOG } from './tones';
+
+const PROBES_A_SIDE = 18;
+/** A probe looks this many grains to each side of where the edge is expected. */
+const REACH = 12;
+/** The least change across an edge, summed over three colours and three rows. */
+const FAINTEST = 30;
+
+/** The length that the full picture is measured in: about a thousandth of its diagonal, in pixels. */
+export const grainOf = ({ width, height }: Size) => Math.max(Math.hypot(width, height) / 1000, 1);
+
+/** Where a probe met an edge. */
+export interface Crossing extends Point {
+  /** Whether the page's side of it is the paler one. */
+  paler: boolean;
+}
+
+export interface Probed {
+  line: Line;
+  /** How many of the probes were in the frame. */
+  tried: number;
+  crossings: Crossing[];
+}
+
+/** The three colours, one after the other, at each grain across the line, from its left to its right. */
+function profileAt(frame: SkImage, size: Size, { dx, dy }: Line, centre: Point): number[] {
+  const grain = grainOf(size);
+  const halfWidth = Math.ceil(grain * (Math.abs(dy) * REACH + Math.abs(dx) * 2)) + 1;
+  const halfHeight = Math.ceil(grain * (Math.abs(dx) * REACH + Math.abs(dy) * 2)) + 1;
+  const x = Math.max(Math.floor(centre.x) - halfWidth, 0);
+  const y = Math.max(Math.floor(centre.y) - halfHeight, 0);
+  const width = Math.min(2 * halfWidth + 1, size.width - x);
+  const height = Math.min(2 * halfHeight + 1, size.height - y);
+  const { data } = readRaster(frame, { x, y, width, height });
+  const log = LOG;
+  const profile: number[] = [];
+  for (let across = -REACH; across <= REACH; across++) {
+    let r = 0;
+    let g = 0;
+    let b = 0;
+    for (let along = -2; along <= 2; along += 2) {
+      const column = (centre.x - x + grain * (dx * along - dy * across)) | 0;
+      const row = (centre.y - y + grain * (dy * along + dx * across)) | 0;
+      const i =
+        4 * ((row < 0 ? 0 : row < height ? row : height - 1) * width + (column < 0 ? 0 : column < width ? column : width - 1));
+      r += log[data[i]!]!;
+      g += log[data[i + 1]!]!;
+      b += log[data[i + 2]!]!;
+    }
+    profile.push(r, g, b);
+  }
+  return profile;
+}
+
+/** The sharpest change in a profile. One towards paler counts for more, since a shadow lies outside the edge. */
+function sharpest(profile: number[]) {
+  let best = FAINTEST;
+  let found = null;
+  for (let i = 6; i < profile.length - 6; i += 3) {
+    let size = 0;
+    let lighter = 0;
+    for (let k = i; k < i + 3; k++) {
+      const change = (profile[k + 3]! - profile[k - 3]! + profile[k + 6]! - profile[k - 6]!) / 2;
+      size += change < 0 ? -change : change;
+      lighter += change;
+    }
+    // Print has paper beyond it, so a change counts for less when the far left is as pale as the right.
+    const isPrint = lighter > 0 && profile[i + 7]! - profile[1]! < 6 && lighter > 150;
+    size *= (isPrint ? 0.15 : lighter > 0 ? 1 : 0.6) * (1 - Math.abs(i / 3 - REACH) / (2.5 * REACH));
+    if (size > best) {
+      best = size;
+      found = i / 3 - REACH;
+    }
+  }
+  return found;
+}
+
+/** Looks for the edge at places between two corners, which are in the full picture's pixels. */
+export function probe(frame: SkImage, from: Point, to: Point): Probed {
+  const size = sizeOf(frame);
+  const grain = grainOf(size);
+  const line = lineThrough(from, to);
+  const crossings: Crossing[] = [];
+  let tried = 0;
+  for (let n = 0; n < PROBES_A_SIDE; n++) {
+    const along = (distance(from, to) * (n + 0.7)) / (PROBES_A_SIDE + 0.4);
+    const centre = pointOn(line, along);
+    if (Math.min(centre.x, centre.y, size.width - centre.x, size.height - centre.y) > 2 * grain) {
+      tried++;
+      const profile = profileAt(frame, size, line, centre);
+      const right = sharpest(profile);
+      if (right !== null) {
+        const paler = [0, 1, 2].some(k => profile[6 * REACH + k]! > profile[k]! + 12);
+        crossings.push({ ...pointOn(line, along, right * grain), paler });
+      }
+    }
+  }
+  return { line, tried, crossings };
+}
+
+export function crossingsOn(line: Line, crossings: Crossing[], slack: number): Crossing[] {
+  return crossings.filter(crossing => Math.abs(depth(line, crossing)) <= slack);
+}
+
+/** The line that most of the crossings lie on, whatever a hand or a pen did to the rest; null if too few do. */
+export function edgeThrough({ line, tried, crossings }: Probed, slack: number): Line | null {
+  let most: Crossing[] = [];
+  const apart = Math.ceil(crossings.length / 3);
+  for (let i = 0; i < crossings.length && most.length < crossings.length; i++) {
+    for (let j = i + apart; j < crossings.length; j += 3) {
+      const agreeing = crossingsOn(lineThrough(crossings[i]!, crossings[j]!), crossings, slack);
+      most = agreeing.length > most.length ? agreeing : most;
+    }
+  }
+  if (most.length < Math.max(4, 0.4 * tried)) {
+    return null;
+  }
+  const moments: Moments = [0, 0, 0, 0, 0, 0];
+  most.forEach(({ x, y }) => addPoint(moments, x, y));
+  const edge = fitted(moments);
+  return edge.dx * line.dx + edge.dy * line.dy > 0 ? edge : reversed(edge);
+}

@@ -1,0 +1,63 @@
+'worklet';
+/* eslint-disable no-bitwise */
+import { FilterMode, MipmapMode, type SkImage } from '@shopify/react-native-skia';
+import type { Point, Size } from '../../../lib/geometry';
+import { sizeOf } from '../../../lib/images';
+import { drawRaster } from '../../../lib/pixels';
+
+const SMALL_PIXELS = 44_000;
+
+/**
+ * A colour in logarithms, so that a unit is about 1% in any light, and shade changes only `light`.
+ * `blue` is blue over red, and `green` is green over both.
+ */
+export interface Tone {
+  light: number;
+  blue: number;
+  green: number;
+}
+
+/** The small copy of a frame. */
+export interface Tones extends Size {
+  light: Int16Array;
+  blue: Int16Array;
+  green: Int16Array;
+}
+
+/** The offset keeps the noise of dark pixels from counting for much. */
+export const LOG = Array.from({ length: 256 }, (_, value) => Math.round(100 * Math.log(value + 24)));
+
+export function tonesOf(frame: SkImage): Tones {
+  const full = sizeOf(frame);
+  const scale = Math.sqrt(SMALL_PIXELS / (full.width * full.height));
+  const [width, height] = [Math.ceil(full.width * scale), Math.ceil(full.height * scale)];
+  const { data } = drawRaster({ width, height }, canvas => {
+    canvas.scale(width / full.width, height / full.height);
+    canvas.drawImageOptions(frame, 0, 0, FilterMode.Linear, MipmapMode.Linear);
+  });
+  const count = width * height;
+  const light = new Int16Array(count);
+  const blue = new Int16Array(count);
+  const green = new Int16Array(count);
+  const log = LOG;
+  for (let i = 0, at = 0; i < count; i++, at += 4) {
+    const r = log[data[at]!]!;
+    const g = log[data[at + 1]!]!;
+    const b = log[data[at + 2]!]!;
+    light[i] = (r + g + g + b) >> 2;
+    blue[i] = b - r;
+    green[i] = g - ((r + b) >> 1);
+  }
+  return { width, height, light, blue, green };
+}
+
+/** Null outside the frame. */
+export function toneAt({ width, height, light, blue, green }: Tones, { x, y }: Point): Tone | null {
+  if (x < 0 || y < 0 || x >= width || y >= height) {
+    return null;
+  }
+  const i = (y | 0) * width + (x | 0);
+  return { light: light[i]!, blue: blue[i]!, green: green[i]! };
+}
+
+export const hueGap = (a: Tone, b: Tone) => Math.abs(a.blue - b.blue) + Math.abs(a.green - b.green);
