@@ -17,6 +17,12 @@ export function writtenOn(setting: Setting, seed: number): Setting {
 export function nudged(setting: Setting, share: number, seed: number): Setting {
   const angle = seeded(seed).between(0, 2 * Math.PI);
   const { sheet, corners } = setting.sheets.at(-1)!;
-  const moved = corners.map(({ x, y }) => ({ x: x + share * Math.cos(angle), y: y + share * Math.sin(angle) }));
-  return { ...setting, sheets: [...setting.sheets.slice(0, -1), { sheet, corners: moved as Corners }] };
+  const moved = corners.map(({ x, y }) => ({
+    x: x + share * Math.cos(angle),
+    y: y + share * Math.sin(angle),
+  }));
+  return {
+    ...setting,
+    sheets: [...setting.sheets.slice(0, -1), { sheet, corners: moved as Corners }],
+  };
 }

@@ -16,8 +16,11 @@ export interface Lighting {
 export function drawLighting(brush: Brush, lighting: Lighting) {
   const { colour = '#ffffff', falloff = 0.2, lamp = { x: 0.4, y: 0.3 }, shadow, glare } = lighting;
   const { kit } = brush;
+  // In Skia's own kind of array, since it refuses those of Jest's realm.
+  const listed = (...colours: Float32Array[]) =>
+    (kit.BLACK.constructor as Float32ArrayConstructor).from(colours.flatMap(one => [...one]));
   const glow = (radius: number, inner: Float32Array, outer: Float32Array) =>
-    kit.Shader.MakeRadialGradient([0, 0], radius, [inner, outer], null, kit.TileMode.Clamp);
+    kit.Shader.MakeRadialGradient([0, 0], radius, listed(inner, outer), null, kit.TileMode.Clamp);
   const lit = kit.parseColorString(colour);
   const dim = lit.map((value, i) => (i < 3 ? value * (1 - falloff) : 1));
   brush.at(lamp, 0, () => brush.fill({ shader: glow(1300, lit, dim), blend: 'Multiply' }));
@@ -25,7 +28,7 @@ export function drawLighting(brush: Brush, lighting: Lighting) {
     const [clear, dark] = [kit.TRANSPARENT, kit.Color4f(0, 0, 0.04, shadow.depth)];
     const width = 450 + 2 * shadow.soft;
     const stops = [0, shadow.soft / width, 1 - shadow.soft / width, 1];
-    const colours = [clear, dark, dark, clear];
+    const colours = listed(clear, dark, dark, clear);
     const shader = kit.Shader.MakeLinearGradient(
       [0, 0],
       [width, 0],

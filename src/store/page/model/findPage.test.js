@@ -33,7 +33,11 @@ test.each([1, 2, 3])('finds no page on empty desk %i', seed => {
   expect(find(someSetting(seed, 'no page', FRAME))).toBeNull();
 });
 
-test.each([[1, 1], [40, 32], [900, 33]])('finds no page in a frame of %i × %i', (width, height) => {
+test.each([
+  [1, 1],
+  [40, 32],
+  [900, 33],
+])('finds no page in a frame of %i × %i', (width, height) => {
   expect(find({ ...onDesk(), size: { width, height } }, WHOLE_FRAME)).toBeNull();
 });
 
@@ -42,9 +46,14 @@ test('finds a blank sheet', () => {
   expect(overlap(blank.corners, find(onDesk(blank)))).toBeGreaterThan(0.98);
 });
 
-test.each(['table', 'box', 'picture'])('a page that fills the frame is not cut down to its %s', figure => {
-  expect(find(onDesk(laid({ fill: 1.95, centre: { x: 0.5, y: 0.2 } }, { figure })))).toEqual(WHOLE_FRAME);
-});
+test.each(['table', 'box', 'picture'])(
+  'a page that fills the frame is not cut down to its %s',
+  figure => {
+    expect(find(onDesk(laid({ fill: 1.95, centre: { x: 0.5, y: 0.2 } }, { figure })))).toEqual(
+      WHOLE_FRAME,
+    );
+  },
+);
 
 test('the first corner is the top left, and stays with the paper as it is turned', () => {
   const [before, turned] = [35, 55].map(turn => laid({ turn, fill: 0.6 }));

@@ -17,7 +17,8 @@ function topLeftFirst(found: Point[], before: Point[] | null): Point[] {
     y: found.reduce((sum, { y }) => sum + y, 0) / 4,
   };
   if (before && encloses(sidesOf(before), centre)) {
-    const travel = (turned: Point[]) => turned.reduce((sum, corner, i) => sum + distance(corner, before[i]!), 0);
+    const travel = (turned: Point[]) =>
+      turned.reduce((sum, corner, i) => sum + distance(corner, before[i]!), 0);
     const nearest = cheapestTurn(found, travel);
     if (travel(nearest) < distance(before[0]!, before[2]!)) {
       return nearest;

@@ -37,13 +37,20 @@ function trueAspect(corners: Corners, frame: Size): number {
 export function pageSize(corners: Corners, frame: Size): Size {
   const longest = Math.hypot(frame.width, frame.height) * 2;
   const side = (i: number) => {
-    const length = distance(scalePoint(corners[i]!, frame), scalePoint(corners[(i + 1) % 4]!, frame));
+    const length = distance(
+      scalePoint(corners[i]!, frame),
+      scalePoint(corners[(i + 1) % 4]!, frame),
+    );
     return length >= 1 ? Math.min(length, longest) : 1;
   };
   const [across, down] = [Math.max(side(0), side(2)), Math.max(side(1), side(3))];
   const correction = trueAspect(corners, frame) / (across / down) || 1;
-  const aspect = (across / down) * Math.min(Math.max(correction, 1 / MOST_CORRECTION), MOST_CORRECTION);
-  const height = Math.min(Math.max(down, across / aspect), Math.sqrt((frame.width * frame.height) / aspect));
+  const aspect =
+    (across / down) * Math.min(Math.max(correction, 1 / MOST_CORRECTION), MOST_CORRECTION);
+  const height = Math.min(
+    Math.max(down, across / aspect),
+    Math.sqrt((frame.width * frame.height) / aspect),
+  );
   const whole = (length: number) => Math.max(Math.round(Math.min(length, longest)), 1);
   return { width: whole(height * aspect), height: whole(height) };
 }

@@ -13,7 +13,10 @@ const history = fc.array(fc.tuple(sighting, fc.integer({ min: -500, max: 600 }))
 /** Where any run of sightings leads, even with a clock that is set back. */
 const anyState = history.map(steps =>
   steps.reduce(
-    ({ tracking, time }, [seen, wait]) => ({ tracking: tracked(tracking, seen, time + wait), time: time + wait }),
+    ({ tracking, time }, [seen, wait]) => ({
+      tracking: tracked(tracking, seen, time + wait),
+      time: time + wait,
+    }),
     { tracking: NOT_TRACKING, time: 0 },
   ),
 );

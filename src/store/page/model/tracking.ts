@@ -37,5 +37,7 @@ export function tracked(tracking: Tracking, seen: Corners | null, time: number):
   if (!doubt || !agree(seen, doubt.corners, TREMBLE) || time < doubt.since) {
     return { shown, doubt: { corners: seen, since: time } };
   }
-  return time - doubt.since >= (seen ? SETTLE_MS : GRACE_MS) ? { shown: seen, doubt: null } : tracking;
+  return time - doubt.since >= (seen ? SETTLE_MS : GRACE_MS)
+    ? { shown: seen, doubt: null }
+    : tracking;
 }

@@ -24,15 +24,25 @@ interface Judged extends Outline {
   cuts: number;
 }
 
-const mean = (values: number[]) => values.reduce((sum, value) => sum + value, 0) / (values.length || 1);
+const mean = (values: number[]) =>
+  values.reduce((sum, value) => sum + value, 0) / (values.length || 1);
 
 const quantile = (values: number[], share: number) =>
   values.sort((a, b) => a - b)[Math.floor(values.length * share)] ?? 0;
 
 const typical = (tones: Tone[]): Tone => ({
-  light: quantile(tones.map(tone => tone.light), 0.6),
-  blue: quantile(tones.map(tone => tone.blue), 0.5),
-  green: quantile(tones.map(tone => tone.green), 0.5),
+  light: quantile(
+    tones.map(tone => tone.light),
+    0.6,
+  ),
+  blue: quantile(
+    tones.map(tone => tone.blue),
+    0.5,
+  ),
+  green: quantile(
+    tones.map(tone => tone.green),
+    0.5,
+  ),
 });
 
 /** Whether two colours may be one paper. Shade changes the light a good deal, and the hue a little. */
@@ -75,7 +85,9 @@ function judged(outline: Outline, tones: Tones, writing: Writing[]): Judged {
 }
 
 function slenderness(corners: Point[]): number {
-  const [a = 0, b = 0, c = 0, d = 0] = corners.map((corner, i) => distance(corner, corners[(i + 1) % 4]!));
+  const [a = 0, b = 0, c = 0, d = 0] = corners.map((corner, i) =>
+    distance(corner, corners[(i + 1) % 4]!),
+  );
   return Math.max((a + c) / (b + d), (b + d) / (a + c));
 }
 
@@ -84,23 +96,28 @@ function isCredible(page: Judged, frame: Tone, written: number): boolean {
   const { supports, share, even, blends, holds, own, cuts } = page;
   const clarity = mean(supports);
   const isOpen = supports.length < 3 || (supports.length === 3 && Math.min(...supports) < 0.7);
-const isBox = cuts >= SOME_WRITING && cuts > 0.1 * holds && (blends > 0.4 || isOpen);
+  const isBox = cuts >= SOME_WRITING && cuts > 0.1 * holds && (blends > 0.4 || isOpen);
   if (share < SMALLEST_SHARE || isBox) {
     return false;
   }
   if (holds >= SOME_WRITING && holds >= 0.15 * written) {
     const closed = supports.length === 4;
-    return closed ? clarity > 0.42 : clarity > 0.56 && even > 0.6 && own > 0.4 * holds && share > 0.06;
+    return closed
+      ? clarity > 0.42
+      : clarity > 0.56 && even > 0.6 && own > 0.4 * holds && share > 0.06;
   }
   const paler = page.paper.light - frame.light + 0.45 * Math.max(page.paper.blue - frame.blue, 0);
   const whole = supports.length === 4 && (paler > 10 || (paler > 0 && share > 0.25) || share > 0.4);
   const cut = supports.length === 3 && share > 0.12 && paler > 20;
   const isClear = clarity > 0.7 && Math.min(...supports) > 0.55 && even > 0.7 && blends < 0.12;
   const isBright = supports.length === 4 && paler > 30 && clarity > 0.6 && even > 0.6;
-  return (((whole || cut) && isClear) || isBright) && blends < 0.25 && slenderness(page.corners) < 3.5;
+  return (
+    (((whole || cut) && isClear) || isBright) && blends < 0.25 && slenderness(page.corners) < 3.5
+  );
 }
 
-const merit = ({ rank, even, holds, own, cuts }: Judged) => rank * (0.4 + even) * ((holds + 6) / (holds + 2 * cuts + 6)) * (0.5 + (own + 2) / (holds + 4));
+const merit = ({ rank, even, holds, own, cuts }: Judged) =>
+  rank * (0.4 + even) * ((holds + 6) / (holds + 2 * cuts + 6)) * (0.5 + (own + 2) / (holds + 4));
 
 /** Whether `inner` is a sheet, and `outer` only the desk, folder or mat that it lies on. */
 function liesOn(inner: Judged, outer: Judged): boolean {
@@ -152,7 +169,11 @@ function isAllPaper(tones: Tones, grid: Tone[], writing: Writing[]): boolean {
 }
 
 /** The outline that is a page, 'all' if the page fills the frame, or null. */
-export function choosePage(outlines: Outline[], tones: Tones, writing: Writing[]): Outline | 'all' | null {
+export function choosePage(
+  outlines: Outline[],
+  tones: Tones,
+  writing: Writing[],
+): Outline | 'all' | null {
   const grid = gridOf(tones);
   const frame = typical(grid);
   const pages = outlines

@@ -92,7 +92,10 @@ function mostWorth(runs: Run[], count: number) {
 /** Takes `other` into `run` if the two are pieces of one edge. */
 function absorb(run: Run, other: Run): boolean {
   const { line, moments } = other;
-  if (Math.abs(run.line.dx * line.dy - run.line.dy * line.dx) > 0.14 || Math.abs(depth(run.line, line)) > 7) {
+  if (
+    Math.abs(run.line.dx * line.dy - run.line.dy * line.dx) > 0.14 ||
+    Math.abs(depth(run.line, line)) > 7
+  ) {
     return false;
   }
   const sum = run.moments.map((value, i) => value + moments[i]!) as Moments;

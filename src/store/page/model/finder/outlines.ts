@@ -24,8 +24,8 @@ export interface Outline {
   supports: number[];
   /** 1 if every side's edge reaches both its corners, and less for each that stops short. */
   closure: number;
-/** The score, less for borders, gaps and faint edges. */
-rank: number;
+  /** The score, less for borders, gaps and faint edges. */
+  rank: number;
 }
 
 /** What a side earns between two corners, or NaN if it cannot be one. */
@@ -41,7 +41,8 @@ function earned(side: Side, start: number, end: number): number {
   if (length < 10 || worth < LEAST_SUPPORT * length) {
     return NaN;
   }
-  const beyond = support(side, start - OVERRUN - 2, start - 2) + support(side, end + 2, end + OVERRUN + 2);
+  const beyond =
+    support(side, start - OVERRUN - 2, start - 2) + support(side, end + 2, end + OVERRUN + 2);
   return worth - TOLL * length - 0.4 * beyond;
 }
 
@@ -64,7 +65,10 @@ function junctions(sides: Side[]) {
         // A hand may hide a corner, but each edge has to come somewhere near it.
         const last = Math.min(end, a.to);
         const first = Math.max(start, b.from);
-        if ((!a.totals || support(a, last - 50, last) > 5) && (!b.totals || support(b, first, first + 50) > 5)) {
+        if (
+          (!a.totals || support(a, last - 50, last) > 5) &&
+          (!b.totals || support(b, first, first + 50) > 5)
+        ) {
           followers.push(j);
         }
       }
@@ -75,19 +79,22 @@ function junctions(sides: Side[]) {
 }
 
 interface Loop {
-  indices: number[]; score: number; rank: number;
+  indices: number[];
+  score: number;
+  rank: number;
 }
 
 /** Every four sides that close, each once: with its lowest index first. */
 function loopsOf(sides: Side[], { meets, next }: ReturnType<typeof junctions>): Loop[] {
   const count = sides.length;
   const loops: Loop[] = [];
-const trust = sides.map(side => (side.totals ? 1 : BORDER_TRUST));
+  const trust = sides.map(side => (side.totals ? 1 : BORDER_TRUST));
   const known = new Float32Array(count * count * count);
   const earning = (before: number, i: number, after: number) =>
     (known[(before * count + i) * count + after] ||=
       earned(sides[i]!, meets[i]![before]!, meets[i]![after]!) || -Infinity);
-  const faces = (i: number, j: number) => sides[i]!.dx * sides[j]!.dx + sides[i]!.dy * sides[j]!.dy < -WIDEST;
+  const faces = (i: number, j: number) =>
+    sides[i]!.dx * sides[j]!.dx + sides[i]!.dy * sides[j]!.dy < -WIDEST;
   for (let a = 0; a < count; a++) {
     // The ways from this side to each opposite one, and those back from it.
     const out: number[][] = [];
@@ -105,7 +112,11 @@ const trust = sides.map(side => (side.totals ? 1 : BORDER_TRUST));
             const b = ways[n]!;
             const score = earning(d, a, b) + earning(b, c, d) + earning(a, b, c) + earning(c, d, a);
             if (score > 0 && faces(b, d)) {
-              loops.push({ indices: [a, b, c, d], score, rank: score * trust[a]! * trust[b]! * trust[c]! * trust[d]! });
+              loops.push({
+                indices: [a, b, c, d],
+                score,
+                rank: score * trust[a]! * trust[b]! * trust[c]! * trust[d]!,
+              });
             }
           }
         }
@@ -129,7 +140,14 @@ function outlineOf({ indices, score, rank }: Loop, all: Side[], meets: Float32Ar
     }
   });
   const corners = cornersOf(sides);
-  return { sides, corners, score, supports, closure, rank: (rank * closure * sum) / supports.length };
+  return {
+    sides,
+    corners,
+    score,
+    supports,
+    closure,
+    rank: (rank * closure * sum) / supports.length,
+  };
 }
 
 /** The four-sided shapes that the edges bear out best, the best first. */
@@ -142,7 +160,8 @@ export function outlinesOf(all: Side[]): Outline[] {
     .sort((a, b) => b.rank - a.rank);
   const distinct: Outline[] = [];
   for (const outline of ranked) {
-    const isNear = (a: Point) => outline.corners.some(b => Math.abs(a.x - b.x) + Math.abs(a.y - b.y) < 4);
+    const isNear = (a: Point) =>
+      outline.corners.some(b => Math.abs(a.x - b.x) + Math.abs(a.y - b.y) < 4);
     if (distinct.length < MOST_OUTLINES && !distinct.some(other => other.corners.every(isNear))) {
       distinct.push(outline);
     }

@@ -13,7 +13,8 @@ export function lineThrough(a: Point, b: Point): Line {
 }
 
 /** How far a point lies to the line's right. */
-export const depth = (line: Line, { x, y }: Point) => (y - line.y) * line.dx - (x - line.x) * line.dy;
+export const depth = (line: Line, { x, y }: Point) =>
+  (y - line.y) * line.dx - (x - line.x) * line.dy;
 
 export const pointOn = ({ x, y, dx, dy }: Line, along: number, right = 0): Point => ({
   x: x + dx * along - dy * right,
@@ -61,7 +62,8 @@ export const clipped = (polygon: Point[], lines: Line[]) =>
         const b = points[(i + 1) % points.length]!;
         const [from, to] = [depth(line, a), depth(line, b)];
         const share = from / (from - to);
-        const cut = from * to < 0 ? [{ x: a.x + (b.x - a.x) * share, y: a.y + (b.y - a.y) * share }] : [];
+        const cut =
+          from * to < 0 ? [{ x: a.x + (b.x - a.x) * share, y: a.y + (b.y - a.y) * share }] : [];
         return from >= 0 ? [a, ...cut] : cut;
       }),
     polygon,

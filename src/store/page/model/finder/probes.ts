@@ -4,7 +4,16 @@ import type { SkImage } from '@shopify/react-native-skia';
 import { distance, type Point, type Size } from '../../../lib/geometry';
 import { sizeOf } from '../../../lib/images';
 import { readRaster } from '../../../lib/pixels';
-import { addPoint, depth, fitted, lineThrough, pointOn, reversed, type Line, type Moments } from './polygons';
+import {
+  addPoint,
+  depth,
+  fitted,
+  lineThrough,
+  pointOn,
+  reversed,
+  type Line,
+  type Moments,
+} from './polygons';
 import { LOG } from './tones';
 
 const PROBES_A_SIDE = 18;
@@ -49,7 +58,9 @@ function profileAt(frame: SkImage, size: Size, { dx, dy }: Line, centre: Point):
       const column = (centre.x - x + grain * (dx * along - dy * across)) | 0;
       const row = (centre.y - y + grain * (dy * along + dx * across)) | 0;
       const i =
-        4 * ((row < 0 ? 0 : row < height ? row : height - 1) * width + (column < 0 ? 0 : column < width ? column : width - 1));
+        4 *
+        ((row < 0 ? 0 : row < height ? row : height - 1) * width +
+          (column < 0 ? 0 : column < width ? column : width - 1));
       r += log[data[i]!]!;
       g += log[data[i + 1]!]!;
       b += log[data[i + 2]!]!;
@@ -73,7 +84,8 @@ function sharpest(profile: number[]) {
     }
     // Print has paper beyond it, so a change counts for less when the far left is as pale as the right.
     const isPrint = lighter > 0 && profile[i + 7]! - profile[1]! < 6 && lighter > 150;
-    size *= (isPrint ? 0.15 : lighter > 0 ? 1 : 0.6) * (1 - Math.abs(i / 3 - REACH) / (2.5 * REACH));
+    size *=
+      (isPrint ? 0.15 : lighter > 0 ? 1 : 0.6) * (1 - Math.abs(i / 3 - REACH) / (2.5 * REACH));
     if (size > best) {
       best = size;
       found = i / 3 - REACH;

@@ -6,7 +6,17 @@ import { edgesOf } from './edges';
 import { choosePage } from './judge';
 import { linesOf } from './lines';
 import { outlinesOf } from './outlines';
-import { clipped, cornersOf, depth, lineThrough, outlineOf, pointOn, reversed, sidesOf, type Line } from './polygons';
+import {
+  clipped,
+  cornersOf,
+  depth,
+  lineThrough,
+  outlineOf,
+  pointOn,
+  reversed,
+  sidesOf,
+  type Line,
+} from './polygons';
 import { edgeThrough, grainOf, probe } from './probes';
 import { possibleSides } from './sides';
 import { tonesOf } from './tones';
@@ -14,13 +24,19 @@ import { writingIn } from './writing';
 
 /** Puts in the sides that are out of sight, square to the others and just clear of all that is visible. */
 function completed(seen: (Line | null)[], size: Size): Line[] {
-  const visible = clipped(outlineOf(size), seen.filter(side => side !== null));
+  const visible = clipped(
+    outlineOf(size),
+    seen.filter(side => side !== null),
+  );
   return seen.map((side, i) => {
     if (side) {
       return side;
     }
     const [after, opposite, before] = [1, 2, 3].map(n => seen[(i + n) % 4]);
-    const square = { x: (after?.dy ?? 0) - (before?.dy ?? 0), y: (before?.dx ?? 0) - (after?.dx ?? 0) };
+    const square = {
+      x: (after?.dy ?? 0) - (before?.dy ?? 0),
+      y: (before?.dx ?? 0) - (after?.dx ?? 0),
+    };
     const line = opposite ? reversed(opposite) : lineThrough({ x: 0, y: 0 }, square);
     const furthest = Math.min(...visible.map(point => depth(line, point)));
     return { ...line, ...pointOn(line, 0, furthest) };
@@ -41,7 +57,7 @@ export function searchFrame(frame: SkImage): Point[] | null {
   const rough = page.corners.map(corner => scalePoint(corner, scale));
   const seen = sidesOf(rough).map((line, i) =>
     page.sides[i]!.totals
-      ? edgeThrough(probe(frame, rough[i]!, rough[(i + 1) % 4]!), 2 * grainOf(size)) ?? line
+      ? (edgeThrough(probe(frame, rough[i]!, rough[(i + 1) % 4]!), 2 * grainOf(size)) ?? line)
       : null,
   );
   return cornersOf(completed(seen, size));

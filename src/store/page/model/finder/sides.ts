@@ -39,7 +39,10 @@ function stretchInside({ x, y, dx, dy }: Line, { width, height }: Tones) {
   const across = [(1 - x) / dx, (width - 1 - x) / dx];
   const down = [(1 - y) / dy, (height - 1 - y) / dy];
   const from = Math.max(Math.min(...across), Math.min(...down));
-  return { from, count: Math.floor((Math.min(Math.max(...across), Math.max(...down)) - from) / PITCH) };
+  return {
+    from,
+    count: Math.floor((Math.min(Math.max(...across), Math.max(...down)) - from) / PITCH),
+  };
 }
 
 function bothWays(line: Line, tones: Tones, { cos, sin }: Edges): Side[] {
@@ -63,7 +66,9 @@ function bothWays(line: Line, tones: Tones, { cos, sin }: Edges): Side[] {
       const i = centre + tries[k]!;
       if (cos[i]! * lineCos + sin[i]! * lineSin > 0.75) {
         const step = stepAcross(tones, i, near, far);
-        const clear = 0.55 * Math.min(Math.abs(step) / CLEAR_STEP, 1) + 0.45 * Math.min(Math.abs(step) / STRONG_STEP, 1);
+        const clear =
+          0.55 * Math.min(Math.abs(step) / CLEAR_STEP, 1) +
+          0.45 * Math.min(Math.abs(step) / STRONG_STEP, 1);
         const nearness = k === 0 ? 1 : k < 3 ? 0.95 : 0.7;
         const paler = nearness * (WORTH.line + clear * (WORTH.paler - WORTH.line));
         const darker = nearness * (WORTH.line + clear * (WORTH.darker - WORTH.line));

@@ -42,7 +42,12 @@ export const liesStill = (verdicts: Verdict[]) =>
   count(verdicts, 'firm') >= 3 && count(verdicts, 'firm', 'outside') === 4;
 
 /** Whether `shown` still stands, given what became of its sides and what a search found. */
-export function stands(shown: Point[], verdicts: Verdict[], found: Point[] | null, size: Size): boolean {
+export function stands(
+  shown: Point[],
+  verdicts: Verdict[],
+  found: Point[] | null,
+  size: Size,
+): boolean {
   const grain = grainOf(size);
   const moved = count(verdicts, 'moved');
   const held = count(verdicts, 'firm', 'faint');
@@ -53,7 +58,8 @@ export function stands(shown: Point[], verdicts: Verdict[], found: Point[] | nul
     return true;
   }
   const [before, now] = [shown, found].map(corners => clipped(outlineOf(size), sidesOf(corners)));
-  const within = (margin: number) => now!.every(point => encloses(sidesOf(shown), point, margin * grain));
+  const within = (margin: number) =>
+    now!.every(point => encloses(sidesOf(shown), point, margin * grain));
   if (held + count(verdicts, 'outside') === 4 && held >= 2) {
     return within(12);
   }

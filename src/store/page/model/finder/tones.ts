@@ -25,7 +25,9 @@ export interface Tones extends Size {
 }
 
 /** The offset keeps the noise of dark pixels from counting for much. */
-export const LOG = Array.from({ length: 256 }, (_, value) => Math.round(100 * Math.log(value + 24)));
+export const LOG = Array.from({ length: 256 }, (_, value) =>
+  Math.round(100 * Math.log(value + 24)),
+);
 
 export function tonesOf(frame: SkImage): Tones {
   const full = sizeOf(frame);

@@ -22,7 +22,7 @@ export function writingIn(frame: SkImage, small: Size): Writing[] {
   const { width, height } = sizeOf(frame);
   const pitch = Math.max(1, Math.round(Math.sqrt(width * height * 1.3) / SAMPLES_A_ROW));
   const rows = Math.min(height, Math.ceil((SAMPLES * pitch) / width));
-  
+
   const log = LOG;
   const found: Writing[] = [];
   for (let row = 0; row < rows; row++) {
