@@ -1,6 +1,6 @@
 import { Label } from '../component/Label';
 import type { ScreenProps } from '../navigation/routes';
-import { bytesIn, datedPdfName, megabytes, pdfRefusal } from '../store/export/model/pdfRules';
+import { datedPdfName, pdfRefusal } from '../store/export/model/pdfRules';
 import { makePdf } from '../store/export/pdf';
 import { useAppSelector } from '../store/hooks';
 import { selectAlbum } from '../store/library/librarySlice';
@@ -14,15 +14,14 @@ export function PdfSheet({ route: { params: subject } }: ScreenProps<'PdfSheet'>
   const album = useAppSelector(state =>
     selectAlbum(state, 'albumId' in subject ? subject.albumId : null),
   );
-  const pages = photos.map(fileOf);
   return (
     <FileSheet
       kind="PDF"
       suggestedName={album?.title ?? datedPdfName(photos[0]?.createdAt)}
-      refusal={pdfRefusal(pages)}
+      refusal={pdfRefusal(photos.map(fileOf))}
       make={making => makePdf(photos, making)}
     >
-      <Label>{`${counted(pages.length, 'page')}, ${megabytes(bytesIn(pages))} MB`}</Label>
+      <Label>{counted(photos.length, 'page')}</Label>
     </FileSheet>
   );
 }

@@ -39,7 +39,7 @@ export function UploadSheet({ navigation, route: { params } }: ScreenProps<'Uplo
 
   return (
     <Sheet
-      title={jobIds ? 'Uploads' : `Upload ${file?.name ?? counted(photos.length, 'photo')}`}
+      title={jobIds ? 'Uploads' : `Upload ${file ? '1 file' : counted(photos.length, 'photo')}`}
       onClose={navigation.goBack}
     >
       {jobIds ? (

@@ -75,7 +75,7 @@ test('it says its title, in any script, and nothing else', async () => {
 test('only the same pages in the same order under the same name are the same file', async () => {
   const first = await make(photos);
   await app.clock.advance(86_400_000);
-  const again = await make(photos);
+  const again = await make(photos, { name: 'Exit tickets.PDF' });
   expect(again.id).toBe(first.id);
   expect((await bytesOf(again)).equals(await bytesOf(first))).toBe(true);
   const others = [

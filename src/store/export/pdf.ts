@@ -27,8 +27,10 @@ async function readPage(files: Files, photo: Photo, number: number): Promise<Uin
  * and written.
  */
 export const makePdf =
-  (photos: Photo[], { name, onProgress, signal }: Making): AppThunk<Promise<MadeFile | null>> =>
+  (photos: Photo[], making: Making): AppThunk<Promise<MadeFile | null>> =>
   async (dispatch, _getState, { files }) => {
+    const { onProgress, signal } = making;
+    const name = making.name.replace(/(.)\.pdf$/i, '$1');
     const pages = photos.map(fileOf);
     const refusal = pdfRefusal(pages);
     if (refusal) {

@@ -1,6 +1,6 @@
 /** What the making of a file is given. */
 export interface Making {
-  /** Without an extension. */
+  /** As typed, so usually without an extension. */
   name: string;
   /** 0–1. */
   onProgress(fraction: number): void;
