@@ -140,7 +140,7 @@ test('nothing is cut off in Gallery, uploads and Settings', async ({
 
 test('nothing is cut off in a set of pages', async ({ teacher, camera, page, look }) => {
   await teacher.connect(camera);
-  await teacher.press('Rotate');
+  await teacher.press('View', 'Rotate', 'View');
   for (let n = 0; n < 3; n++) {
     await teacher.capture();
   }
@@ -155,7 +155,7 @@ test('nothing is cut off in a set of pages', async ({ teacher, camera, page, loo
   await look('selected pages');
   await teacher.press('To album');
   await teacher.fill({
-    'Title of a new album': 'Exit tickets on equivalent fractions, Year 4 Maple',
+    'Title of a new album': 'Exit tickets on fractions, Year 4',
   });
   await teacher.confirm('Create');
   await expect(teacher.get('button', 'Rename')).toBeVisible();
