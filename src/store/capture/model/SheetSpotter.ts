@@ -1,6 +1,6 @@
 import { distance } from '../../lib/geometry';
 import type { Glimpse } from './glimpse';
-import { NO_SLIP, type Slip } from './scan/align';
+import { NO_SLIP, type Slip } from './scan/slip';
 import { recognise } from './scan/sameSheet';
 import { hasMoved } from './scan/scene';
 

@@ -5,10 +5,10 @@ import type { LitPage } from '../../page/model/survey';
 import { findHand, type Hand } from './scan/hand';
 import { readInk, type Ink } from './scan/ink';
 import { readScene, type Scene } from './scan/scene';
-import { readSurround, standsOut } from './scan/surround';
+import { isPatterned, readSurround, standsOut } from './scan/surround';
 
 /** Print is this dark, for this many pixels at least. The grain of a desk is not. */
-const [PRINT_DEPTH, PRINT_PIXELS] = [50, 60];
+const [PRINT_DEPTH, PRINT_PIXELS] = [45, 60];
 /** Nothing darker than this, out of 255, is paper unless its edges say so. */
 const DIMMEST_PAPER = 70;
 
@@ -22,10 +22,10 @@ export interface Glimpse {
   bare: boolean;
 }
 
-function isPrinted({ strokes, depth }: Ink): boolean {
+function isPrinted({ darkness }: Ink): boolean {
   let dark = 0;
-  for (let i = 0; i < strokes.length && dark < PRINT_PIXELS; i++) {
-    dark += Number(depth[strokes[i]!]! >= PRINT_DEPTH);
+  for (let i = 0; i < darkness.length && dark < PRINT_PIXELS; i++) {
+    dark += Number(darkness[i]! >= PRINT_DEPTH);
   }
   return dark >= PRINT_PIXELS;
 }
@@ -34,6 +34,7 @@ export function glimpse(frame: SkImage, { corners }: LitPage): Glimpse {
   const surround = readSurround(frame, corners);
   const paper = surround.paper[1];
   const ink = readInk(frame, corners, Math.max(paper, DIMMEST_PAPER));
-  const bare = !(paper > DIMMEST_PAPER && isPrinted(ink)) && !standsOut(surround);
+  const bare =
+    !standsOut(surround) && (paper < DIMMEST_PAPER || !isPrinted(ink) || isPatterned(surround));
   return { corners, scene: readScene(frame), ink, hand: findHand(surround), bare };
 }

@@ -1,127 +1,107 @@
+import type { Point } from '../../../lib/geometry';
 import { INK_SIDE, type Ink } from './ink';
+import { corrected, mostAgreed, NO_SLIP, slipAt, type Reading, type Slip } from './slip';
 
-/**
- * How far each spot of one page has slipped on another, in pixels: the weights of 1, u, v and uv
- * for x, then for y, where u and v run from -1 to 1 across the page.
- */
-export type Slip = number[];
+/** The page is searched for in patches, this many each way. */
+const PATCHES = 7;
+/** How far a patch is looked for, in pixels: first for the corners' jitter, then for a nudge. */
+const REACHES = [4, 18];
 
-export const NO_SLIP: Slip = [0, 0, 0, 0, 0, 0, 0, 0];
+/** Some of the strokes in one part of the page. */
+interface Patch extends Point {
+  pixels: number[];
+}
 
-/** The sizes of a cell, in pixels. The first catches a large slip, and the last settles it. */
-const CELLS = [16, 8, 4, 1];
-const SAMPLES = 250;
-const ROUNDS = 5;
-const HALF = INK_SIDE / 2;
-
-/** The strokes, each shared among the four cells round it, which makes a smooth picture. */
-function blurred({ depth, strokes }: Ink, cell: number): ArrayLike<number> {
-  if (cell === 1) {
-    return depth;
+/** At most this many of the items, evenly spread. */
+export function thinned<T>(items: ArrayLike<T>, most: number): T[] {
+  const count = Math.min(most, items.length);
+  const some: T[] = [];
+  for (let i = 0; i < count; i++) {
+    some.push(items[Math.floor((i * items.length) / count)]!);
   }
-  const side = INK_SIDE / cell;
-  const cells = new Float32Array(side * (side + 1) + 1);
-  // A large cell holds so many strokes that a share of them will do.
-  const stride = cell > 4 ? 3 : 1;
-  for (let i = 0; i < strokes.length; i += stride) {
-    const pixel = strokes[i]!;
-    const x = (pixel % INK_SIDE) / cell;
-    const y = Math.floor(pixel / INK_SIDE) / cell;
-    const right = x % 1;
-    const lower = (y % 1) * depth[pixel]!;
-    const upper = depth[pixel]! - lower;
-    const at = (y - (y % 1)) * side + x - right;
-    cells[at]! += upper - upper * right;
-    cells[at + 1]! += upper * right;
-    cells[at + side]! += lower - lower * right;
-    cells[at + side + 1]! += lower * right;
+  return some;
+}
+
+function patchesOf({ strokes }: Ink): Patch[] {
+  const patches = Array.from({ length: PATCHES ** 2 }, (): Patch => ({ x: 0, y: 0, pixels: [] }));
+  const share = PATCHES / INK_SIDE;
+  for (const pixel of thinned(strokes, 2000)) {
+    const x = pixel % INK_SIDE;
+    const y = (pixel - x) / INK_SIDE;
+    const patch = patches[Math.floor(y * share) * PATCHES + Math.floor(x * share)]!;
+    patch.x += x;
+    patch.y += y;
+    patch.pixels.push(pixel);
   }
-  return cells;
+  return patches
+    .filter(({ pixels }) => pixels.length >= 12)
+    .map(({ x, y, pixels }) => ({ x: x / pixels.length, y: y / pixels.length, pixels }));
 }
 
-/** Gaussian elimination. The matrix is symmetric and positive, so it needs no pivoting. */
-function solved(matrix: number[][], sums: number[]): number[] {
-  const rows = matrix.map((row, i) => [...row, sums[i]!]);
-  rows.forEach((pivot, i) =>
-    rows.forEach(row => {
-      const share = row === pivot ? 0 : row[i]! / pivot[i]!;
-      for (let k = i; k < row.length; k++) {
-        row[k]! -= share * pivot[k]!;
-      }
-    }),
-  );
-  return rows.map((row, i) => row[rows.length]! / row[i]!);
-}
-
-/** Cells beside the strokes, and how each would change with each weight of the slip. */
-function samplesOf({ strokes }: Ink, cells: ArrayLike<number>, cell: number) {
-  const side = INK_SIDE / cell;
-  const count = Math.min(SAMPLES, strokes.length);
-  return Array.from({ length: count }, (_, i) => {
-    const pixel = strokes[Math.floor((i * strokes.length) / count)]!;
-    const near = (place: number, step: number) =>
-      Math.min(Math.max(Math.round(place / cell) + (step % 3) - 1, 1), side - 2);
-    const x = near(pixel % INK_SIDE, i);
-    const y = near(Math.floor(pixel / INK_SIDE), Math.floor(i / 3));
-    const at = y * side + x;
-    const u = (x * cell) / HALF - 1;
-    const v = (y * cell) / HALF - 1;
-    const dx = (cells[at + 1]! - cells[at - 1]!) / (2 * cell);
-    const dy = (cells[at + side]! - cells[at - side]!) / (2 * cell);
-    const slopes = [dx, dx * u, dx * v, dx * u * v, dy, dy * u, dy * v, dy * u * v];
-    return { x, y, u, v, value: cells[at]!, slopes };
-  });
-}
-
-/** Lucas and Kanade's method, at one size of cell. */
-function refined(from: Ink, to: Ink, cell: number, start: Slip): Slip {
-  const side = INK_SIDE / cell;
-  const target = blurred(to, cell);
-  const samples = samplesOf(from, blurred(from, cell), cell);
-  const matrix = NO_SLIP.map(() => [...NO_SLIP]);
-  for (let i = 0; i < 8; i++) {
-    for (let k = 0; k <= i; k++) {
-      let sum = 0;
-      for (let n = 0; n < samples.length; n++) {
-        const { slopes } = samples[n]!;
-        sum += slopes[i]! * slopes[k]!;
-      }
-      matrix[i]![k] = matrix[k]![i] = sum;
+/** The whole-pixel shift at which a patch finds most of its ink again. */
+function search(patch: Patch, from: Ink, { depth }: Ink, reach: number): Reading {
+  const pixels = thinned(patch.pixels, 24);
+  const wanted = pixels.map(pixel => from.depth[pixel]!);
+  let [least, shift] = [Infinity, { x: 0, y: 0 }];
+  const attempt = (x: number, y: number) => {
+    const offset = y * INK_SIDE + x;
+    // Of two shifts that fit alike, as they do along a ruled line, the smaller wins.
+    let lack = Math.abs(x) + Math.abs(y);
+    for (let i = 0; i < pixels.length && lack < least; i++) {
+      const gap = wanted[i]! - (depth[pixels[i]! + offset] ?? 0);
+      lack += gap > 0 ? gap : -gap / 2;
+    }
+    if (lack < least) {
+      least = lack;
+      shift = { x, y };
+    }
+  };
+  attempt(0, 0);
+  for (let y = -reach; y <= reach; y++) {
+    for (let x = -reach; x <= reach; x++) {
+      attempt(x, y);
     }
   }
-  // Holds the weights that a nearly blank page says nothing about.
-  const damping = 1 + 0.002 * (matrix[0]![0]! + matrix[4]![4]!);
-  matrix.forEach((row, i) => (row[i]! += damping));
-
-  const gain = from.amount / (to.amount || 1);
-  let slip = start;
-  for (let round = 0; round < ROUNDS; round++) {
-    const [a = 0, b = 0, c = 0, d = 0, e = 0, f = 0, g = 0, h = 0] = slip;
-    const sums = [...NO_SLIP];
-    for (let n = 0; n < samples.length; n++) {
-      const { x, y, u, v, value, slopes } = samples[n]!;
-      const toX = x + (a + b * u + (c + d * u) * v) / cell;
-      const toY = y + (e + f * u + (g + h * u) * v) / cell;
-      if (toX >= 0 && toY >= 0 && toX < side - 1 && toY < side - 1) {
-        const at = Math.floor(toY) * side + Math.floor(toX);
-        const upper = target[at]! + (target[at + 1]! - target[at]!) * (toX % 1);
-        const lower =
-          target[at + side]! + (target[at + side + 1]! - target[at + side]!) * (toX % 1);
-        const error = value - gain * (upper + (lower - upper) * (toY % 1));
-        for (let i = 0; i < 8; i++) {
-          sums[i]! += slopes[i]! * error;
-        }
-      }
-    }
-    const steps = solved(matrix, sums);
-    slip = slip.map((weight, i) => weight + steps[i]!);
-    if (steps.every(step => Math.abs(step) < 0.1 * cell)) {
-      break;
-    }
-  }
-  return slip;
+  return { at: patch, shift, trust: { x: 1, y: 1 } };
 }
 
-/** Lays the strokes of one page over those of another, as well as they will go. */
-export const align = (from: Ink, to: Ink): Slip =>
-  CELLS.reduce((slip, cell) => refined(from, to, cell, slip), NO_SLIP);
+/** How much further than `slip` says a patch has gone, to a fraction of a pixel. */
+function settle(patch: Patch, { depth }: Ink, slip: Slip): Reading {
+  const expected = slipAt(slip)(patch.x, patch.y);
+  const [x, y] = [Math.round(expected.x), Math.round(expected.y)];
+  let [middle, left, right, above, below] = [1, 0, 0, 0, 0];
+  for (const pixel of patch.pixels) {
+    const at = pixel + y * INK_SIDE + x;
+    middle += depth[at] ?? 0;
+    left += depth[at - 1] ?? 0;
+    right += depth[at + 1] ?? 0;
+    above += depth[at - INK_SIDE] ?? 0;
+    below += depth[at + INK_SIDE] ?? 0;
+  }
+  // The top of a tent through the three sums. A flat one, as along a line, is not to be trusted.
+  const peak = (before: number, after: number) => {
+    const [low, high] = [Math.min(before, middle, after), Math.max(before, middle, after)];
+    const offset = high === middle ? (after - before) / (2 * (high - low)) : Math.sign(after - before);
+    return { offset: offset || 0, trust: 1 - low / high };
+  };
+  const [across, down] = [peak(left, right), peak(above, below)];
+  return {
+    at: patch,
+    shift: { x: x + across.offset - expected.x, y: y + down.offset - expected.y },
+    trust: { x: across.trust, y: down.trust },
+  };
+}
+
+/** Ways to lay the strokes of one page over those of another, the cheapest to find first. */
+export function* alignments(from: Ink, to: Ink): Generator<Slip> {
+  const patches = patchesOf(from);
+  for (const reach of REACHES) {
+    const readings = thinned(patches, 16).map(patch => search(patch, from, to, reach));
+    let slip = corrected(NO_SLIP, mostAgreed(readings));
+    for (let round = 0; round < 4; round++) {
+      const sofar = slip;
+      slip = corrected(sofar, patches.map(patch => settle(patch, to, sofar)));
+    }
+    yield slip;
+  }
+}

@@ -1,4 +1,5 @@
 'worklet';
+import { at, edgeStep, flanks, stretchesOf, typical, type Ring, type Stretch } from './stretches';
 import {
   colourAt,
   contrast,
@@ -10,12 +11,9 @@ import {
   type Surround,
 } from './surround';
 
-const NOT_PAPER = 0.1;
+const NOT_PAPER = 0.07;
 /** Colours that are closer than this can belong to one thing. */
 const ALIKE = 0.13;
-/** In cells. Staples, clips and most pens are narrower. */
-const FINGER = 4;
-
 /** Something that is not paper, and reaches in across the page's edge. */
 export interface Hand {
   /** False when it could as well be a torn corner, or a picture that runs to the edge. */
@@ -24,45 +22,10 @@ export interface Hand {
   hidden: Uint8Array;
 }
 
-/** The places round the rim, from the first up to the last, where something crosses it. */
-type Stretch = { from: number; to: number };
-type Ring = (Colour | null)[];
-
-const at = (colours: Ring, place: number) => colours[(place + RIM) % RIM] ?? null;
-
-function stretchesOf(crossed: boolean[]): Stretch[] {
-  const stretches: Stretch[] = [];
-  const start = crossed.indexOf(false);
-  for (let place = start; start >= 0 && place < start + RIM; place++) {
-    const last = stretches[stretches.length - 1];
-    if (!crossed[place % RIM]) {
-      continue;
-    }
-    // The gaps between fingers do not part a hand.
-    if (last && place - last.to <= 2) {
-      last.to = place + 1;
-    } else {
-      stretches.push({ from: place, to: place + 1 });
-    }
-  }
-  return stretches.filter(({ from, to }) => to - from >= FINGER);
-}
-
-/** The colour of the stretch that is typical of it, by brightness. */
-function typical(colours: Ring, { from, to }: Stretch): Colour | null {
-  const seen: Colour[] = [];
-  for (let place = from; place < to; place++) {
-    const colour = at(colours, place);
-    if (colour) {
-      seen.push(colour);
-    }
-  }
-  return seen.sort((a, b) => a[1] - b[1])[Math.floor(seen.length / 2)] ?? null;
-}
-
 /** A shadow fades in, where a thing has an outline. */
-function hasOutline(inside: Ring, { from, to }: Stretch, strength: number): boolean {
-  for (let place = from - 3; place < to + 3; place++) {
+function hasOutline(inside: Ring, stretch: Stretch, colour: Colour): boolean {
+  const strength = Math.min(...flanks(inside, stretch).map(flank => (flank ? contrast(flank, colour) : 1)));
+  for (let place = stretch.from - 3; place < stretch.to + 3; place++) {
     const [before, after] = [at(inside, place - 1), at(inside, place + 1)];
     if (before && after && contrast(before, after) > Math.max(NOT_PAPER, 0.6 * strength)) {
       return true;
@@ -71,11 +34,17 @@ function hasOutline(inside: Ring, { from, to }: Stretch, strength: number): bool
   return false;
 }
 
-/** Marks the cells that are not paper and hang together with the stretch, and counts them. */
+/** Whether a colour could be the paper's in less light. */
+function isShadeOf(paper: Colour, colour: Colour): boolean {
+  const dimming = colour[1] / (paper[1] + 1);
+  return dimming > 0.35 && contrast(colour, paper.map(value => value * dimming) as Colour) < 0.08;
+}
+
+/** Marks the cells that are not paper and hang together with the stretch, and measures them. */
 function spread({ pixels, paper }: Surround, stretch: Stretch, least: number, hidden: Uint8Array) {
   const open: number[] = [];
   const seen = new Uint8Array(hidden.length);
-  let area = 0;
+  let [area, alongEdge] = [0, 0];
   const visit = (x: number, y: number) => {
     const cell = y * PAGE_CELLS + x;
     if (x < 0 || y < 0 || x >= PAGE_CELLS || y >= PAGE_CELLS || seen[cell]) {
@@ -86,6 +55,7 @@ function spread({ pixels, paper }: Surround, stretch: Stretch, least: number, hi
     if (colour && contrast(colour, paper) > least) {
       open.push(cell);
       area++;
+      alongEdge += Number(Math.min(x, y, PAGE_CELLS - 1 - x, PAGE_CELLS - 1 - y) === 1);
     }
   };
   for (let place = stretch.from; place < stretch.to; place++) {
@@ -99,7 +69,7 @@ function spread({ pixels, paper }: Surround, stretch: Stretch, least: number, hi
     visit(x, y - 1);
     visit(x, y + 1);
   }
-  return area;
+  return { area, alongEdge };
 }
 
 /** Where the camera does not see the page's edge, the frame's edge stands for it. */
@@ -130,25 +100,29 @@ export function findHand(surround: Surround): Hand | null {
     );
   });
   const hidden = new Uint8Array(PAGE_CELLS * PAGE_CELLS);
+  const deskStep = edgeStep(inside, outside, { from: 0, to: RIM });
   let hand: Hand | null = null;
   for (const stretch of stretchesOf(crossed)) {
-    const { from, to } = stretch;
-    const strength = contrast(typical(inside, stretch) ?? paper, paper);
-    if (!hasOutline(inside, stretch, strength)) {
+    const colour = typical(inside, stretch) ?? paper;
+    // On a desk as pale as the page the edge is faint, but a shadow leaves it no fainter.
+    const mayBeShadow =
+      isShadeOf(paper, colour) && Math.abs(edgeStep(inside, outside, stretch) - deskStep) < 0.03;
+    if (!hasOutline(inside, stretch, colour) || (mayBeShadow && deskStep > 0.05)) {
       continue;
     }
-    const area = spread(surround, stretch, Math.max(NOT_PAPER, strength / 2), hidden);
-    if (area < 2.5 * (to - from)) {
+    const least = Math.max(NOT_PAPER, contrast(colour, paper) / 2);
+    const { area, alongEdge } = spread(surround, stretch, least, hidden);
+    if (area < 2.5 * (stretch.to - stretch.from)) {
       continue;
     }
     // The desk shows through a tear, but a tear is shallow, and has no arm that hides the desk.
     const arm = typical(outside, stretch);
-    const desks = [from - 14, to + 4].map(place =>
-      typical(outside, { from: place, to: place + 10 }),
+    const hidesDesk = flanks(outside, stretch).every(
+      desk => !desk || Math.min(contrast(arm ?? desk, desk), contrast(colour, desk)) > ALIKE,
     );
-    const hidesDesk = !!arm && desks.every(desk => !desk || contrast(arm, desk) > ALIKE);
-    const isDeep = !!arm && area > 0.3 * (to - from) ** 2 && area > 60;
-    hand = { sure: (hand !== null && hand.sure) || hidesDesk || isDeep, hidden };
+    const isDeep = area > Math.max(60, 0.3 * alongEdge ** 2);
+    const sure = !!arm && !mayBeShadow && (hidesDesk || isDeep);
+    hand = hand && hand.sure ? hand : { sure, hidden };
   }
   return hand;
 }

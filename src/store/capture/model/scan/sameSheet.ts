@@ -1,62 +1,94 @@
+import { clamp } from '../../../lib/numbers';
 import type { Glimpse } from '../glimpse';
-import { align, type Slip } from './align';
-import { INK_BORDER, INK_SIDE } from './ink';
+import { alignments, thinned } from './align';
+import { INK_BORDER, INK_SIDE, type Ink } from './ink';
+import { slipAt, type Slip } from './slip';
 import { PAGE_CELLS } from './surround';
 
-const HALF = INK_SIDE / 2;
 /** Strokes that only one page has are counted in squares of this side, two by two. */
 const SQUARE = 16;
 const SQUARES = INK_SIDE / SQUARE;
 /** This many pixels of them close together are writing. Noise is scattered. */
-const WRITING = 7;
+const WRITING = 6;
 /** A stroke is still there if this share of its darkness is. */
-const FADED = 0.35;
+const FADED = 0.5;
+/** With this share at the nearest pixel, it needs no closer look. */
+const PLAIN = 0.65;
+const NOISE = 3;
 
-const cellOf = (x: number, y: number) =>
-  Math.floor((y * PAGE_CELLS) / INK_SIDE) * PAGE_CELLS + Math.floor((x * PAGE_CELLS) / INK_SIDE);
+type Shift = ReturnType<typeof slipAt>;
 
-/** Adds the strokes of `from` that `to` lacks to `counts`. `way` is -1 to follow the slip backwards. */
-function countMissing(from: Glimpse, to: Glimpse, slip: Slip, way: 1 | -1, counts: Uint16Array) {
-  const [a = 0, b = 0, c = 0, d = 0, e = 0, f = 0, g = 0, h = 0] = slip.map(weight => way * weight);
-  const { strokes, depth } = from.ink;
+/** How dark the darker strokes are, which falls when the picture is soft or washed out. */
+function crispness({ darkness }: Ink): number {
+  const some = Uint8Array.from(thinned(darkness, 100)).sort();
+  return some[Math.floor(some.length * 0.75)] ?? 255;
+}
+
+/** Whether a glimpse says nothing of this pixel. */
+function isHidden({ hand }: Glimpse, pixel: number): boolean {
+  const x = pixel % INK_SIDE;
+  const y = (pixel - x) / INK_SIDE;
+  const cell = (place: number) => Math.floor((place * PAGE_CELLS) / INK_SIDE);
+  return (
+    Math.min(x, y, INK_SIDE - 2 - x, INK_SIDE - 2 - y) < INK_BORDER + 1 ||
+    hand?.hidden[cell(y) * PAGE_CELLS + cell(x)] === 1
+  );
+}
+
+/** The depth of ink between pixels. */
+function depthAt(depth: Uint8Array, x: number, y: number): number {
+  const [left, top] = [Math.floor(x), Math.floor(y)];
+  const at = top * INK_SIDE + left;
+  const upper = depth[at]! + (depth[at + 1]! - depth[at]!) * (x - left);
+  const lower = depth[at + INK_SIDE]! + (depth[at + INK_SIDE + 1]! - depth[at + INK_SIDE]!) * (x - left);
+  return upper + (lower - upper) * (y - top);
+}
+
+/** Counts the strokes of `from` that `to` lacks. `shift` says where to look for them. */
+function countMissing(from: Glimpse, to: Glimpse, shift: Shift, counts: Uint16Array) {
+  const { strokes, darkness, depth } = from.ink;
   const other = to.ink.depth;
-  const faded = FADED * Math.min(1, Math.max(0.5, to.ink.amount / from.ink.amount));
-  const [first, last] = [INK_BORDER + 2, INK_SIDE - INK_BORDER - 3];
+  const faded = FADED * clamp(crispness(to.ink) / crispness(from.ink), 0.6, 1);
+  const offsets = new Array<number | undefined>(SQUARES * SQUARES);
   for (let i = 0; i < strokes.length; i++) {
     const pixel = strokes[i]!;
     const x = pixel % INK_SIDE;
     const y = (pixel - x) / INK_SIDE;
-    let u = x / HALF - 1;
-    let v = y / HALF - 1;
-    if (way < 0) {
-      const shift = (a + b * u + (c + d * u) * v) / HALF;
-      v += (e + f * u + (g + h * u) * v) / HALF;
-      u += shift;
+    const square = ((y - (y % SQUARE)) * SQUARES + x - (x % SQUARE)) / SQUARE;
+    let offset = offsets[square];
+    if (offset === undefined) {
+      const moved = shift(x, y);
+      offset = offsets[square] = Math.round(moved.y) * INK_SIDE + Math.round(moved.x);
     }
-    const toX = x + a + b * u + (c + d * u) * v;
-    const toY = y + e + f * u + (g + h * u) * v;
-    const at = (toY - (toY % 1)) * INK_SIDE + toX - (toX % 1);
-    const least = faded * depth[pixel]!;
-    const isThere =
-      !(toX > first && toY > first && toX < last && toY < last) ||
-      other[at]! >= least ||
-      other[at + 1]! >= least ||
-      other[at + INK_SIDE]! >= least ||
-      other[at + INK_SIDE + 1]! >= least;
-    if (!isThere && !from.hand?.hidden[cellOf(x, y)] && !to.hand?.hidden[cellOf(toX, toY)]) {
-      counts[
-        Math.floor((way < 0 ? toY : y) / SQUARE) * SQUARES +
-          Math.floor((way < 0 ? toX : x) / SQUARE)
-      ]!++;
+    // Most strokes are plainly there at the nearest pixel.
+    if (other[pixel + offset]! >= PLAIN * depth[pixel]!) {
+      continue;
+    }
+    // The edge of a shadow adds to a stroke's depth, but not to its darkness.
+    const least = faded * Math.min(depth[pixel]!, 1.6 * darkness[i]!) - NOISE;
+    const moved = shift(x, y);
+    if (
+      depthAt(other, x + moved.x, y + moved.y) < least &&
+      !isHidden(from, pixel) &&
+      !isHidden(to, pixel + offset) &&
+      ++counts[square]! >= 4 * WRITING
+    ) {
+      return;
     }
   }
 }
 
 /** The most pixels of ink, in any one spot, that one page has and the other lacks. */
-export function difference(known: Glimpse, seen: Glimpse, slip: Slip): number {
+function difference(known: Glimpse, seen: Glimpse, slip: Slip): number {
   const counts = new Uint16Array(SQUARES * (SQUARES + 1) + 1);
-  countMissing(known, seen, slip, 1, counts);
-  countMissing(seen, known, slip, -1, counts);
+  const there = slipAt(slip);
+  const back: Shift = (x, y) => {
+    const guess = there(x, y);
+    const better = there(x - guess.x, y - guess.y);
+    return { x: -better.x, y: -better.y };
+  };
+  countMissing(known, seen, there, counts);
+  countMissing(seen, known, back, counts);
   let most = 0;
   for (let at = 0; at < SQUARES * SQUARES; at++) {
     const sum = counts[at]! + counts[at + 1]! + counts[at + SQUARES]! + counts[at + SQUARES + 1]!;
@@ -73,8 +105,12 @@ export function recognise(known: Glimpse, seen: Glimpse, likely: Slip): Slip | n
   if (difference(known, seen, likely) < WRITING) {
     return likely;
   }
-  const slip = align(known.ink, seen.ink);
-  // A slip of half the page would leave too little to compare.
-  const isNudge = slip.every(weight => Math.abs(weight) < INK_SIDE / 8);
-  return isNudge && difference(known, seen, slip) < WRITING ? slip : null;
+  for (const slip of alignments(known.ink, seen.ink)) {
+    // A slip of half the page would leave too little to compare.
+    const isNudge = slip.every(weight => Math.abs(weight) < INK_SIDE / 8);
+    if (isNudge && difference(known, seen, slip) < WRITING) {
+      return slip;
+    }
+  }
+  return null;
 }

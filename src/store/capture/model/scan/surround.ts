@@ -1,5 +1,6 @@
 'worklet';
 import type { SkImage } from '@shopify/react-native-skia';
+import { drawRaster } from '../../../lib/pixels';
 import type { Corners } from '../../../page/model/corners';
 import { drawPage } from './drawPage';
 
@@ -50,7 +51,10 @@ export function contrast(a: Colour, b: Colour): number {
 }
 
 export function readSurround(frame: SkImage, corners: Corners): Surround {
-  const pixels = drawPage(frame, corners, PAGE_CELLS, MARGIN);
+  const pixels = drawRaster({ width: WIDTH, height: WIDTH }, canvas => {
+    canvas.translate(MARGIN, MARGIN);
+    drawPage(canvas, frame, corners, PAGE_CELLS);
+  }).data;
   const samples: Colour[] = [];
   for (let y = 4; y < PAGE_CELLS; y += 8) {
     for (let x = 4; x < PAGE_CELLS; x += 8) {
@@ -72,4 +76,18 @@ export function standsOut({ pixels }: Surround): boolean {
     return colour && desk && colour[1] > desk[1] && contrast(colour, desk) > 0.15;
   });
   return lighter.length > RIM / 2;
+}
+
+/** Whether there are lines or specks on all four sides, as on tiles or a cutting mat. */
+export function isPatterned({ pixels }: Surround): boolean {
+  const marks = [0, 0, 0, 0];
+  for (const colours of [ring(pixels, -6), ring(pixels, -11)]) {
+    colours.forEach((colour, place) => {
+      const next = colours[place + 2];
+      if (colour && next && contrast(colour, next) > 0.06) {
+        marks[Math.floor(place / PAGE_CELLS)]!++;
+      }
+    });
+  }
+  return marks.every(count => count >= 4);
 }
