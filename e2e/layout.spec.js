@@ -1,5 +1,5 @@
 import { findCutOff } from './support/cutOff';
-import { expect, test as base } from './support/fixtures';
+import { expect, test as base } from './support/desk';
 
 const DROPBOX = 'Dropbox (stand-in)';
 
@@ -177,4 +177,27 @@ test('nothing is cut off in a set of pages', async ({ teacher, camera, page, loo
   await teacher.press('Back');
   await teacher.get('tab', 'Albums').click();
   await look('sets');
+});
+
+test('nothing is cut off in the menus, Corners and Scan', async ({ teacher, page, desk, look }) => {
+  await teacher.connect(desk);
+  await teacher.press('View');
+  await look('view menu');
+  await teacher.press('Corners');
+  await expect(page.getByText('Found automatically')).toBeVisible();
+  await look('corners');
+  await teacher.press('Done', 'Scan');
+  await expect(teacher.get('group', 'Scan')).toContainText('1 page');
+  await look('scanning');
+  desk.shows = desk.film.empty();
+  await teacher.startTimeLapse(60, 2);
+  await teacher.press('Annotate');
+  await look('scanning, shooting, annotating');
+  await page.setViewportSize({ width: 360, height: 640 });
+  await teacher.press('More');
+  await look('more');
+  await teacher.press('Done');
+  await teacher.photos.click();
+  await teacher.press('Corners');
+  await look("a photo's corners");
 });

@@ -89,7 +89,7 @@ function SizedEditor(props: Props & { stage: Size; frame: Size }) {
     <>
       <View accessible role="img" aria-label={name} style={StyleSheet.absoluteFill}>
         <PictureCanvas picture={picture} look={look} place={shared} />
-        <Svg {...stage} style={StyleSheet.absoluteFill}>
+        <Svg aria-hidden {...stage} style={StyleSheet.absoluteFill}>
           <Path
             d={`M0 0H${stage.width}V${stage.height}H0Z${outline}`}
             fillRule="evenodd"

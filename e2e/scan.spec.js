@@ -1,0 +1,71 @@
+import { readFileSync } from 'node:fs';
+import { pdfPages } from '../testing/pdf';
+import { colorsIn, expect, isCleanPage, test } from './support/desk';
+
+test.beforeEach(async ({ teacher, desk }) => {
+  desk.shows = desk.film.empty();
+  await teacher.connect(desk);
+  await teacher.doubleTap(teacher.get('button', 'Scan'));
+  await expect(teacher.get('group', 'Scan')).toContainText('Lay a sheet down');
+});
+
+async function lay({ teacher, desk }, n, count) {
+  const bar = teacher.get('group', 'Scan');
+  desk.shows = desk.film.laying(n);
+  await expect(bar).toContainText('Take your hand away');
+  desk.shows = desk.film.still(n);
+  await expect(bar).toContainText(`${count} page`);
+}
+
+/** How far the writing of the name reaches, which tells these pupils apart. */
+function nameLength(page, { x, y, width, height }) {
+  const inked = Array.from({ length: 70 }, (_, i) =>
+    colorsIn(page, { x: x + (width * i) / 70, y, width: width / 70, height }, 12).some(
+      color => Math.max(...color) < 200,
+    ),
+  );
+  return inked.lastIndexOf(true);
+}
+
+test('a class set goes from Scan to a PDF in four taps', async ({ teacher, desk, page }) => {
+  await expect(teacher.get('switch', 'Clean page')).toBeChecked();
+  // Amara, Ben and Chen.
+  for (const n of [0, 1, 2]) {
+    await lay({ teacher, desk }, n, n + 1);
+    await expect(page.getByTestId('flash')).toHaveText(String(n + 1));
+  }
+  const download = page.waitForEvent('download');
+  await teacher.press('Done', 'PDF');
+  await teacher.confirm('Share');
+
+  const pages = pdfPages(readFileSync(await (await download).path()));
+  expect(pages.map(isCleanPage)).toEqual([true, true, true]);
+  const [amara, ben, chen] = pages.map(one => nameLength(one, desk.film.places.name));
+  expect([ben < chen, chen < amara]).toEqual([true, true]);
+});
+
+test('Retake drops a page, Capture adds one, and the set outlasts a restart', async ({
+  teacher,
+  desk,
+  page,
+}) => {
+  const bar = teacher.get('group', 'Scan');
+  await lay({ teacher, desk }, 0, 1);
+  await lay({ teacher, desk }, 1, 2);
+  await teacher.doubleTap(teacher.get('button', 'Retake'));
+  await expect(bar).toContainText('1 page');
+  await lay({ teacher, desk }, 1, 2);
+  await teacher.press('Capture');
+  await expect(bar).toContainText('3 pages');
+
+  await page.reload();
+  await teacher.press('Open Gallery');
+  await teacher.get('tab', 'Albums').click();
+  await page.getByRole('button', { name: /^Scan .*3 pages$/ }).click();
+  await teacher.photos.nth(1).click();
+  await teacher.press('Annotate');
+  await teacher.drag([0.45, 0.5], [0.55, 0.5]);
+  await teacher.press('Save copy');
+  await expect(page.getByRole('heading', { name: /^IMG.*\(copy\)$/ })).toBeVisible();
+  await expect(page.getByText('2 of 3')).toBeVisible();
+});
