@@ -25,7 +25,14 @@ beforeAll(async () => {
 });
 
 /** `found` is where the page is said to be, which is a pixel or two out unless it is given. */
-function see({ sheet = worksheet('Ana'), corners = HERE, found, desk = WOOD, texture, ...rest } = {}) {
+function see({
+  sheet = worksheet('Ana'),
+  corners = HERE,
+  found,
+  desk = WOOD,
+  texture,
+  ...rest
+} = {}) {
   const { between } = seeded(++shots);
   const jpeg = photograph(
     kit,
@@ -76,7 +83,10 @@ describe('a hand', () => {
   const header = drawnOn(brush => brush.rect(0, 0, 210, 40, { colour: BLACK }));
   test.each([
     ['a printed photo', { sheet: { figure: 'picture' } }],
-    ['a photo that runs to the edge', { sheet: drawnOn(b => b.rect(140, 99, 70, 60, { colour: SKINS[0] })) }],
+    [
+      'a photo that runs to the edge',
+      { sheet: drawnOn(b => b.rect(140, 99, 70, 60, { colour: SKINS[0] })) },
+    ],
     ['a dark header', { sheet: header }],
     ['a staple', { sheet: drawnOn(b => b.line(2, 12, 12, 2, { colour: '#555555', line: 1 })) }],
     ['a hard shadow', { lighting: shadow(12) }],
@@ -87,7 +97,12 @@ describe('a hand', () => {
     expect(see(setting).hand).toBeNull();
   });
 
-  const tear = [{ x: -1, y: -1 }, { x: 45, y: -1 }, { x: 18, y: 22 }, { x: -1, y: 40 }];
+  const tear = [
+    { x: -1, y: -1 },
+    { x: 45, y: -1 },
+    { x: 18, y: 22 },
+    { x: -1, y: 40 },
+  ];
   test.each([
     ['a torn corner', { sheet: drawnOn(brush => brush.polygon(tear, { colour: WOOD })) }],
     ["a header of the desk's colour", { sheet: header, desk: BLACK }],
@@ -108,7 +123,10 @@ describe.each([
   test.each([
     ['in another frame', {}],
     ['when nudged and turned', { corners: lying({ turn: -6, centre: { x: 0.56, y: 0.48 } }) }],
-    ['when nudged under corners that stay', { corners: lying({ turn: 6.5, centre: { x: 0.512, y: 0.49 } }), found: HERE }],
+    [
+      'when nudged under corners that stay',
+      { corners: lying({ turn: 6.5, centre: { x: 0.512, y: 0.49 } }), found: HERE },
+    ],
     ['in brighter light', { lighting: { colour: '#ffffff' } }],
     ['in dimmer light', { lighting: { colour: '#8d8570', falloff: 0.4 } }],
     ['under a shadow', { lighting: shadow(12, 200) }],

@@ -81,7 +81,8 @@ function settle(patch: Patch, { depth }: Ink, slip: Slip): Reading {
   // The top of a tent through the three sums. A flat one, as along a line, is not to be trusted.
   const peak = (before: number, after: number) => {
     const [low, high] = [Math.min(before, middle, after), Math.max(before, middle, after)];
-    const offset = high === middle ? (after - before) / (2 * (high - low)) : Math.sign(after - before);
+    const offset =
+      high === middle ? (after - before) / (2 * (high - low)) : Math.sign(after - before);
     return { offset: offset || 0, trust: 1 - low / high };
   };
   const [across, down] = [peak(left, right), peak(above, below)];
@@ -100,7 +101,10 @@ export function* alignments(from: Ink, to: Ink): Generator<Slip> {
     let slip = corrected(NO_SLIP, mostAgreed(readings));
     for (let round = 0; round < 4; round++) {
       const sofar = slip;
-      slip = corrected(sofar, patches.map(patch => settle(patch, to, sofar)));
+      slip = corrected(
+        sofar,
+        patches.map(patch => settle(patch, to, sofar)),
+      );
     }
     yield slip;
   }

@@ -24,9 +24,11 @@ export interface Hand {
 
 /** A shadow fades in, where a thing has an outline. */
 function hasOutline(inside: Ring, stretch: Stretch, colour: Colour): boolean {
-  const strength = Math.min(...flanks(inside, stretch).map(flank => (flank ? contrast(flank, colour) : 1)));
+  const strength = Math.min(
+    ...flanks(inside, stretch).map(flank => (flank ? contrast(flank, colour) : 1)),
+  );
   for (let place = stretch.from - 3; place < stretch.to + 3; place++) {
-    const [before, after] = [at(inside, place - 1), at(inside, place + 1)];
+    const [before, after] = [at(inside, place - 1), at(inside, place + 2)];
     if (before && after && contrast(before, after) > Math.max(NOT_PAPER, 0.6 * strength)) {
       return true;
     }
@@ -91,18 +93,18 @@ export function findHand(surround: Surround): Hand | null {
   const { pixels, paper } = surround;
   const inside = ring(pixels, 1).map((colour, place) => colour ?? firstInSight(pixels, place));
   const outside = ring(pixels, -2);
-  const crossed = inside.map((colour, place) => {
+  const notPaper = inside.map((colour, place) => {
     const beyond = outside[place];
-    return (
-      !!colour &&
-      contrast(colour, paper) > NOT_PAPER &&
-      (!beyond || contrast(colour, beyond) < ALIKE)
-    );
+    return colour && (!beyond || contrast(colour, beyond) < ALIKE) ? contrast(colour, paper) : 0;
   });
+  // On a pale desk a dim side of the page crosses too, and would swallow a hand that holds it.
+  const stretches = [0.35, 0.2, NOT_PAPER].flatMap(least =>
+    stretchesOf(notPaper.map(strength => strength > least)),
+  );
   const hidden = new Uint8Array(PAGE_CELLS * PAGE_CELLS);
   const deskStep = edgeStep(inside, outside, { from: 0, to: RIM });
   let hand: Hand | null = null;
-  for (const stretch of stretchesOf(crossed)) {
+  for (const stretch of stretches) {
     const colour = typical(inside, stretch) ?? paper;
     // On a desk as pale as the page the edge is faint, but a shadow leaves it no fainter.
     const mayBeShadow =
@@ -122,7 +124,10 @@ export function findHand(surround: Surround): Hand | null {
     );
     const isDeep = area > Math.max(60, 0.3 * alongEdge ** 2);
     const sure = !!arm && !mayBeShadow && (hidesDesk || isDeep);
-    hand = hand && hand.sure ? hand : { sure, hidden };
+    hand = { sure, hidden };
+    if (sure) {
+      break;
+    }
   }
   return hand;
 }

@@ -33,8 +33,11 @@ export interface Ink {
 function softPage(frame: SkImage, corners: Corners): Uint8Array {
   const square = (side: number) => ({ width: side, height: side });
   const draw = (canvas: SkCanvas, image: SkImage, shift: number) =>
-    disposing(image, () => canvas.drawImageOptions(image, shift, shift, FilterMode.Linear, MipmapMode.None));
-  const large = () => render(square(2 * INK_SIDE), canvas => drawPage(canvas, frame, corners, 2 * INK_SIDE));
+    disposing(image, () =>
+      canvas.drawImageOptions(image, shift, shift, FilterMode.Linear, MipmapMode.None),
+    );
+  const large = () =>
+    render(square(2 * INK_SIDE), canvas => drawPage(canvas, frame, corners, 2 * INK_SIDE));
   const halved = () =>
     render(square(INK_SIDE), canvas => {
       canvas.scale(0.5, 0.5);
@@ -70,7 +73,12 @@ export function readInk(frame: SkImage, corners: Corners, paper: number): Ink {
       const around = beside > over ? beside : over;
       const step = beside > over ? 4 : 4 * INK_SIDE;
       const dark = (255 * (around - here)) / around;
-      if (dark >= CLEAR && around > dimmest && here <= pixels[at - step]! && here < pixels[at + step]!) {
+      if (
+        dark >= CLEAR &&
+        around > dimmest &&
+        here <= pixels[at - step]! &&
+        here < pixels[at + step]!
+      ) {
         strokes.push((at - 1) / 4);
         darkness.push(dark);
       }

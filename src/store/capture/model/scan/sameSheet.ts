@@ -16,6 +16,8 @@ const FADED = 0.5;
 const PLAIN = 0.65;
 const NOISE = 3;
 
+/** Pixels of strokes in each square. */
+type Tally = Record<'all' | 'missing', Uint16Array>;
 type Shift = ReturnType<typeof slipAt>;
 
 /** How dark the darker strokes are, which falls when the picture is soft or washed out. */
@@ -40,12 +42,13 @@ function depthAt(depth: Uint8Array, x: number, y: number): number {
   const [left, top] = [Math.floor(x), Math.floor(y)];
   const at = top * INK_SIDE + left;
   const upper = depth[at]! + (depth[at + 1]! - depth[at]!) * (x - left);
-  const lower = depth[at + INK_SIDE]! + (depth[at + INK_SIDE + 1]! - depth[at + INK_SIDE]!) * (x - left);
+  const lower =
+    depth[at + INK_SIDE]! + (depth[at + INK_SIDE + 1]! - depth[at + INK_SIDE]!) * (x - left);
   return upper + (lower - upper) * (y - top);
 }
 
 /** Counts the strokes of `from` that `to` lacks. `shift` says where to look for them. */
-function countMissing(from: Glimpse, to: Glimpse, shift: Shift, counts: Uint16Array) {
+function countMissing(from: Glimpse, to: Glimpse, shift: Shift, { missing, all }: Tally) {
   const { strokes, darkness, depth } = from.ink;
   const other = to.ink.depth;
   const faded = FADED * clamp(crispness(to.ink) / crispness(from.ink), 0.6, 1);
@@ -55,6 +58,7 @@ function countMissing(from: Glimpse, to: Glimpse, shift: Shift, counts: Uint16Ar
     const x = pixel % INK_SIDE;
     const y = (pixel - x) / INK_SIDE;
     const square = ((y - (y % SQUARE)) * SQUARES + x - (x % SQUARE)) / SQUARE;
+    all[square]!++;
     let offset = offsets[square];
     if (offset === undefined) {
       const moved = shift(x, y);
@@ -71,7 +75,7 @@ function countMissing(from: Glimpse, to: Glimpse, shift: Shift, counts: Uint16Ar
       depthAt(other, x + moved.x, y + moved.y) < least &&
       !isHidden(from, pixel) &&
       !isHidden(to, pixel + offset) &&
-      ++counts[square]! >= 4 * WRITING
+      ++missing[square]! >= 4 * WRITING
     ) {
       return;
     }
@@ -80,15 +84,20 @@ function countMissing(from: Glimpse, to: Glimpse, shift: Shift, counts: Uint16Ar
 
 /** The most pixels of ink, in any one spot, that one page has and the other lacks. */
 function difference(known: Glimpse, seen: Glimpse, slip: Slip): number {
-  const counts = new Uint16Array(SQUARES * (SQUARES + 1) + 1);
+  const size = SQUARES * (SQUARES + 1) + 1;
+  const tally = { all: new Uint16Array(size), missing: new Uint16Array(size) };
   const there = slipAt(slip);
   const back: Shift = (x, y) => {
     const guess = there(x, y);
     const better = there(x - guess.x, y - guess.y);
     return { x: -better.x, y: -better.y };
   };
-  countMissing(known, seen, there, counts);
-  countMissing(seen, known, back, counts);
+  countMissing(known, seen, there, tally);
+  countMissing(seen, known, back, tally);
+  // Among the many strokes of dense print, a few are always lost.
+  const counts = tally.missing.map((missing, at) =>
+    missing && Math.max(0, missing - Math.max(0, Math.round((tally.all[at]! - 50) / 16))),
+  );
   let most = 0;
   for (let at = 0; at < SQUARES * SQUARES; at++) {
     const sum = counts[at]! + counts[at + 1]! + counts[at + SQUARES]! + counts[at + SQUARES + 1]!;

@@ -55,4 +55,3 @@ export function edgeStep(inside: Ring, outside: Ring, { from, to }: Stretch): nu
   }
   return steps.sort((a, b) => a - b)[Math.floor(steps.length / 2)] ?? 0;
 }
-
