@@ -8,6 +8,7 @@ const PROGRAMS = {
   motion: { setting: 'MOTION_PATH', names: ['motion'] },
   pdftoppm: { setting: 'PDFTOPPM_PATH', names: ['pdftoppm'], debian: 'poppler-utils' },
   qpdf: { setting: 'QPDF_PATH', names: ['qpdf'] },
+  tesseract: { setting: 'TESSERACT_PATH', names: ['tesseract'], debian: 'tesseract-ocr' },
   ustreamer: { setting: 'USTREAMER_PATH', names: ['ustreamer'] },
 };
 

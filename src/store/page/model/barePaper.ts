@@ -8,7 +8,7 @@ const FADE = 0.975;
 /** A patch that falls below this share of the light expected there is printed on. */
 const DROP = 0.945;
 /** A patch below this share of one close by lies on an edge, where the light may hardly fall at all. */
-const EDGE = { below: 0.93, drop: 0.98 };
+const EDGE = { below: 0.92, drop: 0.965 };
 /** A step up by more than this leaves a shadow, and may have landed on something else than paper. */
 const CLIMB = 1.08;
 /** How far red and blue, each against green, may be from the paper's. Skin is redder than this. */

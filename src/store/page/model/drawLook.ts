@@ -1,9 +1,7 @@
 'worklet';
 import {
-  AlphaType,
   BlendMode,
   ClipOp,
-  ColorType,
   FilterMode,
   MipmapMode,
   Skia,
@@ -16,8 +14,8 @@ import {
 import type { Size } from '../../lib/geometry';
 import { disposing, sizeOf } from '../../lib/images';
 import { inOrder, inverse, project, scaling, type Matrix } from '../../lib/matrix';
-import type { Raster } from '../../lib/pixels';
-import { pageToFrame } from './corners';
+import { imageOf, type Raster } from '../../lib/pixels';
+import { pageToFrame, type Corners } from './corners';
 import type { Light } from './light';
 import { lookMatrix, pictureSize, type Look } from './look';
 import { smoothed } from './smoothing';
@@ -38,13 +36,9 @@ function imageShader(image: SkImage, matrix: Matrix): SkShader {
   );
 }
 
-function rasterShader({ width, height, data }: Raster, fromPage: Matrix): SkShader {
-  const info = { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Opaque };
-  return disposing(Skia.Data.fromBytes(data), bytes =>
-    disposing(Skia.Image.MakeImage(info, bytes, width * 4)!, image =>
-      imageShader(image, inOrder(scaling(1 / width, 1 / height), fromPage)),
-    ),
-  );
+function rasterShader(raster: Raster, fromPage: Matrix): SkShader {
+  const matrix = inOrder(scaling(1 / raster.width, 1 / raster.height), fromPage);
+  return disposing(imageOf(raster), image => imageShader(image, matrix));
 }
 
 /** The most of the frame's pixels that one of the picture's spans, which is at one of its corners. */
@@ -87,6 +81,17 @@ function whiten(paint: SkPaint, straight: SkShader, light: Light, fromPage: Matr
   disposing(Skia.ColorFilter.MakeMatrix(tone.flat()), filter => paint.setColorFilter(filter));
 }
 
+/** Only the strips themselves, since filling the whole page first is slow without a graphics card. */
+function drawRim(canvas: SkCanvas, { width, height }: Size, rim: number, paint: SkPaint): void {
+  canvas.drawRect({ x: 0, y: 0, width, height: rim }, paint);
+  canvas.drawRect({ x: 0, y: height - rim, width, height: rim }, paint);
+  canvas.drawRect({ x: 0, y: 0, width: rim, height }, paint);
+  canvas.drawRect({ x: width - rim, y: 0, width: rim, height }, paint);
+}
+
+const leavesFrame = (corners: Corners) =>
+  corners.some(({ x, y }) => Math.min(x, y, 1 - x, 1 - y) < 0);
+
 /**
  * Draws a frame's picture, in that picture's own pixels, for the screen and the saved photo alike.
  * `scale` is how many of the screen's or the file's pixels one of those takes.
@@ -103,20 +108,27 @@ export function drawLook(
   const { corners } = look;
   canvas.save();
   if (corners) {
-    const { width, height } = pictureSize(size, look);
-    const rim = light ? Math.min(width, height) * RIM : 0;
-    const inner = { x: rim, y: rim, width: width - 2 * rim, height: height - 2 * rim };
+    const picture = pictureSize(size, look);
+    const rim = light ? Math.min(picture.width, picture.height) * RIM : 0;
+    const inner = {
+      x: rim,
+      y: rim,
+      width: picture.width - 2 * rim,
+      height: picture.height - 2 * rim,
+    };
     disposing(Skia.Paint(), paint => {
       paint.setAntiAlias(false);
       paint.setColor(Float32Array.of(1, 1, 1, 1));
-      canvas.drawRect({ x: 0, y: 0, width, height }, paint);
-      canvas.clipRect(inner, ClipOp.Intersect, false);
-      if (corners.some(({ x, y }) => x < 0 || x > 1 || y < 0 || y > 1)) {
+      if (leavesFrame(corners)) {
+        canvas.drawRect({ x: 0, y: 0, ...picture }, paint);
         canvas.concat(toPicture);
         canvas.clipRect({ x: 0, y: 0, ...size }, ClipOp.Intersect, false);
         canvas.concat(inverse(toPicture));
+      } else if (light) {
+        // It reaches under the page, so that rounding leaves no gap between the two.
+        drawRim(canvas, picture, 2 * rim, paint);
       }
-      disposing(straightShader(frame, toPicture, { width, height }, scale), straight => {
+      disposing(straightShader(frame, toPicture, picture, scale), straight => {
         if (light) {
           const fromPage = inOrder(
             pageToFrame(corners),

@@ -1,8 +1,7 @@
-import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
 import fc from 'fast-check';
 import { seeded } from '../../../../preview/scenes/random';
 import { AS_SENT } from '../../lib/orientation';
-import { drawRaster } from '../../lib/pixels';
+import { drawRaster, imageOf } from '../../lib/pixels';
 import { WHOLE_FRAME } from './corners';
 import { drawLook } from './drawLook';
 import { isSameLight, measureLight } from './light';
@@ -19,8 +18,7 @@ function frameOf(colourAt, { width, height } = SIZE) {
     const colour = colourAt(((i % width) + 0.5) / width, (Math.floor(i / width) + 0.5) / height);
     data.set(Uint8ClampedArray.from(colour), i * 4);
   }
-  const info = { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Opaque };
-  return Skia.Image.MakeImage(info, Skia.Data.fromBytes(data), width * 4);
+  return imageOf({ width, height, data });
 }
 
 const within = (x, y, [left, top, right, bottom]) =>
@@ -73,8 +71,14 @@ describe.each(Object.entries(LIGHTS))('under %s', (_name, light) => {
     const parts = printed([
       [[0.1, 0.1, 0.8, 0.106], grey(50)],
       [[0.1, 0.15, 0.8, 0.156], grey(195)],
-      [[0.1, 0.2, 0.8, 0.206], [210, 50, 60]],
-      [[0.1, 0.25, 0.8, 0.31], [240, 235, 110]],
+      [
+        [0.1, 0.2, 0.8, 0.206],
+        [210, 50, 60],
+      ],
+      [
+        [0.1, 0.25, 0.8, 0.31],
+        [240, 235, 110],
+      ],
       [[0.1, 0.36, 0.8, 0.48], grey(180)],
     ]);
     const page = (x, y) =>
@@ -110,8 +114,24 @@ test('noise leaves the light the same, and a shadow or a dimmer lamp does not', 
   const scaled = share => (x, y) => dim(x, y).map(level => level * share(x, y));
   const before = lightOf(dim, 1);
   expect(isSameLight(before, lightOf(dim, 2))).toBe(true);
-  expect(isSameLight(before, lightOf(scaled(() => 0.95), 2))).toBe(false);
-  expect(isSameLight(before, lightOf(scaled((x, y) => (x > 0.8 && y > 0.8 ? 0.7 : 1)), 2))).toBe(false);
+  expect(
+    isSameLight(
+      before,
+      lightOf(
+        scaled(() => 0.95),
+        2,
+      ),
+    ),
+  ).toBe(false);
+  expect(
+    isSameLight(
+      before,
+      lightOf(
+        scaled((x, y) => (x > 0.8 && y > 0.8 ? 0.7 : 1)),
+        2,
+      ),
+    ),
+  ).toBe(false);
 });
 
 test('a hand keeps its colour, and changes nothing around it', () => {
@@ -157,7 +177,8 @@ test('without a light the colours stay, and without corners the very pixels', ()
 
 describe.each([0.15, 0.3, 0.45])('a thin slanted line at a scale of %d', scale => {
   const tilted = WHOLE_FRAME.map(({ x, y }) => ({ x: y ? x : 0.08 + x * 0.84, y }));
-  const frame = () => frameOf((x, y) => (Math.abs(y - 0.4 - x / 9) < 0.5 / SIZE.height ? grey(0) : PAPER));
+  const frame = () =>
+    frameOf((x, y) => (Math.abs(y - 0.4 - x / 9) < 0.5 / SIZE.height ? grey(0) : PAPER));
 
   test.each([
     ['as it is sent', null, false],
@@ -165,7 +186,12 @@ describe.each([0.15, 0.3, 0.45])('a thin slanted line at a scale of %d', scale =
     ['cleaned', tilted, true],
   ])('is unbroken %s', (_name, corners, whitened) => {
     const image = frame();
-    const { width, height, pixel } = drawn(image, corners, whitened ? measureLight(image, corners) : null, scale);
+    const { width, height, pixel } = drawn(
+      image,
+      corners,
+      whitened ? measureLight(image, corners) : null,
+      scale,
+    );
     const darkness = Array.from({ length: width - 8 }, (_, x) => {
       const column = Array.from({ length: height - 8 }, (_y, y) => pixel(x + 4, y + 4)[1]);
       return column[0] - Math.min(...column);
