@@ -1,88 +1,15 @@
 'worklet';
 import { distance, type Point } from '../../../lib/geometry';
+import { judged, type Judged, type Sight } from './evidence';
 import type { Outline } from './outlines';
-import { areaOf, clipped, encloses, outlineOf, pointOn, sidesOf } from './polygons';
-import { hueGap, toneAt, type Tone, type Tones } from './tones';
+import { alike, LOG, mean, quantile, toneAt, typical, type Tone, type Tones } from './tones';
 import type { Writing } from './writing';
 
+/** A camera makes paper at least this pale when it sees little else. */
+const DIMMEST_PAPER = LOG[75]!;
 const SMALLEST_SHARE = 0.015;
 /** Fewer places with writing than this may be chance. */
 const SOME_WRITING = 3;
-
-interface Judged extends Outline {
-  /** The share of the frame that it covers. */
-  share: number;
-  /** The colour of its margins. */
-  paper: Tone;
-  /** The share of its margins that has that colour. */
-  even: number;
-  /** The share of its rim at which the outside looks like more of the same paper. */
-  blends: number;
-  /** Places with writing: inside it, inside it on its own paper, and outside it on such paper. */
-  holds: number;
-  own: number;
-  cuts: number;
-}
-
-const mean = (values: number[]) =>
-  values.reduce((sum, value) => sum + value, 0) / (values.length || 1);
-
-const quantile = (values: number[], share: number) =>
-  values.sort((a, b) => a - b)[Math.floor(values.length * share)] ?? 0;
-
-const typical = (tones: Tone[]): Tone => ({
-  light: quantile(
-    tones.map(tone => tone.light),
-    0.6,
-  ),
-  blue: quantile(
-    tones.map(tone => tone.blue),
-    0.5,
-  ),
-  green: quantile(
-    tones.map(tone => tone.green),
-    0.5,
-  ),
-});
-
-/** Whether two colours may be one paper. Shade changes the light a good deal, and the hue a little. */
-function alike(a: Tone, b: Tone): boolean {
-  const shade = Math.abs(a.light - b.light);
-  return shade < 60 && hueGap(a, b) < 10 + 0.25 * shade;
-}
-
-function judged(outline: Outline, tones: Tones, writing: Writing[]): Judged {
-  const visible = clipped(outlineOf(tones), outline.sides);
-  const margins: Tone[] = [];
-  const blending: number[] = [];
-  sidesOf(visible).forEach((side, i) => {
-    const length = distance(visible[i]!, visible[(i + 1) % visible.length]!);
-    for (let along = 5; along < length - 3; along += 9) {
-      const inner = toneAt(tones, pointOn(side, along, 3));
-      const outer = toneAt(tones, pointOn(side, along, -3.5));
-      if (inner) {
-        margins.push(inner);
-      }
-      if (inner && outer) {
-        blending.push(Number(outer.light > inner.light - 4 && hueGap(inner, outer) < 8));
-      }
-    }
-  });
-  const paper = typical(margins);
-  let [holds, own, cuts] = [0, 0, 0];
-  for (const place of writing) {
-    const same = Number(alike(place.paper, paper));
-    if (encloses(outline.sides, place, 1)) {
-      holds++;
-      own += same;
-    } else {
-      cuts += same;
-    }
-  }
-  const share = areaOf(visible) / (tones.width * tones.height);
-  const even = mean(margins.map(tone => Number(alike(tone, paper))));
-  return { ...outline, share, paper, even, blends: mean(blending), holds, own, cuts };
-}
 
 function slenderness(corners: Point[]): number {
   const [a = 0, b = 0, c = 0, d = 0] = corners.map((corner, i) =>
@@ -91,43 +18,58 @@ function slenderness(corners: Point[]): number {
   return Math.max((a + c) / (b + d), (b + d) / (a + c));
 }
 
-/** The less of an outline is seen, and the less is written in it, the clearer it has to be. */
-function isCredible(page: Judged, frame: Tone, written: number): boolean {
-  const { supports, share, even, blends, holds, own, cuts } = page;
-  const clarity = mean(supports);
+/** Whether an outline is a box, a table or a picture on a page, with more writing around it. */
+function isOnPage({ supports, blends, overrun, holds, cuts, amid }: Judged): boolean {
+  const much = (places: number) => places >= SOME_WRITING && places > 0.1 * holds;
   const isOpen = supports.length < 3 || (supports.length === 3 && Math.min(...supports) < 0.7);
-  const isBox = cuts >= SOME_WRITING && cuts > 0.1 * holds && (blends > 0.4 || isOpen);
-  if (share < SMALLEST_SHARE || isBox) {
-    return false;
-  }
-  if (holds >= SOME_WRITING && holds >= 0.15 * written) {
-    const closed = supports.length === 4;
-    return closed
-      ? clarity > 0.42
-      : clarity > 0.56 && even > 0.6 && own > 0.4 * holds && share > 0.06;
-  }
-  const paler = page.paper.light - frame.light + 0.45 * Math.max(page.paper.blue - frame.blue, 0);
-  const whole = supports.length === 4 && (paler > 10 || (paler > 0 && share > 0.25) || share > 0.4);
-  const cut = supports.length === 3 && share > 0.12 && paler > 20;
-  const isClear = clarity > 0.7 && Math.min(...supports) > 0.55 && even > 0.7 && blends < 0.12;
-  const isBright = supports.length === 4 && paler > 30 && clarity > 0.6 && even > 0.6;
-  return (
-    (((whole || cut) && isClear) || isBright) && blends < 0.25 && slenderness(page.corners) < 3.5
-  );
+  return much(amid) || (much(cuts) && cuts > 2 * holds && overrun > 0.1) || (much(cuts) && (blends > 0.4 || isOpen));
 }
 
-const merit = ({ rank, even, holds, own, cuts }: Judged) =>
-  rank * (0.4 + even) * ((holds + 6) / (holds + 2 * cuts + 6)) * (0.5 + (own + 2) / (holds + 4));
+/** The more of a written page is out of the frame, the clearer the rest has to be. */
+function passesAsWritten({ supports, share, even, overrun, holds, own, paper }: Judged): boolean {
+  const isPale = paper.light > DIMMEST_PAPER || supports.length === 3;
+  return supports.length === 4
+    ? mean(supports) > 0.42 && overrun < 0.6 * mean(supports) - 0.08
+    : mean(supports) > 0.56 && even > 0.6 && own > 0.4 * holds && share > 0.06 && isPale;
+}
+
+/** With no writing to vouch for it, a page has to stand out from the desk all round. */
+function passesAsBlank(page: Judged, frame: Tone): boolean {
+  const { supports, share, even, blends, darker, detail, closure, paper } = page;
+  const [clarity, weakest] = [mean(supports), Math.min(...supports)];
+  const paler = paper.light - frame.light + 0.45 * Math.max(paper.blue - frame.blue, 0);
+  const isClear = clarity > 0.7 && weakest > 0.55 && even > 0.7 && blends < 0.12 && darker < 0.15;
+  if (page.overrun > (paler > 45 ? 0.35 : 0.16) || (paper.light < DIMMEST_PAPER && detail < 0.06)) {
+return false;}
+if (supports.length < 4) {
+    return supports.length === 3 && isClear && share > 0.12 && paler > 20;
+  }
+  const isBright = paler > 30 && closure > 0.7 && clarity > 0.6 && even > 0.6 && blends < 0.25 && darker < 0.15;
+  const isApart = darker > 0.75 || (blends < 0.2 && darker < 0.3);
+  const isPrinted = detail > 0.06 && share > 0.07 && closure > 0.85 && weakest > 0.42 && (even > 0.7 || weakest > 0.55);
+  return (isClear && (paler > 10 || share > 0.25)) || isBright || (isPrinted && isApart);
+}
+
+function isCredible(page: Judged, frame: Tone, written: number): boolean {
+  if (page.share < SMALLEST_SHARE || isOnPage(page)) {
+    return false;
+  }
+  return page.holds >= Math.max(SOME_WRITING, 0.15 * written)
+    ? passesAsWritten(page)
+    : slenderness(page.corners) < 3.5 && passesAsBlank(page, frame);
+}
+
+const merit = ({ rank, blends, even, holds, own, cuts }: Judged) =>
+  rank * (1.3 - blends) * (0.4 + even) * ((holds + 6) / (holds + 2 * cuts + 6)) * (0.5 + (own + 2) / (holds + 4));
 
 /** Whether `inner` is a sheet, and `outer` only the desk, folder or mat that it lies on. */
 function liesOn(inner: Judged, outer: Judged): boolean {
   const shared = inner.sides.filter(side => side.totals && outer.sides.includes(side)).length;
   return (
-    shared <= 1 &&
+    (shared <= 1 || outer.supports.length < inner.supports.length) &&
     inner.share < 0.9 * outer.share &&
     inner.supports.length >= Math.max(3, outer.supports.length) &&
-    Math.min(...inner.supports) > 0.5 &&
-    inner.blends < 0.25 &&
+    Math.min(...inner.supports) > 0.45 && inner.closure > 0.8 && (inner.blends < 0.25 || outer.supports.length < 4) &&
     inner.holds >= Math.max(SOME_WRITING, 0.92 * outer.holds)
   );
 }
@@ -138,7 +80,7 @@ function isPartOf(part: Judged, whole: Judged): boolean {
   return (
     shared >= 2 &&
     whole.share > 1.05 * part.share &&
-    whole.score > part.score &&
+    whole.score > part.score && Math.min(...whole.supports) >= Math.min(0.55, ...part.supports) &&
     whole.closure >= 0.85 * part.closure &&
     whole.supports.length >= part.supports.length &&
     mean(whole.supports) > mean(part.supports) - 0.08
@@ -161,7 +103,7 @@ function isAllPaper(tones: Tones, grid: Tone[], writing: Writing[]): boolean {
   // On a speckled or grained desk, what is between the marks is paler than the whole.
   const clean = grid.filter(tone => alike(tone, paper) && tone.light > paper.light - 14);
   return (
-    writing.length >= 3 * SOME_WRITING &&
+    writing.length >= 4 * SOME_WRITING && paper.light > DIMMEST_PAPER &&
     Math.max(across, down) > 0.35 &&
     clean.length > 0.3 * grid.length &&
     grid.filter(tone => alike(tone, paper)).length > 0.5 * grid.length
@@ -170,14 +112,13 @@ function isAllPaper(tones: Tones, grid: Tone[], writing: Writing[]): boolean {
 
 /** The outline that is a page, 'all' if the page fills the frame, or null. */
 export function choosePage(
-  outlines: Outline[],
-  tones: Tones,
-  writing: Writing[],
+  outlines: Outline[], sight: Sight,
 ): Outline | 'all' | null {
-  const grid = gridOf(tones);
+  const { tones, writing } = sight;
+const grid = gridOf(tones);
   const frame = typical(grid);
   const pages = outlines
-    .map(outline => judged(outline, tones, writing))
+    .map(outline => judged(outline, sight))
     .filter(page => isCredible(page, frame, writing.length))
     .sort((a, b) => merit(b) - merit(a));
   const best = pages[0];

@@ -4,9 +4,11 @@ import type { Edges } from './edges';
 import { addPoint, depth, fitted, pointOn, type Line, type Moments } from './polygons';
 import type { Tones } from './tones';
 
-const MOST_LINES = 26;
+const MOST_LINES = 30;
 const MOST_RUNS = 110;
 const SHORTEST_RUN = 7;
+/** The mean square distance from its line at which a run is crooked. */
+const MOST_SCATTER = 0.7;
 /** The cosine of twice the angle by which an edge may stray from its run. */
 const STRAIGHT = 0.78;
 
@@ -34,6 +36,44 @@ export function stepAcross({ light, blue, green }: Tones, i: number, near: numbe
 /** The step in a plane's index that goes this far to a line's right. */
 export const stride = ({ dx, dy }: Line, right: number, width: number) =>
   Math.round(dx * right) * width - Math.round(dy * right);
+
+function runThrough(tones: Tones, members: number[]): Run & { scatter: number } {
+  const { width } = tones;
+  const count = members.length;
+  const moments: Moments = [0, 0, 0, 0, 0, 0];
+  for (let n = 0; n < count; n++) {
+    addPoint(moments, (members[n]! % width) + 0.5, ((members[n]! / width) | 0) + 0.5);
+  }
+  const line = fitted(moments);
+  const near = stride(line, 2, width);
+  const far = stride(line, 4, width);
+  let step = 0;
+  for (let n = 0; n < 6; n++) {
+    step += stepAcross(tones, members[(((n + 0.5) * count) / 6) | 0]!, near, far) / 6;
+  }
+  const size = Math.abs(step);
+  const worth = count * (0.12 + 0.6 * Math.min(size / 10, 1) + 0.6 * Math.min(size / 40, 1));
+  return { moments, line, worth, scatter: line.scatter };
+}
+
+/** Halves a run until its pieces are straight, since a page's edge can lead on into the grain of a desk. */
+function straightened(tones: Tones, members: number[]): Run[] {
+  const { width } = tones;
+  const runs: Run[] = [];
+  const pieces = [members];
+  for (let piece = pieces.pop(); piece; piece = pieces.pop()) {
+    const run = runThrough(tones, piece);
+    if (run.scatter < MOST_SCATTER || piece.length < 4 * SHORTEST_RUN) {
+      runs.push(run);
+    } else {
+      const { x, y, dx, dy } = run.line;
+      const isAhead = (i: number) => ((i % width) + 0.5 - x) * dx + (((i / width) | 0) + 0.5 - y) * dy > 0;
+      const halves = [piece.filter(isAhead), piece.filter(i => !isAhead(i))];
+      pieces.push(...halves.filter(half => half.length >= SHORTEST_RUN));
+    }
+  }
+  return runs;
+}
 
 /** Joins neighbouring edge pixels that point the same way. */
 function runsOf(tones: Tones, { pixels, cos, sin }: Edges): Run[] {
@@ -68,18 +108,7 @@ function runsOf(tones: Tones, { pixels, cos, sin }: Edges): Run[] {
       }
     }
     if (count >= SHORTEST_RUN) {
-      const moments: Moments = [0, 0, 0, 0, 0, 0];
-      for (let n = 0; n < count; n++) {
-        addPoint(moments, (members[n]! % width) + 0.5, ((members[n]! / width) | 0) + 0.5);
-      }
-      const line = fitted(moments);
-      const near = stride(line, 2, width);
-      const far = stride(line, 4, width);
-      let step = 0;
-      for (let n = 0; n < 6; n++) {
-        step += stepAcross(tones, members[(((n + 0.5) * count) / 6) | 0]!, near, far) / 6;
-      }
-      runs.push({ moments, line, worth: count * (0.15 + Math.min(Math.abs(step) / 14, 1)) });
+      runs.push(...straightened(tones, Array.from(members.subarray(0, count))));
     }
   }
   return runs;

@@ -1,20 +1,11 @@
 'worklet';
 import type { Point } from '../../../lib/geometry';
-import { cornersOf, meeting } from './polygons';
+import { beyond, junctions, loopsOf, OVERRUN, type Loop } from './loops';
+import { cornersOf } from './polygons';
 import { support, visibleLength, type Side } from './sides';
 
-const MOST_LOOPS = 160;
-const MOST_OUTLINES = 12;
-const SHORTEST_SIDE = 16;
-/** The sine of the sharpest corner, and the cosine of the widest angle between opposite sides. */
-const [SHARPEST, WIDEST] = [0.62, 0.72];
-/** A side earns what its samples are worth, less this for each. */
-const TOLL = 0.38;
-/** A border of the frame proves nothing, so an outline counts for less with each. */
-const BORDER_TRUST = 0.75;
-const LEAST_SUPPORT = 0.24;
-/** How far past a corner an edge is followed. A page's edge ends there; a tile's or a desk's goes on. */
-const OVERRUN = 14;
+const MOST_LOOPS = 100;
+const MOST_OUTLINES = 14;
 
 export interface Outline {
   sides: Side[];
@@ -24,26 +15,10 @@ export interface Outline {
   supports: number[];
   /** 1 if every side's edge reaches both its corners, and less for each that stops short. */
   closure: number;
+/** The mean worth of the samples just past its corners. */
+overrun: number;
   /** The score, less for borders, gaps and faint edges. */
   rank: number;
-}
-
-/** What a side earns between two corners, or NaN if it cannot be one. */
-function earned(side: Side, start: number, end: number): number {
-  if (end - start < SHORTEST_SIDE) {
-    return NaN;
-  }
-  const length = visibleLength(side, start, end);
-  if (!side.totals) {
-    return -0.04 * length;
-  }
-  const worth = support(side, start, end);
-  if (length < 10 || worth < LEAST_SUPPORT * length) {
-    return NaN;
-  }
-  const beyond =
-    support(side, start - OVERRUN - 2, start - 2) + support(side, end + 2, end + OVERRUN + 2);
-  return worth - TOLL * length - 0.4 * beyond;
 }
 
 function reaching(side: Side, start: number, end: number): number {
@@ -52,84 +27,10 @@ function reaching(side: Side, start: number, end: number): number {
   return reach(first) * reach(last - 10);
 }
 
-/** For each side, those that may follow it clockwise, and how far along each side it meets each other. */
-function junctions(sides: Side[]) {
-  const meets = sides.map(() => new Float32Array(sides.length));
-  const next = sides.map((a, i) => {
-    const followers: number[] = [];
-    for (let j = 0; j < sides.length; j++) {
-      const b = sides[j]!;
-      if (a.dx * b.dy - a.dy * b.dx > SHARPEST) {
-        const end = (meets[i]![j] = meeting(a, b));
-        const start = (meets[j]![i] = meeting(b, a));
-        // A hand may hide a corner, but each edge has to come somewhere near it.
-        const last = Math.min(end, a.to);
-        const first = Math.max(start, b.from);
-        if (
-          (!a.totals || support(a, last - 50, last) > 5) &&
-          (!b.totals || support(b, first, first + 50) > 5)
-        ) {
-          followers.push(j);
-        }
-      }
-    }
-    return followers;
-  });
-  return { meets, next };
-}
-
-interface Loop {
-  indices: number[];
-  score: number;
-  rank: number;
-}
-
-/** Every four sides that close, each once: with its lowest index first. */
-function loopsOf(sides: Side[], { meets, next }: ReturnType<typeof junctions>): Loop[] {
-  const count = sides.length;
-  const loops: Loop[] = [];
-  const trust = sides.map(side => (side.totals ? 1 : BORDER_TRUST));
-  const known = new Float32Array(count * count * count);
-  const earning = (before: number, i: number, after: number) =>
-    (known[(before * count + i) * count + after] ||=
-      earned(sides[i]!, meets[i]![before]!, meets[i]![after]!) || -Infinity);
-  const faces = (i: number, j: number) =>
-    sides[i]!.dx * sides[j]!.dx + sides[i]!.dy * sides[j]!.dy < -WIDEST;
-  for (let a = 0; a < count; a++) {
-    // The ways from this side to each opposite one, and those back from it.
-    const out: number[][] = [];
-    for (const b of next[a]!) {
-      for (const c of b > a ? next[b]! : []) {
-        if (c > a && faces(a, c) && earning(a, b, c) > -Infinity) {
-          (out[c] ??= []).push(b);
-        }
-      }
-    }
-    out.forEach((ways, c) => {
-      for (const d of next[c]!) {
-        if (d > a && next[d]!.includes(a) && earning(c, d, a) > -Infinity) {
-          for (let n = 0; n < ways.length; n++) {
-            const b = ways[n]!;
-            const score = earning(d, a, b) + earning(b, c, d) + earning(a, b, c) + earning(c, d, a);
-            if (score > 0 && faces(b, d)) {
-              loops.push({
-                indices: [a, b, c, d],
-                score,
-                rank: score * trust[a]! * trust[b]! * trust[c]! * trust[d]!,
-              });
-            }
-          }
-        }
-      }
-    });
-  }
-  return loops;
-}
-
-function outlineOf({ indices, score, rank }: Loop, all: Side[], meets: Float32Array[]): Outline {
+function measured({ indices, score, rank }: Loop, all: Side[], meets: Float32Array[]): Outline {
   const sides = indices.map(i => all[i]!);
   const supports: number[] = [];
-  let [closure, sum] = [1, 0];
+  let [closure, sum, overrun] = [1, 0, 0];
   sides.forEach((side, n) => {
     const start = meets[indices[n]!]![indices[(n + 3) % 4]!]!;
     const end = meets[indices[n]!]![indices[(n + 1) % 4]!]!;
@@ -137,6 +38,7 @@ function outlineOf({ indices, score, rank }: Loop, all: Side[], meets: Float32Ar
       supports.push(support(side, start, end) / visibleLength(side, start, end));
       sum += supports[supports.length - 1]!;
       closure *= reaching(side, start, end);
+overrun += beyond(side, start, end) / (8 * OVERRUN);
     }
   });
   const corners = cornersOf(sides);
@@ -145,26 +47,31 @@ function outlineOf({ indices, score, rank }: Loop, all: Side[], meets: Float32Ar
     corners,
     score,
     supports,
-    closure,
-    rank: (rank * closure * sum) / supports.length,
+    closure, overrun, rank: (rank * closure * (1 - overrun) ** 2 * sum) / supports.length,
   };
 }
 
-/** The four-sided shapes that the edges bear out best, the best first. */
+function best<T>(items: T[], count: number, measure: (item: T) => number): T[] {
+  return items.sort((a, b) => measure(b) - measure(a)).slice(0, count);
+}
+
+/** The four-sided shapes that the edges bear out best: by the length of their edges, and by their clarity. */
 export function outlinesOf(all: Side[]): Outline[] {
   const graph = junctions(all);
-  const ranked = loopsOf(all, graph)
-    .sort((a, b) => b.rank - a.rank)
-    .slice(0, MOST_LOOPS)
-    .map(loop => outlineOf(loop, all, graph.meets))
-    .sort((a, b) => b.rank - a.rank);
+  const loops = loopsOf(all, graph);
+  const outlines = (some: Loop[]) => some.map(loop => measured(loop, all, graph.meets));
+  const longest = outlines(best(loops, MOST_LOOPS, loop => loop.rank));
+  // By length alone, a small page on a grained desk would be lost among far larger shapes.
+  const clearest = outlines(best(loops.filter(loop => loop.clarity > 0), MOST_LOOPS / 2, loop => loop.clarity));
   const distinct: Outline[] = [];
-  for (const outline of ranked) {
-    const isNear = (a: Point) =>
-      outline.corners.some(b => Math.abs(a.x - b.x) + Math.abs(a.y - b.y) < 4);
-    if (distinct.length < MOST_OUTLINES && !distinct.some(other => other.corners.every(isNear))) {
-      distinct.push(outline);
-    }
-  }
+  const take = (ranked: Outline[], room: number) =>
+    ranked.forEach(outline => {
+      const isNear = (a: Point) => outline.corners.some(b => Math.abs(a.x - b.x) + Math.abs(a.y - b.y) < 4);
+      if (distinct.length < room && !distinct.some(other => other.corners.every(isNear))) {
+        distinct.push(outline);
+      }
+    });
+  take(best(clearest, MOST_LOOPS, ({ rank, score }) => rank / score ** 0.7), MOST_OUTLINES / 2);
+  take(best(longest, MOST_LOOPS, ({ rank }) => rank), MOST_OUTLINES);
   return distinct;
 }

@@ -49,7 +49,7 @@ export function searchFrame(frame: SkImage): Point[] | null {
   const tones = tonesOf(frame);
   const edges = edgesOf(tones);
   const outlines = outlinesOf(possibleSides(linesOf(tones, edges), tones, edges));
-  const page = choosePage(outlines, tones, writingIn(frame, tones));
+  const page = choosePage(outlines, { tones, edges, writing: writingIn(frame, tones) });
   if (page === null || page === 'all') {
     return page && outlineOf(size);
   }

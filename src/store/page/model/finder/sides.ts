@@ -8,7 +8,7 @@ import type { Tones } from './tones';
 /** Pixels between a line's samples. */
 const PITCH = 2;
 /** What a sample is worth: a printed line, an edge with the darker side in, and one with paper in. */
-const WORTH = { line: 0.36, darker: 0.55, paler: 1 };
+const WORTH = { line: 0.36, darker: 0.64, paler: 1 };
 const CLEAR_STEP = 8;
 const STRONG_STEP = 32;
 

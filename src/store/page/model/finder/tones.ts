@@ -35,7 +35,7 @@ export function tonesOf(frame: SkImage): Tones {
   const [width, height] = [Math.ceil(full.width * scale), Math.ceil(full.height * scale)];
   const { data } = drawRaster({ width, height }, canvas => {
     canvas.scale(width / full.width, height / full.height);
-    canvas.drawImageOptions(frame, 0, 0, FilterMode.Linear, MipmapMode.Linear);
+    canvas.drawImageOptions(frame, 0, 0, FilterMode.Linear, MipmapMode.Nearest);
   });
   const count = width * height;
   const light = new Int16Array(count);
@@ -63,3 +63,31 @@ export function toneAt({ width, height, light, blue, green }: Tones, { x, y }: P
 }
 
 export const hueGap = (a: Tone, b: Tone) => Math.abs(a.blue - b.blue) + Math.abs(a.green - b.green);
+
+export const mean = (values: number[]) =>
+  values.reduce((sum, value) => sum + value, 0) / (values.length || 1);
+
+export const quantile = (values: number[], share: number) =>
+  values.sort((a, b) => a - b)[Math.floor(values.length * share)] ?? 0;
+
+export const typical = (tones: Tone[]): Tone => ({
+  light: quantile(
+    tones.map(tone => tone.light),
+    0.6,
+  ),
+  blue: quantile(
+    tones.map(tone => tone.blue),
+    0.5,
+  ),
+  green: quantile(
+    tones.map(tone => tone.green),
+    0.5,
+  ),
+});
+
+/** Whether two colours may be one paper. Shade changes the light a good deal, and the hue a little. */
+export function alike(a: Tone, b: Tone): boolean {
+  const shade = Math.abs(a.light - b.light);
+  return shade < 60 && hueGap(a, b) < 10 + 0.25 * shade;
+}
+

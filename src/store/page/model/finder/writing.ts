@@ -12,6 +12,9 @@ const [CONTRAST, REACH] = [20, 4];
 /** This many strokes, each within `GAP` samples of the last, are writing, and not a rule or a crumb. */
 const [STROKES, GAP] = [4, 13];
 
+/** On anything darker than this, noise looks like strokes. */
+const DARKEST = 36;
+
 /** A place where something is written, and the colour of what it is written on. */
 export interface Writing extends Point {
   paper: Tone;
@@ -41,7 +44,7 @@ export function writingIn(frame: SkImage, small: Size): Writing[] {
       }
       strokes = i - last <= GAP * step ? strokes + 1 : 1;
       last = i;
-      if (strokes === STROKES) {
+      if (strokes >= STROKES && data[i + reach]! > DARKEST) {
         const paler = data[i - reach]! > data[i + reach]! ? i - reach : i + reach;
         const [r, g, b] = [log[data[paler - 1]!]!, log[data[paler]!]!, log[data[paler + 1]!]!];
         const paper = { light: (r + g + g + b) / 4, blue: b - r, green: g - (r + b) / 2 };
