@@ -57,7 +57,10 @@ test('a set is made, arranged, renamed and deleted, through double taps and a re
   await expect(page.getByRole('button', { name: /pages?$/ })).toHaveCount(1);
   await teacher.press('Class 4, 2 pages');
   await shows('1. B', '2. C');
-  await teacher.press('Upload');
+  await teacher.press('PDF');
+  await expect(page.getByRole('dialog').getByRole('textbox')).toHaveValue('Class 4');
+  await expect(page.getByRole('dialog')).toContainText('2 pages');
+  await teacher.press('Close', 'Upload');
   await expect(teacher.get('heading', 'Upload 2 photos')).toBeVisible();
   await teacher.press('Close', 'Delete');
   await teacher.confirm('Delete photos');

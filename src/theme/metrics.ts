@@ -25,7 +25,7 @@ export const size = {
   tile: 240,
   pageTile: 200,
   /** In a short window, so that a whole page and its number can be seen. */
-  shortPageTile: 112,
+  shortPageTile: 128,
   savedThumbnail: 200,
   magnifier: 132,
   menu: 280,
