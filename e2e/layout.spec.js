@@ -196,7 +196,7 @@ test('nothing is cut off in the menus, Corners and Scan', async ({ teacher, page
   await page.setViewportSize({ width: 360, height: 640 });
   await teacher.press('More');
   await look('more');
-  await teacher.press('Done');
+  await teacher.press('Annotate', 'Done');
   await teacher.photos.click();
   await teacher.press('Corners');
   await look("a photo's corners");

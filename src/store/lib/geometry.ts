@@ -1,3 +1,4 @@
+'worklet';
 import * as v from 'valibot';
 import { clamp } from './numbers';
 

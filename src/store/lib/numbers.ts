@@ -6,8 +6,10 @@ export interface Range {
   max: number;
 }
 
-export const clamp = (value: number, low: number, high: number) =>
-  Math.min(Math.max(value, low), high);
+export function clamp(value: number, low: number, high: number): number {
+  'worklet';
+  return Math.min(Math.max(value, low), high);
+}
 
 /** Zero-width and direction marks, which come along with pasted text. */
 export const INVISIBLE = /[\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
