@@ -3,7 +3,7 @@
 import type { Tones } from './tones';
 
 /** The least change, over two pixels, that counts as an edge. */
-const FAINTEST = 4;
+const FAINTEST = 3;
 
 /** The pixels at which the colour changes most steeply. */
 export interface Edges {
@@ -64,7 +64,7 @@ export function edgesOf(tones: Tones): Edges {
       const x = falling + rising + 2 * (plane[i + 1]! - plane[i - 1]!);
       const y = falling - rising + 2 * (plane[i + width]! - plane[i - width]!);
       const square = x * x + y * y;
-      if (square > 100) {
+      if (square > 80) {
         cos[i] = (y * y - x * x) / square;
         sin[i] = (-2 * x * y) / square;
         pixels.push(i);

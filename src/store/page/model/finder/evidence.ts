@@ -60,7 +60,10 @@ function detailIn({ corners }: Outline, { tones, edges }: Sight): number {
   const samples = 150;
   let count = 0;
   for (let n = 0; n < samples; n++) {
-    const { x, y } = project(toFrame, { x: 0.12 + (0.76 * n) / samples, y: 0.1 + 0.8 * ((n * 0.618) % 1) });
+    const { x, y } = project(toFrame, {
+      x: 0.12 + (0.76 * n) / samples,
+      y: 0.1 + 0.8 * ((n * 0.618) % 1),
+    });
     count += edges.cos[Math.floor(y) * tones.width + Math.floor(x)] ? 1 : 0;
   }
   return count / samples;
@@ -87,7 +90,11 @@ export function judged(outline: Outline, sight: Sight): Judged {
     share,
     paper,
     even: mean(margins.map(tone => Number(alike(tone, paper)))),
-    blends: mean(pairs.map(({ inner, outer }) => Number(outer.light > inner.light - 4 && hueGap(inner, outer) < 8))),
+    blends: mean(
+      pairs.map(({ inner, outer }) =>
+        Number(outer.light > inner.light - 4 && hueGap(inner, outer) < 8),
+      ),
+    ),
     darker: mean(pairs.map(({ inner, outer }) => Number(outer.light > inner.light + 4))),
     detail: outline.supports.length === 4 ? detailIn(outline, sight) : 0,
   };

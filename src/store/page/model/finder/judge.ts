@@ -22,14 +22,18 @@ function slenderness(corners: Point[]): number {
 function isOnPage({ supports, blends, overrun, holds, cuts, amid }: Judged): boolean {
   const much = (places: number) => places >= SOME_WRITING && places > 0.1 * holds;
   const isOpen = supports.length < 3 || (supports.length === 3 && Math.min(...supports) < 0.7);
-  return much(amid) || (much(cuts) && cuts > 2 * holds && overrun > 0.1) || (much(cuts) && (blends > 0.4 || isOpen));
+  return (
+    much(amid) ||
+    (much(cuts) && cuts > holds && overrun > 0.15) ||
+    (much(cuts) && (blends > 0.4 || isOpen))
+  );
 }
 
 /** The more of a written page is out of the frame, the clearer the rest has to be. */
 function passesAsWritten({ supports, share, even, overrun, holds, own, paper }: Judged): boolean {
   const isPale = paper.light > DIMMEST_PAPER || supports.length === 3;
   return supports.length === 4
-    ? mean(supports) > 0.42 && overrun < 0.6 * mean(supports) - 0.08
+    ? mean(supports) > 0.42 && overrun < mean(supports) - 0.3
     : mean(supports) > 0.56 && even > 0.6 && own > 0.4 * holds && share > 0.06 && isPale;
 }
 
@@ -38,15 +42,31 @@ function passesAsBlank(page: Judged, frame: Tone): boolean {
   const { supports, share, even, blends, darker, detail, closure, paper } = page;
   const [clarity, weakest] = [mean(supports), Math.min(...supports)];
   const paler = paper.light - frame.light + 0.45 * Math.max(paper.blue - frame.blue, 0);
-  const isClear = clarity > 0.7 && weakest > 0.55 && even > 0.7 && blends < 0.12 && darker < 0.15;
-  if (page.overrun > (paler > 45 ? 0.35 : 0.16) || (paper.light < DIMMEST_PAPER && detail < 0.06)) {
-return false;}
-if (supports.length < 4) {
+  const isClear =
+    clarity > 0.7 &&
+    closure > 0.7 &&
+    weakest > 0.55 &&
+    even > 0.7 &&
+    blends < 0.12 &&
+    darker < 0.15;
+  if (
+    page.overrun > (paler > 45 || (detail > 0.1 && blends < 0.1) ? 0.35 : 0.16) ||
+    (paper.light < DIMMEST_PAPER && detail < 0.06)
+  ) {
+    return false;
+  }
+  if (supports.length < 4) {
     return supports.length === 3 && isClear && share > 0.12 && paler > 20;
   }
-  const isBright = paler > 30 && closure > 0.7 && clarity > 0.6 && even > 0.6 && blends < 0.25 && darker < 0.15;
+  const isBright =
+    paler > 30 && closure > 0.7 && clarity > 0.6 && even > 0.6 && blends < 0.25 && darker < 0.15;
   const isApart = darker > 0.75 || (blends < 0.2 && darker < 0.3);
-  const isPrinted = detail > 0.06 && share > 0.07 && closure > 0.85 && weakest > 0.42 && (even > 0.7 || weakest > 0.55);
+  const isPrinted =
+    detail > 0.06 &&
+    share > 0.07 &&
+    closure > 0.8 &&
+    weakest > 0.42 &&
+    (even > 0.7 || weakest > 0.55);
   return (isClear && (paler > 10 || share > 0.25)) || isBright || (isPrinted && isApart);
 }
 
@@ -60,16 +80,23 @@ function isCredible(page: Judged, frame: Tone, written: number): boolean {
 }
 
 const merit = ({ rank, blends, even, holds, own, cuts }: Judged) =>
-  rank * (1.3 - blends) * (0.4 + even) * ((holds + 6) / (holds + 2 * cuts + 6)) * (0.5 + (own + 2) / (holds + 4));
+  rank *
+  (1.3 - blends) *
+  (0.4 + even) *
+  ((holds + 6) / (holds + 2 * cuts + 6)) *
+  (0.5 + (own + 2) / (holds + 4));
 
 /** Whether `inner` is a sheet, and `outer` only the desk, folder or mat that it lies on. */
 function liesOn(inner: Judged, outer: Judged): boolean {
   const shared = inner.sides.filter(side => side.totals && outer.sides.includes(side)).length;
+  const isClearer = Math.min(...inner.supports) > Math.min(...outer.supports) + 0.08;
   return (
-    (shared <= 1 || outer.supports.length < inner.supports.length) &&
+    (shared <= 1 || (shared === 2 && isClearer) || outer.supports.length < inner.supports.length) &&
     inner.share < 0.9 * outer.share &&
     inner.supports.length >= Math.max(3, outer.supports.length) &&
-    Math.min(...inner.supports) > 0.45 && inner.closure > 0.8 && (inner.blends < 0.25 || outer.supports.length < 4) &&
+    Math.min(...inner.supports) > 0.45 &&
+    inner.closure > 0.7 &&
+    (inner.blends < 0.25 || outer.supports.length < 4) &&
     inner.holds >= Math.max(SOME_WRITING, 0.92 * outer.holds)
   );
 }
@@ -80,7 +107,8 @@ function isPartOf(part: Judged, whole: Judged): boolean {
   return (
     shared >= 2 &&
     whole.share > 1.05 * part.share &&
-    whole.score > part.score && Math.min(...whole.supports) >= Math.min(0.55, ...part.supports) &&
+    whole.score > part.score &&
+    Math.min(...whole.supports) >= Math.min(0.55, ...part.supports) &&
     whole.closure >= 0.85 * part.closure &&
     whole.supports.length >= part.supports.length &&
     mean(whole.supports) > mean(part.supports) - 0.08
@@ -103,7 +131,8 @@ function isAllPaper(tones: Tones, grid: Tone[], writing: Writing[]): boolean {
   // On a speckled or grained desk, what is between the marks is paler than the whole.
   const clean = grid.filter(tone => alike(tone, paper) && tone.light > paper.light - 14);
   return (
-    writing.length >= 4 * SOME_WRITING && paper.light > DIMMEST_PAPER &&
+    writing.length >= 4 * SOME_WRITING &&
+    paper.light > DIMMEST_PAPER &&
     Math.max(across, down) > 0.35 &&
     clean.length > 0.3 * grid.length &&
     grid.filter(tone => alike(tone, paper)).length > 0.5 * grid.length
@@ -111,11 +140,9 @@ function isAllPaper(tones: Tones, grid: Tone[], writing: Writing[]): boolean {
 }
 
 /** The outline that is a page, 'all' if the page fills the frame, or null. */
-export function choosePage(
-  outlines: Outline[], sight: Sight,
-): Outline | 'all' | null {
+export function choosePage(outlines: Outline[], sight: Sight): Outline | 'all' | null {
   const { tones, writing } = sight;
-const grid = gridOf(tones);
+  const grid = gridOf(tones);
   const frame = typical(grid);
   const pages = outlines
     .map(outline => judged(outline, sight))

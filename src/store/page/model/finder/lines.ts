@@ -67,7 +67,8 @@ function straightened(tones: Tones, members: number[]): Run[] {
       runs.push(run);
     } else {
       const { x, y, dx, dy } = run.line;
-      const isAhead = (i: number) => ((i % width) + 0.5 - x) * dx + (((i / width) | 0) + 0.5 - y) * dy > 0;
+      const isAhead = (i: number) =>
+        ((i % width) + 0.5 - x) * dx + (((i / width) | 0) + 0.5 - y) * dy > 0;
       const halves = [piece.filter(isAhead), piece.filter(i => !isAhead(i))];
       pieces.push(...halves.filter(half => half.length >= SHORTEST_RUN));
     }

@@ -59,9 +59,11 @@ export function junctions(sides: Side[]) {
 }
 
 export interface Loop {
-  indices: number[]; score: number; rank: number;
-/** The score with most of the benefit of size taken out, or 0 if a side is a border. */
-clarity: number;
+  indices: number[];
+  score: number;
+  rank: number;
+  /** The score with most of the benefit of size taken out, or 0 if a side is a border. */
+  clarity: number;
 }
 
 /** Every four sides that close, each once: with its lowest index first. */
@@ -94,9 +96,9 @@ export function loopsOf(sides: Side[], { meets, next }: ReturnType<typeof juncti
             const score = earning(d, a, b) + earning(b, c, d) + earning(a, b, c) + earning(c, d, a);
             if (score > 0 && faces(b, d)) {
               const trusted = trust[a]! * trust[b]! * trust[c]! * trust[d]!;
-const length = span(d, a, b) + span(a, b, c) + span(b, c, d) + span(c, d, a);
-const clarity = trusted < 1 ? 0 : score / length ** 0.75;
-loops.push({ indices: [a, b, c, d], score, rank: score * trusted, clarity });
+              const length = span(d, a, b) + span(a, b, c) + span(b, c, d) + span(c, d, a);
+              const clarity = trusted < 1 ? 0 : score / length ** 0.75;
+              loops.push({ indices: [a, b, c, d], score, rank: score * trusted, clarity });
             }
           }
         }
@@ -105,4 +107,3 @@ loops.push({ indices: [a, b, c, d], score, rank: score * trusted, clarity });
   }
   return loops;
 }
-

@@ -15,8 +15,8 @@ export interface Outline {
   supports: number[];
   /** 1 if every side's edge reaches both its corners, and less for each that stops short. */
   closure: number;
-/** The mean worth of the samples just past its corners. */
-overrun: number;
+  /** The mean worth of the samples just past its corners. */
+  overrun: number;
   /** The score, less for borders, gaps and faint edges. */
   rank: number;
 }
@@ -38,7 +38,7 @@ function measured({ indices, score, rank }: Loop, all: Side[], meets: Float32Arr
       supports.push(support(side, start, end) / visibleLength(side, start, end));
       sum += supports[supports.length - 1]!;
       closure *= reaching(side, start, end);
-overrun += beyond(side, start, end) / (8 * OVERRUN);
+      overrun += beyond(side, start, end) / (8 * OVERRUN);
     }
   });
   const corners = cornersOf(sides);
@@ -47,7 +47,9 @@ overrun += beyond(side, start, end) / (8 * OVERRUN);
     corners,
     score,
     supports,
-    closure, overrun, rank: (rank * closure * (1 - overrun) ** 2 * sum) / supports.length,
+    closure,
+    overrun,
+    rank: (rank * closure * (1 - overrun) ** 2 * sum) / supports.length,
   };
 }
 
@@ -62,16 +64,29 @@ export function outlinesOf(all: Side[]): Outline[] {
   const outlines = (some: Loop[]) => some.map(loop => measured(loop, all, graph.meets));
   const longest = outlines(best(loops, MOST_LOOPS, loop => loop.rank));
   // By length alone, a small page on a grained desk would be lost among far larger shapes.
-  const clearest = outlines(best(loops.filter(loop => loop.clarity > 0), MOST_LOOPS / 2, loop => loop.clarity));
+  const clearest = outlines(
+    best(
+      loops.filter(loop => loop.clarity > 0),
+      MOST_LOOPS / 2,
+      loop => loop.clarity,
+    ),
+  );
   const distinct: Outline[] = [];
   const take = (ranked: Outline[], room: number) =>
     ranked.forEach(outline => {
-      const isNear = (a: Point) => outline.corners.some(b => Math.abs(a.x - b.x) + Math.abs(a.y - b.y) < 4);
+      const isNear = (a: Point) =>
+        outline.corners.some(b => Math.abs(a.x - b.x) + Math.abs(a.y - b.y) < 4);
       if (distinct.length < room && !distinct.some(other => other.corners.every(isNear))) {
         distinct.push(outline);
       }
     });
-  take(best(clearest, MOST_LOOPS, ({ rank, score }) => rank / score ** 0.7), MOST_OUTLINES / 2);
-  take(best(longest, MOST_LOOPS, ({ rank }) => rank), MOST_OUTLINES);
+  take(
+    best(clearest, MOST_LOOPS, ({ rank, score }) => rank / score ** 0.7),
+    MOST_OUTLINES / 2,
+  );
+  take(
+    best(longest, MOST_LOOPS, ({ rank }) => rank),
+    MOST_OUTLINES,
+  );
   return distinct;
 }

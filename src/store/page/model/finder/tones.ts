@@ -90,4 +90,3 @@ export function alike(a: Tone, b: Tone): boolean {
   const shade = Math.abs(a.light - b.light);
   return shade < 60 && hueGap(a, b) < 10 + 0.25 * shade;
 }
-
