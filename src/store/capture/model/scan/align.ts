@@ -99,7 +99,7 @@ export function* alignments(from: Ink, to: Ink): Generator<Slip> {
   for (const reach of REACHES) {
     const readings = thinned(patches, 16).map(patch => search(patch, from, to, reach));
     let slip = corrected(NO_SLIP, mostAgreed(readings));
-    for (let round = 0; round < 4; round++) {
+    for (let round = 0; round < 3; round++) {
       const sofar = slip;
       slip = corrected(
         sofar,

@@ -25,7 +25,7 @@ export interface Hand {
 /** A shadow fades in, where a thing has an outline. */
 function hasOutline(inside: Ring, stretch: Stretch, colour: Colour): boolean {
   const strength = Math.min(
-    ...flanks(inside, stretch).map(flank => (flank ? contrast(flank, colour) : 1)),
+    ...flanks(inside, stretch, 4).map(flank => (flank ? contrast(flank, colour) : 1)),
   );
   for (let place = stretch.from - 3; place < stretch.to + 3; place++) {
     const [before, after] = [at(inside, place - 1), at(inside, place + 2)];
@@ -119,9 +119,10 @@ export function findHand(surround: Surround): Hand | null {
     }
     // The desk shows through a tear, but a tear is shallow, and has no arm that hides the desk.
     const arm = typical(outside, stretch);
-    const hidesDesk = flanks(outside, stretch).every(
-      desk => !desk || Math.min(contrast(arm ?? desk, desk), contrast(colour, desk)) > ALIKE,
-    );
+    const differs = (desk: Colour | null) =>
+      !desk || Math.min(contrast(arm ?? desk, desk), contrast(colour, desk)) > ALIKE;
+    // Close by, the desk may be hidden by the rest of the hand, or by its shadow.
+    const hidesDesk = [4, 24].some(gap => flanks(outside, stretch, gap).every(differs));
     const isDeep = area > Math.max(60, 0.3 * alongEdge ** 2);
     const sure = !!arm && !mayBeShadow && (hidesDesk || isDeep);
     hand = { sure, hidden };

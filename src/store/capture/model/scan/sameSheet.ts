@@ -11,7 +11,7 @@ const SQUARES = INK_SIDE / SQUARE;
 /** This many pixels of them close together are writing. Noise is scattered. */
 const WRITING = 6;
 /** A stroke is still there if this share of its darkness is. */
-const FADED = 0.5;
+const FADED = 0.52;
 /** With this share at the nearest pixel, it needs no closer look. */
 const PLAIN = 0.65;
 const NOISE = 3;
@@ -95,8 +95,9 @@ function difference(known: Glimpse, seen: Glimpse, slip: Slip): number {
   countMissing(known, seen, there, tally);
   countMissing(seen, known, back, tally);
   // Among the many strokes of dense print, a few are always lost.
-  const counts = tally.missing.map((missing, at) =>
-    missing && Math.max(0, missing - Math.max(0, Math.round((tally.all[at]! - 50) / 16))),
+  const counts = tally.missing.map(
+    (missing, at) =>
+      missing && Math.max(0, missing - Math.max(0, Math.round((tally.all[at]! - 50) / 16))),
   );
   let most = 0;
   for (let at = 0; at < SQUARES * SQUARES; at++) {

@@ -2,8 +2,8 @@ import type { Point } from '../../../lib/geometry';
 import { INK_SIDE } from './ink';
 
 /**
- * How far each spot of one page has slipped on another, in pixels: the weights of 1, u, v and uv
- * for x, then for y, where u and v run from -1 to 1 across the page.
+ * How far each spot of one page has slipped on another, in pixels: the weights of 1, u and v for x,
+ * the same for y, and a slight perspective along u and v, which run from -1 to 1 across the page.
  */
 export type Slip = number[];
 
@@ -18,43 +18,42 @@ export interface Reading {
 
 const HALF = INK_SIDE / 2;
 /** Holds the weights that a nearly blank page says nothing about. */
-const DAMPING = [0.001, 0.02, 0.02, 0.05];
+const DAMPING = [0.001, 0.02, 0.02, 0.001, 0.02, 0.02, 0.05, 0.05];
 
 /** How far the pixel at (x, y) has slipped. */
 export function slipAt([a = 0, b = 0, c = 0, d = 0, e = 0, f = 0, g = 0, h = 0]: Slip) {
   return (x: number, y: number): Point => {
     const u = x / HALF - 1;
     const v = y / HALF - 1;
-    return { x: a + b * u + (c + d * u) * v, y: e + f * u + (g + h * u) * v };
+    const lean = g * u + h * v;
+    return { x: a + (b + lean) * u + c * v, y: d + e * u + (f + lean) * v };
   };
 }
 
-/** The four weights of one axis, by least squares. */
-function fitted(readings: Reading[], axis: keyof Point): number[] {
-  const rows = DAMPING.map((damping, i) => [0, 1, 2, 3, 4].map(k => (k === i ? damping : 0)));
+/** The slip, with what the readings add to it, by least squares. */
+export function corrected(slip: Slip, readings: Reading[]): Slip {
+  const rows = DAMPING.map((damping, i) => [...NO_SLIP, 0].map((_, k) => (k === i ? damping : 0)));
+  const add = (row: number[], share: number, terms: number[]) => {
+    for (let k = 0; share !== 0 && k < terms.length; k++) {
+      row[k]! += share * terms[k]!;
+    }
+  };
   for (const { at, shift, trust } of readings) {
     const u = at.x / HALF - 1;
     const v = at.y / HALF - 1;
-    const terms = [1, u, v, u * v, shift[axis]];
-    for (let i = 0; i < 4; i++) {
-      for (let k = 0; k < 5; k++) {
-        rows[i]![k]! += trust[axis] * terms[i]! * terms[k]!;
-      }
-    }
+    const across = [1, u, v, 0, 0, 0, u * u, u * v, shift.x];
+    const down = [0, 0, 0, 1, u, v, u * v, v * v, shift.y];
+    rows.forEach((row, i) => {
+      add(row, trust.x * across[i]!, across);
+      add(row, trust.y * down[i]!, down);
+    });
   }
   // The matrix is symmetric and positive, so elimination needs no pivoting.
   rows.forEach((pivot, i) =>
-    rows.forEach(row => {
-      const share = row === pivot ? 0 : row[i]! / pivot[i]!;
-      pivot.forEach((value, k) => (row[k]! -= share * value));
-    }),
+    rows.forEach(row => add(row, row === pivot ? 0 : -row[i]! / pivot[i]!, pivot)),
   );
-  return rows.map((row, i) => row[4]! / row[i]!);
+  return rows.map((row, i) => slip[i]! + row[rows.length]! / row[i]!);
 }
-
-/** The slip, with what the readings add to it. */
-export const corrected = (slip: Slip, readings: Reading[]): Slip =>
-  [...fitted(readings, 'x'), ...fitted(readings, 'y')].map((weight, i) => weight + slip[i]!);
 
 /** The most readings that fit one slip. A patch may have been found on the wrong line of print. */
 export function mostAgreed(readings: Reading[]): Reading[] {

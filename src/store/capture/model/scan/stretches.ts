@@ -40,9 +40,9 @@ export function typical(colours: Ring, { from, to }: Stretch): Colour | null {
   return seen.sort((a, b) => a[1] - b[1])[Math.floor(seen.length / 2)] ?? null;
 }
 
-/** The colours on either side of the stretch. */
-export const flanks = (colours: Ring, { from, to }: Stretch) =>
-  [from - 14, to + 4].map(place => typical(colours, { from: place, to: place + 10 }));
+/** The colours on either side of the stretch, `gap` places away. */
+export const flanks = (colours: Ring, { from, to }: Stretch, gap: number) =>
+  [from - gap - 10, to + gap].map(place => typical(colours, { from: place, to: place + 10 }));
 
 /** How much lighter the page is than the desk, as a share: the median along a stretch. */
 export function edgeStep(inside: Ring, outside: Ring, { from, to }: Stretch): number {
