@@ -81,7 +81,7 @@ export function judged(outline: Outline, sight: Sight): Judged {
       counts.own += same;
     } else {
       counts.cuts += same;
-      counts.amid += Number(surround.light > paper.light && alike(place.paper, surround));
+      counts.amid += Number(surround.light > paper.light - 3 && alike(place.paper, surround));
     }
   }
   return {

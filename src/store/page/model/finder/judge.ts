@@ -2,7 +2,18 @@
 import { distance, type Point } from '../../../lib/geometry';
 import { judged, type Judged, type Sight } from './evidence';
 import type { Outline } from './outlines';
-import { alike, LOG, mean, quantile, toneAt, typical, type Tone, type Tones } from './tones';
+import { encloses } from './polygons';
+import {
+  alike,
+  hueGap,
+  LOG,
+  mean,
+  quantile,
+  toneAt,
+  typical,
+  type Tone,
+  type Tones,
+} from './tones';
 import type { Writing } from './writing';
 
 /** A camera makes paper at least this pale when it sees little else. */
@@ -30,11 +41,20 @@ function isOnPage({ supports, blends, overrun, holds, cuts, amid }: Judged): boo
 }
 
 /** The more of a written page is out of the frame, the clearer the rest has to be. */
-function passesAsWritten({ supports, share, even, overrun, holds, own, paper }: Judged): boolean {
-  const isPale = paper.light > DIMMEST_PAPER || supports.length === 3;
+function passesAsWritten({
+  supports,
+  share,
+  even,
+  overrun,
+  closure,
+  holds,
+  own,
+  paper,
+}: Judged): boolean {
+  const isSure = supports.length === 3 || (paper.light > DIMMEST_PAPER && closure > 0.7);
   return supports.length === 4
     ? mean(supports) > 0.42 && overrun < mean(supports) - 0.3
-    : mean(supports) > 0.56 && even > 0.6 && own > 0.4 * holds && share > 0.06 && isPale;
+    : mean(supports) > 0.56 && even > 0.6 && own > 0.4 * holds && share > 0.06 && isSure;
 }
 
 /** With no writing to vouch for it, a page has to stand out from the desk all round. */
@@ -79,6 +99,15 @@ function isCredible(page: Judged, frame: Tone, written: number): boolean {
     : slenderness(page.corners) < 3.5 && passesAsBlank(page, frame);
 }
 
+/** Whether there is plenty more of the same paper past an outline with few sides, as there is past a picture. */
+function goesOn({ sides, supports, paper }: Judged, grid: (Tone & Point)[]): boolean {
+  const isMore = (place: Tone & Point) =>
+    !encloses(sides, place, 4) &&
+    Math.abs(place.light - paper.light) < 8 &&
+    hueGap(place, paper) < 6;
+  return supports.length < 3 && grid.filter(isMore).length > 0.1 * grid.length;
+}
+
 const merit = ({ rank, blends, even, holds, own, cuts }: Judged) =>
   rank *
   (1.3 - blends) *
@@ -115,10 +144,11 @@ function isPartOf(part: Judged, whole: Judged): boolean {
   );
 }
 
-function gridOf(tones: Tones): Tone[] {
+function gridOf(tones: Tones): (Tone & Point)[] {
   return Array.from({ length: 144 }, (_, i) => {
     const [x, y] = [((i % 12) + 0.5) / 12, (Math.floor(i / 12) + 0.5) / 12];
-    return toneAt(tones, { x: x * tones.width, y: y * tones.height })!;
+    const place = { x: x * tones.width, y: y * tones.height };
+    return { ...place, ...toneAt(tones, place)! };
   });
 }
 
@@ -134,8 +164,7 @@ function isAllPaper(tones: Tones, grid: Tone[], writing: Writing[]): boolean {
     writing.length >= 4 * SOME_WRITING &&
     paper.light > DIMMEST_PAPER &&
     Math.max(across, down) > 0.35 &&
-    clean.length > 0.3 * grid.length &&
-    grid.filter(tone => alike(tone, paper)).length > 0.5 * grid.length
+    clean.length > 0.3 * grid.length
   );
 }
 
@@ -146,7 +175,7 @@ export function choosePage(outlines: Outline[], sight: Sight): Outline | 'all' |
   const frame = typical(grid);
   const pages = outlines
     .map(outline => judged(outline, sight))
-    .filter(page => isCredible(page, frame, writing.length))
+    .filter(page => isCredible(page, frame, writing.length) && !goesOn(page, grid))
     .sort((a, b) => merit(b) - merit(a));
   const best = pages[0];
   if (best) {
