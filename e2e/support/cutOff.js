@@ -47,7 +47,7 @@ export function findCutOff() {
     // A tile's caption, or a title with room for some words, may end in an ellipsis.
     const mayBeCut =
       text.closest(CONTROLS.join())?.querySelector('img') ||
-      (text.role === 'heading' && text.clientWidth >= 100);
+      (text.matches('h1, [role=heading]') && text.clientWidth >= 100);
     if (!fits(text) || (isCut && !mayBeCut)) {
       faults.push(`text: ${text.textContent}`);
     }

@@ -8,16 +8,18 @@ import { useAndroidBack } from './useAndroidBack';
 
 interface Props {
   name: string;
+  /** Its button is at the end of the toolbar, and not in the header. */
+  low?: boolean;
   onClose(): void;
   children: ReactNode;
 }
 
-/** Hangs over the top corner of a screen's content. The strips stay in use, and a tap beside it closes it. */
-export function Menu({ name, onClose, children }: Props) {
+/** Floats over a corner of a screen's content. The strips stay in use, and a tap beside it closes it. */
+export function Menu({ name, low, onClose, children }: Props) {
   const styles = useStyles();
   useAndroidBack(true, onClose);
   return (
-    <View style={styles.layer}>
+    <View style={[styles.layer, low && styles.low]}>
       <Pressable aria-hidden focusable={false} style={styles.beside} onPress={onClose} />
       <View role="dialog" aria-label={name} style={styles.menu} onAccessibilityEscape={onClose}>
         <ScrollView contentContainerStyle={styles.items}>{children}</ScrollView>
@@ -57,6 +59,7 @@ export function MenuItem({ label, icon, checked, ...touchable }: ItemProps) {
 const useStyles = themed(colors =>
   StyleSheet.create({
     layer: { position: 'absolute', inset: 0, alignItems: 'flex-end', padding: space.small },
+    low: { justifyContent: 'flex-end' },
     beside: { position: 'absolute', inset: 0, backgroundColor: colors.unseen },
     menu: {
       flexShrink: 1,

@@ -97,7 +97,11 @@ export function PhotoCopy({ navigation, route }: ScreenProps<'PhotoCopy'>) {
           </>
         )
       }
-      actions={!typing && <CleanSwitch board="copy" disabled={mode === 'corners'} />}
+      actions={
+        !typing && (
+          <CleanSwitch board="copy" onPress={() => mode === 'corners' && setMode('clean')} />
+        )
+      }
       toolbar={
         <>
           <ToolButton

@@ -67,7 +67,7 @@ export function LiveToolbar({ page, annotating, moreOpen, onAnnotate, onMore, on
 
 export function MoreMenu({ onOpen, onClose }: Pick<Props, 'onOpen'> & { onClose(): void }) {
   return (
-    <Menu name="More" onClose={onClose}>
+    <Menu low name="More" onClose={onClose}>
       <MenuItem label="Time Lapse" icon="timelapse" onPress={() => onOpen('TimeLapseSheet')} />
       <MenuItem label="Settings" icon="cog" onPress={() => onOpen('Settings')} />
     </Menu>

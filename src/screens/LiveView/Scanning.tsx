@@ -7,6 +7,7 @@ import type { Waiting } from '../../store/capture/model/SheetSpotter';
 import { retake } from '../../store/capture/scan';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectAlbumPhotos } from '../../store/library/librarySlice';
+import type { RootState } from '../../store/types';
 import { useRoom } from '../../theme';
 import { counted } from '../shared/words';
 
@@ -17,6 +18,16 @@ const ADVICE: Record<Waiting, string> = {
   taken: 'Next sheet',
 };
 
+function adviceFor({ connection: { frozen, status }, page, scan }: RootState): string {
+  if (!page.live.clean) {
+    return 'Turn Clean page on to go on';
+  }
+  if (frozen) {
+    return 'Unfreeze to go on';
+  }
+  return status === 'connected' ? ADVICE[scan.waiting] : 'Waiting for the camera';
+}
+
 const usePageCount = (setId: string) =>
   useAppSelector(state => selectAlbumPhotos(state, setId).length);
 
@@ -24,13 +35,7 @@ export function ScanBar({ setId, onDone }: { setId: string; onDone(): Promise<vo
   const dispatch = useAppDispatch();
   const { compact } = useRoom();
   const count = usePageCount(setId);
-  const advice = useAppSelector(({ connection: { frozen, status }, scan }) =>
-    frozen
-      ? 'Unfreeze to go on'
-      : status === 'connected'
-        ? ADVICE[scan.waiting]
-        : 'Waiting for the camera',
-  );
+  const advice = useAppSelector(adviceFor);
   const headline = counted(count, 'page');
   useAnnouncement(headline);
   return (

@@ -91,7 +91,7 @@ export function LiveView({ navigation }: ScreenProps<'Camera'>) {
       actions={
         !typing && (
           <>
-            <CleanSwitch board="live" disabled={page.scanId !== undefined || open === 'corners'} />
+            <CleanSwitch board="live" onPress={close} />
             <ToolButton
               small
               label="View"

@@ -111,10 +111,6 @@ function Viewer({ navigation, route, photos, index, photo }: ViewerProps) {
             disabled={index === photos.length - 1}
             onPress={() => turn(1)}
           />
-        </>
-      }
-      actions={
-        <>
           <ToolButton
             small
             label="Clean page"

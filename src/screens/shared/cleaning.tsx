@@ -12,7 +12,7 @@ import type { BoardName } from '../../store/lib/boards';
 import { cleanSwitched, cornersPlaced, selectPage } from '../../store/page/pageSlice';
 import { space, useRoom } from '../../theme';
 
-export function CleanSwitch({ board, disabled }: { board: BoardName; disabled?: boolean }) {
+export function CleanSwitch({ board, onPress }: { board: BoardName; onPress(): void }) {
   const dispatch = useAppDispatch();
   const clean = useAppSelector(state => selectPage(state, board).clean);
   return (
@@ -23,8 +23,10 @@ export function CleanSwitch({ board, disabled }: { board: BoardName; disabled?: 
       icon="auto-fix"
       lit={clean}
       aria-checked={clean}
-      disabled={disabled}
-      onPress={() => dispatch(cleanSwitched({ board, clean: !clean }))}
+      onPress={() => {
+        onPress();
+        dispatch(cleanSwitched({ board, clean: !clean }));
+      }}
     />
   );
 }

@@ -7,10 +7,11 @@ import { newId } from '../lib/ids';
 import { sizeOf } from '../lib/images';
 import type { Held } from '../lib/Slot';
 import { isStorageFull, storageFreed, StorageFullError } from '../library/freeSpace';
+import { UnlistedPhotoError } from '../library/Library';
 import { photoStored } from '../library/librarySlice';
 import type { PageSet } from '../library/model/album';
 import { labelPhoto, type Photo, type PhotoLabel } from '../library/model/photo';
-import { putInSet } from '../library/sets';
+import { putInSet, takeOutOfAllSets } from '../library/sets';
 import { boardSaved, selectBoard, selectMarks, selectMarksUnsaved } from '../marks/marksSlice';
 import { problemArose, problemEnded } from '../notices/noticesSlice';
 import { selectSettings } from '../settings/settingsSlice';
@@ -79,6 +80,9 @@ export const saveFrame =
       });
     } catch (error) {
       dispatch(problemArose({ ...saveProblem(error, time), subject: subject ?? label.id }));
+      if (set && !(error instanceof UnlistedPhotoError)) {
+        await dispatch(takeOutOfAllSets([label.id]));
+      }
       return null;
     } finally {
       frame.release();

@@ -17,8 +17,12 @@ import {
   selectUnfinishedJobs,
 } from './uploadsSlice';
 
-export const inSendingOrder = (a: UploadJob, b: UploadJob) =>
-  a.queuedAt < b.queuedAt || (a.queuedAt === b.queuedAt && a.photoId < b.photoId) ? -1 : 1;
+export function inSendingOrder(a: UploadJob, b: UploadJob): number {
+  if (a.queuedAt !== b.queuedAt) {
+    return a.queuedAt < b.queuedAt ? -1 : 1;
+  }
+  return (a.place ?? 0) - (b.place ?? 0) || (a.photoId < b.photoId ? -1 : 1);
+}
 
 export const canRetry = (job: UploadJob) => job.state === 'failed' && job.owner !== UNKNOWN_OWNER;
 
@@ -49,7 +53,7 @@ const queue =
       error: undefined,
       queuedAt: new Date(clock.now()).toISOString(),
     } as const;
-    const queued = jobs.map(job => ({ ...job, ...change })).sort(inSendingOrder);
+    const queued = jobs.map((job, place) => ({ ...job, ...change, place }));
     const storing = jobTable.write(records, queued);
     dispatch(jobsQueued(queued));
     dispatch(problemEnded(subjectOf(queued)));

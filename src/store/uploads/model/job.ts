@@ -23,6 +23,8 @@ export const JobSchema = v.object({
   /** The photo's when it was last queued, or the made file's name. */
   title: v.string(),
   queuedAt: v.string(),
+  /** Its turn among the jobs that were queued with it. */
+  place: v.optional(v.number()),
   /** One that is being sent is still `queued`, which is what a restart should find. */
   state: v.picklist(['queued', 'done', 'failed', 'cancelled']),
   error: v.optional(v.string()),
