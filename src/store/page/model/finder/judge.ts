@@ -70,7 +70,10 @@ function passesAsBlank(page: Judged, frame: Tone): boolean {
     blends < 0.12 &&
     darker < 0.15;
   if (
-    page.overrun > (paler > 45 || (detail > 0.1 && blends < 0.1) ? 0.35 : 0.16) ||
+    page.overrun >
+      ((paler > 45 && clarity > 0.8) || (detail > 0.1 && blends < 0.1 && closure > 0.8)
+        ? 0.35
+        : 0.16) ||
     (paper.light < DIMMEST_PAPER && detail < 0.06)
   ) {
     return false;
@@ -79,7 +82,12 @@ function passesAsBlank(page: Judged, frame: Tone): boolean {
     return supports.length === 3 && isClear && share > 0.12 && paler > 20;
   }
   const isBright =
-    paler > 30 && closure > 0.7 && clarity > 0.6 && even > 0.6 && blends < 0.25 && darker < 0.15;
+    paler > 30 &&
+    closure > 0.7 &&
+    clarity > 0.6 + page.overrun / 2 &&
+    even > 0.6 &&
+    blends < 0.25 &&
+    darker < 0.15;
   const isApart = darker > 0.75 || (blends < 0.2 && darker < 0.3);
   const isPrinted =
     detail > 0.06 &&
@@ -87,7 +95,8 @@ function passesAsBlank(page: Judged, frame: Tone): boolean {
     closure > 0.8 &&
     weakest > 0.42 &&
     (even > 0.7 || weakest > 0.55);
-  return (isClear && (paler > 10 || share > 0.25)) || isBright || (isPrinted && isApart);
+  const isCrisp = closure > 0.95 && blends + darker < 0.04 && paler > 3;
+  return (isClear && (paler > 10 || share > 0.25 || isCrisp)) || isBright || (isPrinted && isApart);
 }
 
 function isCredible(page: Judged, frame: Tone, written: number): boolean {

@@ -70,25 +70,37 @@ function profileAt(frame: SkImage, size: Size, { dx, dy }: Line, centre: Point):
   return profile;
 }
 
-/** The sharpest change in a profile. One towards paler counts for more, since a shadow lies outside the edge. */
-function sharpest(profile: number[]) {
-  let best = FAINTEST;
-  let found = null;
+/**
+ * Where in a profile the page most likely ends, in grains from its middle. Being near and towards paler
+ * count for more than strength, since print inside the edge and a shadow outside it can both be stronger.
+ */
+function likeliestEdge(profile: number[]): number | null {
+  const sizes = [0, 0];
+  const rises = [0, 0];
   for (let i = 6; i < profile.length - 6; i += 3) {
     let size = 0;
-    let lighter = 0;
+    let rise = 0;
     for (let k = i; k < i + 3; k++) {
       const change = (profile[k + 3]! - profile[k - 3]! + profile[k + 6]! - profile[k - 6]!) / 2;
       size += change < 0 ? -change : change;
-      lighter += change;
+      rise += change;
     }
-    // Print has paper beyond it, so a change counts for less when the far left is as pale as the right.
-    const isPrint = lighter > 0 && profile[i + 7]! - profile[1]! < 6 && lighter > 150;
-    size *=
-      (isPrint ? 0.15 : lighter > 0 ? 1 : 0.6) * (1 - Math.abs(i / 3 - REACH) / (2.5 * REACH));
-    if (size > best) {
-      best = size;
-      found = i / 3 - REACH;
+    sizes.push(size);
+    rises.push(rise);
+  }
+  let best = 0;
+  let found = null;
+  for (let n = 2; n < sizes.length; n++) {
+    const size = sizes[n]!;
+    if (size > FAINTEST && size >= sizes[n - 1]! && size > (sizes[n + 1] ?? 0)) {
+      // Print has paper beyond it: the far left is as pale as the right.
+      const isPrint = rises[n]! > 150 && profile[3 * n + 7]! - profile[1]! < 6;
+      const kind = isPrint ? 0.4 : rises[n]! > 0 ? 1 : 0.6;
+      const worth = Math.cbrt(size) * kind * (1 - Math.abs(n - REACH) / (2.5 * REACH));
+      if (worth > best) {
+        best = worth;
+        found = n - REACH;
+      }
     }
   }
   return found;
@@ -107,7 +119,7 @@ export function probe(frame: SkImage, from: Point, to: Point): Probed {
     if (Math.min(centre.x, centre.y, size.width - centre.x, size.height - centre.y) > 2 * grain) {
       tried++;
       const profile = profileAt(frame, size, line, centre);
-      const right = sharpest(profile);
+      const right = likeliestEdge(profile);
       if (right !== null) {
         const paler = [0, 1, 2].some(k => profile[6 * REACH + k]! > profile[k]! + 12);
         crossings.push({ ...pointOn(line, along, right * grain), paler });
