@@ -62,6 +62,7 @@ function passesAsBlank(page: Judged, frame: Tone): boolean {
   const { supports, share, even, blends, darker, detail, closure, paper } = page;
   const [clarity, weakest] = [mean(supports), Math.min(...supports)];
   const paler = paper.light - frame.light + 0.45 * Math.max(paper.blue - frame.blue, 0);
+  const isSharp = clarity > 0.8 || supports.filter(one => one > 0.85).length >= 3;
   const isClear =
     clarity > 0.7 &&
     closure > 0.7 &&
@@ -71,9 +72,7 @@ function passesAsBlank(page: Judged, frame: Tone): boolean {
     darker < 0.15;
   if (
     page.overrun >
-      ((paler > 45 && clarity > 0.8) || (detail > 0.1 && blends < 0.1 && closure > 0.8)
-        ? 0.35
-        : 0.16) ||
+      ((paler > 45 && isSharp) || (detail > 0.1 && blends < 0.1 && closure > 0.8) ? 0.35 : 0.16) ||
     (paper.light < DIMMEST_PAPER && detail < 0.06)
   ) {
     return false;
@@ -84,7 +83,7 @@ function passesAsBlank(page: Judged, frame: Tone): boolean {
   const isBright =
     paler > 30 &&
     closure > 0.7 &&
-    clarity > 0.6 + page.overrun / 2 &&
+    (isSharp || clarity > 0.6 + page.overrun / 2) &&
     even > 0.6 &&
     blends < 0.25 &&
     darker < 0.15;
