@@ -12,7 +12,7 @@ const FEATURES = {
   library: [],
   settings: [],
   capture: ['library', 'camera', 'marks', 'page', 'settings'],
-  timelapse: ['capture', 'library', 'camera', 'settings'],
+  timelapse: ['capture', 'library', 'camera', 'page', 'settings'],
   export: ['library'],
   uploads: ['library'],
 };

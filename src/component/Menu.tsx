@@ -4,7 +4,6 @@ import { radius, size, space, themed } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Label } from './Label';
 import { Touchable } from './Touchable';
-import { useAndroidBack } from './useAndroidBack';
 
 interface Props {
   name: string;
@@ -17,7 +16,6 @@ interface Props {
 /** Floats over a corner of a screen's content. The strips stay in use, and a tap beside it closes it. */
 export function Menu({ name, low, onClose, children }: Props) {
   const styles = useStyles();
-  useAndroidBack(true, onClose);
   return (
     <View style={[styles.layer, low && styles.low]}>
       <Pressable aria-hidden focusable={false} style={styles.beside} onPress={onClose} />

@@ -70,7 +70,7 @@ export function PhotoCopy({ navigation, route }: ScreenProps<'PhotoCopy'>) {
     if (photo) {
       dispatch(typingEnded({ board: 'copy' }));
       setSaving(true);
-      setCopy(await dispatch(saveCopy(photo, set, copy ?? photo)));
+      setCopy((await dispatch(saveCopy(photo, set, copy ?? photo))) ?? copy);
       setSaving(false);
     }
   };

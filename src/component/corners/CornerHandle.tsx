@@ -21,11 +21,15 @@ interface Props {
 /** It moves by as much as the finger does, so it does not jump when it is touched off its middle. */
 export function CornerHandle({ name, at, onDrag, onDrop }: Props) {
   const styles = useStyles();
-  const grip = useRef<Point>({ x: 0, y: 0 });
-  const target = ({ nativeEvent: { pageX, pageY } }: GestureResponderEvent) => ({
-    x: pageX + grip.current.x,
-    y: pageY + grip.current.y,
-  });
+  const grip = useRef({ id: '', x: 0, y: 0 });
+  // The responder is told of every finger, a resting hand's too.
+  const follow = ({ nativeEvent: { touches } }: GestureResponderEvent) => {
+    const { id, x, y } = grip.current;
+    const touch = touches.find(({ identifier }) => String(identifier) === id);
+    if (touch) {
+      onDrag({ x: touch.pageX + x, y: touch.pageY + y });
+    }
+  };
   return (
     <View
       accessible
@@ -40,12 +44,12 @@ export function CornerHandle({ name, at, onDrag, onDrop }: Props) {
       }}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
-      onResponderGrant={({ nativeEvent: { pageX, pageY } }) => {
-        grip.current = { x: at.x - pageX, y: at.y - pageY };
+      onResponderGrant={({ nativeEvent: { identifier, pageX, pageY } }) => {
+        grip.current = { id: String(identifier), x: at.x - pageX, y: at.y - pageY };
         onDrag(at);
       }}
-      onResponderMove={event => onDrag(target(event))}
-      onResponderRelease={event => onDrop(target(event))}
+      onResponderMove={follow}
+      onResponderRelease={() => onDrop(at)}
       onResponderTerminate={() => onDrop(at)}
       style={[styles.handle, { left: at.x - size.field / 2, top: at.y - size.field / 2 }]}
     >

@@ -4,7 +4,7 @@ import { Button } from '../../component/Button';
 import { Flash } from '../../component/Flash';
 import { useAnnouncement } from '../../component/useAnnouncement';
 import type { Waiting } from '../../store/capture/model/SheetSpotter';
-import { retake } from '../../store/capture/scan';
+import { retake, selectLastTake } from '../../store/capture/scan';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectAlbumPhotos } from '../../store/library/librarySlice';
 import type { RootState } from '../../store/types';
@@ -18,6 +18,11 @@ const ADVICE: Record<Waiting, string> = {
   taken: 'Next sheet',
 };
 
+const DROPPED = {
+  retaken: 'Touch the sheet to take it again',
+  failed: 'Not saved. Touch the sheet to try again',
+};
+
 function adviceFor({ connection: { frozen, status }, page, scan }: RootState): string {
   if (!page.live.clean) {
     return 'Turn Clean page on to go on';
@@ -25,7 +30,10 @@ function adviceFor({ connection: { frozen, status }, page, scan }: RootState): s
   if (frozen) {
     return 'Unfreeze to go on';
   }
-  return status === 'connected' ? ADVICE[scan.waiting] : 'Waiting for the camera';
+  if (status !== 'connected') {
+    return 'Waiting for the camera';
+  }
+  return scan.dropped && scan.waiting === 'taken' ? DROPPED[scan.dropped] : ADVICE[scan.waiting];
 }
 
 const usePageCount = (setId: string) =>
@@ -36,6 +44,7 @@ export function ScanBar({ setId, onDone }: { setId: string; onDone(): Promise<vo
   const { compact } = useRoom();
   const count = usePageCount(setId);
   const advice = useAppSelector(adviceFor);
+  const canRetake = useAppSelector(state => selectLastTake(state) !== undefined);
   const headline = counted(count, 'page');
   useAnnouncement(headline);
   return (
@@ -44,7 +53,7 @@ export function ScanBar({ setId, onDone }: { setId: string; onDone(): Promise<vo
         label="Retake"
         tone="strip"
         icon={compact ? undefined : 'undo'}
-        disabled={count === 0}
+        disabled={!canRetake}
         onPress={() => dispatch(retake())}
       />
       <Button

@@ -5,6 +5,7 @@ import { BackButton, Screen, ScreenTitle } from '../../component/Screen';
 import { ToolButton } from '../../component/ToolButton';
 import { useAndroidBack } from '../../component/useAndroidBack';
 import type { ScreenProps } from '../../navigation/routes';
+import { scanPaused } from '../../store/capture/scanSlice';
 import { useAppDispatch, useAppSelector, useViewServices } from '../../store/hooks';
 import { typingEnded } from '../../store/marks/marksSlice';
 import { cleanSwitched } from '../../store/page/pageSlice';
@@ -35,7 +36,15 @@ export function LiveView({ navigation }: ScreenProps<'Camera'>) {
   const [open, setOpen] = useState<'view' | 'more' | 'corners' | null>(null);
   const close = () => setOpen(null);
 
-  useAndroidBack(focused, page.requestLeave);
+  if (open && !focused) {
+    close();
+  }
+
+  useAndroidBack(focused, open ? close : page.requestLeave);
+
+  useEffect(() => {
+    dispatch(scanPaused(open === 'corners'));
+  }, [dispatch, open, page.scanId]);
 
   useEffect(() => (showing ? system.keepAwake() : undefined), [showing, system]);
 
@@ -118,7 +127,7 @@ export function LiveView({ navigation }: ScreenProps<'Camera'>) {
       {page.scanId && open !== 'corners' && (
         <ScanBar setId={page.scanId} onDone={page.toggleScan} />
       )}
-      {open === 'corners' && showing ? (
+      {open === 'corners' ? (
         <CornersStage board="live" name="Camera picture" onDone={close}>
           {overlays}
         </CornersStage>

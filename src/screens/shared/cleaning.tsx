@@ -5,7 +5,6 @@ import { Bar } from '../../component/Bar';
 import { Button } from '../../component/Button';
 import { CornerEditor } from '../../component/corners/CornerEditor';
 import { ToolButton } from '../../component/ToolButton';
-import { useAndroidBack } from '../../component/useAndroidBack';
 import { selectLook } from '../../store/capture/looks';
 import { useAppDispatch, useAppSelector, useViewServices } from '../../store/hooks';
 import type { BoardName } from '../../store/lib/boards';
@@ -53,7 +52,6 @@ export function CornersStage({ board, name, onDone, children }: CornersProps) {
   const { compact } = useRoom();
   const look = useAppSelector(state => selectLook(state, board));
   const byHand = useAppSelector(state => selectPage(state, board).placed !== null);
-  useAndroidBack(true, onDone);
   return (
     <>
       <Bar

@@ -14,9 +14,10 @@ import { labelPhoto, type Photo, type PhotoLabel } from '../library/model/photo'
 import { putInSet, takeOutOfAllSets } from '../library/sets';
 import { boardSaved, selectBoard, selectMarks, selectMarksUnsaved } from '../marks/marksSlice';
 import { problemArose, problemEnded } from '../notices/noticesSlice';
+import { selectIsFinding } from '../page/pageSlice';
 import { selectSettings } from '../settings/settingsSlice';
 import type { AppThunk } from '../types';
-import { selectLook } from './looks';
+import { foundAgain, selectLook } from './looks';
 import { storedEdits, type Edits } from './model/edits';
 import { NO_PICTURE, notInSet, saveProblem } from './saveProblems';
 
@@ -52,8 +53,11 @@ export interface Details extends Partial<PhotoLabel> {
   subject?: string;
   /** The photo goes at the end of it. */
   set?: PageSet | null;
+  /** The look's corners were found on an earlier frame, and the page may have moved since. */
+  findAgain?: boolean;
   /** Called before any later save begins. */
   onSaved?(photo: Photo): void;
+  onFailed?(): void;
 }
 
 /** Saves a frame as a new photo, and releases it. Null if that failed, which a notice then tells. */
@@ -61,7 +65,7 @@ export const saveFrame =
   (
     frame: Held<SkImage>,
     edits: Edits,
-    { subject, set, onSaved, ...details }: Details,
+    { subject, set, findAgain, onSaved, onFailed, ...details }: Details,
   ): AppThunk<Promise<Photo | null>> =>
   async (dispatch, _getState, { clock, saves }) => {
     const time = clock.now();
@@ -70,7 +74,8 @@ export const saveFrame =
       return await saves.add(sizeOf(frame.value), async () => {
         // The set first, so that no kill can leave a page outside it.
         const outside = set && (await dispatch(putInSet(set, [label.id])).catch(messageOf));
-        const photo = await dispatch(storePicture(frame.value, edits, label));
+        const look = findAgain ? await dispatch(foundAgain(frame.value, edits.look)) : edits.look;
+        const photo = await dispatch(storePicture(frame.value, { ...edits, look }, label));
         onSaved?.(photo);
         dispatch(problemEnded(subject ?? label.id));
         if (outside) {
@@ -79,6 +84,7 @@ export const saveFrame =
         return photo;
       });
     } catch (error) {
+      onFailed?.();
       dispatch(problemArose({ ...saveProblem(error, time), subject: subject ?? label.id }));
       if (set && !(error instanceof UnlistedPhotoError)) {
         await dispatch(takeOutOfAllSets([label.id]));
@@ -98,10 +104,14 @@ export const saveBoard =
   ): AppThunk<Promise<Photo | null>> =>
   (dispatch, getState) => {
     const marks = selectMarks(getState(), board);
-    const onSaved = ({ id: photoId }: Photo) =>
-      dispatch(boardSaved({ board, saved: { marks, picture: frame.number, photoId } }));
+    const onSaved = (photo: Photo) => {
+      dispatch(boardSaved({ board, saved: { marks, picture: frame.number, photoId: photo.id } }));
+      details.onSaved?.(photo);
+    };
     const edits = { marks, look: selectLook(getState(), board) };
-    return dispatch(saveFrame(frame, edits, { ...details, onSaved }));
+    // Marks were made on the picture as it is shown, so with any the look has to stay.
+    const findAgain = board === 'live' && marks.length === 0 && selectIsFinding(getState(), board);
+    return dispatch(saveFrame(frame, edits, { ...details, findAgain, onSaved }));
   };
 
 /** Saves the frame that is on the screen at the moment of the call. During a scan it joins the set. */
@@ -114,9 +124,9 @@ export const capture =
       dispatch(problemArose(NO_PICTURE));
       return null;
     }
-    scanner.spotter.noteTaken();
     const { set } = getState().scan;
-    return dispatch(saveBoard(frame, 'live', { sourceCameraId: camera?.id, set }));
+    const details = { sourceCameraId: camera?.id, ...(set && scanner.takeByHand(set, dispatch)) };
+    return dispatch(saveBoard(frame, 'live', details));
   };
 
 /** Whether Live View has marks or a frozen page that no photo has. Waits for captures under way. */

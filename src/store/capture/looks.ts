@@ -4,7 +4,7 @@ import { selectOrientation } from '../camera/orientationSlice';
 import type { BoardName } from '../lib/boards';
 import { logError } from '../lib/log';
 import type { Look } from '../page/model/look';
-import { selectCorners, selectPage } from '../page/pageSlice';
+import { selectCorners } from '../page/pageSlice';
 import type { AppThunk, RootState } from '../types';
 
 export const selectLook = createSelector(
@@ -14,13 +14,10 @@ export const selectLook = createSelector(
   (corners, orientation): Look => ({ corners, orientation }),
 );
 
-/** Live View's look for a frame that it has not shown, in which the page may have moved. */
-export const lookFor =
-  (frame: SkImage): AppThunk<Promise<Look>> =>
-  async (_dispatch, getState, { survey }) => {
-    const look = selectLook(getState(), 'live');
-    const { clean, placed } = selectPage(getState(), 'live');
-    const request = { corners: look.corners, placed: false };
-    const page = clean && !placed && (await survey(frame, request).catch(logError));
+/** The look with the corners that the page has in this very frame, if it can be found there. */
+export const foundAgain =
+  (frame: SkImage, look: Look): AppThunk<Promise<Look>> =>
+  async (_dispatch, _getState, { survey }) => {
+    const page = await survey(frame, { corners: look.corners, placed: false }).catch(logError);
     return page ? { ...look, corners: page.corners } : look;
   };

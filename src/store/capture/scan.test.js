@@ -12,6 +12,10 @@ import { edited, markingChanged } from '../marks/marksSlice';
 import { cleanSwitched, selectCorners } from '../page/pageSlice';
 import { startTimeLapse } from '../timelapse/run';
 import { capture } from './capture';
+import { readSource } from './copy';
+import { scanPaused } from './scanSlice';
+import { BLUE } from '../../../testing/pixels';
+import { cornersPlaced } from '../page/pageSlice';
 import { finishScan, retake, startScan } from './scan';
 
 let film;
@@ -27,6 +31,7 @@ async function overDesk(device = newDevice()) {
   await app.connect(camera.target);
   return Object.assign(app, {
     camera,
+    services: app.dispatch((_dispatch, _getState, services) => services),
     corners: () => selectCorners(app.getState(), 'live'),
     pages: () => selectSets(app.getState()).map(({ id }) => selectAlbumPhotos(app.getState(), id)),
     clean: () => app.dispatch(cleanSwitched({ board: 'live', clean: true })),
@@ -150,3 +155,63 @@ test.each(['before', 'after'])(
   },
   120_000,
 );
+
+test('after a sheet that could not be saved, Retake deletes no other, and the sheet is tried again', async () => {
+  const app = await overDesk();
+  app.dispatch(startScan());
+  await app.watch(film.still(0), 1400);
+  await eventually(() => expect(app.photos()).toHaveLength(1));
+  const room = tabletDisk.freeSpace;
+  tabletDisk.freeSpace = 0;
+  await app.watch(film.still(1), 1400);
+  await app.dispatch(retake());
+  expect([app.photos().length, app.getState().scan.dropped]).toEqual([1, 'failed']);
+
+  tabletDisk.freeSpace = room;
+  await app.watch(film.laying(1), 600);
+  await app.watch(film.still(1), 1400);
+  await eventually(() => expect(app.pages()[0]).toHaveLength(2));
+});
+
+test('placing the corners during a scan takes the sheet no second time', async () => {
+  const app = await overDesk();
+  app.dispatch(startScan());
+  await app.watch(film.still(0), 1400);
+  app.dispatch(scanPaused(true));
+  const placed = [film.inFrame(0, { x: 0.15, y: 0.15 }), ...film.corners(0).slice(1)];
+  app.dispatch(cornersPlaced({ board: 'live', placed }));
+  await app.watch(film.still(0));
+  app.dispatch(scanPaused(false));
+  await app.watch(film.still(0), 3400);
+  expect(app.photos()).toHaveLength(1);
+});
+
+test('a capture straight after the page has moved is cut to where it is now', async () => {
+  const app = await overDesk();
+  app.clean();
+  await app.watch(film.still(0), 1400);
+  await app.watch(film.still(1), 200);
+  const { look } = await readSource(await app.dispatch(capture()), app.services);
+  expect(look.corners[0].y).toBeCloseTo(film.corners(1)[0].y, 1.6);
+});
+
+test('text on the desk is cropped away with it, and comes back', async () => {
+  const app = await overDesk();
+  await app.watch(film.still(0), 200);
+  const mark = {
+    ...dot,
+    tool: 'text',
+    color: '#1463FF',
+    text: 'B+',
+    width: 4,
+    at: { x: 0.02, y: 0.5 },
+  };
+  app.dispatch(edited({ board: 'live', edit: { kind: 'put', mark } }));
+  const blue = async () =>
+    (await app.read((await app.dispatch(capture())).fileUri)).count(BLUE, [0, 0.3, 0.3, 0.58]);
+  app.clean();
+  await app.watch(film.still(0));
+  expect(await blue()).toBe(0);
+  app.dispatch(cleanSwitched({ board: 'live', clean: false }));
+  expect(await blue()).toBeGreaterThan(50);
+});

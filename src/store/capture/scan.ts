@@ -2,9 +2,11 @@ import { selectConnection } from '../camera/connectionSlice';
 import { albumDeleted, selectAlbum, selectAlbumPhotos } from '../library/librarySlice';
 import { deleteAlbum, deletePhotos } from '../library/manage';
 import { newSet } from '../library/model/album';
+import type { Photo } from '../library/model/photo';
 import { scanTitle } from '../library/model/titles';
+import { typingEnded } from '../marks/marksSlice';
 import { cleanSwitched } from '../page/pageSlice';
-import type { AppThunk, StartListening } from '../types';
+import type { AppThunk, RootState, StartListening } from '../types';
 import { scanEnded, scanStarted } from './scanSlice';
 
 export const startScan =
@@ -12,20 +14,27 @@ export const startScan =
   (dispatch, getState, { clock, scanner }) => {
     if (!getState().scan.set) {
       scanner.startOver();
+      dispatch(typingEnded({ board: 'live' }));
       dispatch(scanStarted(newSet(scanTitle(clock.now()), clock.now())));
       dispatch(cleanSwitched({ board: 'live', clean: true }));
     }
   };
 
-/** Deletes the last page. */
+/** What Retake would delete: nothing after a sheet that failed, which the teacher would mean. */
+export function selectLastTake(state: RootState): Photo | undefined {
+  const { set, takenIds, dropped } = state.scan;
+  const pages = set && dropped !== 'failed' ? selectAlbumPhotos(state, set.id) : [];
+  const byId = new Map(pages.map(page => [page.id, page]));
+  return byId.get(takenIds.filter(id => byId.has(id)).at(-1) ?? '');
+}
+
 export const retake =
   (): AppThunk<Promise<void>> =>
   async (dispatch, getState, { saves, scanner }) => {
     await saves.idle();
-    const { set } = getState().scan;
-    const last = set && selectAlbumPhotos(getState(), set.id).at(-1);
+    const last = selectLastTake(getState());
     if (last) {
-      scanner.spotter.forgetLast();
+      scanner.drop('retaken', dispatch);
       await dispatch(deletePhotos([last]));
     }
   };

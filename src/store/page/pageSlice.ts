@@ -65,6 +65,7 @@ export const pageSlice = createSlice({
   },
   selectors: {
     selectPage: (state, board: BoardName) => state[board],
+    selectIsFinding: (state, board: BoardName) => state[board].clean && !state[board].placed,
     /** Null while the whole frame is shown. */
     selectCorners(state, board: BoardName): Corners | null {
       const { clean, placed, found } = state[board];
@@ -75,4 +76,4 @@ export const pageSlice = createSlice({
 
 export const { cleanSwitched, cornersPlaced, pageOpened, pageSeen } = pageSlice.actions;
 
-export const { selectCorners, selectPage } = pageSlice.selectors;
+export const { selectCorners, selectIsFinding, selectPage } = pageSlice.selectors;

@@ -1,12 +1,13 @@
 import { selectConnection } from '../camera/connectionSlice';
 import { storePicture } from '../capture/capture';
-import { lookFor } from '../capture/looks';
+import { foundAgain, selectLook } from '../capture/looks';
 import { createQueue } from '../lib/async';
 import { logError } from '../lib/log';
 import { StorageFullError } from '../library/freeSpace';
 import { UnlistedPhotoError } from '../library/Library';
 import { albumChanged, selectAlbum } from '../library/librarySlice';
 import { labelShot, type Album, type Ending, type TimeLapse } from '../library/model/album';
+import { selectIsFinding } from '../page/pageSlice';
 import type { Task } from '../types';
 import { runInterrupted } from './timeLapseSlice';
 
@@ -46,6 +47,10 @@ export class Shooter {
     this.lastFrame = extra.frames.offered;
     this.unsaved++;
     const holding = extra.frames.holdNewest();
+    const [shown, isFinding] = [
+      selectLook(getState(), 'live'),
+      selectIsFinding(getState(), 'live'),
+    ];
     void this.inOrder(async () => {
       const picture = await holding;
       try {
@@ -53,7 +58,7 @@ export class Shooter {
         if (picture && !this.failed) {
           const shotCount = this.album.shotCount + 1;
           const label = { ...labelShot(this.album, shotCount, time), sourceCameraId: camera?.id };
-          const look = await dispatch(lookFor(picture.value));
+          const look = isFinding ? await dispatch(foundAgain(picture.value, shown)) : shown;
           await dispatch(storePicture(picture.value, { marks: [], look }, label));
           this.change({ shotCount });
           this.record().catch(logError);

@@ -5,7 +5,7 @@ import {
   type SkParagraph,
   type SkTypefaceFontProvider,
 } from '@shopify/react-native-skia';
-import { scalePoint, type Rect, type Size } from '../../lib/geometry';
+import { isNear, scalePoint, type Rect, type Size } from '../../lib/geometry';
 import { disposing } from '../../lib/images';
 import { clamp } from '../../lib/numbers';
 import type { TextMark } from './mark';
@@ -61,8 +61,10 @@ export function withTextLayout<R>(
     paragraph.layout(width);
     const height = paragraph.getHeight();
     const wanted = scalePoint(mark.at, picture);
-    const x = clamp(wanted.x, 0, Math.max(0, picture.width - width));
-    const y = clamp(wanted.y, 0, Math.max(0, picture.height - height));
+    // Text that has been cropped away stays out of sight.
+    const isOn = isNear({ ...wanted, width, height }, { x: 0, y: 0, ...picture }, 0);
+    const x = isOn ? clamp(wanted.x, 0, Math.max(0, picture.width - width)) : wanted.x;
+    const y = isOn ? clamp(wanted.y, 0, Math.max(0, picture.height - height)) : wanted.y;
     return work({ x, y, width, height }, paragraph);
   });
 }

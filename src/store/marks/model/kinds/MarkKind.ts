@@ -1,5 +1,6 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
-import type { PictureChange, Segment, Size } from '../../../lib/geometry';
+import type { PictureChange, Point, Segment, Size } from '../../../lib/geometry';
+import { clamp } from '../../../lib/numbers';
 import type { MarkFonts } from '../textLayout';
 
 /** The picture that a mark is on. Its size gives the units for drawing and touching. */
@@ -17,6 +18,15 @@ export interface MarkKind<M> {
   transform(mark: M, change: PictureChange, fonts: MarkFonts): M;
 }
 
-/** A mark's `size` that comes to as many pixels after the change as before it. */
-export const resized = (size: number, { before, after }: PictureChange) =>
-  (size * before.width) / after.width;
+const STEP = 1e-5;
+
+/** The `size` at which a mark near this point covers as much of the changed picture as it did before. */
+export function resized(size: number, { before, after, move }: PictureChange, at: Point): number {
+  const [from, right, down] = [at, { ...at, x: at.x + STEP }, { ...at, y: at.y + STEP }].map(
+    move,
+  ) as [Point, Point, Point];
+  const area = (right.x - from.x) * (down.y - from.y) - (right.y - from.y) * (down.x - from.x);
+  const pixels = (after.width * after.height) / (before.width * before.height);
+  const stretch = clamp(Math.sqrt(Math.abs(area) * pixels) / STEP, 1 / 4, 4);
+  return (size * stretch * before.width) / after.width;
+}

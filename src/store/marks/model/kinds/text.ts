@@ -15,13 +15,14 @@ export const text: MarkKind<TextMark> = {
   /** Text stays upright, so it is its middle that keeps to the spot. */
   transform(mark, change, fonts) {
     const { before, after } = change;
-    const size = resized(mark.size, change);
     // From `at`, not from where the box was pushed to fit, or four turns would not bring it back.
     const old = textBox(mark, before, fonts);
-    const { x, y } = change.move({
+    const middle = {
       x: mark.at.x + old.width / 2 / before.width,
       y: mark.at.y + old.height / 2 / before.height,
-    });
+    };
+    const { x, y } = change.move(middle);
+    const size = resized(mark.size, change, middle);
     const { width, height } = textBox({ ...mark, size }, after, fonts);
     return {
       ...mark,
