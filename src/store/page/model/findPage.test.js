@@ -34,6 +34,13 @@ test.each([1, 2, 3])('finds no page on empty desk %i', seed => {
 });
 
 test.each([
+  ['a row of tiles', 1044, { width: 640, height: 360 }],
+  ['small tiles, whose joints look like print', 1124, { width: 420, height: 560 }],
+])('finds no page in %s', (_, seed, size) => {
+  expect(find(someSetting(seed, 'no page', size))).toBeNull();
+});
+
+test.each([
   [1, 1],
   [40, 32],
   [900, 33],

@@ -57,11 +57,22 @@ function passesAsWritten({
     : mean(supports) > 0.56 && even > 0.6 && own > 0.4 * holds && share > 0.06 && isSure;
 }
 
+const palerBy = (paper: Tone, frame: Tone) =>
+  paper.light - frame.light + 0.45 * Math.max(paper.blue - frame.blue, 0);
+
+/** Whether an outline may be only a stretch of tiles, whose joints pass for faint sides and sparse print. */
+function mayBeTiles({ supports, share, holds, darker, paper }: Judged, frame: Tone): boolean {
+  const faint = supports.filter(one => one < 0.65).length;
+  return (
+    faint >= 2 && share > 0.25 && holds < 20 * share && darker < 0.5 && palerBy(paper, frame) < 8
+  );
+}
+
 /** With no writing to vouch for it, a page has to stand out from the desk all round. */
 function passesAsBlank(page: Judged, frame: Tone): boolean {
   const { supports, share, even, blends, darker, detail, closure, paper } = page;
   const [clarity, weakest] = [mean(supports), Math.min(...supports)];
-  const paler = paper.light - frame.light + 0.45 * Math.max(paper.blue - frame.blue, 0);
+  const paler = palerBy(paper, frame);
   const isSharp = clarity > 0.8 || supports.filter(one => one > 0.85).length >= 3;
   const isClear =
     clarity > 0.7 &&
@@ -70,11 +81,11 @@ function passesAsBlank(page: Judged, frame: Tone): boolean {
     even > 0.7 &&
     blends < 0.12 &&
     darker < 0.15;
-  if (
-    page.overrun >
-      ((paler > 45 && isSharp) || (detail > 0.1 && blends < 0.1 && closure > 0.8) ? 0.35 : 0.16) ||
-    (paper.light < DIMMEST_PAPER && detail < 0.06)
-  ) {
+  // A tile's edges run on past its corners. So do those of a sheet on tiles, but that is far paler.
+  const standsOut =
+    (paler > 45 && isSharp) ||
+    (paler > 25 && detail > (isSharp ? 0.1 : 0.22) && blends < 0.1 && closure > 0.8);
+  if (page.overrun > (standsOut ? 0.35 : 0.16) || (paper.light < DIMMEST_PAPER && detail < 0.06)) {
     return false;
   }
   if (supports.length < 4) {
@@ -87,7 +98,7 @@ function passesAsBlank(page: Judged, frame: Tone): boolean {
     even > 0.6 &&
     blends < 0.25 &&
     darker < 0.15;
-  const isApart = darker > 0.75 || (blends < 0.2 && darker < 0.3);
+  const isApart = darker > 0.75 || (blends < 0.2 && darker < 0.3 && paler > 0);
   const isPrinted =
     detail > 0.06 &&
     share > 0.07 &&
@@ -99,7 +110,7 @@ function passesAsBlank(page: Judged, frame: Tone): boolean {
 }
 
 function isCredible(page: Judged, frame: Tone, written: number): boolean {
-  if (page.share < SMALLEST_SHARE || isOnPage(page)) {
+  if (page.share < SMALLEST_SHARE || isOnPage(page) || mayBeTiles(page, frame)) {
     return false;
   }
   return page.holds >= Math.max(SOME_WRITING, 0.15 * written)
