@@ -168,3 +168,19 @@ describe('between corners that were placed', () => {
     expect(see({ found: lying({ fill: 0.55 }) }).bare).toBe(false);
   });
 });
+
+describe('in a class set', () => {
+  const sharp = { size: { width: 1280, height: 960 } };
+
+  test.each([-7, 0, 4])('"Sara" is not "Sam" when laid at %d degrees', turn => {
+    const sam = see({ ...sharp, sheet: worksheet('Sam') });
+    const sara = see({ ...sharp, sheet: worksheet('Sara'), corners: lying({ turn }) });
+    expect(recognise(sam, sara, NO_SLIP)).toBeNull();
+  });
+
+  test("a sheet's edge that shows inside the corners of a pile is not writing", () => {
+    const edged = x =>
+      drawnOn(brush => brush.line(x, 0, x + 4, 297, { colour: '#999999', line: 0.5 }));
+    expect(recognise(see({ sheet: edged(7) }), see({ sheet: edged(12) }), NO_SLIP)).not.toBeNull();
+  });
+});
