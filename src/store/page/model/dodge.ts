@@ -55,7 +55,8 @@ function slivers(copy: Raster, paper: Raster): number[] {
 export function dodgeOf(copy: Raster, paper: Raster, noise: number): Raster {
   const levels = Uint8ClampedArray.from(
     { length: 256 },
-    (_, level) => 255 - Math.max(level * WHITE.share - noise * WHITE.deviations, level * LEAST_WHITE),
+    (_, level) =>
+      255 - Math.max(level * WHITE.share - noise * WHITE.deviations, level * LEAST_WHITE),
   );
   const data = new Uint8Array(paper.data.length).fill(255);
   for (let at = 0; at < data.length; at += 4) {
