@@ -3,7 +3,6 @@ import { Sheet } from '../../component/Sheet';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { discardFile } from '../../store/library/madeFiles';
-import { newestFirst } from '../../store/library/model/photo';
 import { destination, uploadMadeFile, uploadPhotos } from '../../store/uploads/jobs';
 import type { CloudAccount } from '../../store/uploads/model/account';
 import { selectUnfinishedJobs } from '../../store/uploads/uploadsSlice';
@@ -33,7 +32,7 @@ export function UploadSheet({ navigation, route: { params } }: ScreenProps<'Uplo
       : dispatch(uploadPhotos(photos, account.id, folder));
     queueing.catch(setFailure);
     // Oldest first, as they are sent.
-    const sent = file ? [file] : [...photos].sort(newestFirst).reverse();
+    const sent = file ? [file] : photos;
     setJobIds(sent.map(one => destination(account, folder, one).id));
   };
 

@@ -53,12 +53,12 @@ forEachProvider('%s', provider => {
     expect((await app.restart()).jobs()).toEqual(app.jobs());
   });
 
-  test('photos go one at a time, oldest first, and a failure does not stop the rest', async () => {
+  test('photos go one at a time, in the order given, and a failure does not stop the rest', async () => {
     const photos = await photosOf(app, 3);
     app.cloud.faults.push(null, 'full');
     await app.upload([...photos].reverse());
     await app.endsAs('done', `${name} is full.`, 'done');
-    await app.holds(photos[0], photos[2]);
+    await app.holds(photos[2], photos[0]);
     expect(app.attempts()).toBe(3);
   });
 
