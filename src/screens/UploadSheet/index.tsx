@@ -31,7 +31,6 @@ export function UploadSheet({ navigation, route: { params } }: ScreenProps<'Uplo
       ? dispatch(uploadMadeFile(file, account.id, folder))
       : dispatch(uploadPhotos(photos, account.id, folder));
     queueing.catch(setFailure);
-    // Oldest first, as they are sent.
     const sent = file ? [file] : photos;
     setJobIds(sent.map(one => destination(account, folder, one).id));
   };
