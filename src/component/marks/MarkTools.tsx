@@ -40,9 +40,11 @@ interface Props {
   onUndo?(): void;
   onRedo?(): void;
   onClear?(): void;
+  /** Only Live View has pages to turn. */
+  onNextPage?(): Promise<void>;
 }
 
-export function MarkTools({ ink, onInk, onUndo, onRedo, onClear }: Props) {
+export function MarkTools({ ink, onInk, onUndo, onRedo, onClear, onNextPage }: Props) {
   const styles = useStyles();
   const { compact } = useRoom();
   const half = [styles.half, compact && styles.tightHalf];
@@ -81,6 +83,9 @@ export function MarkTools({ ink, onInk, onUndo, onRedo, onClear }: Props) {
           {action('Undo', 'undo', onUndo)}
           {action('Redo', 'redo', onRedo)}
           {action('Clear', 'broom', onClear)}
+          {onNextPage && (
+            <ToolButton small label="Next page" icon="book-arrow-right" onPress={onNextPage} />
+          )}
         </View>
       </View>
       <View style={half}>

@@ -1,4 +1,5 @@
-import { useCallback } from 'react';
+import { useCallback, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../component/Button';
 import { MarkTools } from '../../component/marks/MarkTools';
 import { Stage, type StageProps } from '../../component/stage/Stage';
@@ -20,6 +21,7 @@ import {
 } from '../../store/marks/marksSlice';
 import { MAX_TEXT_LENGTH, type MarkEdit } from '../../store/marks/model/mark';
 import { selectPage } from '../../store/page/pageSlice';
+import { useRoom } from '../../theme';
 import { NoPage } from './cleaning';
 
 interface OnBoard {
@@ -29,10 +31,15 @@ interface OnBoard {
 type MarkedStageProps = OnBoard &
   Pick<StageProps, 'name' | 'hidden' | 'children'> & {
     annotating: boolean;
+    /** Shares the room above the tools with the picture. */
+    beside?: ReactNode;
+    onNextPage?(): Promise<void>;
   };
 
 /** A board's picture with its marks and, while annotating, the tools under it. */
-export function MarkedStage({ board, annotating, children, ...stage }: MarkedStageProps) {
+export function MarkedStage(props: MarkedStageProps) {
+  const { board, annotating, beside, onNextPage, children, ...stage } = props;
+  const { landscape } = useRoom();
   const dispatch = useAppDispatch();
   const { fonts, slots } = useViewServices();
   const look = useAppSelector(state => selectLook(state, board));
@@ -49,25 +56,29 @@ export function MarkedStage({ board, annotating, children, ...stage }: MarkedSta
   const onMarking = useCallback((now: boolean) => dispatch(markingChanged(now)), [dispatch]);
   return (
     <>
-      <Stage
-        {...stage}
-        picture={slots[board].shared}
-        pictureKey={look.corners ? 'page' : 'frame'}
-        look={look}
-        light={light}
-        onMarking={onMarking}
-        fonts={fonts}
-        marks={marks}
-        ink={annotating ? ink : undefined}
-        typing={typing}
-        onEdit={onEdit}
-      >
-        {clean && found === null && <NoPage />}
-        {children}
-      </Stage>
+      <View style={[styles.stages, landscape && styles.across]}>
+        <Stage
+          {...stage}
+          picture={slots[board].shared}
+          pictureKey={look.corners ? 'page' : 'frame'}
+          look={look}
+          light={light}
+          onMarking={onMarking}
+          fonts={fonts}
+          marks={marks}
+          ink={annotating ? ink : undefined}
+          typing={typing}
+          onEdit={onEdit}
+        >
+          {clean && found === null && <NoPage />}
+          {children}
+        </Stage>
+        {beside}
+      </View>
       {annotating && (
         <MarkTools
           ink={ink}
+          onNextPage={onNextPage}
           onInk={change => dispatch(inkChosen(change))}
           onUndo={canUndo ? () => dispatch(undone({ board })) : undefined}
           onRedo={canRedo ? () => dispatch(redone({ board })) : undefined}
@@ -105,3 +116,5 @@ export function TextEntry({ board }: OnBoard) {
     )
   );
 }
+
+const styles = StyleSheet.create({ stages: { flex: 1 }, across: { flexDirection: 'row' } });

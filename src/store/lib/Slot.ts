@@ -1,7 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import { makeMutable, type SharedValue } from 'react-native-reanimated';
 import { runOnUIAsync } from 'react-native-worklets';
-import type { BoardName } from './boards';
+import { forEachBoard, type BoardName } from './boards';
 import { logError } from './log';
 
 interface SkiaObject {
@@ -187,4 +187,4 @@ export const createFrameSlot = (): FrameSlot => new Slot<SkImage>(null);
 /** Each board's frame. */
 export type Slots = Record<BoardName, FrameSlot>;
 
-export const createSlots = (): Slots => ({ live: createFrameSlot(), copy: createFrameSlot() });
+export const createSlots = (): Slots => forEachBoard(createFrameSlot);

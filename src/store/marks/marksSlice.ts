@@ -1,5 +1,5 @@
 import { createSelector, createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
-import type { BoardName } from '../lib/boards';
+import { forEachBoard, type BoardName } from '../lib/boards';
 import { emptyHistory, record, redo, undo, type History } from './model/history';
 import {
   eraseMarks,
@@ -39,8 +39,7 @@ const initialState: MarksState = {
   ink: { tool: 'pen', color: INK_COLORS.Red, width: 4 },
   cameraId: null,
   marking: false,
-  live: emptyBoard,
-  copy: emptyBoard,
+  ...forEachBoard(() => emptyBoard),
 };
 
 /** The history once any typing has ended. */
@@ -88,12 +87,11 @@ export const marksSlice = createSlice({
   initialState,
   reducers: {
     inkChosen(state, { payload }: PayloadAction<Partial<Ink>>): MarksState {
-      const { ink, live, copy, ...rest } = original(state);
+      const before = original(state);
       return {
-        ...rest,
-        ink: { ...ink, ...payload },
-        live: applyInk(live, payload),
-        copy: applyInk(copy, payload),
+        ...before,
+        ...forEachBoard(board => applyInk(before[board], payload)),
+        ink: { ...before.ink, ...payload },
       };
     },
     /** Marks outlast a lost camera, for its return, but never go onto another's picture. */

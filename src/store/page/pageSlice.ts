@@ -1,6 +1,6 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
-import type { BoardName } from '../lib/boards';
+import { forEachBoard, type BoardName } from '../lib/boards';
 import type { Corners } from './model/corners';
 import type { Light } from './model/light';
 import { CornersSchema } from './model/placing';
@@ -31,10 +31,7 @@ const unseen = ({ clean, placed }: Cleaning): PageState => ({
   light: null,
 });
 
-const initialState: Record<BoardName, PageState> = {
-  live: unseen(NOT_CLEANING),
-  copy: unseen(NOT_CLEANING),
-};
+const initialState = forEachBoard(() => unseen(NOT_CLEANING));
 
 /** Works on plain values, so that corners keep their identity. */
 const onPage =
