@@ -8,6 +8,7 @@ import { Touchable } from '../Touchable';
 
 const TOOLS: { tool: Tool; label: string; icon: IconName }[] = [
   { tool: 'pen', label: 'Pen', icon: 'pen' },
+  { tool: 'highlighter', label: 'Highlighter', icon: 'marker' },
   { tool: 'arrow', label: 'Arrow', icon: 'arrow-top-right-thick' },
   { tool: 'text', label: 'Text', icon: 'format-text' },
   { tool: 'eraser', label: 'Eraser', icon: 'eraser' },

@@ -1,9 +1,9 @@
 import { useEffect, useLayoutEffect, useState } from 'react';
-import { usePanGesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import type { Rect } from '../../store/lib/geometry';
 import { MarkOverlay } from '../../store/marks/model/MarkOverlay';
 import { StageController, type Scene } from '../../store/marks/model/stage/StageController';
+import { useTouches } from './useTouches';
 
 /** Connects touches to a `StageController`, and the controller to what the canvas draws. */
 export function useStage(scene: Scene, pictureKey: string | undefined) {
@@ -31,22 +31,7 @@ export function useStage(scene: Scene, pictureKey: string | undefined) {
     [controller, overlay],
   );
 
-  // Only the raw touches are used: the recognisers let a pinch's first finger through as ink.
-  const { fingers } = controller;
-  const gesture = usePanGesture({
-    disableReanimated: true,
-    minDistance: 0,
-    onTouchesDown: ({ changedTouches, numberOfTouches }) => {
-      // A finger whose lift was never reported would make every later touch a pinch.
-      if (numberOfTouches === changedTouches.length) {
-        fingers.cancel();
-      }
-      fingers.down(changedTouches);
-    },
-    onTouchesMove: event => fingers.move(event.changedTouches),
-    onTouchesUp: event => fingers.up(event.changedTouches),
-    onTouchesCancel: () => fingers.cancel(),
-  });
+  const gesture = useTouches(controller.fingers);
 
   return { gesture, overlay, place };
 }

@@ -23,6 +23,8 @@ export interface Board {
 
 export interface MarksState extends Record<BoardName, Board> {
   ink: Ink;
+  /** The highlighter has a colour of its own. This is whichever of the two is not in use. */
+  otherColor: string;
   /** The camera whose page the live marks are on. */
   cameraId: string | null;
   /** A finger or a pen is making a mark. */
@@ -37,6 +39,7 @@ const emptyBoard: Board = {
 
 const initialState: MarksState = {
   ink: { tool: 'pen', color: INK_COLORS.Red, width: 4 },
+  otherColor: INK_COLORS.Yellow,
   cameraId: null,
   marking: false,
   ...forEachBoard(() => emptyBoard),
@@ -88,10 +91,13 @@ export const marksSlice = createSlice({
   reducers: {
     inkChosen(state, { payload }: PayloadAction<Partial<Ink>>): MarksState {
       const before = original(state);
+      const { ink, otherColor } = before;
+      const swaps = ((payload.tool ?? ink.tool) === 'highlighter') !== (ink.tool === 'highlighter');
       return {
         ...before,
         ...forEachBoard(board => applyInk(before[board], payload)),
-        ink: { ...before.ink, ...payload },
+        ink: { ...ink, color: swaps ? otherColor : ink.color, ...payload },
+        otherColor: swaps ? ink.color : otherColor,
       };
     },
     /** Marks outlast a lost camera, for its return, but never go onto another's picture. */

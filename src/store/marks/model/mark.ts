@@ -18,6 +18,9 @@ export type InkWidth = (typeof INK_WIDTHS)[number];
 /** The width setting also sizes text, in points on the screen. */
 export const TEXT_SIZES: Record<InkWidth, number> = { 2: 24, 4: 36, 8: 56 };
 
+/** And the highlighter: from a line of small print to a heading. */
+export const HIGHLIGHTER_WIDTHS: Record<InkWidth, number> = { 2: 14, 4: 24, 8: 40 };
+
 export const MAX_TEXT_LENGTH = 200;
 
 export interface Ink {
@@ -35,8 +38,18 @@ export interface MarkBase {
 
 // Points are 0–1 on the picture, so a mark stays put at any zoom, orientation or resolution.
 
+export interface InkPoint extends Point {
+  /** 0–1. Only a stylus has one. */
+  pressure?: number;
+}
+
 export interface PenMark extends MarkBase {
   tool: 'pen';
+  points: InkPoint[];
+}
+
+export interface HighlighterMark extends MarkBase {
+  tool: 'highlighter';
   points: Point[];
 }
 
@@ -56,7 +69,7 @@ export interface TextMark extends MarkBase {
 }
 
 /** Each kind has a file in `kinds/`. */
-export type Mark = PenMark | ArrowMark | TextMark;
+export type Mark = PenMark | HighlighterMark | ArrowMark | TextMark;
 
 /** What one gesture does. */
 export type MarkEdit =

@@ -3,7 +3,18 @@ import { randomId } from '../../lib/ids';
 import { clamp } from '../../lib/numbers';
 import { kindOf } from './kinds';
 import type { Ground } from './kinds/MarkKind';
-import { TEXT_SIZES, type Ink, type Mark, type MarkEdit, type TextMark, type Tool } from './mark';
+import {
+  HIGHLIGHTER_WIDTHS,
+  TEXT_SIZES,
+  type Ink,
+  type InkPoint,
+  type Mark,
+  type MarkBase,
+  type MarkEdit,
+  type TextMark,
+  type Tool,
+} from './mark';
+import { asStored } from './storedMarks';
 import { textBox } from './textLayout';
 
 /** A finger that stays within this many points has tapped. */
@@ -20,7 +31,7 @@ export interface Sheet extends Ground {
  * One touch with a tool. It takes each position, in points from the picture's top left corner,
  * and returns the edit that lifting the finger there would make.
  */
-export type ToolStroke = (point: Point) => MarkEdit | null;
+export type ToolStroke = (point: InkPoint) => MarkEdit | null;
 
 const isOn = ({ size }: Sheet, point: Point) => contains({ ...size, x: 0, y: 0 }, point);
 
@@ -35,18 +46,25 @@ const newMark = (ink: Ink, sheet: Sheet, points: number) => ({
   size: points / sheet.size.width,
 });
 
-function pen(ink: Ink, sheet: Sheet): ToolStroke {
-  const base = newMark(ink, sheet, ink.width);
-  let points: Point[] = [];
+function freehand(tool: 'pen' | 'highlighter', base: MarkBase, sheet: Sheet): ToolStroke {
+  let points: InkPoint[] = [];
   let last: Point | null = null;
+  let edit: MarkEdit | null = null;
   return point => {
     if (last ? distance(last, point) >= MIN_PEN_STEP : isOn(sheet, point)) {
       last = point;
-      points = points.concat(onPicture(sheet, point));
+      const pressure = tool === 'pen' ? point.pressure : undefined;
+      points = points.concat(asStored(onPicture(sheet, point), pressure));
+      edit = { kind: 'put', mark: { ...base, tool, points } };
     }
-    return last && { kind: 'put', mark: { ...base, tool: 'pen', points } };
+    return edit;
   };
 }
+
+const pen = (ink: Ink, sheet: Sheet) => freehand('pen', newMark(ink, sheet, ink.width), sheet);
+
+const highlighter = (ink: Ink, sheet: Sheet) =>
+  freehand('highlighter', newMark(ink, sheet, HIGHLIGHTER_WIDTHS[ink.width]), sheet);
 
 function arrow(ink: Ink, sheet: Sheet, start: Point): ToolStroke {
   const base = newMark(ink, sheet, ink.width);
@@ -106,6 +124,7 @@ function text(ink: Ink, sheet: Sheet, start: Point): ToolStroke {
 
 const TOOLS: Record<Tool, (ink: Ink, sheet: Sheet, start: Point) => ToolStroke> = {
   pen,
+  highlighter,
   arrow,
   text,
   eraser,

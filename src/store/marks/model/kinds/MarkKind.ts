@@ -12,6 +12,8 @@ export interface Ground {
 /** All that the app needs to know about one kind of mark. */
 export interface MarkKind<M> {
   paint(canvas: SkCanvas, mark: M, ground: Ground): void;
+  /** Marks that together paint this one. Those of a growing stroke keep their identity, but for the last. */
+  pieces?(mark: M): M[];
   /** Measures the mark once, and returns whether a sweep comes within `reach` of it. */
   hitTest(mark: M, ground: Ground, reach: number): (sweep: Segment) => boolean;
   /** The mark on the same spot of the changed picture. */

@@ -58,7 +58,7 @@ export function lineKind<M extends MarkBase & { points: Point[] }>(
     transform: (mark, change) => ({
       ...mark,
       size: resized(mark.size, change, mark.points[Math.floor(mark.points.length / 2)]!),
-      points: mark.points.map(change.move),
+      points: mark.points.map(point => ({ ...point, ...change.move(point) })),
     }),
   };
 }

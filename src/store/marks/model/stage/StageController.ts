@@ -47,6 +47,7 @@ export class StageController {
       const { ink } = this.scene;
       return ink ? this.startMarking(ink, point) : this.startPanning(point);
     },
+    now: () => this.now(),
     pinch: (from, to) => this.look(pinch(this.view, this.scene.layout, from, to)),
   });
 
@@ -92,12 +93,13 @@ export class StageController {
   private startMarking(ink: Ink, start: Point): Drag {
     const { marks, fonts, layout } = this.scene;
     const { x, y, ...size } = place(this.view, layout);
-    const local = (point: Point) => ({ x: point.x - x, y: point.y - y });
+    const local = (point: Point) => ({ ...point, x: point.x - x, y: point.y - y });
     const stroke = startStroke(ink, { size, marks, fonts }, local(start));
     const move = (point: Point) => this.preview(stroke(local(point)));
     move(start);
     this.scene.onMarking?.(true);
     return {
+      isStroke: true,
       move,
       abandon: () => {
         this.scene.onMarking?.(false);
