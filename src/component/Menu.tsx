@@ -26,6 +26,19 @@ export function Menu({ name, low, onClose, children }: Props) {
   );
 }
 
+/** Items of which one is chosen, under a heading. */
+export function MenuChoices({ name, children }: { name: string; children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={name} style={styles.choices}>
+      <Label role="heading" kind="caption" color="onStrip" style={styles.heading}>
+        {name}
+      </Label>
+      {children}
+    </View>
+  );
+}
+
 interface ItemProps extends Pick<PressableProps, 'role'> {
   label: string;
   icon: IconName;
@@ -68,6 +81,8 @@ const useStyles = themed(colors =>
       backgroundColor: colors.toolStrip,
     },
     items: { padding: space.small, gap: space.hair },
+    choices: { gap: space.hair },
+    heading: { paddingTop: space.small, paddingHorizontal: space.medium },
     item: {
       flexDirection: 'row',
       alignItems: 'center',

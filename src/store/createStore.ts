@@ -18,6 +18,7 @@ import { Library } from './library/Library';
 import { librarySlice } from './library/librarySlice';
 import { marksSlice } from './marks/marksSlice';
 import { noticesSlice } from './notices/noticesSlice';
+import { coloursSlice } from './page/coloursSlice';
 import { pageSlice } from './page/pageSlice';
 import { settingsSlice } from './settings/settingsSlice';
 import { listenToTimeLapse } from './timelapse/listeners';
@@ -28,6 +29,7 @@ import { uploadsSlice } from './uploads/uploadsSlice';
 
 export const reducer = combineSlices(
   cameraListSlice,
+  coloursSlice,
   connectionSlice,
   copySlice,
   librarySlice,

@@ -1,10 +1,20 @@
-import { Canvas, Group, Picture, type SkImage, type SkPicture } from '@shopify/react-native-skia';
-import { memo } from 'react';
+import {
+  Canvas,
+  ColorMatrix,
+  Group,
+  Paint,
+  Picture,
+  type SkImage,
+  type SkPicture,
+} from '@shopify/react-native-skia';
+import { memo, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 import type { Rect, Size } from '../../store/lib/geometry';
+import { marksMatrix } from '../../store/page/model/colours';
 import type { Light } from '../../store/page/model/light';
 import type { Look } from '../../store/page/model/look';
+import { ColoursContext } from './ColoursContext';
 import { useDrawnPicture } from './useDrawnPicture';
 
 // The canvases are memoised, because Skia records their children anew whenever those are new elements.
@@ -42,10 +52,19 @@ export const MarksCanvas = memo(function Marks({ marks, pictureSize, place }: Ma
     const { x, y, width } = place.value;
     return [{ translateX: x }, { translateY: y }, { scale: width / pictureSize.width }];
   });
+  // A recording takes no paint, so it needs a layer. That is drawn when marks change, not for each frame.
+  const matrix = marksMatrix(useContext(ColoursContext));
+  const layer = matrix ? (
+    <Paint>
+      <ColorMatrix matrix={matrix} />
+    </Paint>
+  ) : undefined;
   return (
     <Canvas colorSpace="srgb" style={StyleSheet.absoluteFill}>
       <Group transform={transform} clip={{ x: 0, y: 0, ...pictureSize }}>
-        <Picture picture={marks} />
+        <Group layer={layer}>
+          <Picture picture={marks} />
+        </Group>
       </Group>
     </Canvas>
   );

@@ -1,5 +1,5 @@
 import { type SkImage, type SkPicture } from '@shopify/react-native-skia';
-import { useEffect, useLayoutEffect } from 'react';
+import { useContext, useEffect, useLayoutEffect } from 'react';
 import { PixelRatio } from 'react-native';
 import { startMapper, stopMapper, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
@@ -9,6 +9,7 @@ import { blankPicture, recordPicture } from '../../store/lib/recording';
 import { drawLook } from '../../store/page/model/drawLook';
 import type { Light } from '../../store/page/model/light';
 import { pictureSize, type Look } from '../../store/page/model/look';
+import { ColoursContext } from './ColoursContext';
 
 /** On the JavaScript thread, where Skia may be reading it to set a canvas up. */
 const disposeOf = (picture: SkPicture) => picture.dispose();
@@ -20,6 +21,7 @@ export function useDrawnPicture(
   light: Light | null,
   place: SharedValue<Rect>,
 ): SharedValue<SkPicture> {
+  const colours = useContext(ColoursContext);
   const drawn = useSharedValue(blankPicture());
   const owned = useSharedValue<SkPicture | null>(null);
 
@@ -40,7 +42,7 @@ export function useDrawnPicture(
             y + (height - size.height * scale) / 2,
           );
           canvas.scale(scale, scale);
-          drawLook(canvas, image, look, light, scale * density);
+          drawLook(canvas, image, look, light, scale * density, colours);
         }
       });
       if (previous) {
@@ -49,7 +51,7 @@ export function useDrawnPicture(
     };
     const mapper = startMapper(record, [frame, place], [drawn as SharedValue<unknown>]);
     return () => stopMapper(mapper);
-  }, [drawn, frame, light, look, owned, place]);
+  }, [colours, drawn, frame, light, look, owned, place]);
 
   useEffect(
     () => () =>

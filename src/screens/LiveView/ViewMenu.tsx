@@ -2,6 +2,7 @@ import { Menu, MenuItem } from '../../component/Menu';
 import { pictureTurned, selectOrientation } from '../../store/camera/orientationSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import type { Turn } from '../../store/lib/orientation';
+import { ColoursItems } from '../shared/colours';
 
 export function ViewMenu({ onCorners, onClose }: { onCorners(): void; onClose(): void }) {
   const dispatch = useAppDispatch();
@@ -19,6 +20,7 @@ export function ViewMenu({ onCorners, onClose }: { onCorners(): void; onClose():
         onPress={turn('mirror')}
       />
       <MenuItem label="Corners" icon="crop-free" onPress={onCorners} />
+      <ColoursItems />
     </Menu>
   );
 }

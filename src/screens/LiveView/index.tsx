@@ -11,6 +11,7 @@ import { typingEnded } from '../../store/marks/marksSlice';
 import { cleanSwitched } from '../../store/page/pageSlice';
 import { MarkedStage, TextEntry, useIsTyping } from '../shared/annotation';
 import { CleanSwitch, CornersStage } from '../shared/cleaning';
+import { ColoursProvider } from '../shared/colours';
 import { Notices } from '../shared/Notices';
 import { problemWords } from '../shared/problemWords';
 import { SavedCard } from '../shared/SavedCard';
@@ -132,9 +133,11 @@ export function LiveView({ navigation }: ScreenProps<'Camera'>) {
           {overlays}
         </CornersStage>
       ) : (
-        <MarkedStage board="live" name="Camera picture" annotating={annotating} hidden={!showing}>
-          {overlays}
-        </MarkedStage>
+        <ColoursProvider>
+          <MarkedStage board="live" name="Camera picture" annotating={annotating} hidden={!showing}>
+            {overlays}
+          </MarkedStage>
+        </ColoursProvider>
       )}
       {open === 'view' && <ViewMenu onCorners={placeCorners} onClose={close} />}
       {open === 'more' && <MoreMenu onOpen={goTo} onClose={close} />}

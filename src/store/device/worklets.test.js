@@ -4,7 +4,7 @@ import { newDevice, pixelsOf } from '../../../testing/tablet';
 import { disposingAfter, imageFromJpeg, render, sizeOf } from '../lib/images';
 import { AS_SENT } from '../lib/orientation';
 import { drawLook } from '../page/model/drawLook';
-import { pictureSize } from '../page/model/look';
+import { pictureSize, PLAIN } from '../page/model/look';
 
 const CORNERS = [
   { x: 0.2, y: 0.1 },
@@ -38,6 +38,19 @@ test.each([1, 0.3])('drawLook needs nothing that the UI runtime lacks, at %f×',
   });
   const pixels = await disposingAfter(drawn, async () => pixelsOf(drawn));
   expect(Math.min(...pixels.at(0.1, 0.5))).toBeGreaterThan(200);
+});
+
+test.each([
+  ['Black on white', [255, 255, 255], [0, 0, 0]],
+  ['White on black', [0, 0, 0], [255, 255, 255]],
+  ['Yellow on black', [0, 0, 0], [255, 255, 0]],
+])('%s is drawn on the UI runtime', async (colours, paper, dark) => {
+  const drawn = await run(() => {
+    'worklet';
+    return render(sizeOf(frame), canvas => drawLook(canvas, frame, PLAIN, null, 1, colours));
+  });
+  const pixels = await disposingAfter(drawn, async () => pixelsOf(drawn));
+  expect([pixels.is(paper, 0.5, 0.5), pixels.is(dark, 0.05, 0.5)]).toEqual([true, true]);
 });
 
 describe('the double of another runtime', () => {

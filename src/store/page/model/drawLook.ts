@@ -15,6 +15,7 @@ import type { Size } from '../../lib/geometry';
 import { disposing, sizeOf } from '../../lib/images';
 import { inOrder, inverse, project, scaling, type Matrix } from '../../lib/matrix';
 import { imageOf, type Raster } from '../../lib/pixels';
+import { paperLevel, pictureMatrix, type Colours } from './colours';
 import { pageToFrame, type Corners } from './corners';
 import type { Light } from './light';
 import { lookMatrix, pictureSize, type Look } from './look';
@@ -62,6 +63,10 @@ function straightShader(frame: SkImage, toPicture: Matrix, picture: Size, scale:
   return taps > 1 ? disposing(plain, () => smoothed(plain, scale, taps)) : plain;
 }
 
+function filter(paint: SkPaint, matrix: number[]): void {
+  disposing(Skia.ColorFilter.MakeMatrix(matrix), made => paint.setColorFilter(made));
+}
+
 /** Skia's own blend and colour matrix take half the time of a runtime shader on the CPU. */
 function whiten(paint: SkPaint, straight: SkShader, light: Light, fromPage: Matrix): void {
   // But for rounding this has no perspective, and Skia samples more quickly without one.
@@ -71,6 +76,9 @@ function whiten(paint: SkPaint, straight: SkShader, light: Light, fromPage: Matr
       paint.setShader(shader),
     ),
   );
+}
+
+function deepenPrint(paint: SkPaint): void {
   const gain = 1 / (1 - BLACK);
   const tone = [
     [gain, 0, 0, 0, 1 - gain],
@@ -78,7 +86,7 @@ function whiten(paint: SkPaint, straight: SkShader, light: Light, fromPage: Matr
     [0, 0, gain, 0, 1 - gain],
     [0, 0, 0, 1, 0],
   ];
-  disposing(Skia.ColorFilter.MakeMatrix(tone.flat()), filter => paint.setColorFilter(filter));
+  filter(paint, tone.flat());
 }
 
 /** Only the strips themselves, since filling the whole page first is slow without a graphics card. */
@@ -94,7 +102,7 @@ const leavesFrame = (corners: Corners) =>
 
 /**
  * Draws a frame's picture, in that picture's own pixels, for the screen and the saved photo alike.
- * `scale` is how many of the screen's or the file's pixels one of those takes.
+ * `scale` is how many of the screen's or the file's pixels one of those takes. Only the screen has `colours`.
  */
 export function drawLook(
   canvas: SkCanvas,
@@ -102,10 +110,19 @@ export function drawLook(
   look: Look,
   light: Light | null,
   scale: number,
+  colours: Colours = 'Natural',
 ): void {
   const size = sizeOf(frame);
   const toPicture = lookMatrix(size, look);
   const { corners } = look;
+  const whitened = corners && light;
+  const recolour = (paint: SkPaint) => {
+    if (colours !== 'Natural') {
+      filter(paint, pictureMatrix(colours, whitened ? 1 : paperLevel(frame)));
+    } else if (whitened) {
+      deepenPrint(paint);
+    }
+  };
   canvas.save();
   if (corners) {
     const picture = pictureSize(size, look);
@@ -119,6 +136,7 @@ export function drawLook(
     disposing(Skia.Paint(), paint => {
       paint.setAntiAlias(false);
       paint.setColor(Float32Array.of(1, 1, 1, 1));
+      recolour(paint);
       if (leavesFrame(corners)) {
         canvas.drawRect({ x: 0, y: 0, ...picture }, paint);
         canvas.concat(toPicture);
@@ -145,7 +163,11 @@ export function drawLook(
   } else {
     canvas.concat(toPicture);
     const mipmaps = scale < FINE_SCALE ? MipmapMode.Linear : MipmapMode.None;
-    canvas.drawImageOptions(frame, 0, 0, FilterMode.Linear, mipmaps);
+    disposing(Skia.Paint(), paint => {
+      paint.setAntiAlias(false);
+      recolour(paint);
+      canvas.drawImageOptions(frame, 0, 0, FilterMode.Linear, mipmaps, paint);
+    });
   }
   canvas.restore();
 }
