@@ -130,7 +130,9 @@ export class Teacher {
   async sees() {
     const { x, y, width, height } = await this.frame();
     const clip = { x, y, width, height };
-    return new Pixels(await this.page.screenshot({ clip, type: 'jpeg', quality: 95 }));
+    // The zoom buttons float over the picture.
+    const style = '[aria-label=Zoom] { opacity: 0 }';
+    return new Pixels(await this.page.screenshot({ clip, style, type: 'jpeg', quality: 95 }));
   }
 
   /** Polls what is on the screen. */

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { radius, size, space, themed, useRoom } from '../theme';
 import { Icon } from './Icon';
@@ -30,11 +30,14 @@ export function Notice({ title, detail, children }: Props) {
   );
 }
 
+/** How much of the right side notices leave free, for controls that lie there. */
+export const NoticeGutter = createContext(0);
+
 /** Floats notices over the top of a picture or a grid, which therefore does not jump. */
 export function NoticeLayer({ children }: { children: ReactNode }) {
   const styles = useStyles();
   return (
-    <View style={styles.layer}>
+    <View style={[styles.layer, { marginRight: use(NoticeGutter) }]}>
       <NoticeList>{children}</NoticeList>
     </View>
   );

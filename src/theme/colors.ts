@@ -21,6 +21,8 @@ export const light = {
   scrim: '#070B1FB3',
   /** Over the part of a picture that is cropped away. */
   shade: '#070B1F66',
+  /** Hides the part of a page that is still to come. */
+  cover: '#48527F',
   /** Cannot be seen. Android's gestures pass through a view that has no colour at all. */
   unseen: '#00000001',
 };

@@ -18,6 +18,8 @@ export const size = {
   narrowWindow: 700,
   wideWindow: 900,
   shortWindow: 560,
+  /** The annotation strip needs this much for all its controls in two rows. */
+  fullStrip: 790,
   /** Words beside a button get this much, or else a line of their own. */
   words: 176,
   dialog: 520,

@@ -1,10 +1,10 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { INK_COLORS, INK_WIDTHS, type Ink, type Tool } from '../../store/marks/model/mark';
-import { radius, size, space, themed, useRoom } from '../../theme';
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { Tool } from '../../store/marks/model/mark';
+import { size, space, themed, useRoom } from '../../theme';
 import type { IconName } from '../Icon';
 import { ToolButton } from '../ToolButton';
-import { Touchable } from '../Touchable';
+import { InkButton, InkChoices, type InkProps } from './InkChoices';
 
 const TOOLS: { tool: Tool; label: string; icon: IconName }[] = [
   { tool: 'pen', label: 'Pen', icon: 'pen' },
@@ -14,29 +14,12 @@ const TOOLS: { tool: Tool; label: string; icon: IconName }[] = [
   { tool: 'eraser', label: 'Eraser', icon: 'eraser' },
 ];
 
-interface ChoiceProps {
-  name: string;
-  chosen: boolean;
-  onPress(): void;
-  children: ReactNode;
-}
-
-/** A colour or a width, ringed when it is the chosen one. */
-function Choice({ chosen, ...touchable }: ChoiceProps) {
-  const styles = useStyles();
-  return (
-    <Touchable
-      {...touchable}
-      role="radio"
-      aria-checked={chosen}
-      style={[styles.choice, chosen && styles.chosen]}
-    />
-  );
-}
-
-interface Props {
-  ink: Ink;
-  onInk(change: Partial<Ink>): void;
+interface Props extends InkProps {
+  /** The pointer is in hand, in place of the ink's tool. */
+  pointing: boolean;
+  covered: boolean;
+  onPoint(): void;
+  onCover(): void;
   /** An action that is not possible just now is left out. */
   onUndo?(): void;
   onRedo?(): void;
@@ -45,10 +28,19 @@ interface Props {
   onNextPage?(): Promise<void>;
 }
 
-export function MarkTools({ ink, onInk, onUndo, onRedo, onClear, onNextPage }: Props) {
+/** Whether two rows are too few to hold the colours and widths as well. */
+function useIsFolded() {
+  const { compact, landscape } = useRoom();
+  const toolbar = landscape ? size.toolWidth + 2 * space.small : 0;
+  return useWindowDimensions().width - toolbar < size.fullStrip || compact;
+}
+
+export function MarkTools(props: Props) {
   const styles = useStyles();
   const { compact } = useRoom();
-  const half = [styles.half, compact && styles.tightHalf];
+  const folded = useIsFolded();
+  const [choosing, setChoosing] = useState(false);
+  const { ink, onInk, onUndo, onRedo, onClear, onNextPage } = props;
   const action = (label: string, icon: IconName, onPress?: () => void) => (
     <ToolButton
       small
@@ -65,56 +57,69 @@ export function MarkTools({ ink, onInk, onUndo, onRedo, onClear, onNextPage }: P
       aria-label="Annotation"
       style={[styles.strip, compact && styles.tightStrip]}
     >
-      <View style={half}>
-        <View role="radiogroup" aria-label="Tool" style={styles.group}>
-          {TOOLS.map(({ tool, label, icon }) => (
+      {folded && choosing ? (
+        // The choices take the tools' place, so the picture keeps its size.
+        <>
+          <InkChoices
+            ink={ink}
+            onInk={change => {
+              setChoosing(false);
+              onInk(change);
+            }}
+          />
+          <ToolButton small label="Tools" icon="arrow-u-left-top" onPress={() => setChoosing(false)} />
+        </>
+      ) : (
+        <>
+          <Tools {...props} />
+          <View style={styles.group}>
             <ToolButton
-              key={tool}
               small
-              role="radio"
-              label={label}
-              icon={icon}
-              lit={ink.tool === tool}
-              aria-checked={ink.tool === tool}
-              onPress={() => onInk({ tool })}
+              role="switch"
+              label="Cover"
+              icon="roller-shade"
+              lit={props.covered}
+              aria-checked={props.covered}
+              onPress={props.onCover}
             />
-          ))}
-        </View>
-        <View style={styles.group}>
-          {action('Undo', 'undo', onUndo)}
-          {action('Redo', 'redo', onRedo)}
-          {action('Clear', 'broom', onClear)}
-          {onNextPage && (
-            <ToolButton small label="Next page" icon="book-arrow-right" onPress={onNextPage} />
+            {folded && <InkButton ink={ink} onPress={() => setChoosing(true)} />}
+          </View>
+          <View style={styles.group}>
+            {action('Undo', 'undo', onUndo)}
+            {action('Redo', 'redo', onRedo)}
+            {action('Clear', 'broom', onClear)}
+            {onNextPage && (
+              <ToolButton small label="Next page" icon="book-arrow-right" onPress={onNextPage} />
+            )}
+          </View>
+          {!folded && (
+            <View style={styles.inks}>
+              <InkChoices ink={ink} onInk={onInk} />
+            </View>
           )}
-        </View>
-      </View>
-      <View style={half}>
-        <View role="radiogroup" aria-label="Colour" style={styles.group}>
-          {Object.entries(INK_COLORS).map(([name, color]) => (
-            <Choice
-              key={name}
-              name={name}
-              chosen={ink.color === color}
-              onPress={() => onInk({ color })}
-            >
-              <View style={[styles.swatch, { backgroundColor: color }]} />
-            </Choice>
-          ))}
-        </View>
-        <View role="radiogroup" aria-label="Width" style={styles.group}>
-          {INK_WIDTHS.map(width => (
-            <Choice
-              key={width}
-              name={`${width} pt`}
-              chosen={ink.width === width}
-              onPress={() => onInk({ width })}
-            >
-              <View style={[styles.line, { height: width }]} />
-            </Choice>
-          ))}
-        </View>
-      </View>
+        </>
+      )}
+    </View>
+  );
+}
+
+function Tools({ ink, pointing, onInk, onPoint }: Props) {
+  const choice = (label: string, icon: IconName, chosen: boolean, onPress: () => void) => (
+    <ToolButton
+      key={label}
+      small
+      role="radio"
+      {...{ label, icon, onPress }}
+      lit={chosen}
+      aria-checked={chosen}
+    />
+  );
+  return (
+    <View role="radiogroup" aria-label="Tool" style={useStyles().group}>
+      {TOOLS.map(({ tool, label, icon }) =>
+        choice(label, icon, !pointing && ink.tool === tool, () => onInk({ tool })),
+      )}
+      {choice('Pointer', 'laser-pointer', pointing, onPoint)}
     </View>
   );
 }
@@ -125,36 +130,14 @@ const useStyles = themed(colors =>
       flexDirection: 'row',
       flexWrap: 'wrap',
       justifyContent: 'center',
-      columnGap: space.wide,
-      rowGap: space.small,
+      alignItems: 'center',
+      columnGap: space.small,
+      rowGap: space.hair,
       padding: space.small,
       backgroundColor: colors.toolStrip,
     },
-    tightStrip: { columnGap: space.small, rowGap: 0, padding: space.hair },
-    tightHalf: { columnGap: space.small },
-    half: {
-      flexShrink: 1,
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      justifyContent: 'center',
-      columnGap: space.large,
-    },
+    tightStrip: { rowGap: 0, padding: space.hair },
     group: { flexDirection: 'row', alignItems: 'center' },
-    choice: {
-      alignItems: 'center',
-      justifyContent: 'center',
-      borderRadius: radius.pill,
-      borderWidth: size.ring,
-      borderColor: colors.toolStrip,
-    },
-    chosen: { borderColor: colors.signal },
-    swatch: {
-      width: size.swatch,
-      height: size.swatch,
-      borderRadius: radius.pill,
-      borderWidth: size.outline,
-      borderColor: colors.onStrip,
-    },
-    line: { width: space.large, borderRadius: radius.pill, backgroundColor: colors.onStrip },
+    inks: { flexDirection: 'row', columnGap: space.large },
   }),
 );

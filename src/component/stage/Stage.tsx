@@ -9,14 +9,17 @@ import type { Scene } from '../../store/marks/model/stage/StageController';
 import type { Light } from '../../store/page/model/light';
 import { pictureSize, PLAIN, type Look } from '../../store/page/model/look';
 import { themed } from '../../theme';
+import { NoticeGutter } from '../Notice';
+import { Cover, RemoveCover, useHandleSize } from './Cover';
 import { MarksCanvas, PictureCanvas } from './StageCanvases';
 import { useMeasured } from './useMeasured';
 import { usePictureSize } from './usePictureSize';
 import { useStage } from './useStage';
+import { ZoomButtons, zoomGutter } from './ZoomButtons';
 
 const NO_MARKS: Mark[] = [];
 
-export interface StageProps extends Omit<Scene, 'layout' | 'marks' | 'orientation'> {
+export interface StageProps extends Omit<Scene, 'layout' | 'marks' | 'orientation' | 'coverHandle'> {
   name: string;
   picture: SharedValue<SkImage | null>;
   look?: Look;
@@ -26,6 +29,8 @@ export interface StageProps extends Omit<Scene, 'layout' | 'marks' | 'orientatio
   marks?: Mark[];
   /** Under another screen: nothing is drawn, and the zoom is kept. */
   hidden?: boolean;
+  /** The cover is on while this is given. */
+  onUncover?(): void;
   /** Floats over the picture. */
   children?: ReactNode;
 }
@@ -40,7 +45,7 @@ export function Stage({ children, ...props }: StageProps) {
       {stageSize && frameSize && (
         <SizedStage {...props} stageSize={stageSize} frameSize={frameSize} />
       )}
-      {children}
+      <NoticeGutter value={stageSize && frameSize ? zoomGutter(stageSize) : 0}>{children}</NoticeGutter>
     </View>
   );
 }
@@ -49,6 +54,9 @@ function SizedStage(props: StageProps & { stageSize: Size; frameSize: Size }) {
   const { name, picture, pictureKey, hidden, stageSize, frameSize, look = PLAIN, light } = props;
   const { orientation } = look;
   const { marks = NO_MARKS, fonts, ink, typing, onEdit, onMarking, onSwipe } = props;
+  const { pointing, onUncover } = props;
+  const handleSize = useHandleSize();
+  const coverHandle = onUncover && handleSize;
   const size = useMemo(() => pictureSize(frameSize, look), [frameSize, look]);
   const scene = useMemo(
     () => ({
@@ -57,19 +65,23 @@ function SizedStage(props: StageProps & { stageSize: Size; frameSize: Size }) {
       marks,
       fonts,
       ink,
+      pointing,
+      coverHandle,
       typing,
       onEdit,
       onMarking,
       onSwipe,
     }),
-    [stageSize, size, orientation, marks, fonts, ink, typing, onEdit, onMarking, onSwipe],
+    [stageSize, size, orientation, marks, fonts, ink, pointing, coverHandle, typing, onEdit, onMarking, onSwipe],
   );
-  const { gesture, overlay, place } = useStage(scene, pictureKey);
+  const { gesture, controller, overlay, trail, place, shadePlace, revealed, zoomLimit } = useStage(scene, pictureKey);
 
   const onPicture = { pictureSize: size, place };
 
   return (
-    <GestureDetector gesture={gesture}>
+    <>
+<GestureDetector gesture={gesture}>
+<View collapsable={false} style={StyleSheet.absoluteFill}>
       <View accessible role="img" aria-label={name} style={StyleSheet.absoluteFill}>
         {!hidden && (
           <>
@@ -78,13 +90,19 @@ function SizedStage(props: StageProps & { stageSize: Size; frameSize: Size }) {
               <MarksCanvas {...onPicture} marks={overlay.settled.slot.shared} />
             )}
             {ink && <MarksCanvas {...onPicture} marks={overlay.moving.slot.shared} />}
+{pointing && <MarksCanvas {...onPicture} marks={trail.slot.shared} />}
           </>
         )}
       </View>
-    </GestureDetector>
+{onUncover && <Cover place={shadePlace} revealed={revealed} onNudge={steps => controller.shade.nudge(steps)} />}
+</View>
+</GestureDetector>
+{onUncover && <RemoveCover place={shadePlace} onPress={onUncover} />}
+{zoomGutter(stageSize) > 0 && <ZoomButtons stageSize={stageSize} limit={zoomLimit} onZoom={step => controller.zoom(step)} />}
+</>
   );
 }
 
 const useStyles = themed(colors =>
-  StyleSheet.create({ stage: { flex: 1, backgroundColor: colors.stage } }),
+  StyleSheet.create({ stage: { flex: 1, overflow: 'hidden', backgroundColor: colors.stage } }),
 );

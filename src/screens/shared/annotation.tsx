@@ -1,4 +1,4 @@
-import { useCallback, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../component/Button';
 import { MarkTools } from '../../component/marks/MarkTools';
@@ -54,19 +54,28 @@ export function MarkedStage(props: MarkedStageProps) {
     [board, dispatch],
   );
   const onMarking = useCallback((now: boolean) => dispatch(markingChanged(now)), [dispatch]);
+  const [pointer, setPointer] = useState(false);
+  const [coveredBoard, setCoveredBoard] = useState<BoardName | null>(null);
+  const covered = coveredBoard === board;
+  const uncover = () => setCoveredBoard(null);
+  if (coveredBoard && !covered) {
+    uncover();
+  }
   return (
     <>
       <View style={[styles.stages, landscape && styles.across]}>
         <Stage
           {...stage}
           picture={slots[board].shared}
-          pictureKey={look.corners ? 'page' : 'frame'}
+          pictureKey={`${board} ${look.corners ? 'page' : 'frame'}`}
           look={look}
           light={light}
           onMarking={onMarking}
           fonts={fonts}
           marks={marks}
-          ink={annotating ? ink : undefined}
+          ink={annotating && !pointer ? ink : undefined}
+pointing={annotating && pointer}
+onUncover={covered ? uncover : undefined}
           typing={typing}
           onEdit={onEdit}
         >
@@ -78,8 +87,19 @@ export function MarkedStage(props: MarkedStageProps) {
       {annotating && (
         <MarkTools
           ink={ink}
-          onNextPage={onNextPage}
-          onInk={change => dispatch(inkChosen(change))}
+pointing={pointer}
+covered={covered}
+onInk={change => {
+setPointer(false);
+dispatch(inkChosen(change));
+}}
+onPoint={() => {
+setPointer(true);
+dispatch(typingEnded({ board }));
+}}
+onCover={() => setCoveredBoard(covered ? null : board)}
+// The cover comes off last, so that the class gets no glimpse of what it hid.
+onNextPage={onNextPage && (() => onNextPage().then(uncover))}
           onUndo={canUndo ? () => dispatch(undone({ board })) : undefined}
           onRedo={canRedo ? () => dispatch(redone({ board })) : undefined}
           onClear={marks.length > 0 ? () => dispatch(cleared({ board })) : undefined}

@@ -1,23 +1,28 @@
-import { distance, type Point, type Rect } from '../../../lib/geometry';
+import { distance, type Point, type Rect, type Size } from '../../../lib/geometry';
 import { reorientPoint, type Orientation } from '../../../lib/orientation';
 import type { Ink, Mark, MarkEdit, TextMark } from '../mark';
 import type { MarkFonts } from '../textLayout';
 import { startStroke, TAP_SLOP } from '../tools';
 import { Fingers, type Drag } from './Fingers';
+import { Shade, type ShadeOutput } from './Shade';
 import {
   carry,
+  doubleTapped,
+  limited,
+  limitOf,
+  LOOKS_WHOLE,
   middleOf,
   pinch,
   place,
+  stepped,
   WHOLE_PICTURE,
   type Layout,
   type Viewport,
+  type ZoomLimit,
 } from './viewport';
 
 const SWIPE_DISTANCE = 70;
-/** Up to this zoom a picture looks whole, and behaves so. Two resting fingers can zoom that far. */
-const LOOKS_WHOLE = 1.1;
-const DOUBLE_TAP = { ms: 350, reach: 40, zoom: 2 };
+const DOUBLE_TAP = { ms: 350, reach: 40 };
 
 export interface Scene {
   layout: Layout;
@@ -26,6 +31,10 @@ export interface Scene {
   fonts: MarkFonts;
   /** With ink one finger marks the picture; without, it pans or swipes. */
   ink?: Ink;
+  /** One finger leaves the pointer's trail, in place of ink. */
+  pointing?: boolean;
+  /** The size of the cover's handle, while the cover is on. */
+  coverHandle?: Size;
   /** Text being typed. A caret shows its place until it has a letter. */
   typing?: TextMark | null;
   onEdit?(edit: MarkEdit): void;
@@ -36,21 +45,29 @@ export interface Scene {
 }
 
 export interface StageOutput {
-  place(picture: Rect, layout: Layout): void;
+  place(picture: Rect, layout: Layout, limit: ZoomLimit): void;
+  /** Starts a trail. Its points are 0–1 on the picture. */
+  point(start: Point): Drag;
+  shade: ShadeOutput;
   paint(marks: Mark[], pending: MarkEdit | null, layout: Layout): void;
 }
 
-/** Turns touches on a picture into zoom, pan, swipes and marks. None of it goes through React. */
+/** Turns touches on a picture into zoom, pan, swipes, marks, a trail and a moved cover. None of it goes through React. */
 export class StageController {
   readonly fingers = new Fingers({
     startDrag: point => {
-      const { ink } = this.scene;
+      const { ink, pointing } = this.scene;
+      const onCover = this.shade.grab(point, () => ink ?? pointing ? undefined : this.tap(point));
+      if (onCover || pointing) {
+        return onCover ?? this.startPointing(point);
+      }
       return ink ? this.startMarking(ink, point) : this.startPanning(point);
     },
     now: () => this.now(),
     pinch: (from, to) => this.look(pinch(this.view, this.scene.layout, from, to)),
   });
 
+  readonly shade: Shade;
   private view = WHOLE_PICTURE;
   private pending: MarkEdit | null = null;
   private lastTap: { point: Point; time: number } | null = null;
@@ -59,7 +76,9 @@ export class StageController {
     private scene: Scene,
     private readonly output: StageOutput,
     private readonly now: () => number,
-  ) {}
+  ) {
+    this.shade = new Shade(output.shade);
+  }
 
   update(scene: Scene): void {
     const { layout, orientation } = this.scene;
@@ -68,7 +87,8 @@ export class StageController {
       this.view = { ...this.view, focus };
     }
     this.scene = scene;
-    this.look(this.view);
+    this.look(limited(this.view, scene.layout));
+    this.shade.switch(scene.coverHandle ?? null);
     this.preview(this.pending);
   }
 
@@ -76,10 +96,16 @@ export class StageController {
     this.look(WHOLE_PICTURE);
   }
 
+  zoom(step: 1 | -1): void {
+    this.look(stepped(this.view, this.scene.layout, step));
+  }
+
   private look(view: Viewport, slide = 0): void {
     this.view = view;
-    const rect = place(view, this.scene.layout);
-    this.output.place({ ...rect, x: rect.x + slide }, this.scene.layout);
+    const { layout } = this.scene;
+    const rect = place(view, layout);
+    this.output.place({ ...rect, x: rect.x + slide }, layout, limitOf(view, layout));
+    this.shade.follow(rect, layout.stage);
   }
 
   private preview(edit: MarkEdit | null): void {
@@ -117,6 +143,15 @@ export class StageController {
     };
   }
 
+  private startPointing(start: Point): Drag {
+    const onPicture = (point: Point) => {
+      const { x, y, width, height } = place(this.view, this.scene.layout);
+      return { x: (point.x - x) / width, y: (point.y - y) / height };
+    };
+    const trail = this.output.point(onPicture(start));
+    return { ...trail, move: point => trail.move(onPicture(point)) };
+  }
+
   private startPanning(start: Point): Drag {
     const { layout, onSwipe } = this.scene;
     // Sideways, a drag either pans or swipes: it never does nothing.
@@ -151,8 +186,7 @@ export class StageController {
       first && time - first.time < DOUBLE_TAP.ms && distance(first.point, point) < DOUBLE_TAP.reach;
     this.lastTap = isSecond ? null : { point, time };
     if (isSecond) {
-      const zoomedIn = carry(this.view, this.scene.layout, point, point, DOUBLE_TAP.zoom);
-      this.look(this.view.zoom > LOOKS_WHOLE ? WHOLE_PICTURE : zoomedIn);
+      this.look(doubleTapped(this.view, this.scene.layout, point));
     }
   }
 }

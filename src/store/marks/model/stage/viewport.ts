@@ -9,6 +9,9 @@ import {
 import { clamp } from '../../../lib/numbers';
 
 const MAX_ZOOM = 4;
+/** Up to this zoom a picture looks whole, and behaves so. Two resting fingers can zoom that far. */
+export const LOOKS_WHOLE = 1.1;
+const DOUBLE_TAP_ZOOM = 2;
 
 /** Told in the picture's terms, so that it still holds after the tablet turns. */
 export interface Viewport {
@@ -41,6 +44,24 @@ export function place({ zoom, focus }: Viewport, { stage, picture }: Layout): Re
   };
 }
 
+/** The zoom at which the picture is as wide as the stage. */
+const fullWidth = (layout: Layout) => layout.stage.width / place(WHOLE_PICTURE, layout).width;
+
+const maxZoom = (layout: Layout) => Math.max(MAX_ZOOM, fullWidth(layout));
+
+/** A zoom that fitted a tall page may be too much once the page or the tablet has turned. */
+export const limited = (view: Viewport, layout: Layout): Viewport => ({
+  ...view,
+  zoom: Math.min(view.zoom, maxZoom(layout)),
+});
+
+export type ZoomLimit = 'whole' | 'closest' | null;
+
+export function limitOf({ zoom }: Viewport, layout: Layout): ZoomLimit {
+  const SLACK = 0.001;
+  return zoom < 1 + SLACK ? 'whole' : zoom > maxZoom(layout) - SLACK ? 'closest' : null;
+}
+
 /** The point of the picture, 0–1, that is in the middle of the stage. Near an edge it is not `focus`. */
 export function middleOf(view: Viewport, layout: Layout): Point {
   const { x, y, width, height } = place(view, layout);
@@ -55,7 +76,7 @@ export function carry(
   to: Point,
   factor = 1,
 ): Viewport {
-  const zoom = clamp(view.zoom * factor, 1, MAX_ZOOM);
+  const zoom = clamp(view.zoom * factor, 1, maxZoom(layout));
   const before = place(view, layout);
   const growth = zoom / view.zoom;
   const focus = {
@@ -68,4 +89,16 @@ export function carry(
 export function pinch(view: Viewport, layout: Layout, from: Segment, to: Segment): Viewport {
   const factor = Math.max(distance(...to), 1) / Math.max(distance(...from), 1);
   return carry(view, layout, midpoint(...from), midpoint(...to), factor);
+}
+
+/** One press of a zoom button, about the middle of the stage. Two presses double it. */
+export function stepped(view: Viewport, layout: Layout, step: 1 | -1): Viewport {
+  const middle = { x: layout.stage.width / 2, y: layout.stage.height / 2 };
+  return carry(view, layout, middle, middle, Math.SQRT2 ** step);
+}
+
+/** Fits the picture's width, with the tapped line where it was, or goes back to the whole. */
+export function doubleTapped(view: Viewport, layout: Layout, point: Point): Viewport {
+  const zoom = fullWidth(layout) > LOOKS_WHOLE ? fullWidth(layout) : DOUBLE_TAP_ZOOM;
+  return view.zoom > LOOKS_WHOLE ? WHOLE_PICTURE : carry(view, layout, point, point, zoom / view.zoom);
 }
