@@ -63,6 +63,10 @@ test('nothing is cut off in Live View', async ({ teacher, camera, page, look }) 
   await look('time lapse sheet');
   await teacher.press('Start', 'Freeze', 'Annotate');
   await look('frozen, annotating, shooting');
+  await teacher.get('switch', 'Cover').click();
+  await teacher.drag([0.5, 0.1], [0.5, 0.6]);
+  await look('covered');
+  await teacher.press('Remove cover');
   await teacher.choose('Text');
   await teacher.drag([0.3, 0.5]);
   await page.keyboard.type('Step 1');
