@@ -36,7 +36,12 @@ export function InkChoices({ ink, onInk }: InkProps) {
     <>
       <View role="radiogroup" aria-label="Colour" style={styles.group}>
         {Object.entries(INK_COLORS).map(([name, color]) => (
-          <Choice key={name} name={name} chosen={ink.color === color} onPress={() => onInk({ color })}>
+          <Choice
+            key={name}
+            name={name}
+            chosen={ink.color === color}
+            onPress={() => onInk({ color })}
+          >
             <View style={[styles.swatch, { backgroundColor: color }]} />
           </Choice>
         ))}

@@ -67,7 +67,12 @@ export function MarkTools(props: Props) {
               onInk(change);
             }}
           />
-          <ToolButton small label="Tools" icon="arrow-u-left-top" onPress={() => setChoosing(false)} />
+          <ToolButton
+            small
+            label="Tools"
+            icon="arrow-u-left-top"
+            onPress={() => setChoosing(false)}
+          />
         </>
       ) : (
         <>

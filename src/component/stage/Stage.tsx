@@ -19,7 +19,10 @@ import { ZoomButtons, zoomGutter } from './ZoomButtons';
 
 const NO_MARKS: Mark[] = [];
 
-export interface StageProps extends Omit<Scene, 'layout' | 'marks' | 'orientation' | 'coverHandle'> {
+export interface StageProps extends Omit<
+  Scene,
+  'layout' | 'marks' | 'orientation' | 'coverHandle'
+> {
   name: string;
   picture: SharedValue<SkImage | null>;
   look?: Look;
@@ -45,7 +48,9 @@ export function Stage({ children, ...props }: StageProps) {
       {stageSize && frameSize && (
         <SizedStage {...props} stageSize={stageSize} frameSize={frameSize} />
       )}
-      <NoticeGutter value={stageSize && frameSize ? zoomGutter(stageSize) : 0}>{children}</NoticeGutter>
+      <NoticeGutter value={stageSize && frameSize ? zoomGutter(stageSize) : 0}>
+        {children}
+      </NoticeGutter>
     </View>
   );
 }
@@ -72,34 +77,62 @@ function SizedStage(props: StageProps & { stageSize: Size; frameSize: Size }) {
       onMarking,
       onSwipe,
     }),
-    [stageSize, size, orientation, marks, fonts, ink, pointing, coverHandle, typing, onEdit, onMarking, onSwipe],
+    [
+      stageSize,
+      size,
+      orientation,
+      marks,
+      fonts,
+      ink,
+      pointing,
+      coverHandle,
+      typing,
+      onEdit,
+      onMarking,
+      onSwipe,
+    ],
   );
-  const { gesture, controller, overlay, trail, place, shadePlace, revealed, zoomLimit } = useStage(scene, pictureKey);
+  const { gesture, controller, overlay, trail, place, shadePlace, revealed, zoomLimit } = useStage(
+    scene,
+    pictureKey,
+  );
 
   const onPicture = { pictureSize: size, place };
 
   return (
     <>
-<GestureDetector gesture={gesture}>
-<View collapsable={false} style={StyleSheet.absoluteFill}>
-      <View accessible role="img" aria-label={name} style={StyleSheet.absoluteFill}>
-        {!hidden && (
-          <>
-            <PictureCanvas {...{ picture, look, light, place }} />
-            {(ink || marks.length > 0) && (
-              <MarksCanvas {...onPicture} marks={overlay.settled.slot.shared} />
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={StyleSheet.absoluteFill}>
+          <View accessible role="img" aria-label={name} style={StyleSheet.absoluteFill}>
+            {!hidden && (
+              <>
+                <PictureCanvas {...{ picture, look, light, place }} />
+                {(ink || marks.length > 0) && (
+                  <MarksCanvas {...onPicture} marks={overlay.settled.slot.shared} />
+                )}
+                {ink && <MarksCanvas {...onPicture} marks={overlay.moving.slot.shared} />}
+                {pointing && <MarksCanvas {...onPicture} marks={trail.slot.shared} />}
+              </>
             )}
-            {ink && <MarksCanvas {...onPicture} marks={overlay.moving.slot.shared} />}
-{pointing && <MarksCanvas {...onPicture} marks={trail.slot.shared} />}
-          </>
-        )}
-      </View>
-{onUncover && <Cover place={shadePlace} revealed={revealed} onNudge={steps => controller.shade.nudge(steps)} />}
-</View>
-</GestureDetector>
-{onUncover && <RemoveCover place={shadePlace} onPress={onUncover} />}
-{zoomGutter(stageSize) > 0 && <ZoomButtons stageSize={stageSize} limit={zoomLimit} onZoom={step => controller.zoom(step)} />}
-</>
+          </View>
+          {onUncover && (
+            <Cover
+              place={shadePlace}
+              revealed={revealed}
+              onNudge={steps => controller.shade.nudge(steps)}
+            />
+          )}
+        </View>
+      </GestureDetector>
+      {onUncover && <RemoveCover place={shadePlace} onPress={onUncover} />}
+      {zoomGutter(stageSize) > 0 && (
+        <ZoomButtons
+          stageSize={stageSize}
+          limit={zoomLimit}
+          onZoom={step => controller.zoom(step)}
+        />
+      )}
+    </>
   );
 }
 

@@ -24,12 +24,12 @@ export function useStage(scene: Scene, pictureKey: string | undefined) {
         scene,
         {
           place: (rect, { picture }, limit) => {
-place.set(rect);
-trail.fit(picture, rect.width);
-setZoomLimit(limit);
-},
-point: start => trail.start(start),
-shade: { place: at => shadePlace.set(at), rest: setRevealed },
+            place.set(rect);
+            trail.fit(picture, rect.width);
+            setZoomLimit(limit);
+          },
+          point: start => trail.start(start),
+          shade: { place: at => shadePlace.set(at), rest: setRevealed },
           paint: (marks, pending, { picture }) => overlay.show(marks, pending, picture),
         },
         Date.now,

@@ -74,8 +74,8 @@ export function MarkedStage(props: MarkedStageProps) {
           fonts={fonts}
           marks={marks}
           ink={annotating && !pointer ? ink : undefined}
-pointing={annotating && pointer}
-onUncover={covered ? uncover : undefined}
+          pointing={annotating && pointer}
+          onUncover={covered ? uncover : undefined}
           typing={typing}
           onEdit={onEdit}
         >
@@ -87,19 +87,19 @@ onUncover={covered ? uncover : undefined}
       {annotating && (
         <MarkTools
           ink={ink}
-pointing={pointer}
-covered={covered}
-onInk={change => {
-setPointer(false);
-dispatch(inkChosen(change));
-}}
-onPoint={() => {
-setPointer(true);
-dispatch(typingEnded({ board }));
-}}
-onCover={() => setCoveredBoard(covered ? null : board)}
-// The cover comes off last, so that the class gets no glimpse of what it hid.
-onNextPage={onNextPage && (() => onNextPage().then(uncover))}
+          pointing={pointer}
+          covered={covered}
+          onInk={change => {
+            setPointer(false);
+            dispatch(inkChosen(change));
+          }}
+          onPoint={() => {
+            setPointer(true);
+            dispatch(typingEnded({ board }));
+          }}
+          onCover={() => setCoveredBoard(covered ? null : board)}
+          // The cover comes off last, so that the class gets no glimpse of what it hid.
+          onNextPage={onNextPage && (() => onNextPage().then(uncover))}
           onUndo={canUndo ? () => dispatch(undone({ board })) : undefined}
           onRedo={canRedo ? () => dispatch(redone({ board })) : undefined}
           onClear={marks.length > 0 ? () => dispatch(cleared({ board })) : undefined}

@@ -57,7 +57,9 @@ export class StageController {
   readonly fingers = new Fingers({
     startDrag: point => {
       const { ink, pointing } = this.scene;
-      const onCover = this.shade.grab(point, () => ink ?? pointing ? undefined : this.tap(point));
+      const onCover = this.shade.grab(point, () =>
+        (ink ?? pointing) ? undefined : this.tap(point),
+      );
       if (onCover || pointing) {
         return onCover ?? this.startPointing(point);
       }

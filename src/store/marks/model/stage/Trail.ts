@@ -132,7 +132,10 @@ export class Trail {
   private pathOf(pieces: Piece[]) {
     return disposing(Skia.PathBuilder.Make(), path => {
       for (const piece of pieces) {
-        const [from, to] = [scalePoint(piece.from, this.picture), scalePoint(piece.to, this.picture)];
+        const [from, to] = [
+          scalePoint(piece.from, this.picture),
+          scalePoint(piece.to, this.picture),
+        ];
         path.moveTo(from.x, from.y);
         path.lineTo(to.x, to.y);
       }

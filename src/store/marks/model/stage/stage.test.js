@@ -17,7 +17,11 @@ function stage(extra) {
     onEdit: edit => seen.edits.push(edit),
     ...extra,
   };
-  const output = { shade: {}, place: rect => (seen.rect = rect), paint: (_, edit) => (seen.pending = edit) };
+  const output = {
+    shade: {},
+    place: rect => (seen.rect = rect),
+    paint: (_, edit) => (seen.pending = edit),
+  };
   const controller = new StageController(scene, output, () => 0);
   controller.update(scene);
   const { fingers } = controller;

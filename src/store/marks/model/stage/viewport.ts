@@ -100,5 +100,7 @@ export function stepped(view: Viewport, layout: Layout, step: 1 | -1): Viewport 
 /** Fits the picture's width, with the tapped line where it was, or goes back to the whole. */
 export function doubleTapped(view: Viewport, layout: Layout, point: Point): Viewport {
   const zoom = fullWidth(layout) > LOOKS_WHOLE ? fullWidth(layout) : DOUBLE_TAP_ZOOM;
-  return view.zoom > LOOKS_WHOLE ? WHOLE_PICTURE : carry(view, layout, point, point, zoom / view.zoom);
+  return view.zoom > LOOKS_WHOLE
+    ? WHOLE_PICTURE
+    : carry(view, layout, point, point, zoom / view.zoom);
 }
