@@ -8,7 +8,7 @@ export interface Finger extends InkPoint {
 
 /** What one finger is doing. It gets `finish` or `abandon`, once. */
 export interface Drag {
-  /** It makes a mark, so a second touch ends it only while it has just begun. */
+  /** It is worth keeping, so a second touch ends it only while it has just begun. */
   isStroke?: boolean;
   move(point: InkPoint): void;
   finish(): void;

@@ -61,6 +61,7 @@ export class Shade {
     }
     let moved = false;
     return {
+      isStroke: true,
       move: point => {
         moved ||= distance(start, point) > TAP_SLOP;
         if (moved) {

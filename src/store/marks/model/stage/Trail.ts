@@ -64,6 +64,7 @@ export class Trail {
     };
     reach(start, start);
     return {
+      isStroke: true,
       move: point => reach(point, point),
       finish: () => reach(last, null),
       abandon: () => {
