@@ -205,3 +205,21 @@ test('nothing is cut off in the menus, Corners and Scan', async ({ teacher, page
   await teacher.press('Corners');
   await look("a photo's corners");
 });
+
+test('nothing is cut off in a lesson', async ({ teacher, camera, look }) => {
+  await teacher.connect(camera);
+  await teacher.press('Pages');
+  await look('no pages');
+  await teacher.press('New lesson');
+  await teacher.confirm('Save');
+  for (const number of [1, 2, 3]) {
+    camera.hold = number;
+    await teacher.expectToSee(picture => picture.number).toBe(number);
+    await teacher.capture();
+  }
+  await teacher.get('switch', 'Pin page 1').click();
+  await teacher.press('Pages', 'Page 2', 'Annotate', 'Pages');
+  await look('lesson');
+  await teacher.press('Present');
+  await look('presenting');
+});

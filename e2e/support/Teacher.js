@@ -107,6 +107,11 @@ export class Teacher {
     return this.page.getByRole('img');
   }
 
+  /** The same teacher, for one picture of several. */
+  lookingAt(name) {
+    return Object.create(this, { picture: { value: this.get('img', name) } });
+  }
+
   get photos() {
     return this.page.getByRole('button', { name: /^IMG / });
   }

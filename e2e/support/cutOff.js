@@ -14,6 +14,9 @@ export function findCutOff() {
       if (scrolls) {
         parent.scrollTop += element.getBoundingClientRect().top - outer.top;
       }
+      if (['auto', 'scroll'].includes(overflowX)) {
+        parent.scrollLeft += element.getBoundingClientRect().left - outer.left;
+      }
       const inner = element.getBoundingClientRect();
       const clips = overflowX !== 'visible' || parent.matches(CONTROLS.join());
       const over = Math.max(

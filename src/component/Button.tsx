@@ -14,7 +14,7 @@ const TONES = {
 
 export interface ButtonProps {
   label: string;
-  onPress(): void;
+  onPress(): unknown;
   icon?: IconName;
   tone?: keyof typeof TONES;
   disabled?: boolean;

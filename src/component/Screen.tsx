@@ -13,28 +13,32 @@ interface Props {
   actions?: ReactNode;
   /** Along the right edge in landscape, along the bottom in portrait. */
   toolbar?: ReactNode;
+  /** Leaves the strips out, and the content as it is. */
+  bare?: boolean;
   children: ReactNode;
 }
 
 /** The frame of every screen: opaque strips around the content, clear of the system's bars. */
-export function Screen({ header, status, actions, toolbar, children }: Props) {
+export function Screen({ header, status, actions, toolbar, bare, children }: Props) {
   const styles = useStyles();
   const { narrow, compact, landscape } = useRoom();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const insets = { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left };
   const tight = compact && (landscape ? styles.tightColumn : styles.tightRows);
   return (
-    <View style={[styles.screen, landscape && styles.across, insets]}>
+    <View style={[styles.screen, landscape && styles.across, bare && styles.bare, insets]}>
       <View style={styles.main}>
-        <View style={[styles.header, compact && styles.tightHeader]}>
-          {header}
-          {!narrow && status}
-          {actions}
-        </View>
-        {narrow && status ? <View style={styles.status}>{status}</View> : null}
+        {!bare && (
+          <View style={[styles.header, compact && styles.tightHeader]}>
+            {header}
+            {!narrow && status}
+            {actions}
+          </View>
+        )}
+        {narrow && status && !bare ? <View style={styles.status}>{status}</View> : null}
         <View style={styles.content}>{children}</View>
       </View>
-      {toolbar ? (
+      {toolbar && !bare ? (
         <View role="toolbar" style={[styles.toolbar, !landscape && styles.across, tight]}>
           {toolbar}
         </View>
@@ -75,6 +79,7 @@ export function ScreenTitle({ children }: { children: string }) {
 const useStyles = themed(colors =>
   StyleSheet.create({
     screen: { flex: 1, backgroundColor: colors.strip },
+    bare: { backgroundColor: colors.stage },
     across: { flexDirection: 'row' },
     main: { flex: 1 },
     header: {

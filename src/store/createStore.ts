@@ -8,12 +8,17 @@ import { orientationSlice } from './camera/orientationSlice';
 import { copySlice } from './capture/copySlice';
 import { listenToCapture } from './capture/listeners';
 import { listenToLooks } from './capture/lookListeners';
+import { listenToPages } from './capture/pages';
 import { SaveQueue } from './capture/SaveQueue';
 import { listenToScan } from './capture/scan';
 import { Scanner } from './capture/Scanner';
 import { scanSlice } from './capture/scanSlice';
+import { shownPageSlice } from './capture/shownPageSlice';
+import { createQueue } from './lib/async';
 import type { Slots } from './lib/Slot';
 import { StoredFormat } from './library/format/StoredFormat';
+import { listenToLessons } from './library/lessons';
+import { lessonSlice } from './library/lessonSlice';
 import { Library } from './library/Library';
 import { librarySlice } from './library/librarySlice';
 import { marksSlice } from './marks/marksSlice';
@@ -32,6 +37,7 @@ export const reducer = combineSlices(
   coloursSlice,
   connectionSlice,
   copySlice,
+  lessonSlice,
   librarySlice,
   marksSlice,
   noticesSlice,
@@ -39,6 +45,7 @@ export const reducer = combineSlices(
   pageSlice,
   scanSlice,
   settingsSlice,
+  shownPageSlice,
   timeLapseSlice,
   uploadsSlice,
 );
@@ -51,6 +58,7 @@ export function createStore(device: Device, slots: Slots, places = USUAL_PLACES)
     frames: slots.live,
     slots,
     library: new Library(guarded),
+    pageTurns: createQueue(),
     saves: new SaveQueue(),
     scanner: new Scanner(),
     streams: new WirelessStreams(device, places),
@@ -58,6 +66,8 @@ export function createStore(device: Device, slots: Slots, places = USUAL_PLACES)
   const listeners = createListenerMiddleware<RootState, AppDispatch, Services>({ extra: services });
   listenToCamera(listeners.startListening);
   listenToCapture(listeners.startListening);
+  listenToLessons(listeners.startListening);
+  listenToPages(listeners.startListening);
   listenToLooks(listeners.startListening);
   listenToScan(listeners.startListening);
   listenToTimeLapse(listeners.startListening);

@@ -1,5 +1,6 @@
 import { recallCameras } from './camera/remembered';
 import { logError } from './lib/log';
+import { recallLesson } from './library/lessons';
 import { openLibrary } from './library/manage';
 import { recallSettings } from './settings/settingsSlice';
 import type { AppThunk } from './types';
@@ -15,5 +16,6 @@ export const launch =
       dispatch(recallSettings()),
       dispatch(openLibrary()),
       dispatch(recallCameras()),
+      dispatch(recallLesson()),
     ]);
   };

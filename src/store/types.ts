@@ -11,6 +11,7 @@ import type { SaveQueue } from './capture/SaveQueue';
 import { Scanner } from './capture/Scanner';
 import type { reducer } from './createStore';
 import type { Sharing } from './export/model/adapters';
+import { createQueue } from './lib/async';
 import type { Clock } from './lib/clock';
 import type { Codec } from './lib/codec';
 import type { Keychain } from './lib/keychain';
@@ -50,6 +51,8 @@ export interface Services extends Device {
   frames: FrameSlot;
   slots: Slots;
   library: Library;
+  /** Changes of the page that Live View shows, one at a time. */
+  pageTurns: ReturnType<typeof createQueue>;
   saves: SaveQueue;
   scanner: Scanner;
   streams: WirelessStreams;

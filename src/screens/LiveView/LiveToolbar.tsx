@@ -14,26 +14,44 @@ interface Props {
   onOpen(route: Destination): void;
 }
 
-/** A small window has room for six buttons, so there Time Lapse and Settings fold into More. */
-export function LiveToolbar({ page, annotating, moreOpen, onAnnotate, onMore, onOpen }: Props) {
-  const { compact } = useRoom();
-  const scanning = page.scanId !== undefined;
+/** The three that never fold away, and that Present keeps. */
+export function MainButtons(
+  props: Pick<Props, 'page' | 'annotating' | 'onAnnotate'> & { small?: boolean },
+) {
+  const { page, annotating, onAnnotate, small } = props;
   return (
     <>
+      {page.board === 'page' ? (
+        <ToolButton lit small={small} label="Live" icon="video" onPress={page.goLive} />
+      ) : (
+        <ToolButton
+          small={small}
+          label={page.frozen ? 'Unfreeze' : 'Freeze'}
+          icon={page.frozen ? 'play' : 'snowflake'}
+          lit={page.frozen}
+          onPress={page.toggleFreeze}
+        />
+      )}
       <ToolButton
-        label={page.frozen ? 'Unfreeze' : 'Freeze'}
-        icon={page.frozen ? 'play' : 'snowflake'}
-        lit={page.frozen}
-        onPress={page.toggleFreeze}
-      />
-      <ToolButton
+        small={small}
         label="Annotate"
         icon="draw"
         lit={annotating}
         aria-expanded={annotating}
         onPress={onAnnotate}
       />
-      <ToolButton main repeats label="Capture" icon="camera" onPress={page.capture} />
+      <ToolButton main repeats small={small} label="Capture" icon="camera" onPress={page.capture} />
+    </>
+  );
+}
+
+/** A small window has room for six buttons, so there Time Lapse and Settings fold into More. */
+export function LiveToolbar({ page, annotating, moreOpen, onAnnotate, onMore, onOpen }: Props) {
+  const { compact } = useRoom();
+  const scanning = page.scanId !== undefined;
+  return (
+    <>
+      <MainButtons {...{ page, annotating, onAnnotate }} />
       <ToolButton
         label="Scan"
         icon="scanner"
@@ -65,9 +83,14 @@ export function LiveToolbar({ page, annotating, moreOpen, onAnnotate, onMore, on
   );
 }
 
-export function MoreMenu({ onOpen, onClose }: Pick<Props, 'onOpen'> & { onClose(): void }) {
+type MoreProps = Pick<Props, 'onOpen'> & { onPresent(): void; onClose(): void };
+
+/** A narrow window's header has no room for Present either. */
+export function MoreMenu({ onOpen, onPresent, onClose }: MoreProps) {
+  const { narrow } = useRoom();
   return (
     <Menu low name="More" onClose={onClose}>
+      {narrow && <MenuItem label="Present" icon="fullscreen" onPress={onPresent} />}
       <MenuItem label="Time Lapse" icon="timelapse" onPress={() => onOpen('TimeLapseSheet')} />
       <MenuItem label="Settings" icon="cog" onPress={() => onOpen('Settings')} />
     </Menu>

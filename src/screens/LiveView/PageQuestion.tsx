@@ -8,7 +8,7 @@ interface Props extends Question {
 }
 
 export function PageQuestion({ before, unsaved, shooting, onConfirm, onCancel }: Props) {
-  const label = before === 'leaving' ? 'Leave' : 'Unfreeze';
+  const label = before === 'unfreezing' ? 'Unfreeze' : 'Leave';
   const stops = shooting && before === 'leaving';
   const message = [
     stops && 'Its shots so far are kept.',

@@ -1,14 +1,24 @@
 import { Menu, MenuItem } from '../../component/Menu';
-import { pictureTurned, selectOrientation } from '../../store/camera/orientationSlice';
+import { pictureTurned } from '../../store/camera/orientationSlice';
+import { selectLook } from '../../store/capture/looks';
+import { shownPageTurned } from '../../store/capture/shownPageSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import type { BoardName } from '../../store/lib/boards';
 import type { Turn } from '../../store/lib/orientation';
 import { ColoursItems } from '../shared/colours';
 
-export function ViewMenu({ onCorners, onClose }: { onCorners(): void; onClose(): void }) {
+interface Props {
+  board: BoardName;
+  onCorners(): void;
+  onClose(): void;
+}
+
+export function ViewMenu({ board, onCorners, onClose }: Props) {
   const dispatch = useAppDispatch();
   const cameraId = useAppSelector(state => state.connection.camera?.id ?? '');
-  const { mirrored } = useAppSelector(selectOrientation);
-  const turn = (how: Turn) => () => dispatch(pictureTurned({ cameraId, turn: how }));
+  const { mirrored } = useAppSelector(state => selectLook(state, board).orientation);
+  const turn = (how: Turn) => () =>
+    dispatch(board === 'page' ? shownPageTurned(how) : pictureTurned({ cameraId, turn: how }));
   return (
     <Menu name="View" onClose={onClose}>
       <MenuItem repeats label="Rotate" icon="rotate-right" onPress={turn('rotate')} />

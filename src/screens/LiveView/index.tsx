@@ -1,85 +1,83 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { Notice, NoticeLayer } from '../../component/Notice';
 import { BackButton, Screen, ScreenTitle } from '../../component/Screen';
 import { ToolButton } from '../../component/ToolButton';
-import { useAndroidBack } from '../../component/useAndroidBack';
 import type { ScreenProps } from '../../navigation/routes';
-import { scanPaused } from '../../store/capture/scanSlice';
-import { useAppDispatch, useAppSelector, useViewServices } from '../../store/hooks';
-import { typingEnded } from '../../store/marks/marksSlice';
-import { cleanSwitched } from '../../store/page/pageSlice';
+import { useAppSelector, useViewServices } from '../../store/hooks';
+import { selectLessonPages, selectPinnedPage } from '../../store/library/lessonSlice';
+import { selectTimeLapse } from '../../store/library/librarySlice';
+import type { RootState } from '../../store/types';
+import { useRoom } from '../../theme';
 import { MarkedStage, TextEntry, useIsTyping } from '../shared/annotation';
 import { CleanSwitch, CornersStage } from '../shared/cleaning';
 import { ColoursProvider } from '../shared/colours';
 import { Notices } from '../shared/Notices';
 import { problemWords } from '../shared/problemWords';
-import { SavedCard } from '../shared/SavedCard';
 import { TimeLapseBar } from '../shared/TimeLapseBar';
 import { useIsShowing } from '../shared/useIsShowing';
 import { LiveStatus } from './LiveStatus';
-import { LiveToolbar, MoreMenu, type Destination } from './LiveToolbar';
+import { LiveToolbar, MainButtons, MoreMenu, type Destination } from './LiveToolbar';
 import { PageQuestion } from './PageQuestion';
+import { Pages, SavedCorner } from './Pages';
+import { PinnedPage } from './PinnedPage';
+import { Presenting } from './Presenting';
 import { ScanBar, ScanFlash } from './Scanning';
 import { useLivePage } from './useLivePage';
+import { usePanels } from './usePanels';
 import { ViewMenu } from './ViewMenu';
 
+/** Zero unless one of the lesson's pages is up. */
+const selectPageNumber = (state: RootState) =>
+  selectLessonPages(state).findIndex(({ id }) => id === state.shownPage?.photoId) + 1;
+
 export function LiveView({ navigation }: ScreenProps<'Camera'>) {
-  const dispatch = useAppDispatch();
   const { slots, system } = useViewServices();
-  const name = useAppSelector(state => state.connection.camera?.name ?? '');
+  const { narrow } = useRoom();
+  const cameraName = useAppSelector(state => state.connection.camera?.name ?? '');
   const pause = useAppSelector(state => state.connection.pause);
-  const typing = useIsTyping('live');
-  const focused = useIsFocused();
+  const pinned = useAppSelector(selectPinnedPage);
+  const pageNumber = useAppSelector(selectPageNumber);
+  const interrupted = useAppSelector(
+    state => selectTimeLapse(state, state.timeLapse.albumId)?.state === 'interrupted',
+  );
   const showing = useIsShowing();
   const page = useLivePage();
-  const [annotating, setAnnotating] = useState(false);
-  const [open, setOpen] = useState<'view' | 'more' | 'corners' | null>(null);
-  const close = () => setOpen(null);
-
-  if (open && !focused) {
-    close();
-  }
-
-  useAndroidBack(focused, open ? close : page.requestLeave);
-
-  useEffect(() => {
-    dispatch(scanPaused(open === 'corners'));
-  }, [dispatch, open, page.scanId]);
+  const { board, scanId } = page;
+  const typing = useIsTyping(board);
+  const panels = usePanels(board, scanId, page.requestLeave);
+  const { open, presenting, annotating, close } = panels;
+  const pageName = board === 'page' && (pageNumber ? `Page ${pageNumber}` : 'Unsaved page');
+  const stage = { board, name: pageName || 'Camera picture' };
+  const buttons = { page, annotating, onAnnotate: panels.toggleAnnotating };
 
   useEffect(() => (showing ? system.keepAwake() : undefined), [showing, system]);
 
   useEffect(() => {
-    slots.live.setPaused('hidden', !showing);
+    slots.live.setPaused('hidden', !showing || board !== 'live');
     return () => slots.live.setPaused('hidden', false);
-  }, [slots, showing]);
-
-  const settle = () => {
-    dispatch(typingEnded({ board: 'live' }));
-    close();
-  };
-
-  const toggleAnnotating = () => {
-    settle();
-    setAnnotating(!annotating || open === 'corners');
-  };
+  }, [board, slots, showing]);
 
   const goTo = (route: Destination) => {
-    settle();
+    close();
     navigation.navigate(route);
-  };
-
-  const placeCorners = () => {
-    dispatch(cleanSwitched({ board: 'live', clean: true }));
-    setOpen('corners');
   };
 
   const overlays = (
     <>
-      {page.lastPhoto && <SavedCard key={page.lastPhoto.id} photo={page.lastPhoto} />}
-      {page.scanId && <ScanFlash setId={page.scanId} />}
+      {scanId && <ScanFlash setId={scanId} />}
+      {presenting ? (
+        <Presenting onExit={panels.endPresenting}>
+          <MainButtons small {...buttons} />
+        </Presenting>
+      ) : open === 'corners' ? (
+        <SavedCorner />
+      ) : (
+        !scanId && (
+          <Pages open={open === 'pages'} onToggle={() => panels.toggle('pages')} onClose={close} />
+        )
+      )}
       <NoticeLayer>
-        {pause && <Notice {...problemWords({ cause: pause, subject: name })} />}
+        {pause && <Notice {...problemWords({ cause: pause, subject: cameraName })} />}
         <Notices />
       </NoticeLayer>
     </>
@@ -87,60 +85,74 @@ export function LiveView({ navigation }: ScreenProps<'Camera'>) {
 
   return (
     <Screen
+      bare={presenting && !typing}
       header={
         typing ? (
-          <TextEntry board="live" />
+          <TextEntry board={board} />
         ) : (
           <>
             <BackButton label="Cameras" onPress={page.requestLeave} />
-            <ScreenTitle>{name}</ScreenTitle>
+            <ScreenTitle>{pageName || cameraName}</ScreenTitle>
           </>
         )
       }
-      status={<LiveStatus />}
+      status={!presenting && <LiveStatus />}
       actions={
         !typing && (
           <>
-            <CleanSwitch board="live" onPress={close} />
+            <CleanSwitch board={board} onPress={close} />
             <ToolButton
               small
               label="View"
               icon="tune-variant"
               lit={open === 'view'}
               aria-expanded={open === 'view'}
-              onPress={() => setOpen(open === 'view' ? null : 'view')}
+              onPress={() => panels.toggle('view')}
             />
+            {!narrow && (
+              <ToolButton small label="Present" icon="fullscreen" onPress={panels.present} />
+            )}
           </>
         )
       }
       toolbar={
-        <LiveToolbar
-          page={page}
-          annotating={annotating && open !== 'corners'}
-          moreOpen={open === 'more'}
-          onAnnotate={toggleAnnotating}
-          onMore={() => setOpen(open === 'more' ? null : 'more')}
-          onOpen={goTo}
-        />
+        !presenting && (
+          <LiveToolbar
+            {...buttons}
+            moreOpen={open === 'more'}
+            onMore={() => panels.toggle('more')}
+            onOpen={goTo}
+          />
+        )
       }
     >
-      <TimeLapseBar onOpen={albumId => navigation.navigate('Album', { albumId })} />
-      {page.scanId && open !== 'corners' && (
-        <ScanBar setId={page.scanId} onDone={page.toggleScan} />
+      {(!presenting || interrupted) && (
+        <TimeLapseBar onOpen={albumId => navigation.navigate('Album', { albumId })} />
       )}
-      {open === 'corners' ? (
-        <CornersStage board="live" name="Camera picture" onDone={close}>
-          {overlays}
-        </CornersStage>
-      ) : (
-        <ColoursProvider>
-          <MarkedStage board="live" name="Camera picture" annotating={annotating} hidden={!showing}>
+      {scanId && !presenting && open !== 'corners' && (
+        <ScanBar setId={scanId} onDone={page.toggleScan} />
+      )}
+      <ColoursProvider>
+        {open === 'corners' ? (
+          <CornersStage {...stage} onDone={close}>
+            {overlays}
+          </CornersStage>
+        ) : (
+          <MarkedStage
+            {...stage}
+            annotating={annotating}
+            hidden={!showing}
+            beside={pinned && <PinnedPage photo={pinned} hidden={!showing} />}
+            onNextPage={page.nextPage}
+          >
             {overlays}
           </MarkedStage>
-        </ColoursProvider>
+        )}
+      </ColoursProvider>
+      {open === 'view' && (
+        <ViewMenu board={board} onCorners={panels.placeCorners} onClose={close} />
       )}
-      {open === 'view' && <ViewMenu onCorners={placeCorners} onClose={close} />}
-      {open === 'more' && <MoreMenu onOpen={goTo} onClose={close} />}
+      {open === 'more' && <MoreMenu onOpen={goTo} onPresent={panels.present} onClose={close} />}
       {page.question && (
         <PageQuestion
           {...page.question}

@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { cameraLeft, freezeToggled } from '../../store/camera/connectionSlice';
-import { capture, isPageUnsaved } from '../../store/capture/capture';
+import { isPageUnsaved } from '../../store/capture/capture';
+import { captureShown, dropShownPage, goLive, nextPage } from '../../store/capture/pages';
 import { finishScan, startScan } from '../../store/capture/scan';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import type { Photo } from '../../store/library/model/photo';
+import type { BoardName } from '../../store/lib/boards';
 import { boardDiscarded } from '../../store/marks/marksSlice';
 
 export interface Question {
-  before: 'leaving' | 'unfreezing';
+  before: 'leaving' | 'unfreezing' | 'going-live';
   /** The page would be lost. If not, the question is about the time lapse. */
   unsaved: boolean;
 }
@@ -21,15 +22,17 @@ export function useLivePage() {
   const frozen = useAppSelector(state => state.connection.frozen);
   const shooting = useAppSelector(state => state.timeLapse.running);
   const scanId = useAppSelector(state => state.scan.set?.id);
-  const [lastPhoto, setLastPhoto] = useState<Photo>();
+  const board: BoardName = useAppSelector(state => (state.shownPage ? 'page' : 'live'));
   const [question, setQuestion] = useState<Question | null>(null);
 
   const goAhead = (step: Question['before']) =>
     dispatch((_dispatch, getState) => {
       const { connection } = getState();
       setQuestion(null);
-      // With the camera lost, there is no live picture to go back to.
-      if (step === 'leaving' || connection.status === 'lost') {
+      if (step === 'going-live') {
+        dispatch(dropShownPage());
+      } else if (step === 'leaving' || connection.status === 'lost') {
+        // With the camera lost, there is no live picture to go back to.
         dispatch(boardDiscarded({ board: 'live' }));
         dispatch(cameraLeft());
       } else if (connection.frozen) {
@@ -40,7 +43,8 @@ export function useLivePage() {
   /** Captures under way are waited for, and by then the teacher may have gone on to something else. */
   const request = (before: Question['before']) =>
     dispatch(async (_dispatch, getState) => {
-      const unsaved = await dispatch(isPageUnsaved());
+      const stuck = !(await dispatch(goLive()));
+      const unsaved = stuck || (await dispatch(isPageUnsaved()));
       if (!navigation.isFocused()) {
         return;
       }
@@ -53,7 +57,7 @@ export function useLivePage() {
 
   return {
     frozen,
-    lastPhoto,
+    board,
     shooting,
     scanId,
     question,
@@ -71,17 +75,21 @@ export function useLivePage() {
     },
 
     async toggleScan() {
-      const albumId = scanId ? await dispatch(finishScan()) : dispatch(startScan());
+      const albumId = scanId
+        ? await dispatch(finishScan())
+        : (await dispatch(goLive())) && dispatch(startScan());
       if (albumId && navigation.isFocused()) {
         navigation.navigate('Album', { albumId });
       }
     },
 
-    async capture() {
-      const photo = await dispatch(capture());
-      if (photo && !scanId) {
-        setLastPhoto(photo);
+    async goLive() {
+      if (!(await dispatch(goLive()))) {
+        setQuestion({ before: 'going-live', unsaved: true });
       }
     },
+
+    capture: () => dispatch(captureShown()),
+    nextPage: () => dispatch(nextPage()),
   };
 }

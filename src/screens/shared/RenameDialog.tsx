@@ -5,13 +5,14 @@ import { messageOf } from '../../store/lib/errors';
 import { parseTitle } from '../../store/library/model/titles';
 
 interface Props {
+  heading?: string;
   title: string;
   /** Rejects on failure, and the dialog stays with what was typed. */
   onRename(title: string): Promise<void>;
   onClose(): void;
 }
 
-export function RenameDialog({ title, onRename, onClose }: Props) {
+export function RenameDialog({ heading = 'Rename', title, onRename, onClose }: Props) {
   const [text, setText] = useState(title);
   const [error, setError] = useState<string>();
 
@@ -19,14 +20,14 @@ export function RenameDialog({ title, onRename, onClose }: Props) {
     const parsed = parseTitle(text);
     setError(parsed.error);
     if (parsed.value !== undefined) {
-      onRename(parsed.value).then(onClose, reason =>
+      return onRename(parsed.value).then(onClose, reason =>
         setError(`The title was not saved. ${messageOf(reason)}`),
       );
     }
   };
 
   return (
-    <Dialog title="Rename" confirm={{ label: 'Save', onPress: save }} onCancel={onClose}>
+    <Dialog title={heading} confirm={{ label: 'Save', onPress: save }} onCancel={onClose}>
       <LabelledField
         name="Title"
         value={text}

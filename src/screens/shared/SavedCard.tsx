@@ -1,27 +1,20 @@
-import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../component/Badge';
+import { Briefly } from '../../component/Briefly';
 import type { Photo } from '../../store/library/model/photo';
 import { radius, size, space, themed } from '../../theme';
 import { Thumbnail } from './Thumbnail';
 
-const SHOWN_MS = 2500;
-
 /** Confirms a save and goes away; the pen works through it. Key it by the photo. */
 export function SavedCard({ photo, label = 'Saved' }: { photo: Photo; label?: string }) {
   const styles = useStyles();
-  const [shown, setShown] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setShown(false), SHOWN_MS);
-    return () => clearTimeout(timer);
-  }, []);
   return (
-    shown && (
+    <Briefly>
       <View style={styles.card}>
         <Thumbnail photo={photo} />
         <Badge icon="check-bold" label={label} />
       </View>
-    )
+    </Briefly>
   );
 }
 

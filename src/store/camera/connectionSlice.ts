@@ -16,13 +16,15 @@ export interface CameraProblem {
 }
 
 export interface ConnectionState {
-  /** `lost`: the retries ran out, but a frozen page keeps Live View open. */
+  /** `lost`: the retries ran out, but a frozen or an earlier page keeps Live View open. */
   status: 'idle' | 'connecting' | 'connected' | 'reconnecting' | 'lost';
   target: ConnectTarget | null;
   camera: CameraSource | null;
   /** While it lasts the status is `reconnecting`, and no retries are spent. */
   pause: CameraPause | null;
   frozen: boolean;
+  /** Live View shows an earlier page in place of the camera's picture. */
+  aside: boolean;
   fps: number;
   problem: CameraProblem | null;
 }
@@ -33,6 +35,7 @@ const idle: ConnectionState = {
   camera: null,
   pause: null,
   frozen: false,
+  aside: false,
   fps: 0,
   problem: null,
 };
@@ -90,7 +93,9 @@ export const connectionSlice = createSlice({
       if (state.status !== 'reconnecting' || !state.camera) {
         return state;
       }
-      return state.frozen ? { ...state, status: 'lost' } : failed('lost', state.camera);
+      return state.frozen || state.aside
+        ? { ...state, status: 'lost' }
+        : failed('lost', state.camera);
     },
     retryRequested(state) {
       if (state.status === 'lost') {
@@ -101,6 +106,9 @@ export const connectionSlice = createSlice({
       if (state.status === 'connected' || state.status === 'reconnecting') {
         state.frozen = !state.frozen;
       }
+    },
+    asideChanged(state, { payload }: PayloadAction<boolean>) {
+      state.aside = payload && state.camera !== null;
     },
     /** The teacher cancelled, or left Live View. */
     cameraLeft: state =>
@@ -114,6 +122,7 @@ export const connectionSlice = createSlice({
 export const { selectSlice: selectConnection } = connectionSlice;
 
 export const {
+  asideChanged,
   cameraLeft,
   connected,
   connectFailed,

@@ -7,12 +7,21 @@ import { newId } from '../lib/ids';
 import { sizeOf } from '../lib/images';
 import type { Held } from '../lib/Slot';
 import { isStorageFull, storageFreed, StorageFullError } from '../library/freeSpace';
+import { currentLesson } from '../library/lessons';
+import { pageSaved } from '../library/lessonSlice';
 import { UnlistedPhotoError } from '../library/Library';
 import { photoStored } from '../library/librarySlice';
 import type { PageSet } from '../library/model/album';
 import { labelPhoto, type Photo, type PhotoLabel } from '../library/model/photo';
-import { putInSet, takeOutOfAllSets } from '../library/sets';
-import { boardSaved, selectBoard, selectMarks, selectMarksUnsaved } from '../marks/marksSlice';
+import { putInSet, replaceInSet, takeOutOfAllSets } from '../library/sets';
+import {
+  boardSaved,
+  selectBoard,
+  selectMarks,
+  selectMarksUnsaved,
+  type Board,
+} from '../marks/marksSlice';
+import type { Mark } from '../marks/model/mark';
 import { problemArose, problemEnded } from '../notices/noticesSlice';
 import { selectIsFinding } from '../page/pageSlice';
 import { selectSettings } from '../settings/settingsSlice';
@@ -56,7 +65,7 @@ export interface Details extends Partial<PhotoLabel> {
   /** The look's corners were found on an earlier frame, and the page may have moved since. */
   findAgain?: boolean;
   /** Called before any later save begins. */
-  onSaved?(photo: Photo): void;
+  onSaved?(photo: Photo): unknown;
   onFailed?(): void;
 }
 
@@ -76,7 +85,7 @@ export const saveFrame =
         const outside = set && (await dispatch(putInSet(set, [label.id])).catch(messageOf));
         const look = findAgain ? await dispatch(foundAgain(frame.value, edits.look)) : edits.look;
         const photo = await dispatch(storePicture(frame.value, { ...edits, look }, label));
-        onSaved?.(photo);
+        await onSaved?.(photo);
         dispatch(problemEnded(subject ?? label.id));
         if (outside) {
           dispatch(problemArose(notInSet(photo, outside)));
@@ -105,8 +114,9 @@ export const saveBoard =
   (dispatch, getState) => {
     const marks = selectMarks(getState(), board);
     const onSaved = (photo: Photo) => {
+      const after = details.onSaved?.(photo);
       dispatch(boardSaved({ board, saved: { marks, picture: frame.number, photoId: photo.id } }));
-      details.onSaved?.(photo);
+      return after;
     };
     const edits = { marks, look: selectLook(getState(), board) };
     // Marks were made on the picture as it is shown, so with any the look has to stay.
@@ -114,19 +124,57 @@ export const saveBoard =
     return dispatch(saveFrame(frame, edits, { ...details, findAgain, onSaved }));
   };
 
-/** Saves the frame that is on the screen at the moment of the call. During a scan it joins the set. */
-export const capture =
-  (): AppThunk<Promise<Photo | null>> =>
-  async (dispatch, getState, { frames, scanner }) => {
-    const { camera, frozen, status } = selectConnection(getState());
+/** Makes a photo one of the lesson's pages. `replaced` is asked, once it is saved, whose place it takes. */
+export const asPage =
+  (replaced: () => string | undefined): AppThunk<Details> =>
+  dispatch => {
+    const set = dispatch(currentLesson());
+    const onSaved = ({ id }: Photo) => {
+      const replacedId = replaced();
+      dispatch(pageSaved({ id, replacedId, lessonId: set?.id }));
+      return set && replacedId && dispatch(replaceInSet(set.id, replacedId, id));
+    };
+    return { set, onSaved };
+  };
+
+/** The photo that has this same frame, at an earlier stage of the same working. */
+function earlierStage(saved: Board['saved'], frame: number, marks: Mark[]): string | undefined {
+  const ids = new Set(marks.map(({ id }) => id));
+  const goesOn = saved.marks.length === 0 || saved.marks.some(({ id }) => ids.has(id));
+  return saved.picture === frame && goesOn ? saved.photoId : undefined;
+}
+
+/** Null if the camera's picture is neither live nor frozen. */
+export const holdShownFrame =
+  (): AppThunk<Held<SkImage> | null> =>
+  (dispatch, getState, { frames }) => {
+    const { frozen, status } = selectConnection(getState());
     const frame = frozen || status === 'connected' ? frames.hold() : null;
     if (!frame) {
       dispatch(problemArose(NO_PICTURE));
+    }
+    return frame;
+  };
+
+/** Saves the camera's frame as it is on the screen now: into the scan if one is on, or else as a page. */
+export const capture =
+  (held?: Held<SkImage>): AppThunk<Promise<Photo | null>> =>
+  async (dispatch, getState, { scanner }) => {
+    const frame = held ?? dispatch(holdShownFrame());
+    if (!frame) {
       return null;
     }
+    const marks = selectMarks(getState(), 'live');
+    const findEarlier = () =>
+      earlierStage(selectBoard(getState(), 'live').saved, frame.number, marks);
+    // Now, since Next page wipes the board, and again later, since a capture may be under way.
+    const earlier = findEarlier();
     const { set } = getState().scan;
-    const details = { sourceCameraId: camera?.id, ...(set && scanner.takeByHand(set, dispatch)) };
-    return dispatch(saveBoard(frame, 'live', details));
+    const details = set
+      ? scanner.takeByHand(set, dispatch)
+      : dispatch(asPage(() => findEarlier() ?? earlier));
+    const sourceCameraId = selectConnection(getState()).camera?.id;
+    return dispatch(saveBoard(frame, 'live', { ...details, sourceCameraId }));
   };
 
 /** Whether Live View has marks or a frozen page that no photo has. Waits for captures under way. */

@@ -18,6 +18,7 @@ import { recallCleaning, rememberCleaning } from '../page/remembered';
 import { watchPage } from '../page/watchPage';
 import type { RootState, StartListening } from '../types';
 import { selectLook } from './looks';
+import { shownPageTurned } from './shownPageSlice';
 
 /**
  * The look that the marks go to. They follow the frame when the teacher changes the look, but the
@@ -32,7 +33,7 @@ function lookForMarks(before: RootState, now: RootState, board: BoardName): Look
 
 function moveMarksWithLook(startListening: StartListening, board: BoardName): void {
   startListening({
-    matcher: isAnyOf(pictureTurned, cleanSwitched, cornersPlaced, pageSeen),
+    matcher: isAnyOf(pictureTurned, shownPageTurned, cleanSwitched, cornersPlaced, pageSeen),
     effect(_action, { dispatch, getState, getOriginalState, extra: { slots } }) {
       const from = selectLook(getOriginalState(), board);
       const to = lookForMarks(getOriginalState(), getState(), board);

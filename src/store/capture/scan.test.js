@@ -3,20 +3,19 @@ import { deskFilm } from '../../../preview/deskFilm';
 import { mjpegPart } from '../../../preview/mjpegServer';
 import { tabletDisk } from '../../../testing/doubles/fs';
 import { faulty } from '../../../testing/faults';
+import { BLUE } from '../../../testing/pixels';
 import { launch, newDevice, wirelessCamera } from '../../../testing/tablet';
 import { eventually } from '../../../testing/time';
 import { cameraLeft, freezeToggled } from '../camera/connectionSlice';
 import { selectAlbumPhotos, selectSets } from '../library/librarySlice';
 import { deleteAlbum } from '../library/manage';
 import { edited, markingChanged } from '../marks/marksSlice';
-import { cleanSwitched, selectCorners } from '../page/pageSlice';
+import { cleanSwitched, cornersPlaced, selectCorners } from '../page/pageSlice';
 import { startTimeLapse } from '../timelapse/run';
 import { capture } from './capture';
-import { readSource } from './copy';
-import { scanPaused } from './scanSlice';
-import { BLUE } from '../../../testing/pixels';
-import { cornersPlaced } from '../page/pageSlice';
 import { finishScan, retake, startScan } from './scan';
+import { scanPaused } from './scanSlice';
+import { readSource } from './sources';
 
 let film;
 

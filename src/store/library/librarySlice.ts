@@ -120,6 +120,8 @@ export const librarySlice = createSlice({
       (_state: LibraryState, id: string) => id,
       (photos, id) => photos.find(photo => photo.id === id),
     ),
+    selectPhotosNamed: (state, ids: string[]) =>
+      ids.length > 0 ? photosNamed(state.photos, ids) : NO_SHOTS,
     selectAlbums: state => state.albums,
     selectSets: createSelector(
       (state: LibraryState) => state.albums,
@@ -171,6 +173,7 @@ export const {
   selectCountInOtherAlbums,
   selectPhoto,
   selectPhotos,
+  selectPhotosNamed,
   selectSets,
   selectTimeLapse,
 } = librarySlice.selectors;

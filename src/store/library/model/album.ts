@@ -44,7 +44,7 @@ const TimeLapseSchema = v.intersect([
 
 export type TimeLapse = v.InferOutput<typeof TimeLapseSchema>;
 
-const PageSetSchema = v.object({
+export const PageSetSchema = v.object({
   id: v.string(),
   kind: v.literal('set'),
   title: v.string(),

@@ -13,6 +13,8 @@ export const defaultTitle = (time: number) => `IMG ${stamp(time)}`;
 
 export const albumTitle = (time: number) => `Time lapse ${stamp(time)}`;
 
+export const lessonTitle = (time: number) => `Lesson ${moment(time).format('YYYY-MM-DD HH:mm')}`;
+
 export const scanTitle = (time: number) => `Scan ${stamp(time)}`;
 
 const shotNumber = (number: number) => `#${String(number).padStart(4, '0')}`;

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { StatusBar, StyleSheet, View } from 'react-native';
+import { Pill } from '../../component/Pill';
+import { ToolButton } from '../../component/ToolButton';
+import { useAppSelector } from '../../store/hooks';
+import { space } from '../../theme';
+import { LiveStatus } from './LiveStatus';
+import { SavedBadge } from './Pages';
+
+interface Props {
+  /** Freeze, Annotate and Capture. */
+  children: ReactNode;
+  onExit(): void;
+}
+
+/** All that the class sees besides the picture. */
+export function Presenting({ children, onExit }: Props) {
+  const connected = useAppSelector(state => state.connection.status === 'connected');
+  return (
+    <>
+      <StatusBar hidden />
+      <View style={styles.corner}>
+        {!connected && <LiveStatus />}
+        <SavedBadge />
+      </View>
+      <Pill name="Present">
+        {children}
+        <ToolButton small label="Exit" icon="fullscreen-exit" onPress={onExit} />
+      </Pill>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  corner: {
+    position: 'absolute',
+    top: space.small,
+    left: space.small,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.small,
+    pointerEvents: 'box-none',
+  },
+});

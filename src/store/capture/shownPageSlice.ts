@@ -1,0 +1,30 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { turned, type Orientation, type Turn } from '../lib/orientation';
+import type { Look } from '../page/model/look';
+
+/** The earlier page that Live View shows in place of the camera's picture. */
+export interface ShownPage {
+  /** Null if no photo has it: its save failed, or its photo has been deleted. */
+  photoId: string | null;
+  savedLook: Look;
+  orientation: Orientation;
+}
+
+export const shownPageSlice = createSlice({
+  name: 'shownPage',
+  initialState: null as ShownPage | null,
+  reducers: {
+    pageBroughtUp: (_state, { payload }: PayloadAction<Omit<ShownPage, 'orientation'>>) => ({
+      ...payload,
+      orientation: payload.savedLook.orientation,
+    }),
+    shownPageChanged: (state, { payload }: PayloadAction<Partial<ShownPage>>) =>
+      state && { ...state, ...payload },
+    shownPageTurned: (state, { payload }: PayloadAction<Turn>) =>
+      state && { ...state, orientation: turned(state.orientation, payload) },
+    pagePutAway: () => null,
+  },
+});
+
+export const { pageBroughtUp, pagePutAway, shownPageChanged, shownPageTurned } =
+  shownPageSlice.actions;
