@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Album } from '../screens/Album';
 import { PhotoCopy } from '../screens/PhotoCopy';
 import { CameraConnect } from '../screens/CameraConnect';
+import { Compare } from '../screens/Compare';
 import { Gallery } from '../screens/Gallery';
 import { Guarded } from '../screens/Guarded';
 import { LiveView } from '../screens/LiveView';
@@ -44,6 +45,7 @@ export function RootNavigator() {
         <Stack.Screen name="Player" component={Player} />
         <Stack.Screen name="PhotoViewer" component={PhotoViewer} />
         <Stack.Screen name="PhotoCopy" component={PhotoCopy} />
+        <Stack.Screen name="Compare" component={Compare} />
         <Stack.Screen name="Settings" component={Settings} />
         <Stack.Group screenOptions={{ presentation: 'transparentModal' }}>
           <Stack.Screen name="TimeLapseSheet" component={TimeLapseSheet} />

@@ -13,6 +13,7 @@ export type Routes = {
   /** With an album, swipes stay within it. `copyId` is a copy that has just been saved outside it. */
   PhotoViewer: { photoId: string; albumId?: string; copyId?: string };
   PhotoCopy: { photoId: string; albumId?: string; toDo: 'annotate' | 'clean' | 'corners' };
+  Compare: { photoIds: string[] };
   Settings: undefined;
   // A route whose name ends in Sheet leaves the screen beneath it showing.
   TimeLapseSheet: undefined;

@@ -6,7 +6,7 @@ import type {
 } from '@reduxjs/toolkit';
 import type { WirelessStreams } from './camera/mjpeg/WirelessStreams';
 import type { Discovery, Network, WiredCameras } from './camera/model/adapters';
-import type { Flattener, Glimpser } from './capture/model/adapters';
+import type { Composer, Flattener, Glimpser } from './capture/model/adapters';
 import type { SaveQueue } from './capture/SaveQueue';
 import { Scanner } from './capture/Scanner';
 import type { reducer } from './createStore';
@@ -30,6 +30,7 @@ export interface Device {
   clock: Clock;
   cloud: Cloud;
   codec: Codec;
+  compose: Composer;
   discovery: Discovery;
   files: Files;
   flatten: Flattener;
@@ -72,4 +73,4 @@ export interface Task {
 }
 
 /** The adapters that work on a frame's pixels. */
-export type PictureWork = Pick<Device, 'flatten' | 'glimpse' | 'survey'>;
+export type PictureWork = Pick<Device, 'compose' | 'flatten' | 'glimpse' | 'survey'>;

@@ -2,10 +2,11 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../component/Button';
-import { NoticeLayer } from '../../component/Notice';
+import { Notice, NoticeLayer } from '../../component/Notice';
 import { BackButton, Screen, ScreenTitle } from '../../component/Screen';
 import { ToolButton } from '../../component/ToolButton';
 import { useAndroidBack } from '../../component/useAndroidBack';
+import { COMPARED } from '../../store/capture/model/comparison';
 import { sharePhotos } from '../../store/export/share';
 import { useAppDispatch } from '../../store/hooks';
 import { isSet, type Album } from '../../store/library/model/album';
@@ -41,7 +42,7 @@ interface Props {
   children?: ReactNode;
 }
 
-/** A screen of photos that can be opened, or selected to send, put in an album or delete. */
+/** A screen of photos that can be opened, or selected to send, compare, put in an album or delete. */
 export function PhotoBrowser({ title, photos, album, ...slots }: Props) {
   const albumId = album?.id;
   const dispatch = useAppDispatch();
@@ -49,6 +50,8 @@ export function PhotoBrowser({ title, photos, album, ...slots }: Props) {
   const navigation = useNavigation();
   const [selection, setSelection] = useState<Selection>(null);
   const [dialog, setDialog] = useState<'add' | 'delete' | null>(null);
+  /** A selection that Compare could not take. It is explained until it changes. */
+  const [refused, setRefused] = useState<Selection>(null);
 
   const selected = useMemo(
     () => (selection ? photos.filter(photo => selection.has(photo.id)) : []),
@@ -64,6 +67,11 @@ export function PhotoBrowser({ title, photos, album, ...slots }: Props) {
     (photoId: string) => navigation.navigate('PhotoViewer', { photoId, albumId }),
     [albumId, navigation],
   );
+
+  const compare = () =>
+    photoIds.length >= COMPARED.least && photoIds.length <= COMPARED.most
+      ? navigation.navigate('Compare', { photoIds })
+      : setRefused(selection);
 
   useAndroidBack(useIsFocused() && selection !== null, endSelecting);
 
@@ -117,6 +125,7 @@ export function PhotoBrowser({ title, photos, album, ...slots }: Props) {
               disabled={disabled}
               onPress={() => navigation.navigate('PdfSheet', { photoIds })}
             />
+            <ToolButton label="Compare" icon="compare" disabled={disabled} onPress={compare} />
             <ToolButton
               label="To album"
               icon="book-plus"
@@ -157,6 +166,14 @@ export function PhotoBrowser({ title, photos, album, ...slots }: Props) {
           slots.otherwise
         )}
         <NoticeLayer>
+          {selection && selection === refused && (
+            <Notice
+              title="Compare takes two to four photos"
+              detail={`You have selected ${selected.length}.`}
+            >
+              <Button label="OK" onPress={() => setRefused(null)} />
+            </Notice>
+          )}
           <Notices />
         </NoticeLayer>
       </View>

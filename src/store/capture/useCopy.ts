@@ -1,22 +1,31 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useAppDispatch, useViewServices } from '../hooks';
 import { messageOf } from '../lib/errors';
-import type { Photo } from '../library/model/photo';
-import { openCopy } from './copy';
+import type { AppThunk } from '../types';
 
-/** Puts a photo on the copy's board. Returns why that failed, if it did. */
-export function useCopy(photo: Photo | undefined, onOpened: () => void): string | null {
+/**
+ * Puts a picture on the copy's board, as soon as there is a way to `open` it, and again when `key`
+ * changes. `error` says why that failed.
+ */
+export function useCopy(
+  key: string,
+  open: ((signal: AbortSignal) => AppThunk<Promise<void>>) | null | undefined,
+  onOpened?: () => void,
+) {
   const dispatch = useAppDispatch();
   const { slots } = useViewServices();
+  const [opened, setOpened] = useState(false);
   const [error, setError] = useState<string | null>(null);
+  const canOpen = Boolean(open);
 
-  const open = useEffectEvent(async (signal: AbortSignal) => {
+  const begin = useEffectEvent(async (signal: AbortSignal) => {
     try {
-      if (photo) {
-        await dispatch(openCopy(photo, signal));
+      if (open) {
+        await dispatch(open(signal));
       }
-      if (!signal.aborted) {
-        onOpened();
+      if (open && !signal.aborted) {
+        setOpened(true);
+        onOpened?.();
       }
     } catch (reason) {
       setError(messageOf(reason));
@@ -25,12 +34,12 @@ export function useCopy(photo: Photo | undefined, onOpened: () => void): string 
 
   useEffect(() => {
     const opening = new AbortController();
-    void open(opening.signal);
+    void begin(opening.signal);
     return () => {
       opening.abort();
       slots.copy.clear();
     };
-  }, [photo?.id, slots]);
+  }, [canOpen, key, slots]);
 
-  return error;
+  return { opened, error };
 }

@@ -1,4 +1,5 @@
 import { runOnRuntimeAsync } from 'react-native-worklets';
+import { compose } from '../capture/model/compose';
 import { flatten } from '../capture/model/flatten';
 import { glimpse } from '../capture/model/glimpse';
 import { recordMarks } from '../capture/model/recordMarks';
@@ -8,6 +9,7 @@ import type { Device, PictureWork } from '../types';
 import { encoder, surveyor } from './runtimes';
 
 export const createPictureWork = (fonts: Device['fonts']): PictureWork => ({
+  compose: (jpegs, arrangement) => runOnRuntimeAsync(encoder, compose, jpegs, arrangement),
   async flatten(frame, finish) {
     const { look, quality, keepFrame } = finish;
     const marks = recordMarks(frame, finish, fonts);

@@ -1,5 +1,5 @@
 import type { SkImage } from '@shopify/react-native-skia';
-import { rasterOf } from '../lib/pixels';
+import { imageOf, rasterOf } from '../lib/pixels';
 import type { Device, PictureWork } from '../types';
 import { encoder, surveyor } from './runtimes.web';
 
@@ -18,6 +18,7 @@ function unlessSent(frame: SkImage) {
 
 /** Fonts cannot leave the page, so the encoder loads the same ones for itself. */
 export const createPictureWork = (_fonts: Device['fonts']): PictureWork => ({
+  compose: async (jpegs, arrangement) => imageOf(await encoder.run('compose', jpegs, arrangement)),
   flatten: async (frame, finish) => encoder.run('flatten', rasterOf(frame), finish),
   glimpse: async (frame, page) => surveyor.run('glimpse', unlessSent(frame), page),
   survey: async (frame, request) => surveyor.run('survey', unlessSent(frame), request),

@@ -1,6 +1,7 @@
 import { runOnRuntimeAsync } from 'react-native-worklets';
-import { jpegOf, PAPER } from '../../../testing/pixels';
+import { BLUE, jpegOf, PAPER, RED } from '../../../testing/pixels';
 import { newDevice, pixelsOf } from '../../../testing/tablet';
+import { arrange } from '../capture/model/comparison';
 import { disposingAfter, imageFromJpeg, render, sizeOf } from '../lib/images';
 import { AS_SENT } from '../lib/orientation';
 import { drawLook } from '../page/model/drawLook';
@@ -51,6 +52,14 @@ test.each([
   });
   const pixels = await disposingAfter(drawn, async () => pixelsOf(drawn));
   expect([pixels.is(paper, 0.5, 0.5), pixels.is(dark, 0.05, 0.5)]).toEqual([true, true]);
+});
+
+test('photos are laid side by side on another runtime', async () => {
+  const size = { width: 64, height: 48 };
+  const jpegs = [RED, BLUE].map(color => jpegOf(size.width, size.height, () => color));
+  const both = await newDevice().compose(jpegs, arrange([size, size], { width: 3, height: 1 }));
+  const pixels = await disposingAfter(both, async () => pixelsOf(both));
+  expect([pixels.is(RED, 0.25, 0.5), pixels.is(BLUE, 0.75, 0.5)]).toEqual([true, true]);
 });
 
 describe('the double of another runtime', () => {

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState } from '../component/EmptyState';
+import { Notice, NoticeLayer } from '../component/Notice';
+import { BackButton, Screen, ScreenTitle } from '../component/Screen';
+import { useMeasured } from '../component/stage/useMeasured';
+import { ToolButton } from '../component/ToolButton';
+import type { ScreenProps } from '../navigation/routes';
+import { openComparison, saveComparison } from '../store/capture/compare';
+import { useCopy } from '../store/capture/useCopy';
+import { MarkedStage, TextEntry, useIsTyping } from './shared/annotation';
+import { Notices } from './shared/Notices';
+import { SavedCard } from './shared/SavedCard';
+import { useCopySaving } from './shared/useCopySaving';
+
+export function Compare({ navigation, route }: ScreenProps<'Compare'>) {
+  const { photoIds } = route.params;
+  const typing = useIsTyping('copy');
+  const [annotating, setAnnotating] = useState(false);
+  const [room, onLayout] = useMeasured();
+  const { opened, error } = useCopy(
+    photoIds.join(),
+    room && (signal => openComparison(photoIds, room, signal)),
+  );
+  const { unsaved, saving, saved, save, question } = useCopySaving('comparison');
+
+  return (
+    <Screen
+      header={
+        typing ? (
+          <TextEntry board="copy" />
+        ) : (
+          <>
+            <BackButton onPress={navigation.goBack} />
+            <ScreenTitle>{`Compare ${photoIds.length} photos`}</ScreenTitle>
+          </>
+        )
+      }
+      toolbar={
+        <>
+          <ToolButton
+            label="Annotate"
+            icon="draw"
+            lit={annotating}
+            aria-expanded={annotating}
+            disabled={!opened || typing}
+            onPress={() => setAnnotating(!annotating)}
+          />
+          <ToolButton
+            main
+            label="Save"
+            icon="content-save"
+            disabled={!opened || saving || (saved !== null && !unsaved)}
+            onPress={() => save(saveComparison())}
+          />
+        </>
+      }
+    >
+      {opened ? (
+        <MarkedStage board="copy" name="Compared photos" annotating={annotating}>
+          {saved && <SavedCard key={saved.id} photo={saved} />}
+          <NoticeLayer>
+            <Notices />
+          </NoticeLayer>
+        </MarkedStage>
+      ) : (
+        <View style={styles.room} onLayout={onLayout}>
+          {error === null ? (
+            <EmptyState message="Laying the photos side by side…" />
+          ) : (
+            <NoticeLayer>
+              <Notice title="These photos cannot be compared" detail={error} />
+            </NoticeLayer>
+          )}
+        </View>
+      )}
+      {question}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ room: { flex: 1 } });
