@@ -41,7 +41,7 @@ const saveShownPage =
 
 /** Calls `leave` at a moment when the page that is up has nothing unsaved. False if none came. */
 const onceSaved =
-  (leave: () => void): AppThunk<Promise<boolean>> =>
+  (leave: () => unknown): AppThunk<Promise<boolean>> =>
   async (dispatch, getState) => {
     dispatch(typingEnded({ board: 'live' }));
     dispatch(typingEnded({ board: 'page' }));
@@ -51,13 +51,13 @@ const onceSaved =
         return false;
       }
     }
-    leave();
+    await leave();
     return true;
   };
 
 const show =
-  (photoId: string | null, frame: SkImage, edits: Edits, page?: LitPage | null): AppThunk =>
-  (dispatch, getState, { slots }) => {
+  (photoId: string | null, frame: SkImage, edits: Edits, page?: LitPage | null): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { slots }) => {
     // She has left the camera meanwhile.
     if (!selectConnection(getState()).camera) {
       return frame.dispose();
@@ -68,7 +68,8 @@ const show =
       dispatch(pageSeen({ board: 'page', found: edits.look.corners, light: page.light }));
     }
     dispatch(asideChanged(true));
-    void slots.page.offer({ make: () => frame, drop: () => frame.dispose() });
+    // Waited for, or a quick save would find the last page's frame under these marks.
+    await slots.page.offer({ make: () => frame, drop: () => frame.dispose() });
   };
 
 /** Back to the camera's picture, whatever is unsaved. */
@@ -141,7 +142,7 @@ export const nextPage =
         dispatch(freezeToggled());
       }
       if (frame && !(await saving)) {
-        dispatch(show(null, frame.value.makeNonTextureImage()!, edits));
+        await dispatch(show(null, frame.value.makeNonTextureImage()!, edits));
       }
       frame?.release();
     });
