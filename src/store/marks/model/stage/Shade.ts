@@ -34,6 +34,8 @@ export class Shade {
     this.handle = handle;
     if (!handle && this.line > 0) {
       this.restAt(0);
+      // Its next first frame may be drawn before it is placed, and must give nothing away.
+      this.output.place({ edge: 0, handle: 0 });
     }
     this.show();
   }

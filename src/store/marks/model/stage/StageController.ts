@@ -52,19 +52,13 @@ export interface StageOutput {
   paint(marks: Mark[], pending: MarkEdit | null, layout: Layout): void;
 }
 
-/** Turns touches on a picture into zoom, pan, swipes, marks, a trail and a moved cover. None of it goes through React. */
+/**
+ * Turns touches on a picture into zoom, pan, swipes, marks, the pointer's trail and the cover's
+ * place. None of it goes through React.
+ */
 export class StageController {
   readonly fingers = new Fingers({
-    startDrag: point => {
-      const { ink, pointing } = this.scene;
-      const onCover = this.shade.grab(point, () =>
-        (ink ?? pointing) ? undefined : this.tap(point),
-      );
-      if (onCover || pointing) {
-        return onCover ?? this.startPointing(point);
-      }
-      return ink ? this.startMarking(ink, point) : this.startPanning(point);
-    },
+    startDrag: point => this.startDrag(point),
     now: () => this.now(),
     pinch: (from, to) => this.look(pinch(this.view, this.scene.layout, from, to)),
   });
@@ -116,6 +110,22 @@ export class StageController {
     const caret: MarkEdit | null =
       typing?.text === '' ? { kind: 'put', mark: { ...typing, text: '|' } } : null;
     this.output.paint(marks, edit ?? caret, layout);
+  }
+
+  private startDrag(point: Point): Drag {
+    const { ink, pointing } = this.scene;
+    const onCover = this.shade.grab(point, () => {
+      if (!ink && !pointing) {
+        this.tap(point);
+      }
+    });
+    if (onCover) {
+      return onCover;
+    }
+    if (pointing) {
+      return this.startPointing(point);
+    }
+    return ink ? this.startMarking(ink, point) : this.startPanning(point);
   }
 
   private startMarking(ink: Ink, start: Point): Drag {
