@@ -8,9 +8,22 @@ import { Trail } from '../../store/marks/model/stage/Trail';
 import type { ZoomLimit } from '../../store/marks/model/stage/viewport';
 import { useTouches } from './useTouches';
 
+/** Setting the place, even to where it was, has every canvas drawn again. */
+function whenChanged(set: (rect: Rect) => void) {
+  let last: Rect | undefined;
+  return (rect: Rect) => {
+    const { x, y, width, height } = rect;
+    if (last?.x !== x || last.y !== y || last.width !== width || last.height !== height) {
+      last = rect;
+      set(rect);
+    }
+  };
+}
+
 /** Connects touches to a `StageController`, and the controller to what the canvas draws. */
 export function useStage(scene: Scene, pictureKey: string | undefined) {
   const place = useSharedValue<Rect>({ x: 0, y: 0, width: 0, height: 0 });
+  const [setPlace] = useState(() => whenChanged(rect => place.set(rect)));
   const [overlay] = useState(() => new MarkOverlay(scene.fonts));
   const [trail] = useState(
     () => new Trail({ now: Date.now, nextFrame: draw => requestAnimationFrame(draw) }),
@@ -24,7 +37,7 @@ export function useStage(scene: Scene, pictureKey: string | undefined) {
         scene,
         {
           place: (rect, { picture }, limit) => {
-            place.set(rect);
+            setPlace(rect);
             trail.fit(picture, rect.width);
             setZoomLimit(limit);
           },
@@ -36,7 +49,10 @@ export function useStage(scene: Scene, pictureKey: string | undefined) {
       ),
   );
 
-  useLayoutEffect(() => controller.update(scene), [controller, scene]);
+  useLayoutEffect(() => {
+    overlay.setMovingShown(Boolean(scene.ink));
+    controller.update(scene);
+  }, [controller, overlay, scene]);
   useLayoutEffect(() => controller.showWholePicture(), [controller, pictureKey]);
   useEffect(
     () => () => {

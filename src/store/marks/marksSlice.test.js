@@ -11,6 +11,7 @@ import {
   typingEnded,
   undone,
 } from './marksSlice';
+import { INK_COLORS } from './model/mark';
 
 const board = 'live';
 const put = id => edited({ board, edit: { kind: 'put', mark: { id, tool: 'pen' } } });
@@ -96,4 +97,23 @@ test('any run of edits, undos and redos matches a plain list of states', () => {
       },
     ),
   );
+});
+
+test('the highlighter starts yellow, and keeps its colour apart from that of the other tools', () => {
+  const changes = [
+    { color: INK_COLORS.Blue },
+    { tool: 'highlighter' },
+    { color: INK_COLORS.Green },
+    { tool: 'eraser' },
+    { tool: 'pen' },
+    { tool: 'highlighter' },
+    { tool: 'highlighter', width: 8 },
+  ];
+  let state;
+  const colors = changes.map(change => {
+    state = marksSlice.reducer(state, inkChosen(change));
+    return state.ink.color;
+  });
+  const { Blue, Yellow, Green } = INK_COLORS;
+  expect(colors).toEqual([Blue, Yellow, Green, Blue, Blue, Green, Green]);
 });
