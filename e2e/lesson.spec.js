@@ -108,6 +108,7 @@ test('a pinned page stays beside the live picture, and each zooms by itself', as
 }) => {
   await teacher.connect(camera);
   await teacher.press('Annotate');
+  await teacher.choose('8 pt');
   await teachPage({ teacher, camera }, 5, 1);
   await teacher.press('Annotate', 'Pages');
   await teacher.get('switch', 'Pin page 1').click();

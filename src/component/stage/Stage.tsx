@@ -32,6 +32,8 @@ export interface StageProps extends Omit<
   marks?: Mark[];
   /** Under another screen: nothing is drawn, and the zoom is kept. */
   hidden?: boolean;
+  /** Leaves Zoom in and Zoom out away. */
+  noButtons?: boolean;
   /** The cover is on while this is given. */
   onUncover?(): void;
   /** Floats over the picture. */
@@ -125,7 +127,7 @@ function SizedStage(props: StageProps & { stageSize: Size; frameSize: Size }) {
         </View>
       </GestureDetector>
       {onUncover && <RemoveCover place={shadePlace} onPress={onUncover} />}
-      {zoomGutter(stageSize) > 0 && (
+      {!props.noButtons && zoomGutter(stageSize) > 0 && (
         <ZoomButtons
           stageSize={stageSize}
           limit={zoomLimit}

@@ -3,7 +3,7 @@ import { StatusBar, StyleSheet, View } from 'react-native';
 import { Pill } from '../../component/Pill';
 import { ToolButton } from '../../component/ToolButton';
 import { useAppSelector } from '../../store/hooks';
-import { space } from '../../theme';
+import { size, space } from '../../theme';
 import { LiveStatus } from './LiveStatus';
 import { SavedBadge } from './Pages';
 
@@ -34,7 +34,7 @@ export function Presenting({ children, onExit }: Props) {
 const styles = StyleSheet.create({
   corner: {
     position: 'absolute',
-    top: space.small,
+    bottom: size.toolHeight + space.medium,
     left: space.small,
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -62,25 +62,26 @@ export function LiveView({ navigation }: ScreenProps<'Camera'>) {
     navigation.navigate(route);
   };
 
-  const overlays = (
+  const quiet = { hidden: !showing, noButtons: presenting || open === 'pages' };
+
+  const news = (
     <>
       {scanId && <ScanFlash setId={scanId} />}
-      {presenting ? (
-        <Presenting onExit={panels.endPresenting}>
-          <MainButtons small {...buttons} />
-        </Presenting>
-      ) : open === 'corners' ? (
-        <SavedCorner />
-      ) : (
-        !scanId && (
-          <Pages open={open === 'pages'} onToggle={() => panels.toggle('pages')} onClose={close} />
-        )
-      )}
       <NoticeLayer>
         {pause && <Notice {...problemWords({ cause: pause, subject: cameraName })} />}
         <Notices />
       </NoticeLayer>
     </>
+  );
+
+  const controls = presenting ? (
+    <Presenting onExit={panels.endPresenting}>
+      <MainButtons small {...buttons} />
+    </Presenting>
+  ) : (
+    !scanId && (
+      <Pages open={open === 'pages'} onToggle={() => panels.toggle('pages')} onClose={close} />
+    )
   );
 
   return (
@@ -135,17 +136,19 @@ export function LiveView({ navigation }: ScreenProps<'Camera'>) {
       <ColoursProvider>
         {open === 'corners' ? (
           <CornersStage {...stage} onDone={close}>
-            {overlays}
+            <SavedCorner />
+            {news}
           </CornersStage>
         ) : (
           <MarkedStage
             {...stage}
+            {...quiet}
             annotating={annotating}
-            hidden={!showing}
-            beside={pinned && <PinnedPage photo={pinned} hidden={!showing} />}
+            beside={pinned && <PinnedPage {...quiet} photo={pinned} />}
+            over={controls}
             onNextPage={page.nextPage}
           >
-            {overlays}
+            {news}
           </MarkedStage>
         )}
       </ColoursProvider>

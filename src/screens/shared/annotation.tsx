@@ -29,16 +29,18 @@ interface OnBoard {
 }
 
 type MarkedStageProps = OnBoard &
-  Pick<StageProps, 'name' | 'hidden' | 'children'> & {
+  Pick<StageProps, 'name' | 'hidden' | 'noButtons' | 'children'> & {
     annotating: boolean;
     /** Shares the room above the tools with the picture. */
     beside?: ReactNode;
+    /** Floats over the picture and what is beside it. */
+    over?: ReactNode;
     onNextPage?(): Promise<void>;
   };
 
 /** A board's picture with its marks and, while annotating, the tools under it. */
 export function MarkedStage(props: MarkedStageProps) {
-  const { board, annotating, beside, onNextPage, children, ...stage } = props;
+  const { board, annotating, beside, over, onNextPage, children, ...stage } = props;
   const { landscape } = useRoom();
   const dispatch = useAppDispatch();
   const { fonts, slots } = useViewServices();
@@ -58,7 +60,8 @@ export function MarkedStage(props: MarkedStageProps) {
   const [coveredBoard, setCoveredBoard] = useState<BoardName | null>(null);
   const covered = coveredBoard === board;
   const uncover = () => setCoveredBoard(null);
-  if (coveredBoard && !covered) {
+  // The camera's picture stays covered while an earlier page is up.
+  if (coveredBoard === 'page' && !covered) {
     uncover();
   }
   return (
@@ -83,6 +86,7 @@ export function MarkedStage(props: MarkedStageProps) {
           {children}
         </Stage>
         {beside}
+        {over}
       </View>
       {annotating && (
         <MarkTools
