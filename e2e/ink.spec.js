@@ -122,14 +122,14 @@ test('ink lands on what it marked with Clean page, Rotate and zoom', async ({ te
   const { pen } = await handsOf(teacher);
   await pen.draw([0.6, 0.7, 1], [0.7, 0.7, 1], [0.9, 0.7, 1]);
   await teacher.choose('Highlighter');
-  await pen.draw([0.1, 0.3], [0.2, 0.3], [0.4, 0.3]);
+  await pen.draw([0.1, 0.6], [0.2, 0.6], [0.4, 0.6]);
   const isYellow = (picture, x, y) =>
     colorsIn(picture, { x, y, width: 0.05, height: 0.002 }, 6).every(([r, , b]) => r - b > 50);
   await teacher
-    .expectToSee(picture => [picture.is(RED, 0.8, 0.7), isYellow(picture, 0.2, 0.3)])
+    .expectToSee(picture => [picture.is(RED, 0.8, 0.7), isYellow(picture, 0.2, 0.6)])
     .toEqual([true, true]);
 
   const photo = await teacher.capture();
   expect(photo.width).toBeGreaterThan(photo.height);
-  expect([photo.is(RED, 0.65, 0.6), isYellow(photo, 0.35, 0.4)]).toEqual([true, true]);
+  expect([photo.is(RED, 0.65, 0.6), isYellow(photo, 0.35, 0.55)]).toEqual([true, true]);
 });
