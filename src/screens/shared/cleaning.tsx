@@ -4,6 +4,7 @@ import { Badge } from '../../component/Badge';
 import { Bar } from '../../component/Bar';
 import { Button } from '../../component/Button';
 import { CornerEditor } from '../../component/corners/CornerEditor';
+import { ColoursContext } from '../../component/stage/ColoursContext';
 import { ToolButton } from '../../component/ToolButton';
 import { selectLook } from '../../store/capture/looks';
 import { useAppDispatch, useAppSelector, useViewServices } from '../../store/hooks';
@@ -70,14 +71,17 @@ export function CornersStage({ board, name, onDone, children }: CornersProps) {
         />
         <Button label="Done" tone="key" icon="check-bold" iconOnly={compact} onPress={onDone} />
       </Bar>
-      <CornerEditor
-        {...look}
-        name={name}
-        picture={slots[board].shared}
-        onPlace={placed => dispatch(cornersPlaced({ board, placed }))}
-      >
-        {children}
-      </CornerEditor>
+      {/* In high contrast, the paper's edge may not show against a pale desk. */}
+      <ColoursContext value="Natural">
+        <CornerEditor
+          {...look}
+          name={name}
+          picture={slots[board].shared}
+          onPlace={placed => dispatch(cornersPlaced({ board, placed }))}
+        >
+          {children}
+        </CornerEditor>
+      </ColoursContext>
     </>
   );
 }

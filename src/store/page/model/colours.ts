@@ -19,7 +19,7 @@ const SCHEMES: Record<Contrasting, { print: number[]; paper: number }> = {
 const WEIGHTS = [0.35, 0.35, 0.3];
 const KEEP_ALPHA = [0, 0, 0, 1, 0];
 /** All is print up to the first of these shares of the paper's brightness, and paper from the second. */
-const RAMP = { print: 0.55, paper: 0.95 };
+const RAMP = { print: 0.65, paper: 0.95 };
 
 const SAMPLES = { width: 32, height: 24 };
 /** What is at least this share as bright as the frame's brightest part is taken for paper. */
