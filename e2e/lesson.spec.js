@@ -139,11 +139,13 @@ test('Present leaves the picture and a pill that moves, and still tells of troub
   await expect(page.getByText('fps')).toBeHidden();
 
   const pill = teacher.get('toolbar', 'Present');
-  await teacher.get('button', 'Exit').hover();
-  await page.mouse.down();
-  await page.mouse.move(1279, 300, { steps: 8 });
-  await page.mouse.up();
-  expect((await pill.boundingBox()).y).toBeLessThan(400);
+  const [picture, exit] = [
+    await teacher.frame(),
+    await teacher.get('button', 'Exit').boundingBox(),
+  ];
+  const from = [(exit.x + 20) / picture.width, (exit.y + 20 - picture.y) / picture.height];
+  await teacher.touch([from], [[0.7, 0.8]], [[0.8, 0.6]], [[0.999, 0.2]]);
+  await expect.poll(async () => (await pill.boundingBox()).y).toBeLessThan(400);
   await expect(pill).toBeInViewport({ ratio: 1 });
 
   await teacher.press('Freeze', 'Annotate');
