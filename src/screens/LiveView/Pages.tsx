@@ -123,7 +123,8 @@ export function Pages({
           <LessonStrip pages={pages} onClose={onClose} />
         </View>
       )}
-      <View style={styles.column}>
+      {/* Saved comes on the side where the strip is not, so that the strip holds still. */}
+      <View style={[styles.column, narrow && styles.across]}>
         <SavedBadge />
         <Touchable
           name="Pages"

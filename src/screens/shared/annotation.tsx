@@ -21,7 +21,7 @@ import {
 } from '../../store/marks/marksSlice';
 import { MAX_TEXT_LENGTH, type MarkEdit } from '../../store/marks/model/mark';
 import { selectPage } from '../../store/page/pageSlice';
-import { useRoom } from '../../theme';
+import { space, useRoom } from '../../theme';
 import { NoPage } from './cleaning';
 
 interface OnBoard {
@@ -141,4 +141,7 @@ export function TextEntry({ board }: OnBoard) {
   );
 }
 
-const styles = StyleSheet.create({ stages: { flex: 1 }, across: { flexDirection: 'row' } });
+const styles = StyleSheet.create({
+  stages: { flex: 1, gap: space.hair },
+  across: { flexDirection: 'row' },
+});
