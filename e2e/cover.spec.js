@@ -73,6 +73,11 @@ test('the cover is drawn down, and stays for the pen and without the strip', asy
   await teacher.expectToSee(edgeOf).toBe(null);
   await teacher.press('Annotate');
   await expect(cover(teacher)).not.toBeChecked();
+
+  await cover(teacher).tap();
+  await seeEdgeAt(teacher, 0);
+  await teacher.press('Next page');
+  await teacher.expectToSee(edgeOf).toBe(null);
 });
 
 test('on a cleaned, turned and zoomed page, no shot or capture shows either', async ({

@@ -35,9 +35,16 @@ function useIsFolded() {
   return useWindowDimensions().width - toolbar < size.fullStrip || compact;
 }
 
+/** A small window's buttons have no padding of their own. */
+function useGroupStyle() {
+  const styles = useStyles();
+  return [styles.group, useRoom().compact && styles.spaced];
+}
+
 export function MarkTools(props: Props) {
   const styles = useStyles();
   const { compact } = useRoom();
+  const group = useGroupStyle();
   const folded = useIsFolded();
   const [choosing, setChoosing] = useState(false);
   const { ink, onInk, onUndo, onRedo, onClear, onNextPage } = props;
@@ -77,7 +84,7 @@ export function MarkTools(props: Props) {
       ) : (
         <>
           <Tools {...props} />
-          <View style={styles.group}>
+          <View style={group}>
             <ToolButton
               small
               role="switch"
@@ -89,7 +96,7 @@ export function MarkTools(props: Props) {
             />
             {folded && <InkButton ink={ink} onPress={() => setChoosing(true)} />}
           </View>
-          <View style={styles.group}>
+          <View style={group}>
             {action('Undo', 'undo', onUndo)}
             {action('Redo', 'redo', onRedo)}
             {action('Clear', 'broom', onClear)}
@@ -120,7 +127,7 @@ function Tools({ ink, pointing, onInk, onPoint }: Props) {
     />
   );
   return (
-    <View role="radiogroup" aria-label="Tool" style={useStyles().group}>
+    <View role="radiogroup" aria-label="Tool" style={useGroupStyle()}>
       {TOOLS.map(({ tool, label, icon }) =>
         choice(label, icon, !pointing && ink.tool === tool, () => onInk({ tool })),
       )}
@@ -136,12 +143,13 @@ const useStyles = themed(colors =>
       flexWrap: 'wrap',
       justifyContent: 'center',
       alignItems: 'center',
-      columnGap: space.small,
+      columnGap: space.medium,
       rowGap: space.hair,
       padding: space.small,
       backgroundColor: colors.toolStrip,
     },
-    tightStrip: { rowGap: 0, padding: space.hair },
+    spaced: { columnGap: space.hair },
+    tightStrip: { columnGap: space.small, rowGap: 0, padding: space.hair },
     group: { flexDirection: 'row', alignItems: 'center' },
     inks: { flexDirection: 'row', columnGap: space.large },
   }),
