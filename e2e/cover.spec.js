@@ -1,4 +1,4 @@
-import { Pixels, RED } from '../testing/pixels';
+import { PAPER, Pixels, RED } from '../testing/pixels';
 import { colorsIn, expect, isWhite, PAGE_ASPECT, seeCleanPage, test } from './support/desk';
 
 const SHADE = [72, 82, 127];
@@ -118,7 +118,7 @@ test('on a cleaned, turned and zoomed page, no shot or capture shows either', as
   }
 });
 
-test('on a phone the strip has two rows, and the inks are behind one button', async ({
+test('on a phone the strip has two rows, the inks fold away, and the cover works', async ({
   teacher,
   camera,
   page,
@@ -132,4 +132,10 @@ test('on a phone the strip has two rows, and the inks are behind one button', as
   expect(await height()).toBe(104);
   await teacher.choose('Blue');
   await expect(teacher.get('button', 'Ink: Blue, 4 pt')).toBeVisible();
+
+  await page.setViewportSize({ width: 844, height: 330 });
+  await cover(teacher).tap();
+  await teacher.touch([[0.5, 0.1]], [[0.5, 0.3]], [[0.5, 0.5]]);
+  await seeEdgeAt(teacher, 0.4);
+  await teacher.expectToSee(shown => shown.is(PAPER, 0.5, 0.3)).toBe(true);
 });

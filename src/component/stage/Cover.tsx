@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import type { Size } from '../../store/lib/geometry';
 import type { ShadePlace } from '../../store/marks/model/stage/Shade';
@@ -76,6 +76,9 @@ const useStyles = themed(colors =>
       borderTopWidth: size.ring,
       borderColor: colors.signal,
       backgroundColor: colors.cover,
+      // Without a graphics card, Chromium leaves out the wrong half of a canvas that something
+      // opaque half covers. This little cannot be seen through.
+      opacity: Platform.OS === 'web' ? 0.999 : 1,
     },
     row: { position: 'absolute', top: 0, left: 0, right: 0, alignItems: 'center' },
     handle: {
