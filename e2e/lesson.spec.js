@@ -159,3 +159,21 @@ test('Present leaves the picture and a pill that moves, and still tells of troub
   await teacher.press('Exit');
   await expect(teacher.get('button', 'Gallery')).toBeVisible();
 });
+
+test('the strip shows every page, also those that are captured while it is open', async ({
+  teacher,
+  camera,
+  page,
+}) => {
+  await teacher.connect(camera);
+  const tiles = page.getByRole('button', { name: /^Page \d+$/ });
+  for (let count = 0; count < 4; count++) {
+    await teacher.capture();
+  }
+  await teacher.press('Pages');
+  await expect(tiles).toHaveCount(4);
+  for (let count = 4; count < 14; count++) {
+    await teacher.capture();
+  }
+  await expect(teacher.get('button', 'Page 14')).toBeInViewport();
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { radius, size, space, STRIP_TEXT_SCALE, themed, useRoom } from '../theme';
 import { Icon } from './Icon';
@@ -25,6 +25,9 @@ export function PageStrip<Page extends { id: string }>(props: Props<Page>) {
   const styles = useStyles();
   const { narrow } = useRoom();
   const shownAt = pages.findIndex(({ id }) => id === shownId);
+  // Not `initialScrollIndex`, with which a list that is too short to scroll stays blank.
+  const offset = Math.max(0, (shownAt < 0 ? pages.length - 1 : shownAt) - 1) * TILE_WIDTH;
+  const list = useRef<FlatList<Page>>(null);
 
   const renderPage = (page: Page, number: number) => {
     const [shown, pinned] = [page.id === shownId, page.id === pinnedId];
@@ -83,12 +86,13 @@ export function PageStrip<Page extends { id: string }>(props: Props<Page>) {
         </Label>
       ) : (
         <FlatList
+          ref={list}
           horizontal
           data={pages}
           keyExtractor={page => page.id}
           renderItem={({ item, index }) => renderPage(item, index + 1)}
           getItemLayout={(_, index) => ({ index, length: TILE_WIDTH, offset: index * TILE_WIDTH })}
-          initialScrollIndex={Math.max(0, (shownAt < 0 ? pages.length : shownAt + 1) - 2)}
+          onContentSizeChange={() => list.current?.scrollToOffset({ offset, animated: false })}
           windowSize={3}
           style={!narrow && styles.fill}
         />

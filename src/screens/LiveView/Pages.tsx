@@ -7,6 +7,7 @@ import { Icon } from '../../component/Icon';
 import { Label } from '../../component/Label';
 import { PageStrip } from '../../component/PageStrip';
 import { Touchable } from '../../component/Touchable';
+import { nextPage } from '../../store/capture/nextPage';
 import { bringUp, goLive } from '../../store/capture/pages';
 import { useAppDispatch, useAppSelector, useViewServices } from '../../store/hooks';
 import { beginLesson, endLesson } from '../../store/library/lessons';
@@ -61,9 +62,9 @@ function LessonStrip({ pages, onClose }: { pages: Photo[]; onClose(): void }) {
   const shownId = useAppSelector(state => state.shownPage?.photoId);
   const pinned = useAppSelector(selectPinnedPage);
   const [naming, setNaming] = useState(false);
-  // The page that is up belongs to the lesson that is ending, so it is saved there first.
-  const afterGoingLive = (change: () => unknown) => async () =>
-    (await dispatch(goLive())) && change();
+  const begin = async () => setNaming(await dispatch(goLive()));
+  // What is on the screen belongs to the lesson that is ending.
+  const end = async () => (await dispatch(nextPage())) !== 'failed' && dispatch(endLesson());
   return (
     <>
       <PageStrip
@@ -72,7 +73,7 @@ function LessonStrip({ pages, onClose }: { pages: Photo[]; onClose(): void }) {
           <Button
             tone="key"
             label={lesson ? 'End lesson' : 'New lesson'}
-            onPress={afterGoingLive(() => (lesson ? dispatch(endLesson()) : setNaming(true)))}
+            onPress={lesson ? end : begin}
           />
         }
         pages={pages}

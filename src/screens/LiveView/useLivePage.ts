@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { cameraLeft, freezeToggled } from '../../store/camera/connectionSlice';
 import { isPageUnsaved } from '../../store/capture/capture';
-import { captureShown, dropShownPage, goLive, nextPage } from '../../store/capture/pages';
+import { nextPage } from '../../store/capture/nextPage';
+import { captureShown, dropShownPage, goLive } from '../../store/capture/pages';
 import { finishScan, startScan } from '../../store/capture/scan';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import type { BoardName } from '../../store/lib/boards';
@@ -90,6 +91,6 @@ export function useLivePage() {
     },
 
     capture: () => dispatch(captureShown()),
-    nextPage: () => dispatch(nextPage()),
+    nextPage: async () => (await dispatch(nextPage())) === 'turned',
   };
 }

@@ -35,7 +35,8 @@ type MarkedStageProps = OnBoard &
     beside?: ReactNode;
     /** Floats over the picture and what is beside it. */
     over?: ReactNode;
-    onNextPage?(): Promise<void>;
+    /** Resolves with whether the page was turned. */
+    onNextPage?(): Promise<boolean>;
   };
 
 /** A board's picture with its marks and, while annotating, the tools under it. */
@@ -57,12 +58,12 @@ export function MarkedStage(props: MarkedStageProps) {
   );
   const onMarking = useCallback((now: boolean) => dispatch(markingChanged(now)), [dispatch]);
   const [pointer, setPointer] = useState(false);
-  const [coveredBoard, setCoveredBoard] = useState<BoardName | null>(null);
-  const covered = coveredBoard === board;
-  const uncover = () => setCoveredBoard(null);
   // The camera's picture stays covered while an earlier page is up.
-  if (coveredBoard === 'page' && !covered) {
-    uncover();
+  const [covers, setCovers] = useState<Partial<Record<BoardName, boolean>>>({});
+  const covered = covers[board] === true;
+  const uncover = () => setCovers({ ...covers, [board]: false });
+  if (covers.page && board !== 'page') {
+    setCovers({ ...covers, page: false });
   }
   return (
     <>
@@ -101,9 +102,11 @@ export function MarkedStage(props: MarkedStageProps) {
             setPointer(true);
             dispatch(typingEnded({ board }));
           }}
-          onCover={() => setCoveredBoard(covered ? null : board)}
+          onCover={() => setCovers({ ...covers, [board]: !covered })}
           // The cover comes off last, so that the class gets no glimpse of what it hid.
-          onNextPage={onNextPage && (() => onNextPage().then(uncover))}
+          onNextPage={
+            onNextPage && (() => onNextPage().then(turned => (turned ? setCovers({}) : undefined)))
+          }
           onUndo={canUndo ? () => dispatch(undone({ board })) : undefined}
           onRedo={canRedo ? () => dispatch(redone({ board })) : undefined}
           onClear={marks.length > 0 ? () => dispatch(cleared({ board })) : undefined}

@@ -124,11 +124,10 @@ export const saveBoard =
     return dispatch(saveFrame(frame, edits, { ...details, findAgain, onSaved }));
   };
 
-/** Makes a photo one of the lesson's pages. `replaced` is asked, once it is saved, whose place it takes. */
+/** Makes a photo one of a lesson's pages, or with no set a loose one. `replaced` is asked, once it is saved, whose place it takes. */
 export const asPage =
-  (replaced: () => string | undefined): AppThunk<Details> =>
+  (set: PageSet | null, replaced: () => string | undefined): AppThunk<Details> =>
   dispatch => {
-    const set = dispatch(currentLesson());
     const onSaved = ({ id }: Photo) => {
       const replacedId = replaced();
       dispatch(pageSaved({ id, replacedId, lessonId: set?.id }));
@@ -138,7 +137,11 @@ export const asPage =
   };
 
 /** The photo that has this same frame, at an earlier stage of the same working. */
-function earlierStage(saved: Board['saved'], frame: number, marks: Mark[]): string | undefined {
+export function earlierStage(
+  saved: Board['saved'],
+  frame: number,
+  marks: Mark[],
+): string | undefined {
   const ids = new Set(marks.map(({ id }) => id));
   const goesOn = saved.marks.length === 0 || saved.marks.some(({ id }) => ids.has(id));
   return saved.picture === frame && goesOn ? saved.photoId : undefined;
@@ -172,7 +175,7 @@ export const capture =
     const { set } = getState().scan;
     const details = set
       ? scanner.takeByHand(set, dispatch)
-      : dispatch(asPage(() => findEarlier() ?? earlier));
+      : dispatch(asPage(dispatch(currentLesson()), () => findEarlier() ?? earlier));
     const sourceCameraId = selectConnection(getState()).camera?.id;
     return dispatch(saveBoard(frame, 'live', { ...details, sourceCameraId }));
   };

@@ -3,12 +3,13 @@ import { tabletDisk } from '../../../testing/doubles/fs';
 import { launch, wirelessCamera } from '../../../testing/tablet';
 import { eventually } from '../../../testing/time';
 import { cameraLeft, freezeToggled } from '../camera/connectionSlice';
-import { selectLesson, selectLessonPages } from '../library/lessonSlice';
 import { beginLesson, endLesson } from '../library/lessons';
-import { selectSets } from '../library/librarySlice';
+import { selectLesson, selectLessonPages } from '../library/lessonSlice';
+import { selectAlbumPhotos, selectSets } from '../library/librarySlice';
 import { deleteAlbum, deletePhotos } from '../library/manage';
 import { cleared, edited, selectMarks } from '../marks/marksSlice';
-import { bringUp, captureShown, goLive, nextPage } from './pages';
+import { nextPage } from './nextPage';
+import { bringUp, captureShown, goLive } from './pages';
 import { readSource } from './sources';
 
 async function teaching(before) {
@@ -186,4 +187,39 @@ test('whatever is pressed, however quickly, and however full the disk gets, no i
     }),
     { numRuns: 40 },
   );
+});
+
+test('one sheet stays one page: brought up while frozen, tapped while it is saved, or saved late', async () => {
+  const app = await teaching();
+  await app.dispatch(beginLesson('Fractions'));
+  app.dispatch(freezeToggled());
+  app.draw('a');
+  await app.dispatch(captureShown());
+  await app.dispatch(bringUp(app.pages()[0]));
+  const room = tabletDisk.freeSpace;
+  tabletDisk.freeSpace = 0;
+  await app.turn('b');
+  tabletDisk.freeSpace = room;
+  await app.dispatch(goLive());
+  expect(await app.stored()).toEqual(['ab']);
+
+  const [page] = app.pages();
+  await app.dispatch(bringUp(page));
+  app.draw('c');
+  await Promise.all([app.dispatch(goLive()), app.dispatch(bringUp(page))]);
+  app.draw('d');
+  await app.dispatch(endLesson());
+  await app.dispatch(goLive());
+  const album = selectAlbumPhotos(app.getState(), selectSets(app.getState())[0].id);
+  expect([await app.stored(album), app.pages()]).toEqual([['abcd'], []]);
+});
+
+test('while the camera is away, Next page saves the frozen page and leaves it in view', async () => {
+  const app = await teaching();
+  app.dispatch(freezeToggled());
+  app.camera.mode = 'dead';
+  app.camera.drop();
+  await app.reaches('reconnecting');
+  await app.turn('a');
+  expect([await app.stored(), app.shown(), app.connection().frozen]).toEqual([['a'], 'a', true]);
 });

@@ -1,75 +1,90 @@
 import type { SkImage } from '@shopify/react-native-skia';
-import { asideChanged, freezeToggled, selectConnection } from '../camera/connectionSlice';
+import { asideChanged, selectConnection } from '../camera/connectionSlice';
 import { messageOf } from '../lib/errors';
-import { cameraConnected } from '../library/lessonSlice';
-import { photosDeleted, selectPhoto } from '../library/librarySlice';
+import type { Offer } from '../lib/Slot';
+import { cameraConnected, selectLatestId, selectLesson } from '../library/lessonSlice';
+import { albumDeleted, photosDeleted, selectPhoto } from '../library/librarySlice';
 import type { Photo } from '../library/model/photo';
 import { copyTitle } from '../library/model/titles';
-import { boardDiscarded, selectMarks, typingEnded } from '../marks/marksSlice';
+import { selectBoard, selectIsMarking, typingEnded } from '../marks/marksSlice';
 import { problemArose } from '../notices/noticesSlice';
-import type { LitPage } from '../page/model/survey';
+import type { Light } from '../page/model/light';
 import { pageSeen } from '../page/pageSlice';
 import type { AppThunk, RootState, StartListening } from '../types';
-import { asPage, capture, holdShownFrame, isPageUnsaved, saveBoard } from './capture';
+import { asPage, capture, saveBoard } from './capture';
 import { selectIsEdited, selectLook } from './looks';
 import type { Edits } from './model/edits';
-import { pageBroughtUp, pagePutAway, shownPageChanged } from './shownPageSlice';
+import { pageBroughtUp, pagePutAway, shownPageChanged, type ShownPage } from './shownPageSlice';
 import { clearBoard, openSource, putOnBoard } from './sources';
 
 const selectShownUnsaved = (state: RootState) =>
   state.shownPage !== null &&
   (state.shownPage.photoId === null || selectIsEdited(state, 'page', state.shownPage.savedLook));
 
+const PEN_POLL_MS = 30;
+const PEN_PATIENCE_MS = 3000;
+
 /** A new photo of the page that is up takes the old one's place. False if that failed. */
 const saveShownPage =
   (): AppThunk<Promise<boolean>> =>
   async (dispatch, getState, { slots }) => {
-    const old = selectPhoto(getState(), getState().shownPage?.photoId ?? '');
+    const { photoId, replacesId, set } = getState().shownPage!;
+    const old = selectPhoto(getState(), photoId ?? '');
     const savedLook = selectLook(getState(), 'page');
     const frame = slots.page.hold();
     const details = {
-      ...dispatch(asPage(() => old?.id)),
+      ...dispatch(asPage(set, () => replacesId)),
       ...(old && { title: copyTitle(old.title), sourceCameraId: old.sourceCameraId }),
       subject: 'shown page',
     };
     const photo = frame && (await dispatch(saveBoard(frame, 'page', details)));
     if (photo) {
-      dispatch(shownPageChanged({ photoId: photo.id, savedLook }));
+      dispatch(shownPageChanged({ photoId: photo.id, replacesId: photo.id, savedLook }));
     }
     return photo !== null;
   };
 
-/** Calls `leave` at a moment when the page that is up has nothing unsaved. False if none came. */
+/** Calls `leave` at a moment when no stroke is under way, and the page that is up is saved. False if none came. */
 const onceSaved =
   (leave: () => unknown): AppThunk<Promise<boolean>> =>
-  async (dispatch, getState) => {
-    dispatch(typingEnded({ board: 'live' }));
-    dispatch(typingEnded({ board: 'page' }));
+  async (dispatch, getState, { clock }) => {
+    const deadline = clock.elapsed() + PEN_PATIENCE_MS;
     // She may draw on while it is being saved.
-    while (selectShownUnsaved(getState())) {
-      if (!(await dispatch(saveShownPage()))) {
+    for (;;) {
+      dispatch(typingEnded({ board: 'live' }));
+      dispatch(typingEnded({ board: 'page' }));
+      if (selectIsMarking(getState(), 'page') && clock.elapsed() < deadline) {
+        await new Promise<void>(resolve => clock.after(PEN_POLL_MS, resolve));
+      } else if (!selectShownUnsaved(getState())) {
+        await leave();
+        return true;
+      } else if (!(await dispatch(saveShownPage()))) {
         return false;
       }
     }
-    await leave();
-    return true;
   };
 
-const show =
-  (photoId: string | null, frame: SkImage, edits: Edits, page?: LitPage | null): AppThunk<Promise<void>> =>
+interface Page extends Pick<ShownPage, 'photoId' | 'replacesId' | 'set'> {
+  frame: Offer<SkImage>;
+  edits: Edits;
+  light?: Light;
+}
+
+export const showPage =
+  ({ frame, edits, light, ...page }: Page): AppThunk<Promise<void>> =>
   async (dispatch, getState, { slots }) => {
     // She has left the camera meanwhile.
     if (!selectConnection(getState()).camera) {
-      return frame.dispose();
+      return frame.drop?.();
     }
-    dispatch(pageBroughtUp({ photoId, savedLook: edits.look }));
+    dispatch(pageBroughtUp({ ...page, savedLook: edits.look }));
     dispatch(putOnBoard('page', edits));
-    if (page) {
-      dispatch(pageSeen({ board: 'page', found: edits.look.corners, light: page.light }));
+    if (light) {
+      dispatch(pageSeen({ board: 'page', found: edits.look.corners, light }));
     }
     dispatch(asideChanged(true));
     // Waited for, or a quick save would find the last page's frame under these marks.
-    await slots.page.offer({ make: () => frame, drop: () => frame.dispose() });
+    await slots.page.offer(frame);
   };
 
 /** Back to the camera's picture, whatever is unsaved. */
@@ -84,34 +99,50 @@ export const dropShownPage =
     }
   };
 
-/** Shows an earlier page with its marks, after saving the one that is up. */
-export const bringUp =
-  (photo: Photo): AppThunk<Promise<void>> =>
-  (dispatch, getState, services) =>
-    services.pageTurns(async () => {
-      if (getState().shownPage?.photoId === photo.id) {
-        return;
-      }
-      try {
-        const { frame, edits } = await openSource(photo, services);
-        const { corners } = edits.look;
-        // Beforehand, or it would show in the room's light for a moment.
-        const page =
-          corners && (await services.survey(frame, { corners, placed: true }).catch(() => null));
-        if (!(await dispatch(onceSaved(() => dispatch(show(photo.id, frame, edits, page)))))) {
-          frame.dispose();
-        }
-      } catch (error) {
-        const title = 'The page could not be opened';
-        dispatch(problemArose({ title, detail: messageOf(error), subject: photo.id }));
-      }
-    });
+export const putAway = (): AppThunk<Promise<boolean>> => dispatch =>
+  dispatch(onceSaved(() => dispatch(dropShownPage())));
 
 /** Saves the page that is up, and goes back to the camera. False if it could not be saved, and stays. */
 export const goLive =
   (): AppThunk<Promise<boolean>> =>
   (dispatch, _getState, { pageTurns }) =>
-    pageTurns(() => dispatch(onceSaved(() => dispatch(dropShownPage()))));
+    pageTurns(() => dispatch(putAway()));
+
+const open =
+  (photo: Photo): AppThunk<Promise<void>> =>
+  async (dispatch, getState, services) => {
+    const set = selectLesson(getState());
+    const { frame: image, edits } = await openSource(photo, services);
+    const { corners } = edits.look;
+    // Beforehand, or it would show in the room's light for a moment.
+    const lit =
+      corners && (await services.survey(image, { corners, placed: true }).catch(() => null));
+    const frame = { make: () => image, drop: () => image.dispose() };
+    const page = { photoId: photo.id, replacesId: photo.id, set, frame, edits, light: lit?.light };
+    if (!(await dispatch(onceSaved(() => dispatch(showPage(page)))))) {
+      frame.drop();
+    }
+  };
+
+/** Shows an earlier page with its marks, after saving the one that is up. */
+export const bringUp =
+  (tapped: Photo): AppThunk<Promise<void>> =>
+  (dispatch, getState, { frames, pageTurns, saves }) =>
+    pageTurns(async () => {
+      await saves.idle();
+      const photo = selectPhoto(getState(), selectLatestId(getState(), tapped.id));
+      const { saved } = selectBoard(getState(), 'live');
+      const isFrozen = selectConnection(getState()).frozen && saved.picture === frames.shownNumber;
+      if (isFrozen && saved.photoId === photo?.id) {
+        // That page is on the camera's board, and two boards would make two pages of it.
+        await dispatch(putAway());
+      } else if (photo && photo.id !== getState().shownPage?.photoId) {
+        await dispatch(open(photo)).catch(error => {
+          const title = 'The page could not be opened';
+          dispatch(problemArose({ title, detail: messageOf(error), subject: photo.id }));
+        });
+      }
+    });
 
 /** Capture, for whichever picture Live View shows. */
 export const captureShown =
@@ -119,40 +150,21 @@ export const captureShown =
   (dispatch, getState, { pageTurns }) =>
     getState().shownPage ? pageTurns(() => dispatch(onceSaved(() => {}))) : dispatch(capture());
 
-/** The view is live again at once. If the save then fails, the page comes back, with its ink. */
-export const nextPage =
-  (): AppThunk<Promise<void>> =>
-  (dispatch, getState, { pageTurns }) =>
-    pageTurns(async () => {
-      if (!(await dispatch(onceSaved(() => dispatch(dropShownPage()))))) {
-        return;
-      }
-      const unsaved = await dispatch(isPageUnsaved());
-      const frame = unsaved ? dispatch(holdShownFrame()) : null;
-      if (unsaved && !frame) {
-        return;
-      }
-      const edits = {
-        marks: selectMarks(getState(), 'live'),
-        look: selectLook(getState(), 'live'),
-      };
-      const saving = frame && dispatch(capture(frame.again()));
-      dispatch(boardDiscarded({ board: 'live' }));
-      if (selectConnection(getState()).frozen) {
-        dispatch(freezeToggled());
-      }
-      if (frame && !(await saving)) {
-        await dispatch(show(null, frame.value.makeNonTextureImage()!, edits));
-      }
-      frame?.release();
-    });
-
 export function listenToPages(startListening: StartListening): void {
   startListening({
     predicate: (_action, now, before) =>
       !selectConnection(now).camera !== !selectConnection(before).camera,
     effect(_action, { dispatch, getState }) {
       dispatch(selectConnection(getState()).camera ? cameraConnected() : dropShownPage());
+    },
+  });
+
+  startListening({
+    actionCreator: albumDeleted,
+    effect({ payload: id }, { dispatch, getState }) {
+      if (getState().shownPage?.set?.id === id) {
+        dispatch(shownPageChanged({ set: null }));
+      }
     },
   });
 

@@ -1,11 +1,16 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { turned, type Orientation, type Turn } from '../lib/orientation';
+import type { PageSet } from '../library/model/album';
 import type { Look } from '../page/model/look';
 
 /** The earlier page that Live View shows in place of the camera's picture. */
 export interface ShownPage {
   /** Null if no photo has it: its save failed, or its photo has been deleted. */
   photoId: string | null;
+  /** The photo whose place a new one would take. */
+  replacesId?: string;
+  /** The lesson or the scan that it is a page of, even if that has ended since. */
+  set: PageSet | null;
   savedLook: Look;
   orientation: Orientation;
 }

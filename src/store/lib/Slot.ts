@@ -13,6 +13,8 @@ export interface Offer<T> {
   /** Null if it turns out to be unusable; what is shown then stays. */
   make(): T | null | Promise<T | null>;
   drop?(): void;
+  /** Called in place of `dispose`, for something that is only borrowed. */
+  giveBack?(): void;
 }
 
 export interface Held<T> {
@@ -63,7 +65,9 @@ class Entry<T extends SkiaObject> {
       return;
     }
     if (this.making) {
-      void this.making.then(value => value?.dispose());
+      void this.making.then(value =>
+        this.offer.giveBack ? this.offer.giveBack() : value?.dispose(),
+      );
     } else {
       this.offer.drop?.();
     }

@@ -12,9 +12,17 @@ export interface LessonState {
   looseIds: string[];
   lastSavedId: string | null;
   pinnedId: string | null;
+  /** For each page that has been saved anew, the photo that took its place. */
+  successors: Record<string, string>;
 }
 
-const initialState: LessonState = { set: null, looseIds: [], lastSavedId: null, pinnedId: null };
+const initialState: LessonState = {
+  set: null,
+  looseIds: [],
+  lastSavedId: null,
+  pinnedId: null,
+  successors: {},
+};
 
 export const lessonSlice = createSlice({
   name: 'lesson',
@@ -32,6 +40,9 @@ export const lessonSlice = createSlice({
       const { id, replacedId, lessonId } = payload;
       if (lessonId === state.set?.id) {
         state.lastSavedId = id;
+        if (replacedId) {
+          state.successors[replacedId] = id;
+        }
         state.looseIds = lessonId ? [] : withPageInstead(state.looseIds, replacedId, id);
         state.pinnedId = state.pinnedId === replacedId ? id : state.pinnedId;
       }
@@ -40,13 +51,22 @@ export const lessonSlice = createSlice({
       state.pinnedId = payload;
     },
   },
-  selectors: { selectLesson: state => state.set },
+  selectors: {
+    selectLesson: state => state.set,
+    selectLatestId({ successors }, pageId: string): string {
+      let id = pageId;
+      while (successors[id]) {
+        id = successors[id]!;
+      }
+      return id;
+    },
+  },
 });
 
 export const { cameraConnected, lessonBegan, lessonEnded, pagePinned, pageSaved } =
   lessonSlice.actions;
 
-export const { selectLesson } = lessonSlice.selectors;
+export const { selectLatestId, selectLesson } = lessonSlice.selectors;
 
 /** What Pages shows: this lesson's, and no others. */
 export const selectLessonPages = (state: RootState): Photo[] =>

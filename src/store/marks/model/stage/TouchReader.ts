@@ -55,7 +55,9 @@ export class TouchReader {
     if (this.exactly()) {
       return;
     }
-    const isNews = pointer.isStylus && !this.gesture?.isStylus;
+    // iOS goes on telling a lifted stylus's last pressure, so only another shows that it is back.
+    const isNews =
+      pointer.isStylus && (!this.gesture?.isStylus || pointer.pressure !== this.gesture.pressure);
     this.gesture = pointer;
     this.stopWaiting();
     if (this.stylus) {
@@ -79,8 +81,9 @@ export class TouchReader {
     this.stopWaiting();
     this.fingers.up(changedTouches);
     for (const { id } of changedTouches) {
+      // A hand that is still down must not be taken for the stylus that has just lifted.
+      this.newest = this.newest?.id === id || this.stylus?.id === id ? null : this.newest;
       this.stylus = this.stylus?.id === id ? null : this.stylus;
-      this.newest = this.newest?.id === id ? null : this.newest;
     }
   }
 
