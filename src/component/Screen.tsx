@@ -7,7 +7,7 @@ import { Label } from './Label';
 
 interface Props {
   header: ReactNode;
-  /** Follows the header, or takes a row under it in a narrow window. */
+  /** Follows the header, or takes a row under it in a narrow or an upright window. */
   status?: ReactNode;
   /** At the far end of the header. */
   actions?: ReactNode;
@@ -21,7 +21,8 @@ interface Props {
 /** The frame of every screen: opaque strips around the content, clear of the system's bars. */
 export function Screen({ header, status, actions, toolbar, bare, children }: Props) {
   const styles = useStyles();
-  const { narrow, compact, landscape } = useRoom();
+  const { narrow, compact, landscape, wide } = useRoom();
+  const statusBelow = narrow || (!wide && !landscape);
   const { top, right, bottom, left } = useSafeAreaInsets();
   const insets = { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left };
   const tight = compact && (landscape ? styles.tightColumn : styles.tightRows);
@@ -31,11 +32,11 @@ export function Screen({ header, status, actions, toolbar, bare, children }: Pro
         {!bare && (
           <View style={[styles.header, compact && styles.tightHeader]}>
             {header}
-            {!narrow && status}
+            {!statusBelow && status}
             {actions}
           </View>
         )}
-        {narrow && status && !bare ? <View style={styles.status}>{status}</View> : null}
+        {statusBelow && status && !bare ? <View style={styles.status}>{status}</View> : null}
         <View style={styles.content}>{children}</View>
       </View>
       {toolbar && !bare ? (
