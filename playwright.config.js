@@ -7,7 +7,7 @@ module.exports = defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/build.js',
   // Software WebGL takes several cores for one live picture.
-  workers: 1,
+  workers: Number(process.env.WORKERS ?? 1),
   timeout: 120_000,
   expect: { timeout: 15_000 },
   forbidOnly: true,

@@ -69,8 +69,7 @@ test('the cover is drawn down, and stays for the pen and without the strip', asy
   await teacher.press('Annotate');
   await teacher.expectToSee(shown => shown.is(RED, 0.2, 0.4)).toBe(true);
   await seeEdgeAt(teacher, 0.6);
-  // By mouse: Chromium can swallow the first tap after a swipe as quick as these.
-  await teacher.press('Remove cover');
+  await teacher.get('button', 'Remove cover').tap();
   await teacher.expectToSee(edgeOf).toBe(null);
   await teacher.press('Annotate');
   await expect(cover(teacher)).not.toBeChecked();

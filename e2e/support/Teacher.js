@@ -173,6 +173,8 @@ export class Teacher {
     for (const moment of fingers.slice(1)) {
       await send('touchMove', moment);
     }
+    // Fingers that lift at speed start a fling, and Chromium spends the next tap on stopping it.
+    await delay(moments.length > 1 ? 100 : 0);
     for (const finger of fingers.at(-1)) {
       await send('touchEnd', [finger]);
     }
