@@ -19,6 +19,6 @@ module.exports = {
     '^react-native-vision-camera(-worklets)?$': double('visionCamera'),
   },
   transformIgnorePatterns: [
-    'node_modules/(?!(react-native|@react-native|@react-navigation|@shopify|@reduxjs|immer|react-redux))',
+    'node_modules/(?!(react-native|@react-native|@react-navigation|@shopify|@reduxjs|@noble|sdp-transform|immer|react-redux))',
   ],
 };

@@ -4,6 +4,7 @@ import type {
   TypedStartListening,
   UnknownAction,
 } from '@reduxjs/toolkit';
+import type { H264Decoder } from './camera/model/video';
 import type { WirelessStreams } from './camera/mjpeg/WirelessStreams';
 import type { Discovery, Network, WiredCameras } from './camera/model/adapters';
 import type { Composer, Flattener, Glimpser } from './capture/model/adapters';
@@ -36,6 +37,7 @@ export interface Device {
   flatten: Flattener;
   fonts: MarkFonts;
   glimpse: Glimpser;
+  h264: H264Decoder;
   keychain: Keychain;
   network: Network;
   records: Records;

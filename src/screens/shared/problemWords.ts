@@ -40,6 +40,26 @@ export function problemWords({ cause, subject }: CameraProblem): { title: string
         title: 'Camera wants a password',
         detail: `${subject} asks for a password, which is not supported. Turn it off on the camera.`,
       };
+    case 'h265':
+      return {
+        title: 'This camera sends H.265',
+        detail: `Choose H.264 or Motion JPEG in the settings of ${subject}.`,
+      };
+    case 'udp-only':
+      return {
+        title: 'This camera streams only over UDP',
+        detail: `Turn on RTSP over TCP, or Motion JPEG, in the settings of ${subject}.`,
+      };
+    case 'unknown-codec':
+      return {
+        title: "The camera's video cannot be shown",
+        detail: `${subject} sends neither H.264 nor JPEG. Choose one of those in its settings.`,
+      };
+    case 'no-decoder':
+      return {
+        title: "This tablet cannot show the camera's H.264",
+        detail: `That takes iPadOS 16.4, or Android System WebView 94. Update the tablet, or choose Motion JPEG or a lower resolution in the settings of ${subject}.`,
+      };
     case 'too-large':
       return {
         title: NOT_REACHABLE,

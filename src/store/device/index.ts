@@ -7,6 +7,7 @@ import { codec } from './codec';
 import { discovery } from './discovery';
 import { files } from './files';
 import { fonts } from './fonts';
+import { h264 } from './h264';
 import { keychain } from './keychain';
 import { network } from './network';
 import { createPictureWork } from './pictureWork';
@@ -22,6 +23,7 @@ export const createDevice = (): Device => ({
   discovery,
   files,
   fonts,
+  h264,
   keychain,
   network,
   records: createAsyncStorage('doccam'),

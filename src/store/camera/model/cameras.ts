@@ -1,10 +1,18 @@
 import * as v from 'valibot';
 import { randomId } from '../../lib/ids';
 
+export const LoginSchema = v.object({ user: v.string(), password: v.string() });
+
+export type Login = v.InferOutput<typeof LoginSchema>;
+
 export interface Endpoint {
+  /** HTTP if it is absent. */
+  protocol?: 'rtsp';
+  /** An IPv4 address or a host name. */
   address: string;
   port: number;
   path: string;
+  login?: Login;
 }
 
 const named = { id: v.string(), name: v.string(), lastConnectedAt: v.optional(v.string()) };
@@ -15,6 +23,7 @@ const WiredCameraSchema = v.object({ kind: v.literal('wired'), ...named });
 const WirelessCameraSchema = v.object({
   kind: v.literal('wireless'),
   ...named,
+  protocol: v.optional(v.literal('rtsp')),
   address: v.string(),
   port: v.number(),
   /** Any part of a path can be a password, so all but the well-known ones are in the keychain. */

@@ -7,6 +7,10 @@ const STREAM_FAILURES = [
   'still',
   'busy',
   'password',
+  'h265',
+  'udp-only',
+  'unknown-codec',
+  'no-decoder',
   'too-large',
 ] as const;
 
