@@ -1,7 +1,8 @@
 const { defineConfig } = require('@playwright/test');
-const { CHROMIUM_ARGS, program } = require('./testing/programs');
+const { CHROMIUM_ARGS, gstreamerPython, program } = require('./testing/programs');
 
 ['ffmpeg', 'motion', 'ustreamer'].forEach(program);
+gstreamerPython();
 
 module.exports = defineConfig({
   testDir: 'e2e',

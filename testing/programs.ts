@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { execFileSync, spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
@@ -17,9 +17,9 @@ function onPath(names: string[]): string | undefined {
   return names.flatMap(name => folders.map(folder => path.join(folder, name))).find(existsSync);
 }
 
-function installFromDebian(name: string): void {
+function installFromDebian(...names: string[]): void {
   const sudo = process.getuid?.() === 0 ? [] : ['sudo', '-n'];
-  for (const step of [['update'], ['install', '-y', '--no-install-recommends', name]]) {
+  for (const step of [['update'], ['install', '-y', '--no-install-recommends', ...names]]) {
     const [command, ...args] = [
       ...sudo,
       'env',
@@ -44,6 +44,42 @@ export function program(name: keyof typeof PROGRAMS): string {
     throw new Error(`Install ${debian}, or set ${setting} to its path.`, { cause });
   }
   return onPath(names)!;
+}
+
+const GSTREAMER = [
+  'gir1.2-gst-rtsp-server-1.0',
+  'python3-gi',
+  ...['base', 'good', 'bad'].map(set => `gstreamer1.0-plugins-${set}`),
+];
+
+const GSTREAMER_CHECK = `
+import gi
+gi.require_version('Gst', '1.0')
+gi.require_version('GstRtspServer', '1.0')
+from gi.repository import Gst
+Gst.init(None)
+assert all(map(Gst.ElementFactory.find, ['videotestsrc', 'rtph264pay', 'openh264enc']))
+`;
+
+let python: string | undefined;
+
+/** A Python that has GStreamer's RTSP server; if it has not, Debian's packages are installed. */
+export function gstreamerPython(): string {
+  if (python) {
+    return python;
+  }
+  // Debian's modules are for its own Python, which need not be the first on PATH.
+  const wanted = process.env.GSTREAMER_PYTHON || '/usr/bin/python3';
+  if (spawnSync(wanted, ['-c', GSTREAMER_CHECK]).status !== 0) {
+    try {
+      installFromDebian(...GSTREAMER);
+    } catch (cause) {
+      const advice = `Install ${GSTREAMER.join(', ')}, or set GSTREAMER_PYTHON to a Python that has them.`;
+      throw new Error(advice, { cause });
+    }
+  }
+  python = wanted;
+  return python;
 }
 
 export const CHROMIUM_ARGS = [
