@@ -6,6 +6,7 @@ import { SecondTapCover } from './src/component/SecondTap';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { createStore } from './src/store/createStore';
 import { createDevice } from './src/store/device';
+import { CodecPages } from './src/store/device/codecPage/host';
 import { ViewServicesContext } from './src/store/hooks';
 import { launch } from './src/store/launch';
 import { createSlots } from './src/store/lib/Slot';
@@ -28,6 +29,7 @@ export default function App() {
           </ViewServicesContext>
         </Provider>
         <SecondTapCover />
+        <CodecPages />
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

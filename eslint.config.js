@@ -63,6 +63,7 @@ const NATIVE_EDGE = {
     'react-native-share',
     'react-native-tcp-socket',
     'react-native-vision-camera*',
+    'react-native-webview',
     'react-native-zeroconf',
   ],
   allowTypeImports: true,

@@ -17,6 +17,7 @@ module.exports = {
     '^react-native-quick-base64$': double('quickBase64'),
     '^react-native-share$': double('share'),
     '^react-native-vision-camera(-worklets)?$': double('visionCamera'),
+    '^react-native-webview$': double('webView'),
   },
   transformIgnorePatterns: [
     'node_modules/(?!(react-native|@react-native|@react-navigation|@shopify|@reduxjs|@noble|sdp-transform|immer|react-redux))',

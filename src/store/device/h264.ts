@@ -1,3 +1,5 @@
-import type { H264Decoder } from '../camera/model/video';
+import { clock } from './clock';
+import { openCodecPage } from './codecPage/host';
+import { pageDecoder } from './codecPage/pageDecoder';
 
-export const h264: H264Decoder = events => () => events.onUnsupported();
+export const h264 = pageDecoder(openCodecPage, clock);
