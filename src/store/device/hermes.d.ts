@@ -1,0 +1,5 @@
+// React Native has these, but does not declare them.
+
+declare const performance: { now(): number };
+
+declare function btoa(binary: string): string;

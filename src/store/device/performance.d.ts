@@ -1,2 +1,0 @@
-// React Native has it, but does not declare it.
-declare const performance: { now(): number };
