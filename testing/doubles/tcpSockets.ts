@@ -31,7 +31,10 @@ export function createTcpSockets(emit: (name: string, event: object) => void) {
     },
 
     write(id: number, base64: string, msgId: number) {
-      sockets.get(id)?.write(Buffer.from(base64, 'base64'), () => emit('written', { id, msgId }));
+      // Writes have a thread of their own, so a destroy that follows at once comes first.
+      soon(() =>
+        sockets.get(id)?.write(Buffer.from(base64, 'base64'), () => emit('written', { id, msgId })),
+      );
     },
 
     destroy(id: number) {

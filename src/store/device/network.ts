@@ -8,23 +8,39 @@ import { messageOf } from '../lib/errors';
 const LOCAL_NETWORK_PERMISSION_API = 37;
 const NO_WIFI = 'Interface wifi unreachable';
 
-function run({ host, port, request, onData, signal }: Exchange, over?: 'wifi') {
+function run({ host, port, request, onOpen, onData, signal }: Exchange, over?: 'wifi') {
   return new Promise<{ opened: boolean; error?: string }>(resolve => {
     let opened = false;
+    let ended = false;
+    let unsent = 0;
     let unlisten = () => {};
+    // On both systems a destroy overtakes the writes that are still queued.
+    const closeIfDue = () => signal.aborted && unsent === 0 && socket.destroy();
+    const send = (text: string) => {
+      // Android throws on a write to a socket that it has closed.
+      if (!ended && !signal.aborted) {
+        unsent++;
+        socket.write(text, 'utf8', () => {
+          unsent--;
+          closeIfDue();
+        });
+      }
+    };
     const options = { host, port, connectTimeout: CONNECT_TIMEOUT_MS };
     const socket = TcpSocket.createConnection(
       over ? { ...options, interface: over } : options,
       () => {
         opened = true;
         // Only from now: Android ignores a destroy that overtakes its connect, and leaks the socket.
-        unlisten = onAbort(signal, () => socket.destroy());
+        unlisten = onAbort(signal, closeIfDue);
         if (!signal.aborted) {
           socket.write(request);
+          onOpen?.(send);
         }
       },
     );
     const finish = (error?: unknown) => {
+      ended = true;
       unlisten();
       resolve({ opened, error: error ? messageOf(error) : undefined });
     };
@@ -32,6 +48,7 @@ function run({ host, port, request, onData, signal }: Exchange, over?: 'wifi') {
     // JavaScript, and on Hermes takes three frames' time for each frame.
     socket.setEncoding('base64');
     socket.on('data', chunk => onData(toByteArray(chunk as string)));
+    socket.on('end', () => (ended = true));
     socket.on('error', finish);
     socket.on('close', () => finish());
   });

@@ -5,7 +5,7 @@ import { onAbort } from '../lib/async';
 export const network: Network = {
   requestAccess: async () => 'granted',
 
-  exchange: ({ host, port, request, onData, signal }) =>
+  exchange: ({ host, port, request, onOpen, onData, signal }) =>
     new Promise(resolve => {
       let opened = false;
       const query = new URLSearchParams({ host, port: String(port) });
@@ -18,6 +18,7 @@ export const network: Network = {
         } else {
           opened = true;
           socket.send(request);
+          onOpen?.(text => socket.readyState === WebSocket.OPEN && socket.send(text));
         }
       };
       socket.onclose = () => {

@@ -8,8 +8,13 @@ export type NetworkAccess = 'granted' | 'denied' | 'unknown';
 export interface Exchange {
   host: string;
   port: number;
-  /** Sent once the socket is open. */
+  /** Sent as UTF-8 once the socket is open. */
   request: string;
+  /**
+   * Gives a way to send more. What is sent before `signal` aborts goes out before the close, and
+   * what is sent later is dropped.
+   */
+  onOpen?(send: (text: string) => void): void;
   onData(bytes: Uint8Array): void;
   /** Closes the socket. */
   signal: AbortSignal;

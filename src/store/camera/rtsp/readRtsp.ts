@@ -1,16 +1,133 @@
+import { onAbort } from '../../lib/async';
+import { logError } from '../../lib/log';
 import type { Device } from '../../types';
+import { Authenticator } from '../model/Authenticator';
 import type { Endpoint } from '../model/cameras';
-import type { StreamFailure } from '../model/failure';
+import { StreamError, type StreamFailure } from '../model/failure';
+import type { Format } from './description';
+import { H264Assembler } from './H264Assembler';
+import { JpegAssembler } from './JpegAssembler';
+import { rtpReader } from './rtp';
+import { RtspReader } from './RtspReader';
+import { RtspSession } from './RtspSession';
+
+type RtspDevice = Pick<Device, 'clock' | 'h264' | 'network'>;
+type OnJpeg = (jpeg: Uint8Array, nextHasBegun: boolean) => void;
+
+/** One socket, from its bytes to pictures. */
+class Connection {
+  readonly session: RtspSession;
+  private readonly socket = new AbortController();
+  private readonly reader: RtspReader;
+  private readonly found: Uint8Array[] = [];
+  private failure: StreamFailure = 'silent';
+  private jpegs: JpegAssembler | null = null;
+  private video: { channel: number; take(packet: Uint8Array): void } | null = null;
+  private send: (text: string) => void = () => {};
+
+  constructor(
+    private readonly device: RtspDevice,
+    private readonly endpoint: Endpoint,
+    authenticator: Authenticator,
+    private readonly onJpeg: OnJpeg,
+  ) {
+    this.session = new RtspSession(endpoint, authenticator, device.clock, {
+      send: text => this.send(text),
+      onTrack: (format, channel) => {
+        const assembler = this.assemblerFor(format);
+        const take = rtpReader(format.payloadType, packet => assembler.push(packet));
+        this.video = { channel, take };
+      },
+    });
+    this.reader = new RtspReader(
+      message => this.isOpen && this.session.take(message),
+      (channel, packet) => this.isOpen && channel === this.video?.channel && this.video.take(packet),
+    );
+  }
+
+  private get isOpen(): boolean {
+    return !this.socket.signal.aborted;
+  }
+
+  async run(signal: AbortSignal): Promise<StreamFailure> {
+    const unlisten = onAbort(signal, () => this.close());
+    const opened = await this.device.network.exchange({
+      host: this.endpoint.address,
+      port: this.endpoint.port,
+      request: this.session.firstRequest(),
+      onOpen: send => (this.send = send),
+      onData: bytes => this.isOpen && this.onData(bytes),
+      signal: this.socket.signal,
+    });
+    unlisten();
+    this.close();
+    return opened ? this.failure : 'unreachable';
+  }
+
+  private close(failure = this.failure): void {
+    if (this.isOpen) {
+      this.failure = failure;
+      this.session.end();
+      this.socket.abort();
+    }
+  }
+
+  private assemblerFor(format: Format): JpegAssembler | H264Assembler {
+    if (format.codec === 'jpeg') {
+      this.jpegs = new JpegAssembler(format.size, jpeg => this.found.push(jpeg));
+      return this.jpegs;
+    }
+    const decode = this.device.h264(
+      {
+        onJpeg: jpeg => this.isOpen && this.onJpeg(jpeg, false),
+        onUnsupported: () => this.close('no-decoder'),
+      },
+      this.socket.signal,
+    );
+    return new H264Assembler(format.parameterSets, decode);
+  }
+
+  private onData(bytes: Uint8Array): void {
+    this.failure = 'no-stream';
+    try {
+      this.take(bytes);
+    } catch (error) {
+      if (error instanceof StreamError) {
+        this.close(error.failure);
+      } else {
+        logError(error);
+        this.close();
+      }
+    }
+  }
+
+  private take(bytes: Uint8Array): void {
+    const { found } = this;
+    try {
+      this.reader.push(bytes);
+    } finally {
+      // Also the whole frames that came before an error.
+      while (found.length > 0 && this.isOpen) {
+        this.onJpeg(found.shift()!, found.length > 0 || this.jpegs!.isMidFrame);
+      }
+    }
+  }
+}
 
 /**
  * Plays one RTSP stream until it ends or `signal` aborts, and says why it gave no more pictures.
  * It resolves only once its socket is gone.
  */
 export async function readRtsp(
-  _device: Pick<Device, 'clock' | 'h264' | 'network'>,
-  _endpoint: Endpoint,
-  _onJpeg: (jpeg: Uint8Array, nextHasBegun: boolean) => void,
-  _signal: AbortSignal,
+  device: RtspDevice,
+  endpoint: Endpoint,
+  onJpeg: OnJpeg,
+  signal: AbortSignal,
 ): Promise<StreamFailure> {
-  return 'no-stream';
+  const authenticator = new Authenticator(endpoint.login);
+  const connect = () => new Connection(device, endpoint, authenticator, onJpeg);
+  const first = connect();
+  const failure = await first.run(signal);
+  // Some cameras hang up as they ask for the password, and expect it on a new connection.
+  return first.session.awaitsVerdict && !signal.aborted ? connect().run(signal) : failure;
 }
