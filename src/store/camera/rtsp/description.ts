@@ -74,7 +74,9 @@ export function trackIn(sdp: string, askedPath: string, contentBase: string | un
   // The parser's patterns are slow on very long lines.
   const lines = sdp.split(/[\r\n]+/).filter(line => line.length <= MAX_SDP_LINE);
   const description = parse(lines.map(line => line.trim()).join('\n'));
-  const base = contentBase?.startsWith('/') ? escaped(contentBase) : resolve(askedPath, contentBase);
+  const base = contentBase?.startsWith('/')
+    ? escaped(contentBase)
+    : resolve(askedPath, contentBase);
   const control = String(description.control);
   const sessionPath = ORIGIN.test(control) ? resolve(base, control) : base;
   const others: string[] = [];

@@ -41,7 +41,8 @@ class Connection {
     });
     this.reader = new RtspReader(
       message => this.isOpen && this.session.take(message),
-      (channel, packet) => this.isOpen && channel === this.video?.channel && this.video.take(packet),
+      (channel, packet) =>
+        this.isOpen && channel === this.video?.channel && this.video.take(packet),
     );
   }
 
