@@ -3,3 +3,4 @@
 declare const performance: { now(): number };
 
 declare function btoa(binary: string): string;
+declare function atob(base64: string): string;
