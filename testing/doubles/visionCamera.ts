@@ -1,10 +1,16 @@
 // Stands in for react-native-vision-camera and its worklets package.
 import { Skia, type SkImage } from '@shopify/react-native-skia';
+import { Platform } from 'react-native';
 import type * as Library from 'react-native-vision-camera';
 import { createQueue } from '../../src/store/lib/async';
 import { imageFromJpeg } from '../../src/store/lib/images';
 
-type Device = Pick<Library.CameraDevice, 'id' | 'localizedName' | 'position'>;
+type Format = Library.Size & { fps: number };
+type Device = Pick<Library.CameraDevice, 'id' | 'localizedName' | 'position'> & {
+  formats?: Format[];
+  type?: Library.DeviceType;
+};
+type Output = Library.CameraFrameOutput & { options: Library.FrameOutputOptions };
 type OnFrame = (frame: Library.Frame) => boolean;
 
 const atRest = () => ({
@@ -20,7 +26,11 @@ const atRest = () => ({
   interruption: null as Library.InterruptionReason | null,
   interruptionListeners: new Set<(reason: Library.InterruptionReason | null) => void>(),
   connections: [] as Library.CameraSessionConnection[],
-  outputOptions: null as Library.FrameOutputOptions | null,
+  /** What the session settled on. */
+  format: null as Format | null,
+  screen: 'up' as Library.CameraOrientation,
+  screenListeners: new Set<(orientation: Library.CameraOrientation) => void>(),
+  copies: 0,
   errorListeners: new Set<(error: Error) => void>(),
   onFrame: undefined as OnFrame | undefined,
   /** Frames and buffers that the app has not given back. The real camera stalls at a few. */
@@ -40,6 +50,45 @@ Skia.Surface.MakeOffscreen = (width, height) => {
   return surface;
 };
 
+/** By quarter turns: Android's `Surface.ROTATION_*`, and CameraX's clockwise `rotationDegrees`. */
+const SCREEN_TURNS: Library.CameraOrientation[] = ['up', 'right', 'down', 'left'];
+const FRAME_TURNS: Library.CameraOrientation[] = ['up', 'left', 'down', 'right'];
+
+function turned(image: SkImage, quarters: number): SkImage {
+  if (quarters === 0) {
+    return image;
+  }
+  const surface = makeOffscreen(image.height(), image.width())!;
+  surface.getCanvas().translate(image.height(), 0);
+  surface.getCanvas().rotate(90, 0, 0);
+  surface.getCanvas().drawImage(image, 0, 0);
+  const next = surface.makeImageSnapshot();
+  image.dispose();
+  surface.dispose();
+  return turned(next, quarters - 1);
+}
+
+const formatsOf = (device: Device) => device.formats ?? [{ width: 1920, height: 1080, fps: 30 }];
+
+function sizePenalty({ width, height }: Format, { options: { targetResolution: target } }: Output) {
+  const shape = Math.abs(width / height / (target.width / target.height) - 1);
+  const pixels = Math.abs(Math.log((width * height) / (target.width * target.height)));
+  return (shape < 0.02 ? 0 : 3 * shape) + pixels;
+}
+
+/** iOS weighs each constraint by its place in the list. Android takes the nearest size. */
+function negotiate(device: Device, output: Output, constraints: Library.Constraint[]): Format {
+  const penalty = (format: Format) =>
+    Platform.OS === 'android'
+      ? sizePenalty(format, output)
+      : constraints.reduce((sum, wish, i) => {
+          const miss =
+            'fps' in wish ? Math.max(wish.fps - format.fps, 0) : sizePenalty(format, output);
+          return sum + miss * (constraints.length + 1 - i);
+        }, 0);
+  return [...formatsOf(device)].sort((a, b) => penalty(a) - penalty(b))[0]!;
+}
+
 export const usb = Object.assign(atRest(), {
   reset: () => Object.assign(usb, atRest()),
 
@@ -49,17 +98,27 @@ export const usb = Object.assign(atRest(), {
     usb.interruptionListeners.forEach(listener => listener(reason));
   },
 
+  turnScreen(orientation: Library.CameraOrientation) {
+    usb.screen = orientation;
+    usb.screenListeners.forEach(listener => listener(orientation));
+  },
+
+  /** `jpeg` is what the sensor sees, which is upright when the screen is turned `right`. */
   send(jpeg: Uint8Array, isMirrored = false) {
     if (!usb.running || !usb.onFrame || usb.interruption) {
       return;
     }
-    const image = imageFromJpeg(jpeg)!;
+    const { options, outputOrientation } = usb.connections[0]!.outputs[0]!.output as Output;
+    const quarters = (5 - SCREEN_TURNS.indexOf(outputOrientation)) % 4;
+    const isTurned = options.enablePhysicalBufferRotation;
+    const image = turned(imageFromJpeg(jpeg)!, isTurned ? quarters : 0);
     const frame: Partial<Library.Frame> = {
       width: image.width(),
       height: image.height(),
       isMirrored,
-      orientation: 'left',
+      orientation: FRAME_TURNS[isTurned ? 0 : quarters],
       getNativeBuffer() {
+        usb.copies++;
         const pointer = BigInt(usb.lent++) as Library.NativeBuffer['pointer'];
         textures.set(pointer, image);
         return { pointer, release: () => usb.lent-- };
@@ -91,6 +150,9 @@ function createSession(): Partial<Library.CameraSession> {
     configure: connections =>
       natively(() => {
         Object.assign(usb, { connections, running: false });
+        for (const { input, outputs, constraints } of connections) {
+          usb.format = negotiate(input as Device, outputs[0]!.output as Output, constraints);
+        }
         bound = connections.length > 0 ? session : null;
       }).then(() => []),
     start: () =>
@@ -110,13 +172,23 @@ function createSession(): Partial<Library.CameraSession> {
 
 const factory: Partial<Library.CameraDeviceFactory> = {
   get cameraDevices() {
-    return usb.devices as Library.CameraDevice[];
+    return usb.devices.map(device => {
+      const getSupportedResolutions = () =>
+        formatsOf(device).map(({ width, height }) => ({ width, height }));
+      return { ...device, getSupportedResolutions } as unknown as Library.CameraDevice;
+    });
   },
+  getDefaultCamera: side =>
+    factory.cameraDevices!.find(
+      ({ position, type = 'wide-angle' }) => position === side && type === 'wide-angle',
+    ),
   // As on iOS, the listener never fires.
   addOnCameraDevicesChangedListener: () => ({ remove() {} }),
 };
 
-const output: Partial<Library.CameraFrameOutput> = {
+const idleOutput: Partial<Library.CameraFrameOutput> = {
+  outputOrientation: 'up',
+  dispose() {},
   setOnFrameCallback(onFrame) {
     usb.onFrame = onFrame;
   },
@@ -135,13 +207,26 @@ export const VisionCamera: Partial<typeof Library.VisionCamera> = {
   createDeviceFactory: async () => factory as Library.CameraDeviceFactory,
   createCameraSession: async () => createSession() as Library.CameraSession,
   createFrameOutput(options) {
-    usb.outputOptions = options;
-    return output as Library.CameraFrameOutput;
+    if (options.enablePhysicalBufferRotation && options.pixelFormat === 'native') {
+      throw new Error('Cannot enable physical buffer rotation');
+    }
+    return { ...idleOutput, options } as Output;
   },
-};
-
-export const CommonResolutions: Partial<typeof Library.CommonResolutions> = {
-  UHD_16_9: { width: 2160, height: 3840 },
+  async resolveConstraints(device, outputs, constraints) {
+    const { fps } = negotiate(device, outputs[0]!.output as Output, constraints);
+    return { selectedFPS: Math.min(fps, 30) } as Library.CameraSessionConfig;
+  },
+  createOrientationManager() {
+    let stop = () => false;
+    const manager: Partial<Library.OrientationManager> = {
+      startOrientationUpdates(onChanged) {
+        stop = listen(usb.screenListeners, onChanged).remove;
+        onChanged(usb.screen);
+      },
+      stopOrientationUpdates: () => void stop(),
+    };
+    return manager as Library.OrientationManager;
+  },
 };
 
 export const getCurrentThreadMarker = () => usb.thread;

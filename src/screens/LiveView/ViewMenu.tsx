@@ -1,4 +1,7 @@
-import { Menu, MenuItem } from '../../component/Menu';
+import type { IconName } from '../../component/Icon';
+import { Menu, MenuChoices, MenuItem } from '../../component/Menu';
+import { qualityChosen } from '../../store/camera/connectionSlice';
+import { QUALITIES, type Quality } from '../../store/camera/model/cameras';
 import { pictureTurned } from '../../store/camera/orientationSlice';
 import { selectLook } from '../../store/capture/looks';
 import { shownPageTurned } from '../../store/capture/shownPageSlice';
@@ -11,6 +14,32 @@ interface Props {
   board: BoardName;
   onCorners(): void;
   onClose(): void;
+}
+
+const QUALITY_ITEMS: Record<Quality, { label: string; icon: IconName }> = {
+  smooth: { label: 'Smooth', icon: 'motion-outline' },
+  sharp: { label: 'Sharp', icon: 'high-definition' },
+};
+
+function QualityItems() {
+  const dispatch = useAppDispatch();
+  const camera = useAppSelector(state => state.connection.camera);
+  if (camera?.kind !== 'wired' || camera.builtIn) {
+    return null;
+  }
+  return (
+    <MenuChoices name="Camera">
+      {QUALITIES.map(quality => (
+        <MenuItem
+          key={quality}
+          role="radio"
+          {...QUALITY_ITEMS[quality]}
+          checked={quality === (camera.quality ?? 'smooth')}
+          onPress={() => dispatch(qualityChosen(quality))}
+        />
+      ))}
+    </MenuChoices>
+  );
 }
 
 export function ViewMenu({ board, onCorners, onClose }: Props) {
@@ -30,6 +59,7 @@ export function ViewMenu({ board, onCorners, onClose }: Props) {
         onPress={turn('mirror')}
       />
       <MenuItem label="Corners" icon="crop-free" onPress={onCorners} />
+      {board === 'live' && <QualityItems />}
       <ColoursItems />
     </Menu>
   );

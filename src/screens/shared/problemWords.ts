@@ -92,7 +92,7 @@ export function problemWords({ cause, subject }: CameraProblem): { title: string
     case 'camera-denied':
       return {
         title: 'Camera access is off',
-        detail: 'DocCam needs it to show the picture from a wired document camera.',
+        detail: 'DocCam needs it to show the picture from a USB camera or the tablet’s own.',
       };
     case 'network-denied':
       return {

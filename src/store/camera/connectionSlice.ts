@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { CameraAddress } from './model/address';
-import type { CameraPause, CameraSource } from './model/cameras';
+import type { CameraPause, CameraSource, Quality } from './model/cameras';
 import type { StreamFailure } from './model/failure';
 
 /** A camera from a list, or an address that was typed. */
@@ -102,6 +102,14 @@ export const connectionSlice = createSlice({
         state.status = 'reconnecting';
       }
     },
+    /** The stream restarts. A connected camera stays so meanwhile, and a time lapse goes on. */
+    qualityChosen(state, { payload }: PayloadAction<Quality>) {
+      if (state.camera?.kind === 'wired' && (state.camera.quality ?? 'smooth') !== payload) {
+        state.camera.quality = payload;
+        state.pause = null;
+        state.status = state.status === 'lost' ? 'reconnecting' : state.status;
+      }
+    },
     freezeToggled(state) {
       if (state.status === 'connected' || state.status === 'reconnecting') {
         state.frozen = !state.frozen;
@@ -131,6 +139,7 @@ export const {
   freezeToggled,
   pauseChanged,
   problemDismissed,
+  qualityChosen,
   retriesRanOut,
   retryRequested,
   streamDropped,

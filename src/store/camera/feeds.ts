@@ -1,7 +1,6 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import { sleep } from '../lib/async';
 import type { Codec } from '../lib/codec';
-import { logError } from '../lib/log';
 import type { Offer } from '../lib/Slot';
 import type { Services } from '../types';
 import type { ConnectFailure } from './connectionSlice';
@@ -15,19 +14,22 @@ import {
 } from './model/cameras';
 import { decodeFrame } from './model/decodeFrame';
 import { FOUND_NOTHING } from './model/failure';
+import { wiredFeed } from './wiredFeed';
 
 const SECOND_TRY_DELAY_MS = 1000;
 
 /** Any camera: sends frames until it ends or `signal` aborts, then says what stopped it. */
 export type Feed = (
-  onFrame: (frame: Offer<SkImage>, from: CameraSource, nextHasBegun?: boolean) => void,
+  /** Null stands for a frame that came and was not copied. */
+  onFrame: (frame: Offer<SkImage> | null, from: CameraSource, nextHasBegun?: boolean) => void,
   signal: AbortSignal,
   onPause: (pause: CameraPause | null) => void,
 ) => Promise<ConnectFailure>;
 
 const jpegFrame = (jpeg: Uint8Array, codec: Codec) => ({ make: () => decodeFrame(jpeg, codec) });
 
-export function cameraFeed(camera: CameraSource, { codec, streams, wired }: Services): Feed {
+export function cameraFeed(camera: CameraSource, services: Services): Feed {
+  const { codec, streams } = services;
   if (camera.kind === 'wireless') {
     return (onFrame, signal) =>
       streams.read(
@@ -36,10 +38,7 @@ export function cameraFeed(camera: CameraSource, { codec, streams, wired }: Serv
         signal,
       );
   }
-  return async (onFrame, signal, onPause) => {
-    await wired.play(camera.id, frame => onFrame(frame, camera), signal, onPause).catch(logError);
-    return 'wired-failed';
-  };
+  return wiredFeed(camera, services);
 }
 
 export function addressFeed(

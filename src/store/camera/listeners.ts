@@ -1,15 +1,27 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import type { StartListening } from '../types';
-import { cameraLeft, connected, connectRequested, retryRequested } from './connectionSlice';
+import {
+  cameraLeft,
+  connected,
+  connectRequested,
+  qualityChosen,
+  retryRequested,
+} from './connectionSlice';
 import { pictureTurned } from './orientationSlice';
 import { rememberCamera, rememberOrientations } from './remembered';
-import { connect, reconnect } from './session';
+import { connect, reconnect, restart } from './session';
 
 export function listenToCamera(startListening: StartListening): void {
   startListening({
-    matcher: isAnyOf(connectRequested, retryRequested, cameraLeft),
+    matcher: isAnyOf(connectRequested, retryRequested, qualityChosen, cameraLeft),
     effect: async (action, session) => {
       if (retryRequested.match(action) && session.getOriginalState().connection.status !== 'lost') {
+        return;
+      }
+      if (
+        qualityChosen.match(action) &&
+        session.getOriginalState().connection === session.getState().connection
+      ) {
         return;
       }
       session.cancelActiveListeners();
@@ -17,6 +29,8 @@ export function listenToCamera(startListening: StartListening): void {
         await connect(session, action.payload);
       } else if (retryRequested.match(action)) {
         await reconnect(session);
+      } else if (qualityChosen.match(action)) {
+        await restart(session);
       }
     },
   });

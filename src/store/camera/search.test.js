@@ -67,19 +67,25 @@ test('an announced camera that moves is still one camera', async () => {
   await lists(app, [['Lab', after.port, true]]);
 });
 
-test('the wired list follows plugging and unplugging, and leaves out built-in cameras', async () => {
+test('the wired list follows plugging and unplugging, with the tablet’s own cameras last', async () => {
   const app = await launch();
   const names = () => app.getState().cameraList.plugged.map(camera => camera.name);
-  usb.devices = [{ id: 'back', localizedName: 'Back', position: 'back' }];
+  usb.devices = [
+    { id: 'front', localizedName: 'Front TrueDepth', position: 'front' },
+    { id: 'wide', localizedName: 'Back Ultra Wide', position: 'back', type: 'ultra-wide-angle' },
+    { id: 'back', localizedName: 'Back', position: 'back' },
+  ];
+  const own = ['Back camera', 'Front camera'];
   app.dispatch(watchWiredCameras(testController().signal));
   await app.clock.advance(0);
-  expect(names()).toEqual([]);
+  expect(names()).toEqual(own);
+  expect(app.getState().cameraList.plugged[0]).toMatchObject({ id: 'back', builtIn: true });
   usb.devices.push({ id: 'usb', localizedName: 'Doc cam', position: 'external' });
   await app.clock.advance(1000);
-  expect(names()).toEqual(['Doc cam']);
+  expect(names()).toEqual(['Doc cam', ...own]);
   usb.devices.pop();
   await app.clock.advance(1000);
-  expect(names()).toEqual([]);
+  expect(names()).toEqual(own);
 });
 
 test('a scan that meets an error says so, until a service is found', async () => {

@@ -1,7 +1,11 @@
 import { sleep, until } from '../lib/async';
 import { clamp } from '../lib/numbers';
 import type { Task } from '../types';
-import { networkAccessLearned, selectWirelessCameras } from './cameraListSlice';
+import {
+  networkAccessLearned,
+  selectWirelessCameras,
+  type CameraListState,
+} from './cameraListSlice';
 import {
   connectFailed,
   retriesRanOut,
@@ -10,6 +14,7 @@ import {
   type ConnectTarget,
 } from './connectionSlice';
 import { addressFeed, cameraFeed, withSecondTry, type Feed } from './feeds';
+import type { CameraSource } from './model/cameras';
 import { recallCameras } from './remembered';
 import { show, STALL_MS, type Showing } from './show';
 
@@ -55,6 +60,17 @@ export async function reconnect(session: Session, neededMs = 0): Promise<void> {
   }
 }
 
+/** A camera may be slow to start in another format, so it gets as long as at Connect. */
+export const restart = (session: Session) => reconnect(session, CONNECT_DEADLINE_MS);
+
+/** The system's list of cameras knows nothing of what was chosen for them. */
+function withQuality(camera: CameraSource, { known }: CameraListState): CameraSource {
+  const remembered = known[camera.id];
+  return camera.kind === 'wired' && remembered?.kind === 'wired'
+    ? { ...camera, quality: remembered.quality }
+    : camera;
+}
+
 async function refusal(session: Session, target: ConnectTarget): Promise<ConnectFailure | null> {
   if (target.kind === 'wired') {
     return (await session.extra.wired.requestAccess()) ? null : 'camera-denied';
@@ -68,7 +84,7 @@ function firstFeed({ getState, extra }: Session, target: ConnectTarget): Feed {
   const feed =
     target.kind === 'address'
       ? addressFeed(target, selectWirelessCameras(getState()), extra)
-      : cameraFeed(target, extra);
+      : cameraFeed(withQuality(target, getState().cameraList), extra);
   return withSecondTry(feed, extra);
 }
 

@@ -51,7 +51,7 @@ export function show(session: Task, feed: Feed, patienceMs: number): Promise<Sho
       return;
     }
     allow(STALL_MS);
-    if (getState().connection.status !== 'connected') {
+    if (showing.firstPictureMs === undefined || getState().connection.status !== 'connected') {
       dispatch(connected({ ...camera, lastConnectedAt: new Date(clock.now()).toISOString() }));
     }
     if (showing.firstPictureMs === undefined) {
@@ -65,9 +65,9 @@ export function show(session: Task, feed: Feed, patienceMs: number): Promise<Sho
   });
   const gate = new BacklogGate(clock, (frame: Offer<SkImage>) => watch.offer(frame));
 
-  const onFrame = (frame: Offer<SkImage>, from: CameraSource, nextHasBegun = false) => {
+  const onFrame = (frame: Offer<SkImage> | null, from: CameraSource, nextHasBegun = false) => {
     if (!isHeeded()) {
-      frame.drop?.();
+      frame?.drop?.();
       return;
     }
     camera = from;
@@ -76,7 +76,9 @@ export function show(session: Task, feed: Feed, patienceMs: number): Promise<Sho
       count++;
       allow(STALL_MS);
     }
-    gate.pass(frame, nextHasBegun);
+    if (frame) {
+      gate.pass(frame, nextHasBegun);
+    }
     if (system.isInBackground()) {
       stop();
     }

@@ -1,4 +1,5 @@
 import { Skia } from '@shopify/react-native-skia';
+import { Platform } from 'react-native';
 import { usb } from '../../../testing/doubles/visionCamera';
 import { settled } from '../../../testing/inFlight';
 import { BLUE, jpegOf, RED } from '../../../testing/pixels';
@@ -8,28 +9,87 @@ import { wired } from './wired';
 
 const PAGE = jpegOf(160, 90, x => (x < 0.5 ? RED : BLUE));
 
-async function play() {
-  usb.devices = [{ id: 'usb', localizedName: 'Doc cam', position: 'external' }];
+const viewerOf = frames => ({
+  onFrame(frame) {
+    frames.push(frame);
+  },
+  onPause() {},
+});
+
+async function play({ formats, ...camera } = {}) {
+  const position = camera.builtIn ? 'back' : 'external';
+  usb.devices = [{ id: 'usb', localizedName: 'Doc cam', position, formats }];
   const controller = testController();
   const frames = [];
-  const ended = wired.play(
-    'usb',
-    frame => frames.push(frame),
-    controller.signal,
-    () => {},
-  );
+  const ended = wired.play({ id: 'usb', ...camera }, viewerOf(frames), controller.signal);
   await eventually(() => expect(usb.running).toBe(true));
   return { controller, ended, frames };
 }
 
-test('asks for a large, unmirrored picture', async () => {
-  await play();
-  expect(usb.connections).toMatchObject([
-    { input: { id: 'usb' }, outputs: [{ mirrorMode: 'off' }] },
-  ]);
-  expect(usb.outputOptions).toMatchObject({
-    pixelFormat: 'yuv',
-    targetResolution: { height: 3840 },
+const formatOf = text => {
+  const [width, height, fps] = text.split(/[x@]/).map(Number);
+  return { width, height, fps };
+};
+
+describe.each(['ios', 'android'])('on %s', os => {
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', os);
+  });
+  afterEach(() => jest.restoreAllMocks());
+
+  describe.each([
+    [
+      '3264x2448@15 3840x2160@15 1920x1080@30 1600x1200@30 640x480@30',
+      '1600x1200@30',
+      '3264x2448@15',
+    ],
+    ['2592x1944@5 1920x1080@30 1600x1200@10 800x600@30', '800x600@30', '2592x1944@5'],
+    ['3840x2160@30 1920x1080@30 1600x1200@30 640x480@30', '1920x1080@30', '3840x2160@30'],
+    ['2592x1944@15 1920x1080@30 1280x720@30', '1920x1080@30', '2592x1944@15'],
+    ['1920x1080@15 1280x720@15', '1920x1080@15', '1920x1080@15'],
+    ['3840x2160@30', '3840x2160@30', '3840x2160@30'],
+  ])('a camera with %s', (offered, smooth, sharp) => {
+    test.each([
+      [undefined, smooth],
+      ['sharp', sharp],
+    ])('at quality %s gives %s', async (quality, expected) => {
+      await play({ quality, formats: offered.split(' ').map(formatOf) });
+      expect(usb.format).toEqual(formatOf(expected));
+      expect(usb.connections).toMatchObject([{ outputs: [{ mirrorMode: 'off' }] }]);
+    });
+  });
+
+  /** The width of the picture, and the side that the sensor's left half is on, for each turn. */
+  async function asTheTabletTurns(camera) {
+    const { controller, frames } = await play(camera);
+    for (const orientation of ['up', 'right', 'down', 'left']) {
+      usb.turnScreen(orientation);
+      usb.send(PAGE);
+      await settled();
+    }
+    controller.abort();
+    expect(usb.screenListeners.size).toBe(0);
+    const sides = { top: [0.5, 0.1], left: [0.1, 0.5], bottom: [0.5, 0.9], right: [0.9, 0.5] };
+    const opposite = ([x, y]) => [1 - x, 1 - y];
+    return frames.map(frame => {
+      const picture = pixelsOf(frame.make());
+      const isRed = side =>
+        picture.is(RED, ...sides[side]) && picture.is(BLUE, ...opposite(sides[side]));
+      return `${picture.width} ${Object.keys(sides).find(isRed)}`;
+    });
+  }
+
+  test("the tablet's own camera turns with the screen", async () => {
+    expect(await asTheTabletTurns({ builtIn: true })).toEqual([
+      '90 top',
+      '160 left',
+      '90 bottom',
+      '160 right',
+    ]);
+  });
+
+  test('a USB camera does not', async () => {
+    expect(await asTheTabletTurns()).toEqual(Array(4).fill('160 left'));
   });
 });
 
@@ -94,12 +154,7 @@ test('a session that is slow to stop does not unbind the next one', async () => 
   usb.nativeDelay = () => slow.promise;
   first.controller.abort();
   const frames = [];
-  wired.play(
-    'usb',
-    frame => frames.push(frame),
-    testController().signal,
-    () => {},
-  );
+  wired.play({ id: 'usb' }, viewerOf(frames), testController().signal);
   await eventually(() => expect(usb.sessionsMade).toBe(2));
   slow.resolve();
   await first.ended;

@@ -1,16 +1,17 @@
-import { Platform } from 'react-native';
 import {
-  CommonResolutions,
   VisionCamera,
   type CameraDeviceFactory,
+  type CameraFrameOutput,
   type InterruptionReason,
 } from 'react-native-vision-camera';
 import type { WiredCameras } from '../camera/model/adapters';
-import type { CameraPause } from '../camera/model/cameras';
+import type { CameraPause, WiredCamera } from '../camera/model/cameras';
+import { builtInCamera } from '../camera/model/wiredFormats';
 import { childOf, onAbort, sleep } from '../lib/async';
 import { logError } from '../lib/log';
 import { clock } from './clock';
 import { forwardFrames } from './wiredFrames';
+import { chooseOutput } from './wiredOutput';
 
 const UNPLUG_POLL_MS = 1000;
 
@@ -23,51 +24,56 @@ const PAUSES: Partial<Record<InterruptionReason, CameraPause>> = {
 
 let factory: CameraDeviceFactory | undefined;
 
-async function externalCameras() {
-  factory ??= await VisionCamera.createDeviceFactory();
-  return factory.cameraDevices.filter(device => device.position === 'external');
-}
+const deviceFactory = async () => (factory ??= await VisionCamera.createDeviceFactory());
 
 const cameraWithId = async (id: string) =>
-  (await externalCameras()).find(device => device.id === id);
+  (await deviceFactory()).cameraDevices.find(device => device.id === id);
 
-const createOutput = () =>
-  VisionCamera.createFrameOutput({
-    targetResolution: CommonResolutions.UHD_16_9,
-    pixelFormat: Platform.OS === 'ios' ? 'yuv' : 'native',
-    dropFramesWhileBusy: true,
-    allowDeferredStart: false,
-    enableCameraMatrixDelivery: false,
-    enablePhysicalBufferRotation: false,
-    enablePreviewSizedOutputBuffers: false,
+/** Each lens is a device, and so is each set of lenses. The default one is the ordinary lens. */
+async function listCameras(): Promise<WiredCamera[]> {
+  const devices = await deviceFactory();
+  const plugged = devices.cameraDevices
+    .filter(device => device.position === 'external')
+    .map(({ id, localizedName: name }): WiredCamera => ({ kind: 'wired', id, name }));
+  const own = (['back', 'front'] as const).flatMap(side => {
+    const has = devices.cameraDevices.some(device => device.position === side);
+    const device = has ? devices.getDefaultCamera(side) : undefined;
+    return device ? [builtInCamera(device.id, side)] : [];
   });
+  return [...plugged, ...own];
+}
+
+/** Follows the screen and not gravity, which says nothing of a tablet held flat over a page. */
+function turnWithScreen(output: CameraFrameOutput, signal: AbortSignal) {
+  const screen = VisionCamera.createOrientationManager('interface');
+  screen.startOrientationUpdates(orientation => (output.outputOrientation = orientation));
+  onAbort(signal, () => screen.stopOrientationUpdates());
+}
 
 export const wired: WiredCameras = {
   requestAccess: async () =>
     VisionCamera.cameraPermissionStatus === 'authorized' || VisionCamera.requestCameraPermission(),
 
-  list: async () =>
-    (await externalCameras()).map(({ id, localizedName: name }) => ({ kind: 'wired', id, name })),
+  list: listCameras,
 
-  async play(id, onFrame, signal, onPause) {
+  async play(camera, viewer, signal) {
+    const { id, builtIn = false } = camera;
     const input = await cameraWithId(id);
     if (!input) {
       return;
     }
+    const { output, constraints } = await chooseOutput(input, camera);
     const session = await VisionCamera.createCameraSession(false);
     if (signal.aborted) {
       return;
     }
-    const output = createOutput();
     const playing = childOf(signal);
     const listeners = [
       session.addOnErrorListener(() => playing.abort()),
-      session.addOnInterruptionStartedListener(reason => onPause(PAUSES[reason] ?? null)),
-      session.addOnInterruptionEndedListener(() => onPause(null)),
+      session.addOnInterruptionStartedListener(reason => viewer.onPause(PAUSES[reason] ?? null)),
+      session.addOnInterruptionEndedListener(() => viewer.onPause(null)),
     ];
-    const stopFrames = forwardFrames(output, image =>
-      onFrame({ make: () => image, drop: () => image.dispose() }),
-    );
+    const stopFrames = forwardFrames(output, viewer, builtIn);
     // On Android, configuring any session unbinds them all. Native calls run in the order that they
     // are made, so these are made at the abort itself, before the next session can be configured.
     onAbort(playing.signal, () => {
@@ -76,14 +82,10 @@ export const wired: WiredCameras = {
       Promise.all([session.stop(), session.configure([])]).catch(logError);
     });
     try {
-      await session.configure([
-        {
-          input,
-          outputs: [{ output, mirrorMode: 'off' }],
-          // In order of priority: the most pixels that the camera gives at 30 fps.
-          constraints: [{ fps: 30 }, { resolutionBias: output }],
-        },
-      ]);
+      if (builtIn) {
+        turnWithScreen(output, playing.signal);
+      }
+      await session.configure([{ input, outputs: [{ output, mirrorMode: 'off' }], constraints }]);
       if (!playing.signal.aborted) {
         await session.start();
       }

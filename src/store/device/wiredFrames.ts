@@ -5,6 +5,7 @@ import {
   getCurrentThreadMarker,
 } from 'react-native-vision-camera-worklets';
 import { createSynchronizable, scheduleOnRN, scheduleOnRuntime } from 'react-native-worklets';
+import type { WiredViewer } from '../camera/model/adapters';
 import { logError } from '../lib/log';
 
 /** The system's threads come and go, and a 4K surface takes 33 MB. */
@@ -46,14 +47,15 @@ function surfaceOfSize(width: number, height: number): SkSurface | null {
   return surface;
 }
 
-/**
- * A CPU copy, which any thread may draw and Freeze may keep: the camera needs its buffer back.
- * `frame.orientation` is ignored, as it tells how the tablet is held, and this camera is not on it.
- */
-function copyOf(frame: Frame): SkImage | null {
+/** Clockwise degrees that put a frame upright. */
+const UPRIGHT = { up: 0, left: 90, down: 180, right: 270 };
+
+/** A CPU copy, which any thread may draw and Freeze may keep: the camera needs its buffer back. */
+function copyOf(frame: Frame, degrees: number): SkImage | null {
   'worklet';
   const { width, height } = frame;
-  const surface = surfaceOfSize(width, height);
+  const [across, down] = degrees % 180 === 0 ? [width, height] : [height, width];
+  const surface = surfaceOfSize(across, down);
   if (!surface) {
     return null;
   }
@@ -64,11 +66,10 @@ function copyOf(frame: Frame): SkImage | null {
   canvas.save();
   try {
     texture = Skia.Image.MakeImageFromNativeBuffer(buffer.pointer);
-    if (frame.isMirrored) {
-      canvas.translate(width, 0);
-      canvas.scale(-1, 1);
-    }
-    canvas.drawImage(texture, 0, 0);
+    canvas.translate(across / 2, down / 2);
+    canvas.rotate(degrees, 0, 0);
+    canvas.scale(frame.isMirrored ? -1 : 1, 1);
+    canvas.drawImage(texture, -width / 2, -height / 2);
     surface.flush();
     snapshot = surface.makeImageSnapshot();
     return snapshot.makeNonTextureImage();
@@ -80,24 +81,33 @@ function copyOf(frame: Frame): SkImage | null {
   }
 }
 
-/** Sends an output's frames to the JavaScript thread. Returns a function that stops it. */
-export function forwardFrames(output: CameraFrameOutput, onImage: (image: SkImage) => void) {
+/**
+ * Sends an output's frames to the JavaScript thread. Returns a function that stops it.
+ * `frame.orientation` tells how the tablet is held, so it counts only for a camera that is built in.
+ */
+export function forwardFrames(output: CameraFrameOutput, viewer: WiredViewer, builtIn: boolean) {
   const runtime = createWorkletRuntimeForThread(output.thread);
   // While one copy is on its way no other is made, or a busy app would pile them up.
-  const onItsWay = createSynchronizable(false);
+  const state = createSynchronizable<'ready' | 'sending' | 'resting'>('ready');
+  const skip = () => viewer.onSkipped();
   const receive = (image: SkImage) => {
-    onItsWay.setBlocking(false);
-    onImage(image);
+    const rest = viewer.onFrame({ make: () => image, drop: () => image.dispose() });
+    state.setBlocking(rest ? 'resting' : 'ready');
+    void rest?.then(() => state.setBlocking('ready'));
   };
 
   scheduleOnRuntime(runtime, () => {
     'worklet';
     output.setOnFrameCallback(frame => {
       try {
-        const image = onItsWay.getBlocking() ? null : copyOf(frame);
+        const now = state.getBlocking();
+        const image =
+          now === 'ready' ? copyOf(frame, builtIn ? UPRIGHT[frame.orientation] : 0) : null;
         if (image) {
-          onItsWay.setBlocking(true);
+          state.setBlocking('sending');
           scheduleOnRN(receive, image);
+        } else if (now === 'resting') {
+          scheduleOnRN(skip);
         }
       } catch (error) {
         logError(`A camera frame could not be read: ${String(error)}`);

@@ -112,6 +112,10 @@ export class Slot<T extends SkiaObject, Blank = null> {
     return this.shown?.entry.number;
   }
 
+  get isPaused(): boolean {
+    return this.pauses.size > 0;
+  }
+
   /** Resolves when the slot is next at rest, so one who waits for it has no offer dropped. */
   offer(offer: Offer<T>): Promise<void> {
     this.newest?.release();

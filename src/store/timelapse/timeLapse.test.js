@@ -6,7 +6,12 @@ import { usb } from '../../../testing/doubles/visionCamera';
 import { numberedJpeg, RED } from '../../../testing/pixels';
 import { launch, newDevice, setAppState, wirelessCamera } from '../../../testing/tablet';
 import { eventually } from '../../../testing/time';
-import { cameraLeft, connectRequested, freezeToggled } from '../camera/connectionSlice';
+import {
+  cameraLeft,
+  connectRequested,
+  freezeToggled,
+  qualityChosen,
+} from '../camera/connectionSlice';
 import { pictureTurned } from '../camera/orientationSlice';
 import { capture } from '../capture/capture';
 import { sharePhotos } from '../export/share';
@@ -94,6 +99,18 @@ const interrupted = (interruption, shotCount) => ({
   state: 'interrupted',
   interruption,
   shotCount,
+});
+
+test('under a frozen page each shot is fresh, also after a switch to Sharp', async () => {
+  const { app, pass, start } = await lesson();
+  app.dispatch(freezeToggled());
+  await start({ intervalSec: 1, plannedShots: 4 });
+  await pass(1100);
+  app.dispatch(qualityChosen('sharp'));
+  await eventually(() => expect(usb).toMatchObject({ sessionsMade: 2, running: true }));
+  await pass(2500);
+  await expectAlbum(app, { state: 'completed', shotCount: 4, skippedCount: 0 });
+  expect(await app.numbers()).toEqual([0, 2, 4, 6]);
 });
 
 test('five shots, 2 s apart, are done after 8 s, with the screen awake meanwhile', async () => {

@@ -38,17 +38,19 @@ export interface Discovery {
   ): Promise<void>;
 }
 
+export interface WiredViewer {
+  /** If it returns a promise, no frame is copied until that resolves. */
+  onFrame(frame: Offer<SkImage>): Promise<void> | undefined;
+  /** A frame came meanwhile. */
+  onSkipped(): void;
+  /** Null when a pause is over. */
+  onPause(pause: CameraPause | null): void;
+}
+
 export interface WiredCameras {
   requestAccess(): Promise<boolean>;
+  /** The USB cameras, then the tablet's own. */
   list(): Promise<WiredCamera[]>;
-  /**
-   * Resolves when the camera goes away or `signal` aborts; rejects if it cannot be started.
-   * `onPause` gets null when a pause is over.
-   */
-  play(
-    id: string,
-    onFrame: (frame: Offer<SkImage>) => void,
-    signal: AbortSignal,
-    onPause: (pause: CameraPause | null) => void,
-  ): Promise<void>;
+  /** Resolves when the camera goes away or `signal` aborts; rejects if it cannot be started. */
+  play(camera: WiredCamera, viewer: WiredViewer, signal: AbortSignal): Promise<void>;
 }

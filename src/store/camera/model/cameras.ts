@@ -17,7 +17,18 @@ export interface Endpoint {
 
 const named = { id: v.string(), name: v.string(), lastConnectedAt: v.optional(v.string()) };
 
-const WiredCameraSchema = v.object({ kind: v.literal('wired'), ...named });
+export const QUALITIES = ['smooth', 'sharp'] as const;
+
+export type Quality = (typeof QUALITIES)[number];
+
+const WiredCameraSchema = v.object({
+  kind: v.literal('wired'),
+  ...named,
+  /** One of the tablet's own, and not on USB. */
+  builtIn: v.optional(v.boolean()),
+  /** Smooth if it is absent. */
+  quality: v.optional(v.picklist(QUALITIES)),
+});
 
 /** Its id is random: photos carry it, and it must tell nothing of the address. */
 const WirelessCameraSchema = v.object({
