@@ -1,3 +1,4 @@
+import { lookup } from 'node:dns/promises';
 import type { IncomingMessage, Server } from 'node:http';
 import { BlockList, connect, isIPv4, type AddressInfo } from 'node:net';
 import { WebSocketServer, type WebSocket } from 'ws';
@@ -14,24 +15,27 @@ interface Target {
   port: number;
 }
 
-/** Null unless the preview's own page asks for a loopback or private IPv4 address. */
-export function allowedTarget(
+/**
+ * Null unless the preview's own page asks for a loopback or private IPv4 address. A name is
+ * resolved here, and the answer is what is checked and connected to.
+ */
+export async function allowedTarget(
   request: Pick<IncomingMessage, 'url' | 'headers'>,
   ownPort: number,
-): Target | null {
+  resolve = async (name: string) => (await lookup(name, { family: 4 })).address,
+): Promise<Target | null> {
   const url = URL.parse(request.url ?? '', 'http://preview');
-  const host = url?.searchParams.get('host') ?? '';
+  const name = url?.searchParams.get('host') ?? '';
   const port = Number(url?.searchParams.get('port'));
   const ownOrigins = [`http://127.0.0.1:${ownPort}`, `http://localhost:${ownPort}`];
   const allowed =
     url?.pathname === '/preview/relay' &&
     ownOrigins.includes(request.headers.origin ?? '') &&
-    isIPv4(host) &&
-    local.check(host) &&
     Number.isInteger(port) &&
     port >= 1 &&
     port <= 65535;
-  return allowed ? { host, port } : null;
+  const host = allowed && /[a-z]/i.test(name) ? await resolve(name).catch(() => '') : name;
+  return allowed && isIPv4(host) && local.check(host) ? { host, port } : null;
 }
 
 function pipe(page: WebSocket, target: Target): void {
@@ -57,12 +61,13 @@ function pipe(page: WebSocket, target: Target): void {
 export function attachRelay(server: Server): void {
   const sockets = new WebSocketServer({ noServer: true, maxPayload: 64 * 1024 });
   server.on('upgrade', (request, socket, head) => {
-    const target = allowedTarget(request, (server.address() as AddressInfo).port);
-    if (target) {
-      sockets.handleUpgrade(request, socket, head, page => pipe(page, target));
-    } else {
-      socket.on('error', () => socket.destroy());
-      socket.end('HTTP/1.1 403 Forbidden\r\n\r\n');
-    }
+    socket.on('error', () => socket.destroy());
+    void allowedTarget(request, (server.address() as AddressInfo).port).then(target => {
+      if (target) {
+        sockets.handleUpgrade(request, socket, head, page => pipe(page, target));
+      } else {
+        socket.end('HTTP/1.1 403 Forbidden\r\n\r\n');
+      }
+    });
   });
 }

@@ -74,6 +74,12 @@ export class Teacher {
     await expect(this.picture).toBeVisible();
   }
 
+  async logIn(user, password) {
+    await this.fill({ 'User name': user });
+    await this.page.getByLabel('Password', { exact: true }).fill(password);
+    await this.confirm('Connect');
+  }
+
   async fill(values) {
     for (const [name, text] of Object.entries(values)) {
       await this.get('textbox', name).fill(text);

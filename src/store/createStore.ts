@@ -2,9 +2,9 @@ import { combineSlices, configureStore, createListenerMiddleware } from '@reduxj
 import { cameraListSlice } from './camera/cameraListSlice';
 import { connectionSlice } from './camera/connectionSlice';
 import { listenToCamera } from './camera/listeners';
-import { WirelessStreams } from './camera/mjpeg/WirelessStreams';
 import { USUAL_PLACES } from './camera/model/places';
 import { orientationSlice } from './camera/orientationSlice';
+import { WirelessStreams } from './camera/WirelessStreams';
 import { copySlice } from './capture/copySlice';
 import { listenToCapture } from './capture/listeners';
 import { listenToLooks } from './capture/lookListeners';

@@ -4,9 +4,9 @@ import type {
   TypedStartListening,
   UnknownAction,
 } from '@reduxjs/toolkit';
-import type { H264Decoder } from './camera/model/video';
-import type { WirelessStreams } from './camera/mjpeg/WirelessStreams';
 import type { Discovery, Network, WiredCameras } from './camera/model/adapters';
+import type { H264Decoder } from './camera/model/video';
+import type { WirelessStreams } from './camera/WirelessStreams';
 import type { Composer, Flattener, Glimpser } from './capture/model/adapters';
 import type { SaveQueue } from './capture/SaveQueue';
 import { Scanner } from './capture/Scanner';

@@ -4,7 +4,7 @@ import { Button } from '../../component/Button';
 import { Label } from '../../component/Label';
 import { FieldError, TextField } from '../../component/TextField';
 import { connectRequested, problemDismissed } from '../../store/camera/connectionSlice';
-import { parseAddress } from '../../store/camera/model/address';
+import { parseAddress, withoutLogin } from '../../store/camera/model/address';
 import { useAppDispatch } from '../../store/hooks';
 import { space, useRoom } from '../../theme';
 
@@ -25,6 +25,7 @@ export function AddressForm({ text, onChange }: Props) {
     setError(parsed.error);
     if (parsed.value) {
       Keyboard.dismiss();
+      onChange(withoutLogin(text));
       dispatch(connectRequested({ kind: 'address', ...parsed.value }));
     } else {
       dispatch(problemDismissed());

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../component/Button';
 import { EmptyState } from '../../component/EmptyState';
 import { Label } from '../../component/Label';
-import { selectWirelessCameras } from '../../store/camera/cameraListSlice';
+import { selectWiredCameras, selectWirelessCameras } from '../../store/camera/cameraListSlice';
 import { problemDismissed } from '../../store/camera/connectionSlice';
 import type { CameraSource } from '../../store/camera/model/cameras';
 import { searchWirelessCameras, watchWiredCameras } from '../../store/camera/search';
@@ -70,7 +70,7 @@ export function WiredList(props: Props) {
   return (
     <CameraList
       {...props}
-      cameras={plugged ?? []}
+      cameras={useAppSelector(selectWiredCameras)}
       unsettled={!plugged}
       search={watchWiredCameras}
     />

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../component/Button';
 import { Icon, type IconName } from '../../component/Icon';
@@ -6,6 +7,7 @@ import { connectRequested } from '../../store/camera/connectionSlice';
 import { hostOf, type CameraSource, type WirelessCamera } from '../../store/camera/model/cameras';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { radius, size, space, themed, useRoom, type ColorName } from '../../theme';
+import { EditCameraDialog } from './EditCameraDialog';
 
 const SIGNALS = {
   checking: { words: 'Checking…', icon: 'timer-sand', color: 'quietText' },
@@ -35,22 +37,23 @@ export function CameraRow({ camera }: { camera: CameraSource }) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const { narrow } = useRoom();
+  const [editing, setEditing] = useState(false);
   return (
     <View role="listitem" aria-label={camera.name} style={[styles.row, narrow && styles.narrowRow]}>
-      <View style={[styles.sign, narrow && styles.narrowSign]}>
-        <Icon
-          name={camera.kind === 'wired' ? 'usb' : 'wifi'}
-          color="onStrip"
-          size={narrow ? 'medium' : 'large'}
-        />
-      </View>
+      {!narrow && (
+        <View style={styles.sign}>
+          <Icon name={camera.kind === 'wired' ? 'usb' : 'wifi'} color="onStrip" size="large" />
+        </View>
+      )}
       <View style={styles.words}>
         <Label kind={narrow ? 'label' : 'heading'} numberOfLines={2}>
           {camera.name}
         </Label>
         {camera.kind === 'wireless' && <WirelessDetails camera={camera} />}
       </View>
+      <Button iconOnly label="Edit" tone="plain" icon="pencil" onPress={() => setEditing(true)} />
       <Button label="Connect" onPress={() => dispatch(connectRequested(camera))} />
+      {editing && <EditCameraDialog camera={camera} onClose={() => setEditing(false)} />}
     </View>
   );
 }
@@ -74,8 +77,7 @@ const useStyles = themed(colors =>
       justifyContent: 'center',
       backgroundColor: colors.strip,
     },
-    narrowRow: { gap: space.small, paddingEnd: space.small },
-    narrowSign: { width: size.badge },
+    narrowRow: { gap: space.hair, paddingStart: space.small, paddingEnd: space.small },
     words: { flex: 1, gap: space.hair, paddingVertical: space.small },
     details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.medium },
     signal: { flexDirection: 'row', alignItems: 'center', gap: space.hair },

@@ -6,6 +6,7 @@ import { cameraLeft, nameOf, type CameraProblem } from '../../store/camera/conne
 import { useAppDispatch, useAppSelector, useViewServices } from '../../store/hooks';
 import { radius, space, themed, useColors } from '../../theme';
 import { problemWords } from '../shared/problemWords';
+import { PasswordDialog } from './PasswordDialog';
 
 const NETWORK_DENIED: CameraProblem = { cause: 'network-denied', subject: '' };
 
@@ -49,6 +50,9 @@ export function ConnectStatus({ wireless }: { wireless: boolean }) {
   const denied = useAppSelector(state => state.cameraList.networkAccess === 'denied');
   if (target) {
     return <Connecting name={nameOf(target)} />;
+  }
+  if (problem?.locked) {
+    return <PasswordDialog problem={problem} target={problem.locked} />;
   }
   const shown = problem ?? (wireless && denied ? NETWORK_DENIED : null);
   return shown && <Problem problem={shown} />;

@@ -18,27 +18,27 @@ export function problemWords({ cause, subject }: CameraProblem): { title: string
     case 'no-stream':
       return {
         title: NOT_REACHABLE,
-        detail: `${subject} answers, but sends no Motion JPEG stream. Paste the stream's whole http:// address.`,
+        detail: `${subject} answers, but sends no pictures. Paste the stream's whole http:// or rtsp:// address.`,
       };
     case 'rtsp':
       return {
         title: 'This camera uses RTSP',
-        detail: `${subject} answers only RTSP, which is not supported. Turn on Motion JPEG (MJPEG) in its settings, if it has that.`,
+        detail: `${subject} answers RTSP, but its stream was not found. Paste the whole rtsp:// address from its manual.`,
       };
     case 'busy':
       return {
         title: 'Camera is busy',
         detail: `${subject} is serving another viewer. Close the other app or browser tab, then connect again.`,
       };
-    case 'still':
+    case 'redirected':
       return {
         title: NOT_REACHABLE,
-        detail: `${subject} sends a single picture there. Use the address of its video stream.`,
+        detail: `${subject} passes viewers on to another address, which wants a password. Add that address instead.`,
       };
     case 'password':
       return {
         title: 'Camera wants a password',
-        detail: `${subject} asks for a password, which is not supported. Turn it off on the camera.`,
+        detail: `Enter the user name and the password for ${subject}.`,
       };
     case 'h265':
       return {

@@ -1,7 +1,12 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { connected } from './connectionSlice';
 import type { NetworkAccess } from './model/adapters';
-import type { CameraSource, WiredCamera, WirelessCamera } from './model/cameras';
+import {
+  identityOf,
+  type CameraSource,
+  type WiredCamera,
+  type WirelessCamera,
+} from './model/cameras';
 
 export interface CameraListState {
   /** Remembered and discovered cameras, by id. */
@@ -65,6 +70,12 @@ export const cameraListSlice = createSlice({
       state.known[payload.id] = { ...state.known[payload.id], ...payload };
       state.answers[payload.id] = true;
     },
+    cameraChanged(state, { payload }: PayloadAction<CameraSource>) {
+      state.known[payload.id] = payload;
+    },
+    cameraForgotten(state, { payload: id }: PayloadAction<string>) {
+      delete state.known[id];
+    },
     cameraSilent(state, { payload: id }: PayloadAction<string>) {
       state.answers[id] = false;
     },
@@ -75,7 +86,26 @@ export const cameraListSlice = createSlice({
     }),
   selectors: {
     selectWirelessCameras: createSelector(selectRecentFirst, cameras =>
-      cameras.filter(camera => camera.kind === 'wireless'),
+      cameras
+        .filter(camera => camera.kind === 'wireless')
+        // Earlier releases could store one camera twice.
+        .filter(
+          (camera, i, all) =>
+            all.findIndex(other => identityOf(other) === identityOf(camera)) === i,
+        ),
+    ),
+    /** Those that are plugged in, under the teacher's names. The last one used comes first. */
+    selectWiredCameras: createSelector(
+      (state: CameraListState) => state.plugged,
+      selectRecentFirst,
+      (plugged, known): WiredCamera[] => {
+        const [last] = known.filter(camera => camera.kind === 'wired' && camera.lastConnectedAt);
+        return (plugged ?? [])
+          .map(
+            camera => ({ ...camera, ...known.find(({ id }) => id === camera.id) }) as WiredCamera,
+          )
+          .sort((a, b) => Number(b.id === last?.id) - Number(a.id === last?.id));
+      },
     ),
     selectLastUsedKind: state =>
       selectRecentFirst(state).find(camera => camera.lastConnectedAt)?.kind,
@@ -84,6 +114,8 @@ export const cameraListSlice = createSlice({
 
 export const {
   cameraAnswered,
+  cameraChanged,
+  cameraForgotten,
   cameraSilent,
   camerasRecalled,
   discoveryReported,
@@ -93,4 +125,5 @@ export const {
   searchStarted,
 } = cameraListSlice.actions;
 
-export const { selectLastUsedKind, selectWirelessCameras } = cameraListSlice.selectors;
+export const { selectLastUsedKind, selectWiredCameras, selectWirelessCameras } =
+  cameraListSlice.selectors;

@@ -1,37 +1,55 @@
+import * as v from 'valibot';
 import { logError } from '../lib/log';
-import { Table } from '../lib/records';
+import { parseJson, Table } from '../lib/records';
 import type { Device } from '../types';
-import { CameraSchema, type CameraSource } from './model/cameras';
-import { USUAL_PLACES } from './model/places';
+import { CameraSchema, LoginSchema, type CameraSource } from './model/cameras';
+import { isUsualPath } from './model/places';
 
 type Storage = Pick<Device, 'keychain' | 'records'>;
-
-const PUBLIC_PATHS = USUAL_PLACES.flatMap(place => place.paths);
 
 export const ORIENTATIONS_KEY = 'orientations';
 
 export const cameraTable = new Table('camera/', CameraSchema);
 
-const secretKey = (id: string) => `camera.${id}`;
+const pathKey = (id: string) => `camera.${id}`;
+const loginKey = (id: string) => `login.${id}`;
 
-/** A keychain that fails costs the path alone, which the teacher can type again. */
+/** A keychain that fails costs only the path or the login, which the teacher can type again. */
 export async function storeCamera({ keychain, records }: Storage, camera: CameraSource) {
-  if (camera.kind === 'wired' || PUBLIC_PATHS.includes(camera.path)) {
-    await cameraTable.write(records, [camera]);
-  } else {
-    await cameraTable.write(records, [{ ...camera, path: undefined }]);
-    await keychain.write(secretKey(camera.id), camera.path).catch(logError);
+  if (camera.kind === 'wired') {
+    return cameraTable.write(records, [camera]);
   }
+  const { login, path, ...open } = camera;
+  const isSecret = !isUsualPath(path);
+  await cameraTable.write(records, [
+    { ...open, path: isSecret ? undefined : path, locked: login && true },
+  ]);
+  if (isSecret) {
+    await keychain.write(pathKey(camera.id), path).catch(logError);
+  }
+  if (login) {
+    await keychain.write(loginKey(camera.id), JSON.stringify(login)).catch(logError);
+  }
+}
+
+/** The secrets first, so that none can be left without a record to remove it by. */
+export async function removeCamera({ keychain, records }: Storage, { id }: CameraSource) {
+  await keychain.remove(loginKey(id));
+  await keychain.remove(pathKey(id));
+  await cameraTable.remove(records, [{ id }]);
 }
 
 /** A tablet that was restored from a backup has no secrets. There `/` has the port searched. */
 export async function readCameras({ keychain, records }: Storage): Promise<CameraSource[]> {
-  const secretPath = (id: string) => keychain.read(secretKey(id)).catch(logError);
+  const secret = async (key: string) => (await keychain.read(key).catch(logError)) ?? null;
   return Promise.all(
-    (await cameraTable.read(records)).map(async camera =>
-      camera.kind === 'wired'
-        ? camera
-        : { ...camera, path: camera.path ?? (await secretPath(camera.id)) ?? '/' },
-    ),
+    (await cameraTable.read(records)).map(async camera => {
+      if (camera.kind === 'wired') {
+        return camera;
+      }
+      const path = camera.path ?? (await secret(pathKey(camera.id))) ?? '/';
+      const login = camera.locked && parseJson(await secret(loginKey(camera.id)));
+      return { ...camera, path, ...(v.is(LoginSchema, login) && { login }) };
+    }),
   );
 }

@@ -13,6 +13,8 @@ export interface CameraProblem {
   cause: ConnectFailure | 'lost';
   /** The camera's name, or the address that was typed. */
   subject: string;
+  /** What to connect to again once the teacher has given a password. */
+  locked?: ConnectTarget;
 }
 
 export interface ConnectionState {
@@ -49,7 +51,7 @@ export function nameOf(target: ConnectTarget): string {
 
 const failed = (cause: CameraProblem['cause'], target: ConnectTarget): ConnectionState => ({
   ...idle,
-  problem: { cause, subject: nameOf(target) },
+  problem: { cause, subject: nameOf(target), ...(cause === 'password' && { locked: target }) },
 });
 
 export const connectionSlice = createSlice({

@@ -4,7 +4,6 @@ import type { Codec } from '../lib/codec';
 import type { Offer } from '../lib/Slot';
 import type { Services } from '../types';
 import type { ConnectFailure } from './connectionSlice';
-import type { OnJpeg } from './mjpeg/WirelessStreams';
 import type { CameraAddress } from './model/address';
 import {
   cameraAt,
@@ -15,6 +14,7 @@ import {
 import { decodeFrame } from './model/decodeFrame';
 import { FOUND_NOTHING } from './model/failure';
 import { wiredFeed } from './wiredFeed';
+import type { OnJpeg } from './WirelessStreams';
 
 const SECOND_TRY_DELAY_MS = 1000;
 
@@ -50,9 +50,7 @@ export function addressFeed(
     let camera: WirelessCamera | undefined;
     const onJpeg: OnJpeg = (jpeg, from, nextHasBegun) =>
       onFrame(jpegFrame(jpeg, codec), (camera ??= cameraAt(from, known)), nextHasBegun);
-    const failure = await streams.find(target, onJpeg, signal);
-    const foundNothing = !camera && FOUND_NOTHING.includes(failure);
-    return foundNothing && (await streams.speaksRtsp(target, signal)) ? 'rtsp' : failure;
+    return streams.find(target, onJpeg, signal, known);
   };
 }
 

@@ -25,6 +25,7 @@ import { recallCameras } from './remembered';
 
 const PLUG_POLL_MS = 1000;
 const CHECK_PATIENCE_MS = 4000;
+const CHECKS_AT_ONCE = 8;
 const SETTLE_MS = 4000;
 
 /** Polls, because VisionCamera's device listener does not fire on iOS. */
@@ -44,7 +45,7 @@ export const watchWiredCameras =
     }
   };
 
-/** Where one picture came from, if any did. */
+/** Where one picture came from, if any did, and why not. */
 async function check(target: CameraAddress, { clock, streams }: Services, signal: AbortSignal) {
   const checking = childOf(signal);
   const stop = () => checking.abort();
@@ -54,14 +55,14 @@ async function check(target: CameraAddress, { clock, streams }: Services, signal
     found = from;
     stop();
   };
-  await streams.find(target, onJpeg, checking.signal);
+  const failure = await streams.find(target, onJpeg, checking.signal);
   stopTimer();
   stop();
-  return found;
+  return { found, failure };
 }
 
 /**
- * Checks each remembered camera and each announced service once, one of each at a time, until `signal`
+ * Checks each remembered camera and each announced service once, several at a time, until `signal`
  * aborts. Printers announce themselves as cameras do, so only what sends a picture is added.
  */
 export const searchWirelessCameras =
@@ -76,34 +77,41 @@ export const searchWirelessCameras =
     const cameras = () => selectWirelessCameras(getState());
     const answerOf = (camera: WirelessCamera) => getState().cameraList.answers[camera.id];
 
-    const checkRemembered = async () => {
-      for (const camera of cameras()) {
-        const endpoint = access !== 'denied' && (await check(camera, services, signal));
-        if (!signal.aborted && answerOf(camera) === undefined) {
-          dispatch(endpoint ? cameraAnswered({ ...camera, ...endpoint }) : cameraSilent(camera.id));
-        }
+    // A camera that hangs keeps only its own lane waiting.
+    const lanes = Array.from({ length: CHECKS_AT_ONCE }, createQueue);
+    let checks = 0;
+    const start = (work: () => Promise<void>) =>
+      void lanes[checks++ % CHECKS_AT_ONCE]!(work).catch(logError);
+
+    const checkRemembered = async (camera: WirelessCamera) => {
+      const result = access === 'denied' ? null : await check(camera, services, signal);
+      // It may have been renamed or forgotten meanwhile.
+      const now = cameras().find(({ id }) => id === camera.id);
+      if (now && !signal.aborted && answerOf(now) === undefined) {
+        const answers = result?.found || result?.failure === 'password';
+        dispatch(answers ? cameraAnswered({ ...now, ...result.found }) : cameraSilent(now.id));
       }
     };
 
     const checkAnnounced = async (service: AnnouncedService) => {
       const known = cameras().find(camera => isCameraOf(service, camera));
       const endpoint =
-        !(known && answerOf(known)) && (await check(known ?? service, services, signal));
-      if (endpoint && !signal.aborted) {
-        const camera = known
-          ? { ...known, ...endpoint }
+        !(known && answerOf(known)) && (await check(known ?? service, services, signal)).found;
+      const now = cameras().find(({ id }) => id === known?.id);
+      if (endpoint && !signal.aborted && (now || !known)) {
+        const camera = now
+          ? { ...now, ...endpoint }
           : announcedCamera(service.name, endpoint, cameras());
         dispatch(cameraAnswered(camera));
       }
     };
 
     const seen = new Set<string>();
-    const inTurn = createQueue();
     const onAnnounced = (service: AnnouncedService) => {
       dispatch(discoveryReported({ failed: false }));
       if (!seen.has(hostOf(service))) {
         seen.add(hostOf(service));
-        inTurn(() => checkAnnounced(service)).catch(logError);
+        start(() => checkAnnounced(service));
       }
     };
 
@@ -112,7 +120,7 @@ export const searchWirelessCameras =
       dispatch(discoveryReported({ failed: true }));
     };
 
-    checkRemembered().catch(logError);
+    cameras().forEach(camera => start(() => checkRemembered(camera)));
     if (access !== 'denied') {
       services.discovery.scan(onAnnounced, signal, onError).catch(onError);
       await sleep(services.clock, SETTLE_MS, signal);

@@ -44,13 +44,17 @@ export async function reconnect(session: Session, neededMs = 0): Promise<void> {
       failures === RETRIES - 1
         ? CONNECT_DEADLINE_MS
         : clamp(2 * neededMs, STALL_MS, CONNECT_DEADLINE_MS);
-    const { firstPictureMs } = await show(session, cameraFeed(camera, extra), patienceMs);
+    const { firstPictureMs, failure } = await show(session, cameraFeed(camera, extra), patienceMs);
     if (signal.aborted) {
       return;
     }
     dispatch(streamDropped());
     neededMs = firstPictureMs ?? neededMs;
     failures = firstPictureMs !== undefined || extra.system.isInBackground() ? 0 : failures + 1;
+    // A password that has been changed is not tried again and again.
+    if (failure === 'password' && firstPictureMs === undefined) {
+      break;
+    }
     if (failures < RETRIES) {
       await spacing;
     }

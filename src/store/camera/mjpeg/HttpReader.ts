@@ -6,25 +6,26 @@ const MAX_LINE = 8 * 1024;
 const MAX_HEAD = 64 * 1024;
 const PAGE_GLANCE = 4 * 1024;
 
-const REFUSALS: Record<string, StreamFailure> = { 401: 'password', 429: 'busy', 503: 'busy' };
+const REFUSALS: Record<string, StreamFailure> = { 429: 'busy', 503: 'busy' };
 
 /** The word itself, and not `aria-busy` or BusyBox. */
 const SAYS_BUSY = /(^|[\s>])busy[\s<.,!]/i;
 
-export const httpRequest = (endpoint: Endpoint) =>
-  `GET ${endpoint.path} HTTP/1.1\r\nHost: ${hostOf(endpoint)}\r\n` +
-  'Accept: */*\r\nConnection: close\r\n\r\n';
+const REDIRECTS = ['301', '302', '303', '307', '308'];
 
-/** Some RTSP servers answer an HTTP request in HTTP, or not at all. Every one answers this. */
-export const rtspRequest = (endpoint: Endpoint) =>
-  `OPTIONS rtsp://${hostOf(endpoint)}/ RTSP/1.0\r\nCSeq: 1\r\n\r\n`;
+/** `authorization` is a whole line, or nothing. */
+export const httpRequest = (endpoint: Endpoint, authorization = '') =>
+  `GET ${endpoint.path} HTTP/1.1\r\nHost: ${hostOf(endpoint)}\r\n${authorization}` +
+  'Accept: */*\r\nConnection: close\r\n\r\n';
 
 /**
  * Takes an HTTP response in pieces of any size and passes on its body, without chunk framing.
- * A stream's bytes are never looked at or copied. Throws a `StreamError` on anything but a 200 response.
+ * A stream's bytes are never looked at or copied. Throws a `StreamError` on anything but a 200
+ * response; `challenges` or `location` may then say how to ask again.
  */
 export class HttpReader {
   private expecting: 'status' | 'header' | 'chunk-size' | 'body' | 'nothing' = 'status';
+  private status = '';
   private line = '';
   private headSize = 0;
   private headers = new Map<string, string>();
@@ -33,11 +34,26 @@ export class HttpReader {
   /** The start of the body, if that is text: DroidCam turns a second viewer away with a page. */
   private page: string | null = null;
 
+  /** The `WWW-Authenticate` values of a 401. */
+  readonly challenges: string[] = [];
+
   constructor(private readonly onBody: (bytes: Uint8Array) => void) {}
 
   /** The response is complete, though the server may leave the socket open. */
   get ended(): boolean {
     return this.expecting === 'nothing';
+  }
+
+  get location(): string | undefined {
+    return REDIRECTS.includes(this.status) ? this.headers.get('location') : undefined;
+  }
+
+  get isMultipart(): boolean {
+    return this.header('content-type').startsWith('multipart/');
+  }
+
+  private header(name: string): string {
+    return this.headers.get(name)?.toLowerCase() ?? '';
   }
 
   push(bytes: Uint8Array): void {
@@ -76,14 +92,14 @@ export class HttpReader {
     }
     this.line += String.fromCharCode(...bytes.subarray(at, end));
     if (lineEnd >= 0) {
-      const line = this.line.toLowerCase();
+      const { line } = this;
       this.line = '';
       if (this.expecting === 'status') {
-        this.takeStatus(line);
+        this.takeStatus(line.toLowerCase());
       } else if (this.expecting === 'header') {
         this.takeHeader(line);
       } else {
-        this.takeChunkSize(line.trim());
+        this.takeChunkSize(line.trim().toLowerCase());
       }
     }
     return end;
@@ -91,7 +107,8 @@ export class HttpReader {
 
   private takeStatus(line: string): void {
     const status = /^http\/\d\.\d +(\d{3})/.exec(line)?.[1] ?? '';
-    if (status !== '200') {
+    this.status = status;
+    if (!['200', '401', ...REDIRECTS].includes(status)) {
       throw new StreamError(line.startsWith('rtsp/') ? 'rtsp' : (REFUSALS[status] ?? 'no-stream'));
     }
     this.expecting = 'header';
@@ -106,20 +123,23 @@ export class HttpReader {
       this.startBody();
       return;
     }
-    const [name = '', value = ''] = line.split(':', 2);
-    this.headers.set(name.trim(), value.trim());
+    const colon = line.indexOf(':');
+    const [name, value] = [line.slice(0, colon).trim().toLowerCase(), line.slice(colon + 1).trim()];
+    this.headers.set(name, value);
+    if (name === 'www-authenticate' && this.status === '401') {
+      this.challenges.push(value);
+    }
   }
 
   private startBody(): void {
-    const type = this.headers.get('content-type') ?? '';
-    const length = this.headers.get('content-length') ?? '';
-    // A length says nothing about a multipart stream: some cameras send 0 or a huge number.
-    const sized = /^\d+$/.test(length) && !type.startsWith('multipart/');
-    if (sized && type.startsWith('image/jpeg')) {
-      throw new StreamError('still');
+    if (this.status !== '200') {
+      throw new StreamError(this.status === '401' ? 'password' : 'no-stream');
     }
+    const [type, length] = [this.header('content-type'), this.header('content-length')];
+    // A length says nothing about a multipart stream: some cameras send 0 or a huge number.
+    const sized = /^\d+$/.test(length) && !this.isMultipart;
     this.page = type.startsWith('text/') ? '' : null;
-    this.chunked = this.headers.get('transfer-encoding')?.includes('chunked') ?? false;
+    this.chunked = this.header('transfer-encoding').includes('chunked');
     if (this.chunked) {
       this.expecting = 'chunk-size';
     } else {

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { randomId } from '../../lib/ids';
+import { isUsualPath } from './places';
 
 export const LoginSchema = v.object({ user: v.string(), password: v.string() });
 
@@ -41,6 +42,10 @@ const WirelessCameraSchema = v.object({
   path: v.optional(v.string()),
   /** It was found by discovery, under this name. */
   announced: v.optional(v.boolean()),
+  /** That name, if the teacher has given it another since. */
+  announcedAs: v.optional(v.string()),
+  /** It has a login, in the keychain. */
+  locked: v.optional(v.boolean()),
 });
 
 export const CameraSchema = v.variant('kind', [WiredCameraSchema, WirelessCameraSchema]);
@@ -60,9 +65,28 @@ export interface AnnouncedService {
   port: number;
 }
 
-export const hostOf = ({ address, port }: Omit<Endpoint, 'path'>) => `${address}:${port}`;
+export const hostOf = ({ address, port }: Pick<Endpoint, 'address' | 'port'>) =>
+  `${address}:${port}`;
 
-const urlOf = (endpoint: Endpoint) => hostOf(endpoint) + endpoint.path;
+const SECRET_IN_QUERY = /([?&;])\w*(user|usr|pass|pwd|login|auth|token|key)\w*=[^&;]*/gi;
+
+/** The same for one camera, whichever usual path it was found at, and whatever its password is. */
+function placeOf(endpoint: Endpoint): string {
+  const path = endpoint.path.replace(SECRET_IN_QUERY, '$1').replace(/[?&;]+$/, '');
+  return hostOf(endpoint) + (isUsualPath(path) ? '' : path);
+}
+
+const announcedNameOf = (camera: WirelessCamera) =>
+  camera.announced ? (camera.announcedAs ?? camera.name) : undefined;
+
+/** Records with one identity are of one camera. */
+export const identityOf = (camera: CameraSource) =>
+  camera.kind === 'wired' ? camera.id : (announcedNameOf(camera) ?? placeOf(camera));
+
+export const renamed = (camera: CameraSource, name: string): CameraSource =>
+  camera.kind === 'wired'
+    ? { ...camera, name }
+    : { ...camera, name, announcedAs: announcedNameOf(camera) };
 
 const newCamera = (name: string, endpoint: Endpoint): WirelessCamera => ({
   kind: 'wireless',
@@ -77,16 +101,19 @@ export const announcedCamera = (
   endpoint: Endpoint,
   known: WirelessCamera[],
 ): WirelessCamera => ({
-  ...(known.find(camera => camera.announced && camera.name === name) ?? newCamera(name, endpoint)),
+  ...(known.find(camera => announcedNameOf(camera) === name) ?? newCamera(name, endpoint)),
   ...endpoint,
   announced: true,
 });
 
 /** False for another announced camera that once had the service's address. */
 export const isCameraOf = (service: AnnouncedService, camera: WirelessCamera) =>
-  hostOf(camera) === hostOf(service) && (!camera.announced || camera.name === service.name);
+  hostOf(camera) === hostOf(service) &&
+  (!camera.announced || announcedNameOf(camera) === service.name);
 
 /** The known camera at a typed address, or a new one. */
-export const cameraAt = (endpoint: Endpoint, known: WirelessCamera[]): WirelessCamera =>
-  known.find(camera => urlOf(camera) === urlOf(endpoint)) ??
-  newCamera(`Camera ${endpoint.address}`, endpoint);
+export const cameraAt = (endpoint: Endpoint, known: WirelessCamera[]): WirelessCamera => ({
+  ...(known.find(camera => placeOf(camera) === placeOf(endpoint)) ??
+    newCamera(`Camera ${endpoint.address}`, endpoint)),
+  ...endpoint,
+});

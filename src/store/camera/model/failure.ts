@@ -4,8 +4,8 @@ const STREAM_FAILURES = [
   'silent',
   'no-stream',
   'rtsp',
-  'still',
   'busy',
+  'redirected',
   'password',
   'h265',
   'udp-only',
@@ -19,7 +19,7 @@ export type StreamFailure = (typeof STREAM_FAILURES)[number];
 export const mostTelling = (a: StreamFailure, b: StreamFailure) =>
   STREAM_FAILURES.indexOf(a) > STREAM_FAILURES.indexOf(b) ? a : b;
 
-/** Nothing there has shown itself to be a camera that speaks HTTP. */
+/** Nothing there has shown itself to be a camera. */
 export const FOUND_NOTHING: readonly string[] = ['unreachable', 'silent', 'no-stream'];
 
 export class StreamError extends Error {

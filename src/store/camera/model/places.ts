@@ -1,12 +1,16 @@
-import type { CameraAddress } from './address';
+import { defaultPort, type CameraAddress } from './address';
 
-/** A port and the paths to try on it, in order. One without paths is where RTSP would be. */
+/** A port and the paths to try on it, in order. */
 export interface StreamPlace {
+  /** HTTP if it is absent. */
+  protocol?: 'rtsp';
   port: number;
   paths: string[];
 }
 
-/** Where common Motion JPEG servers keep their streams; docs/cameras.md names them. */
+const RTSP_PATHS = ['/live', '/stream', '/h264', '/live_st1', '/live_st2', '/cam0/h264', '/'];
+
+/** Where common cameras keep their streams; docs/cameras.md names them. */
 export const USUAL_PLACES: StreamPlace[] = [
   { port: 8080, paths: ['/video', '/?action=stream', '/stream'] },
   { port: 4747, paths: ['/video', '/mjpegfeed'] },
@@ -23,33 +27,33 @@ export const USUAL_PLACES: StreamPlace[] = [
       '/mjpg/video.mjpg',
     ],
   },
-  { port: 554, paths: [] },
-  { port: 8554, paths: [] },
+  { protocol: 'rtsp', port: 554, paths: RTSP_PATHS },
+  { protocol: 'rtsp', port: 8554, paths: RTSP_PATHS },
+  { protocol: 'rtsp', port: 8557, paths: ['/h264'] },
 ];
 
 /**
  * A URL with a path is taken at its word. One that ends in `/` is usually the camera's home page,
  * so it is tried first and then searched like a bare address.
  */
-export function placesFor({ port, path }: CameraAddress, usual: StreamPlace[]): StreamPlace[] {
+export function placesFor(target: CameraAddress, usual: StreamPlace[]): StreamPlace[] {
+  const { protocol, port, path } = target;
   if (path !== undefined && path !== '/') {
-    return [{ port: port ?? 80, paths: [path] }];
+    return [{ protocol, port: port ?? defaultPort(target), paths: [path] }];
   }
+  const likely = usual.filter(place => !protocol || place.protocol === protocol);
   if (port === undefined) {
-    return usual.filter(place => place.paths.length > 0);
+    return likely;
   }
-  const paths = [
-    ...(path ? [path] : []),
-    ...(usual.find(place => place.port === port)?.paths ?? []),
-    ...usual.flatMap(place => place.paths),
-  ];
-  return [{ port, paths: [...new Set(paths)] }];
+  const own = likely.find(place => place.port === port);
+  return [...new Set([own ? own.protocol : protocol, protocol, 'rtsp' as const])].map(spoken => {
+    const paths = [own, ...likely].flatMap(place =>
+      place && place.protocol === spoken ? place.paths : [],
+    );
+    const first = path && spoken === protocol ? [path] : [];
+    return { protocol: spoken, port, paths: [...new Set([...first, ...paths])] };
+  });
 }
 
-/** Where to ask whether a camera without Motion JPEG speaks RTSP. A URL is taken at its word. */
-export function rtspPortsFor({ port, path }: CameraAddress, usual: StreamPlace[]): number[] {
-  if (path !== undefined && path !== '/') {
-    return [];
-  }
-  return port ? [port] : usual.filter(({ paths }) => paths.length === 0).map(place => place.port);
-}
+/** It is no secret, and tells nothing of which camera it is. */
+export const isUsualPath = (path: string) => USUAL_PLACES.some(({ paths }) => paths.includes(path));

@@ -47,7 +47,7 @@ export function copyTitle(original: string): string {
   return fitting.join('').trimEnd() + COPY;
 }
 
-function parseName(typed: string, noun: string): Parsed<string> {
+export function parseName(typed: string, noun: string): Parsed<string> {
   const name = typed.normalize('NFC').replace(/\s+/g, ' ').trim();
   const length = Array.from(name).length;
   if (length === 0) {
