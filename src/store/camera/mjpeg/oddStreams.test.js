@@ -151,3 +151,16 @@ test('a stored file gets no slack', () => {
     false,
   ]);
 });
+
+test.each(['-huffman optimal', '-huffman default', '-slices 4'])(
+  'FFmpeg’s own pictures (%s) come out whole with no end marker',
+  options => {
+    const args = `-v quiet -f lavfi -i testsrc=s=160x96,pad=160:192 -frames:v 24 ${options} -f mjpeg -`;
+    const film = execFileSync(program('ffmpeg'), args.split(' '));
+    const frames = scan(film);
+    expect(seenByFfmpeg(join(...frames))).toEqual(seenByFfmpeg(film));
+    for (const framing of Object.keys(FRAMINGS)) {
+      expect(hex(scan(bodyOf(framing, frames.map(unclosed)), 500))).toEqual(hex(frames));
+    }
+  },
+);

@@ -4,6 +4,8 @@ import { textOf } from './markers';
 
 export const MAX_FRAMING_BYTES = 4096;
 const SIGNATURE_BYTES = 4;
+/** Picture data may end in this many zero bytes of its own. */
+const OWN_ZEROS = 2;
 
 const BOUNDARIES = [/(\r?\n)+--[ -~]*(\r?\n|\r?$)/, /(--[ -~]+)?\r?\n[\t\r\n -~]*\n$/, /\r\n$/];
 
@@ -51,6 +53,9 @@ export function lengthWithoutZeros(data: Uint8Array): number {
   while (data[end - 1] === 0) {
     end--;
   }
+  if (data.length - end <= OWN_ZEROS) {
+    return data.length;
+  }
   // The zero after FF belongs to it.
-  return data[end - 1] === 0xff ? Math.min(end + 1, data.length) : end;
+  return data[end - 1] === 0xff ? end + 1 : end;
 }
