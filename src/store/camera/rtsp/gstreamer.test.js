@@ -3,7 +3,7 @@ import { Pixels } from '../../../../testing/pixels';
 import { program } from '../../../../testing/programs';
 import { RTSP_LOGIN, serveRtsp } from '../../../../testing/rtspServer';
 import { testController } from '../../../../testing/tablet';
-import { eventually, FakeClock } from '../../../../testing/time';
+import { eventually } from '../../../../testing/time';
 import { network } from '../../device/network';
 import { readRtsp } from './readRtsp';
 
@@ -18,7 +18,14 @@ beforeAll(async () => {
 afterAll(() => Promise.all(Object.values(servers).map(server => server.close())));
 
 function read(name, path, login) {
-  const [jpegs, units, clock, controller] = [[], [], new FakeClock(), testController()];
+  const [jpegs, units, timers, controller] = [[], [], new Set(), testController()];
+  // FakeClock waits for sockets to fall quiet, which a real server's never do.
+  const clock = {
+    after(_ms, run) {
+      timers.add(run);
+      return () => timers.delete(run);
+    },
+  };
   const ended = readRtsp(
     { clock, network, h264: () => unit => units.push(unit) },
     { address: '127.0.0.1', port: servers[name].port, path, login },
@@ -29,7 +36,7 @@ function read(name, path, login) {
     controller.abort();
     return ended;
   };
-  return { jpegs, units, clock, ended, stop };
+  return { jpegs, units, timers, ended, stop };
 }
 
 function expectTestPicture(jpeg) {
@@ -40,16 +47,18 @@ function expectTestPicture(jpeg) {
 }
 
 test.each(['open', 'basic', 'digest'])('JPEG plays, and is kept alive: %s', async name => {
-  const { jpegs, clock, stop } = read(name, '/jpeg', name === 'open' ? undefined : RTSP_LOGIN);
-  await eventually(() => expect(clock.waitsFor(20_000)).toBe(true));
+  const { jpegs, timers, stop } = read(name, '/jpeg', name === 'open' ? undefined : RTSP_LOGIN);
+  await eventually(() => expect(timers.size).toBe(1));
   for (let ping = 0; ping < 2; ping++) {
-    await clock.advance(20_000);
+    const [keepAlive] = timers;
+    timers.clear();
+    keepAlive();
     jpegs.length = 0;
     await eventually(() => expect(jpegs.length).toBeGreaterThan(1));
   }
   await stop();
   expectTestPicture(jpegs.at(-1));
-  expect(clock.waiting).toBe(0);
+  expect(timers.size).toBe(0);
 });
 
 test('H.264 comes as units that FFmpeg decodes without a complaint', async () => {
