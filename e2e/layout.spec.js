@@ -1,3 +1,4 @@
+import { serveRaw } from '../testing/rawServer';
 import { findCutOff } from './support/cutOff';
 import { expect, test as base } from './support/desk';
 
@@ -222,4 +223,21 @@ test('nothing is cut off in a lesson', async ({ teacher, camera, look }) => {
   await look('lesson');
   await teacher.press('Present');
   await look('presenting');
+});
+
+test("nothing is cut off in a camera's dialogs", async ({ teacher, camera, page, look }) => {
+  const locked = await serveRaw(socket =>
+    socket.end('HTTP/1.1 401 No\r\nWWW-Authenticate: Basic realm="x"\r\n\r\n'),
+  );
+  await teacher.enterAddress(`http://miss:wrong@127.0.0.1:${locked.port}/stream`);
+  await expect(page.getByRole('dialog')).toContainText('refused');
+  await look('password');
+  await teacher.confirm('Cancel');
+  await expect(teacher.get('textbox', 'Add by address')).not.toHaveValue(/wrong/);
+  await locked.close();
+  await teacher.connect(camera);
+  await teacher.press('Cameras');
+  await look('a remembered camera');
+  await teacher.press('Edit');
+  await look('editing a camera');
 });

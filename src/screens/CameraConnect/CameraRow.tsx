@@ -42,7 +42,11 @@ export function CameraRow({ camera }: { camera: CameraSource }) {
     <View role="listitem" aria-label={camera.name} style={[styles.row, narrow && styles.narrowRow]}>
       {!narrow && (
         <View style={styles.sign}>
-          <Icon name={camera.kind === 'wired' ? 'usb' : 'wifi'} color="onStrip" size="large" />
+          <Icon
+            name={camera.kind === 'wireless' ? 'wifi' : camera.builtIn ? 'tablet' : 'usb'}
+            color="onStrip"
+            size="large"
+          />
         </View>
       )}
       <View style={styles.words}>

@@ -68,7 +68,7 @@ export function problemWords({ cause, subject }: CameraProblem): { title: string
     case 'wired-failed':
       return {
         title: NOT_REACHABLE,
-        detail: `${subject} sends no picture. Check the cable, and close other apps that use it.`,
+        detail: `${subject} sends no picture. Close other apps that use it, and check any cable.`,
       };
     case 'undecodable':
       return {

@@ -59,6 +59,11 @@ export async function readHttp(
     signal: socket.signal,
   });
   socket.abort();
+  // A snapshot may lack its end marker.
+  if (!response.isMultipart && count === 0) {
+    scanner.end();
+    handOn();
+  }
   const isSnapshot = count === 1 && !response.isMultipart;
   return { failure: opened ? failure : 'unreachable', response, isSnapshot };
 }
