@@ -41,13 +41,14 @@ export function frameHeaderAt(bytes: Uint8Array, at: number): FrameHeader | null
 export const isScanHeader = (bytes: Uint8Array, at: number) =>
   uint16(bytes, at + 2) === 6 + 2 * bytes[at + 4]!;
 
-const isInData = (code: number) => code === 0 || code === MARKER || (code >= 0xd0 && code <= 0xd7);
+const isFillOrRestart = (code: number) => code === MARKER || (code >= 0xd0 && code <= 0xd7);
 
 /** The marker that ends picture data. Until it has come, the last byte's place or beyond. */
 export function endOfData(bytes: Uint8Array, from: number): number {
   const last = bytes.length - 1;
   let at = bytes.indexOf(MARKER, from);
-  while (at >= 0 && at < last && (bytes[at + 1] === 0 || isInData(bytes[at + 1]!))) {
+  // FF 00 is by far the commonest, and is spared the call.
+  while (at >= 0 && at < last && (bytes[at + 1] === 0 || isFillOrRestart(bytes[at + 1]!))) {
     at = bytes.indexOf(MARKER, at + 1);
   }
   return at < 0 ? Math.max(from, bytes.length) : at;
