@@ -24,9 +24,8 @@ export async function storeCamera({ keychain, records }: Storage, camera: Camera
   await cameraTable.write(records, [
     { ...open, path: isSecret ? undefined : path, locked: login && true },
   ]);
-  if (isSecret) {
-    await keychain.write(pathKey(camera.id), path).catch(logError);
-  }
+  const key = pathKey(camera.id);
+  await (isSecret ? keychain.write(key, path) : keychain.remove(key)).catch(logError);
   if (login) {
     await keychain.write(loginKey(camera.id), JSON.stringify(login)).catch(logError);
   }

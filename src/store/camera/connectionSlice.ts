@@ -91,13 +91,13 @@ export const connectionSlice = createSlice({
         state.fps = 0;
       }
     },
-    retriesRanOut(state): ConnectionState {
+    retriesRanOut(state, { payload }: PayloadAction<'password' | undefined>): ConnectionState {
       if (state.status !== 'reconnecting' || !state.camera) {
         return state;
       }
       return state.frozen || state.aside
         ? { ...state, status: 'lost' }
-        : failed('lost', state.camera);
+        : failed(payload ?? 'lost', state.camera);
     },
     retryRequested(state) {
       if (state.status === 'lost') {

@@ -45,7 +45,10 @@ export const watchWiredCameras =
     }
   };
 
-/** Where one picture came from, if any did, and why not. */
+/**
+ * Where one picture came from, if any did, and why not. No password is sent unasked: it may be out of
+ * date, or the address may be another device's by now.
+ */
 async function check(target: CameraAddress, { clock, streams }: Services, signal: AbortSignal) {
   const checking = childOf(signal);
   const stop = () => checking.abort();
@@ -55,7 +58,7 @@ async function check(target: CameraAddress, { clock, streams }: Services, signal
     found = from;
     stop();
   };
-  const failure = await streams.find(target, onJpeg, checking.signal);
+  const failure = await streams.find({ ...target, login: undefined }, onJpeg, checking.signal);
   stopTimer();
   stop();
   return { found, failure };

@@ -53,7 +53,8 @@ export async function reconnect(session: Session, neededMs = 0): Promise<void> {
     failures = firstPictureMs !== undefined || extra.system.isInBackground() ? 0 : failures + 1;
     // A password that has been changed is not tried again and again.
     if (failure === 'password' && firstPictureMs === undefined) {
-      break;
+      dispatch(retriesRanOut('password'));
+      return;
     }
     if (failures < RETRIES) {
       await spacing;

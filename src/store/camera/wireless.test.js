@@ -62,7 +62,9 @@ test('a password that is changed during a lesson is not tried in a loop', async 
   camera.password = 'other';
   camera.sockets.forEach(socket => socket.destroy());
   await app.clock.advance(30_000);
-  expect([app.connection().status, tries(camera)]).toEqual(['idle', 2]);
+  app.dispatch(searchWirelessCameras(testController().signal));
+  await app.clock.advance(0);
+  expect([app.connection().problem.cause, tries(camera)]).toEqual(['password', 2]);
 });
 
 test('redirects are followed, but not for ever, and the password stays with its own camera', async () => {
@@ -107,6 +109,14 @@ test('a camera whose password in the address changes stays one row, and another 
     await app.clock.advance(10);
   }
   expect(rows(app).map(({ path }) => path)).toEqual(['/cam?n=2&pwd=b', '/cam?n=1&pwd=b']);
+});
+
+test('a password within the path makes no second row either', async () => {
+  const [app, camera] = [await launch(), await server(socket => socket.write(STREAM))];
+  for (const password of ['a_1', 'b']) {
+    await app.connect(at(camera, { path: `/user=admin_password=${password}_channel=1` }));
+  }
+  expect(rows(app)).toHaveLength(1);
 });
 
 test('cameras that hang hold up the check of no other', async () => {

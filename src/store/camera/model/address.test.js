@@ -26,6 +26,11 @@ test.each([
     'admin:a@b:c/d#100%@192.168.1.5/x',
     { address, path: '/x', login: { user: 'admin', password: 'a@b:c/d#100%' } },
   ],
+  ['admin:123#abc@192.168.1.5', { address, login: { user: 'admin', password: '123#abc' } }],
+  [
+    'http:/a.b:P@ss/word@192.168.1.5/x@y.z',
+    { address, path: '/x@y.z', login: { user: 'a.b', password: 'P@ss/word' } },
+  ],
   ['192.168.1.5/me@home', { address, path: '/me@home' }],
 ])('reads %j', (typed, value) => {
   expect(parseAddress(typed)).toEqual({ value });

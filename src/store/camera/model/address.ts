@@ -65,14 +65,29 @@ function unescaped(text: string): string {
 
 const hostPartOf = (text: string) => /^[^/?#]*/.exec(text)![0];
 
-/** The scheme with its slashes, the login, and the rest. A password may hold `/`, `#` and `@` too. */
+/** A piece of a password can pass for a plain name, but hardly for one with dots. */
+const isSurelyHost = (text: string) =>
+  /^(localhost|[^:@]+\.[^:@]+)(:|$)/i.test(cleanHost(hostPartOf(text)));
+
+/** Where the `@` that ends a login is, or -1. A password may hold `/`, `#` and `@`, and a path `@`. */
+function endOfLogin(text: string): number {
+  const hostPart = hostPartOf(text);
+  if (!hostPart.includes('@') && (isSurelyHost(text) || !hostPart.includes(':'))) {
+    return -1;
+  }
+  const signs = [...text.matchAll(/@/g)].map(({ index }) => index);
+  const isEnd = (at: number) =>
+    isSurelyHost(text.slice(at + 1)) && !hostPartOf(text.slice(at + 1)).includes('@');
+  return signs.find(isEnd) ?? signs.at(-1) ?? -1;
+}
+
+/** The scheme with its slashes, the login, and the rest. */
 function splitLogin(typed: string) {
   const text = typed.replace(INVISIBLE, '').trim();
-  const [prefix = '', scheme = ''] = /^([a-z]+)\s*[:：]\s*[/／]{2}/i.exec(text) ?? [];
+  const [prefix = '', scheme = ''] =
+    /^(http|rtsp)\s*[:：]\s*[/／]+/i.exec(text) ?? /^([a-z]+)\s*[:：]\s*[/／]{2}/i.exec(text) ?? [];
   const rest = text.slice(prefix.length);
-  const hostPart = hostPartOf(rest);
-  const isPlain = parseHost(hostPart.slice(hostPart.lastIndexOf('@') + 1)).value !== undefined;
-  const at = (isPlain ? hostPart : rest).lastIndexOf('@');
+  const at = endOfLogin(rest);
   const [user = '', ...password] = rest.slice(0, at).split(':');
   const login = at > 0 && { user: unescaped(user), password: unescaped(password.join(':')) };
   return { prefix, scheme: scheme.toLowerCase(), login, rest: rest.slice(at + 1) };

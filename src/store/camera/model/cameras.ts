@@ -68,11 +68,13 @@ export interface AnnouncedService {
 export const hostOf = ({ address, port }: Pick<Endpoint, 'address' | 'port'>) =>
   `${address}:${port}`;
 
-const SECRET_IN_QUERY = /([?&;])\w*(user|usr|pass|pwd|login|auth|token|key)\w*=[^&;]*/gi;
+/** A parameter that looks like part of a login. Some cameras part theirs with `_`, in the path. */
+const SECRET =
+  /([?&;/_])(u|p|[a-z]*(user|usr|pass|pwd|login|auth|token|key)[a-z]*)=.*?(?=[&;]|_[a-z]+=|$)/gi;
 
 /** The same for one camera, whichever usual path it was found at, and whatever its password is. */
 function placeOf(endpoint: Endpoint): string {
-  const path = endpoint.path.replace(SECRET_IN_QUERY, '$1').replace(/[?&;]+$/, '');
+  const path = endpoint.path.replace(SECRET, '$1').replace(/[?&;]+$/, '');
   return hostOf(endpoint) + (isUsualPath(path) ? '' : path);
 }
 
