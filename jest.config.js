@@ -5,6 +5,7 @@ module.exports = {
   testEnvironment: '@shopify/react-native-skia/jestEnv.js',
   resolver: 'react-native-reanimated/jest/resolver.js',
   roots: ['src', 'preview', 'testing'],
+  globalSetup: './testing/installPrograms.ts',
   setupFiles: ['@shopify/react-native-skia/jestSetup.js', './testing/setup.ts'],
   testTimeout: 60000,
   moduleNameMapper: {

@@ -1,7 +1,7 @@
 const { defineConfig } = require('@playwright/test');
 const { CHROMIUM_ARGS, gstreamerPython, program } = require('./testing/programs');
 
-['ffmpeg', 'motion', 'ustreamer'].forEach(program);
+['ffmpeg', 'motion', 'pdftoppm', 'qpdf', 'ustreamer'].forEach(program);
 gstreamerPython();
 
 module.exports = defineConfig({

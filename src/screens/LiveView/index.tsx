@@ -4,7 +4,11 @@ import { BackButton, Screen, ScreenTitle } from '../../component/Screen';
 import { ToolButton } from '../../component/ToolButton';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppSelector, useViewServices } from '../../store/hooks';
-import { selectLessonPages, selectPinnedPage } from '../../store/library/lessonSlice';
+import {
+  selectLatestId,
+  selectLessonPages,
+  selectPinnedPage,
+} from '../../store/library/lessonSlice';
 import { selectTimeLapse } from '../../store/library/librarySlice';
 import type { RootState } from '../../store/types';
 import { useRoom } from '../../theme';
@@ -27,8 +31,12 @@ import { usePanels } from './usePanels';
 import { ViewMenu } from './ViewMenu';
 
 /** Zero unless one of the lesson's pages is up. */
-const selectPageNumber = (state: RootState) =>
-  selectLessonPages(state).findIndex(({ id }) => id === state.shownPage?.photoId) + 1;
+function selectPageNumber(state: RootState): number {
+  const id = state.shownPage?.photoId;
+  // While it is saved, its new photo is in the lesson a moment before it is up.
+  const ids = id ? [id, selectLatestId(state, id)] : [];
+  return selectLessonPages(state).findIndex(page => ids.includes(page.id)) + 1;
+}
 
 export function LiveView({ navigation }: ScreenProps<'Camera'>) {
   const { slots, system } = useViewServices();

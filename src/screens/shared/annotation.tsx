@@ -71,7 +71,7 @@ export function MarkedStage(props: MarkedStageProps) {
         <Stage
           {...stage}
           picture={slots[board].shared}
-          pictureKey={`${board} ${look.corners ? 'page' : 'frame'}`}
+          pictureKey={`${stage.name} ${look.corners ? 'page' : 'frame'}`}
           look={look}
           light={light}
           onMarking={onMarking}
