@@ -22,7 +22,7 @@ test('with nine cameras, Connect tries that one, and its progress and failure ar
   state.stalled = true;
 
   for (const name of ['Room 1', 'Room 2', 'Room 9']) {
-    await teacher.doubleTap(teacher.get('listitem', name).getByRole('button'));
+    await teacher.doubleTap(teacher.get('listitem', name).getByRole('button', { name: 'Connect' }));
     await expect(page.getByText(`Connecting to ${name}…`)).toBeInViewport();
   }
   await expect(page.getByRole('alert')).toContainText('Room 9 does not answer');
