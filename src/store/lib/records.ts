@@ -27,7 +27,7 @@ export function parseJson(text: string | null | undefined): unknown {
 /** Records of one kind, a key each. A write or a removal is atomic for each of its batches. */
 export class Table<T extends { id: string }> {
   constructor(
-    private readonly prefix: string,
+    readonly prefix: string,
     private readonly schema: v.GenericSchema<T>,
   ) {}
 

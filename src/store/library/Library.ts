@@ -14,7 +14,7 @@ import {
 } from './disk';
 import type { Album } from './model/album';
 import { originalPath, type FlatPicture, type Photo } from './model/photo';
-import { recover, type Contents } from './recovery';
+import { recover, type Contents, type Newest } from './recovery';
 
 /** The picture is safe on disk but has no record yet. */
 export class UnlistedPhotoError extends Error {}
@@ -32,7 +32,7 @@ export class Library {
 
   constructor(private readonly disk: Disk) {}
 
-  open(onNewest: (photos: Photo[]) => void): Promise<Contents> {
+  open(onNewest: (newest: Newest) => void): Promise<Contents> {
     const { format, records } = this.disk;
     const arriving = new Set<string>();
     return this.afterOpening(async () => {

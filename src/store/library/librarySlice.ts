@@ -8,13 +8,15 @@ import {
 } from '@reduxjs/toolkit';
 import { isSet, isTimeLapse, type Album } from './model/album';
 import { withItem, withItems, type Photo } from './model/photo';
-import type { Contents } from './recovery';
+import type { Contents, Newest } from './recovery';
 
-export interface LibraryState extends Pick<Contents, 'photos' | 'albums'> {
+export interface LibraryState extends Newest {
   /** While it is opening, only the newest photos are listed, and only new albums. */
   status: 'opening' | 'open' | 'failed';
   /** The ids of photos that are listed before their files have been seen. */
   unchecked: string[];
+  /** Until it is open, the stored albums, to be named but not used: most of their photos are not listed. */
+  uncheckedAlbums: Album[];
   openError: string;
 }
 
@@ -23,6 +25,7 @@ const initialState: LibraryState = {
   albums: [],
   status: 'opening',
   unchecked: [],
+  uncheckedAlbums: [],
   openError: '',
 };
 
@@ -77,14 +80,16 @@ export const librarySlice = createSlice({
   name: 'library',
   initialState,
   reducers: {
-    newestListed(state, { payload }: PayloadAction<Photo[]>) {
-      state.photos = freeze(withItems(payload, takenSinceLaunch(original(state))));
-      state.unchecked = payload.map(({ id }) => id);
+    newestListed(state, { payload }: PayloadAction<Newest>) {
+      state.photos = freeze(withItems(payload.photos, takenSinceLaunch(original(state))));
+      state.unchecked = payload.photos.map(({ id }) => id);
+      state.uncheckedAlbums = payload.albums;
     },
     libraryOpened(state, { payload }: PayloadAction<Contents>) {
       state.photos = freeze(withItems(payload.photos, takenSinceLaunch(original(state))));
       state.albums = withItems(payload.albums, original(state).albums);
       state.unchecked = [];
+      state.uncheckedAlbums = [];
       state.status = 'open';
     },
     libraryFailed(state, { payload }: PayloadAction<string>) {
@@ -115,11 +120,7 @@ export const librarySlice = createSlice({
   },
   selectors: {
     selectPhotos: state => state.photos,
-    selectPhoto: createSelector(
-      (state: LibraryState) => state.photos,
-      (_state: LibraryState, id: string) => id,
-      (photos, id) => photos.find(photo => photo.id === id),
-    ),
+    selectPhoto: (state, id: string) => byId(state.photos).get(id),
     selectPhotosNamed: (state, ids: string[]) =>
       ids.length > 0 ? photosNamed(state.photos, ids) : NO_SHOTS,
     selectAlbums: state => state.albums,

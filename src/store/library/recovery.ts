@@ -23,7 +23,7 @@ import {
   type Photo,
   type PhotoLabel,
 } from './model/photo';
-import { shotNumberIn } from './model/shotIds';
+import { shotNumberIn, withoutLaterShots } from './model/shotIds';
 import { encodeThumbnail } from './model/thumbnail';
 
 /** Each is newest first. */
@@ -33,6 +33,9 @@ export interface Contents {
   /** Photos that have just been found to be cut short, and are not listed. */
   damaged: Photo[];
 }
+
+/** Enough for Gallery's first screens: the newest photos, with only the first shot of a time lapse. */
+export type Newest = Pick<Contents, 'photos' | 'albums'>;
 
 /** What was stored when the opening began, and the files that have been added since. */
 interface Survey {
@@ -186,15 +189,20 @@ function recoverAlbums(albums: Album[], photos: Photo[]): Album[] {
 export async function recover(
   disk: Disk,
   survey: Survey,
-  onNewest: (photos: Photo[]) => void,
+  onNewest: (newest: Newest) => void,
 ): Promise<Contents> {
   const { records } = disk;
   // An id begins with its time.
   const keys = photoTable.ownKeys(survey.keys).sort().reverse();
-  const newest = await photoTable.read(records, keys.slice(0, BATCH_SIZE));
-  onNewest(newest.filter(photo => !photo.deleted && !photo.damaged).sort(newestFirst));
-
   const albums = await albumTable.read(records, survey.keys);
+  const lapseIds = albums.filter(isTimeLapse).map(({ id }) => id);
+  const tiles = withoutLaterShots(keys, lapseIds, photoTable.prefix.length);
+  const newest = await photoTable.read(records, tiles.slice(0, BATCH_SIZE));
+  onNewest({
+    photos: newest.filter(photo => !photo.deleted && !photo.damaged).sort(newestFirst),
+    albums: recoverAlbums(albums, newest),
+  });
+
   const { photos, damaged } = await recoverPhotos(disk, survey, keys, albums);
   return { photos, damaged, albums: recoverAlbums(albums, photos) };
 }
