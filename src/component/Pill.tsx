@@ -3,7 +3,7 @@ import { Animated, PanResponder, StyleSheet, View } from 'react-native';
 import { clamp } from '../store/lib/numbers';
 import { radius, space, themed } from '../theme';
 import { Icon } from './Icon';
-import { useMeasured } from './stage/useMeasured';
+import { useMeasured } from './useMeasured';
 
 /** A few buttons that float over a picture, and can be dragged out of its way. */
 export function Pill({ name, children }: { name: string; children: ReactNode }) {

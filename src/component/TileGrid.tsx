@@ -1,118 +1,89 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View, type PressableProps } from 'react-native';
-import { radius, size, space, STRIP_TEXT_SCALE, themed, useRoom } from '../theme';
-import { Icon, type IconName } from './Icon';
-import { Label } from './Label';
-import { Touchable } from './Touchable';
+import { useMemo, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GridLayout, type Section } from '../store/lib/GridLayout';
+import { size, space, useRoom } from '../theme';
+import { TILE_SHAPES, tileHeight, type TileShape } from './Tile';
+import { useKeptPlace } from './useKeptPlace';
+import { useMeasured } from './useMeasured';
 
-export const TILE_SHAPES = {
-  wide: { aspect: 16 / 9, width: size.tile, shortWidth: size.tile },
-  page: { aspect: 3 / 4, width: size.pageTile, shortWidth: size.shortPageTile },
-};
-
-export type TileShape = keyof typeof TILE_SHAPES;
-
-interface CaptionProps {
-  text: string;
-  before?: IconName;
-  after?: IconName;
-}
-
-interface TileProps extends Pick<
-  PressableProps,
-  'role' | 'aria-checked' | 'onPress' | 'onLongPress'
-> {
-  name: string;
-  width: number;
-  captions: CaptionProps[];
-  /** The thumbnail. */
-  children: ReactNode;
-}
-
-export function Tile({ width, captions, children, ...touchable }: TileProps) {
-  const styles = useStyles();
-  const checked = touchable['aria-checked'] === true;
-  const ink = checked ? 'onSignal' : 'text';
-  return (
-    <Touchable {...touchable} style={[styles.tile, { width }, checked && styles.checked]}>
-      {children}
-      {captions.map(({ text, before, after }, line) => (
-        <View key={line} style={styles.caption}>
-          {before && <Icon name={before} color={ink} size="small" />}
-          <Label
-            kind="caption"
-            color={ink}
-            numberOfLines={1}
-            maxFontSizeMultiplier={STRIP_TEXT_SCALE}
-            style={styles.words}
-          >
-            {text}
-          </Label>
-          {after && <Icon name={after} color={ink} size="small" />}
-        </View>
-      ))}
-    </Touchable>
-  );
-}
+const GAP = space.medium;
 
 interface Props<Item> {
-  items: Item[];
-  /** How many each tile has. Rows of one known height let a list of any length scroll. */
+  /** At least one. */
+  sections: Section<Item>[];
+  /** How many each tile has. Rows of one known height let a grid of any length scroll. */
   captions: number;
   shape: TileShape;
-  renderTile(item: Item, width: number, index: number): ReactElement;
+  /** What is being looked for. When that changes, the grid starts from the top. */
+  subject?: string;
+  renderTile(item: Item, index: number): ReactElement;
+  /** It has `size.target` of height. */
+  renderHeading?(section: Section<Item>): ReactElement;
 }
 
+/**
+ * Draws only the tiles in and near view. It is not a FlatList, which makes every tile anew and loses
+ * its place when the number of columns changes.
+ */
 export function TileGrid<Item extends { id: string }>({
-  items,
+  sections,
   captions,
   shape,
+  subject,
   renderTile,
+  renderHeading,
 }: Props<Item>) {
-  const styles = useStyles();
   // By the window, so that the toolbar's arrival narrows the tiles but does not shuffle them.
   const window = useWindowDimensions();
-  const { aspect, ...widths } = TILE_SHAPES[shape];
-  const least = useRoom().short ? widths.shortWidth : widths.width;
-  const columns = Math.max(2, Math.floor(window.width / (least + space.medium * 1.5)));
-  const [gridWidth, setGridWidth] = useState(window.width);
-  const width = Math.floor((gridWidth - space.medium) / columns - space.medium);
-  const rowHeight =
-    (width - 2 * size.ring) / aspect + 2 * size.ring + captions * size.badge + space.medium;
+  const least = TILE_SHAPES[shape][useRoom().short ? 'shortWidth' : 'width'];
+  const columns = Math.max(2, Math.floor(window.width / (least + GAP * 1.5)));
+  const [measured, onLayout] = useMeasured();
+  const room = measured ?? window;
+  const width = Math.floor((room.width - GAP) / columns - GAP);
+  const rowHeight = Math.round(tileHeight(width, shape, captions)) + GAP;
+  const headingHeight = renderHeading ? size.target : 0;
+  const layout = useMemo(
+    () => new GridLayout(sections, { columns, rowHeight, headingHeight }),
+    [sections, columns, rowHeight, headingHeight],
+  );
+  const margin = renderHeading ? 0 : GAP;
+  const height = margin + layout.height;
+  const { offset, scrolling } = useKeptPlace(layout, Math.max(0, height - room.height), subject);
+  const spare = room.height / 2 + rowHeight;
+
   return (
-    <FlatList
-      key={columns}
-      data={items}
-      numColumns={columns}
-      keyExtractor={item => item.id}
-      renderItem={({ item, index }) => renderTile(item, width, index)}
-      getItemLayout={(_, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
-      initialNumToRender={Math.ceil(window.height / rowHeight)}
-      windowSize={5}
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setGridWidth(layout.width)}
-      contentContainerStyle={styles.grid}
-    />
+    <ScrollView
+      {...scrolling}
+      scrollEventThrottle={16}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      onLayout={onLayout}
+      contentContainerStyle={{ height }}
+    >
+      {layout
+        .cellsBetween(offset - spare, offset + room.height + spare)
+        .map(({ section, index, top }) =>
+          index === undefined ? (
+            <View key={section.id} style={[styles.heading, { top }]}>
+              {renderHeading!(section)}
+            </View>
+          ) : (
+            <View
+              key={section.items[index]!.id}
+              style={[
+                styles.tile,
+                { top: margin + top, start: GAP + (index % columns) * (width + GAP), width },
+              ]}
+            >
+              {renderTile(section.items[index]!, index)}
+            </View>
+          ),
+        )}
+    </ScrollView>
   );
 }
 
-const useStyles = themed(colors =>
-  StyleSheet.create({
-    grid: { paddingBottom: space.medium },
-    tile: {
-      marginTop: space.medium,
-      marginStart: space.medium,
-      padding: size.ring,
-      borderRadius: radius.block,
-      backgroundColor: colors.block,
-    },
-    checked: { backgroundColor: colors.signal },
-    caption: {
-      height: size.badge,
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: space.small,
-      paddingHorizontal: space.small,
-    },
-    words: { flex: 1 },
-  }),
-);
+const styles = StyleSheet.create({
+  heading: { position: 'absolute', start: GAP, end: GAP },
+  tile: { position: 'absolute' },
+});

@@ -10,8 +10,11 @@ export type Routes = {
   Gallery: undefined;
   Album: { albumId: string };
   Player: { albumId: string };
-  /** With an album, swipes stay within it. `copyId` is a copy that has just been saved outside it. */
-  PhotoViewer: { photoId: string; albumId?: string; copyId?: string };
+  /**
+   * Swipes stay within the album, or among what a search found. `copyId` is a copy that has just been
+   * saved outside the album.
+   */
+  PhotoViewer: { photoId: string; albumId?: string; foundIds?: string[]; copyId?: string };
   PhotoCopy: { photoId: string; albumId?: string; toDo: 'annotate' | 'clean' | 'corners' };
   Compare: { photoIds: string[] };
   Settings: undefined;

@@ -16,8 +16,8 @@ import { handlesFor, withCornerAt } from '../../store/page/model/placing';
 import { size, themed, useColors } from '../../theme';
 import { PictureCanvas } from '../stage/StageCanvases';
 import { useFollowing } from '../stage/useFollowing';
-import { useMeasured } from '../stage/useMeasured';
 import { usePictureSize } from '../stage/usePictureSize';
+import { useMeasured } from '../useMeasured';
 import { CornerHandle } from './CornerHandle';
 import { Magnifier } from './Magnifier';
 

@@ -4,7 +4,7 @@ import { selectAlbumPhotos, selectCountInOtherAlbums } from '../../store/library
 import { isTimeLapse, type Album } from '../../store/library/model/album';
 import { albumDeleteRequested } from '../../store/timelapse/timeLapseSlice';
 import { useUnsentWarning } from '../shared/useUnsentWarning';
-import { counted } from '../shared/words';
+import { counted, STOPS_FIRST } from '../shared/words';
 
 export function DeleteAlbumDialog({ album, onClose }: { album: Album; onClose(): void }) {
   const dispatch = useAppDispatch();
@@ -18,7 +18,7 @@ export function DeleteAlbumDialog({ album, onClose }: { album: Album; onClose():
     dispatch(albumDeleteRequested({ id: album.id, withPhotos }));
   };
   const question = [
-    isTimeLapse(album) && album.state === 'running' && 'The time lapse stops first.',
+    isTimeLapse(album) && album.state === 'running' && STOPS_FIRST,
     any && `Its ${counted(photos.length, 'photo')} can stay under All, or be deleted for good.`,
   ];
   const costs = [

@@ -1,14 +1,15 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { EmptyState } from '../../component/EmptyState';
 import { ToolButton } from '../../component/ToolButton';
 import type { ScreenProps } from '../../navigation/routes';
-import { sharePhotos } from '../../store/export/share';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { asSections } from '../../store/lib/GridLayout';
 import { selectAlbum, selectAlbumPhotos } from '../../store/library/librarySlice';
 import { renameAlbum } from '../../store/library/manage';
 import { isSet } from '../../store/library/model/album';
 import { PhotoBrowser } from '../shared/PhotoBrowser';
 import { RenameDialog } from '../shared/RenameDialog';
+import { SendButtons } from '../shared/SendButtons';
 import { AlbumBar } from '../shared/TimeLapseBar';
 import { SET_ICON } from '../shared/words';
 import { DeleteAlbumDialog } from './DeleteAlbumDialog';
@@ -21,29 +22,32 @@ export function Album({
 }: ScreenProps<'Album'>) {
   const dispatch = useAppDispatch();
   const album = useAppSelector(state => selectAlbum(state, albumId));
-  const photos = useAppSelector(state => selectAlbumPhotos(state, albumId));
+  const opening = useAppSelector(state => state.library.status === 'opening');
+  const stored = useAppSelector(state => selectAlbumPhotos(state, albumId));
   const deleting = useAppSelector(state => state.timeLapse.deleting.includes(albumId));
+  const photos = useMemo(() => (deleting ? [] : stored), [deleting, stored]);
+  const sections = useMemo(() => asSections(photos), [photos]);
   const [dialog, setDialog] = useState<'rename' | 'delete' | null>(null);
   const closeDialog = () => setDialog(null);
 
   useEffect(() => {
-    if (!album) {
+    if (!album && !opening) {
       navigation.goBack();
     }
-  }, [album, navigation]);
+  }, [album, navigation, opening]);
 
   if (!album) {
-    return null;
+    return <PhotoBrowser title="" sections={[]} otherwise={<EmptyState message="Opening…" />} />;
   }
 
-  const disabled = photos.length === 0 || deleting;
+  const disabled = photos.length === 0;
 
   return (
     <PhotoBrowser
       // To album puts another album on this screen.
       key={albumId}
       title={album.title}
-      photos={deleting ? [] : photos}
+      sections={sections}
       album={album}
       toolbar={
         <>
@@ -56,25 +60,7 @@ export function Album({
               onPress={() => navigation.navigate('Player', { albumId })}
             />
           )}
-          <ToolButton
-            main={isSet(album)}
-            label="PDF"
-            icon="file-document"
-            disabled={disabled}
-            onPress={() => navigation.navigate('PdfSheet', { albumId })}
-          />
-          <ToolButton
-            label="Share"
-            icon="share-variant"
-            disabled={disabled}
-            onPress={() => dispatch(sharePhotos(photos))}
-          />
-          <ToolButton
-            label="Upload"
-            icon="cloud-upload"
-            disabled={disabled}
-            onPress={() => navigation.navigate('UploadSheet', { albumId })}
-          />
+          <SendButtons photos={photos} albumId={albumId} main={isSet(album) ? 'PDF' : undefined} />
           <ToolButton
             label="Rename"
             icon="form-textbox"
@@ -102,7 +88,7 @@ export function Album({
         )
       }
     >
-      {!isSet(album) && <AlbumBar album={album} kept={photos.length} />}
+      {!isSet(album) && <AlbumBar album={album} kept={stored.length} />}
       {dialog === 'rename' && (
         <RenameDialog
           title={album.title}

@@ -1,40 +1,59 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../component/Button';
 import { EmptyState } from '../../component/EmptyState';
+import { SearchField } from '../../component/SearchField';
 import { Tabs } from '../../component/Tabs';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useToday } from '../../store/library/hooks';
 import { openLibrary } from '../../store/library/manage';
-import { size, space } from '../../theme';
+import { dayHeading } from '../../store/library/model/days';
+import { size, space, useRoom } from '../../theme';
 import { PhotoBrowser } from '../shared/PhotoBrowser';
 import { TimeLapseBar } from '../shared/TimeLapseBar';
 import { useUploadsButton } from '../shared/useUploadsButton';
 import { SET_ICON } from '../shared/words';
 import { AlbumGrid } from './AlbumGrid';
-import { useStillPhotos } from './useStillPhotos';
+import { useFound, type Tab } from './useFound';
 
-const FILTERS = [
+const TABS = [
   { key: 'all', label: 'All', icon: 'image-multiple' },
   { key: 'set', label: 'Albums', icon: SET_ICON },
   { key: 'timelapse', label: 'Time lapses', icon: 'timelapse' },
 ] as const;
 
+const EMPTY = {
+  all: { icon: 'image-multiple', message: 'No images yet. Capture from Live View.' },
+  set: {
+    icon: SET_ICON,
+    message: 'No albums yet. Scan from Live View, or select photos under All and press To album.',
+  },
+  timelapse: { icon: 'timelapse', message: 'No time lapses yet. Start one from Live View.' },
+} as const;
+
 export function Gallery({ navigation }: ScreenProps<'Gallery'>) {
   const dispatch = useAppDispatch();
-  const photos = useStillPhotos();
   const status = useAppSelector(state => state.library.status);
   const openError = useAppSelector(state => state.library.openError);
-  const [filter, setFilter] = useState<(typeof FILTERS)[number]['key']>('all');
+  const [tab, setTab] = useState<Tab>('all');
+  const [typed, setTyped] = useState('');
+  // The letter is shown before its results are.
+  const search = useDeferredValue(typed.trim());
+  const today = useToday();
+  const { days, albums } = useFound(tab, today, search);
   const uploads = useUploadsButton();
+  const { landscape } = useRoom();
   const openAlbum = (albumId: string) => navigation.navigate('Album', { albumId });
 
   return (
     <PhotoBrowser
       // A selection does not outlast its grid.
-      key={filter}
+      key={tab}
       title="Gallery"
-      photos={filter === 'all' && status !== 'failed' ? photos : []}
+      sections={days}
+      headingOf={day => dayHeading(day, today)}
+      search={search}
       status={uploads}
       otherwise={
         status === 'opening' ? (
@@ -43,27 +62,34 @@ export function Gallery({ navigation }: ScreenProps<'Gallery'>) {
           <EmptyState icon="alert" message={`Gallery could not be opened. ${openError}`}>
             <Button label="Retry" icon="refresh" onPress={() => dispatch(openLibrary())} />
           </EmptyState>
-        ) : filter !== 'all' ? (
-          <AlbumGrid kind={filter} onOpen={openAlbum} />
+        ) : albums.length > 0 ? (
+          <AlbumGrid albums={albums} search={search} onOpen={openAlbum} />
+        ) : search ? (
+          <EmptyState
+            icon="magnify"
+            message="Nothing found. Try a title, an album or a day, such as Tuesday or 5 January."
+          />
         ) : (
-          <EmptyState icon="image-multiple" message="No images yet. Capture from Live View." />
+          <EmptyState {...EMPTY[tab]} />
         )
       }
     >
       <TimeLapseBar onOpen={openAlbum} />
-      <View style={styles.filter}>
-        <Tabs tabs={FILTERS} selected={filter} onSelect={setFilter} />
+      <View style={[styles.finders, landscape && styles.across]}>
+        <View style={landscape && styles.tabs}>
+          <Tabs tabs={TABS} selected={tab} onSelect={setTab} />
+        </View>
+        <View style={landscape && styles.search}>
+          <SearchField text={typed} onChange={setTyped} />
+        </View>
       </View>
     </PhotoBrowser>
   );
 }
 
 const styles = StyleSheet.create({
-  filter: {
-    width: '100%',
-    maxWidth: size.column,
-    alignSelf: 'center',
-    paddingHorizontal: space.medium,
-    paddingVertical: space.small,
-  },
+  finders: { gap: space.small, paddingHorizontal: space.medium, paddingVertical: space.small },
+  across: { flexDirection: 'row', alignItems: 'center', gap: space.medium },
+  tabs: { flex: 2, maxWidth: size.column },
+  search: { flex: 1 },
 });

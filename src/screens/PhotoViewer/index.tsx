@@ -7,12 +7,13 @@ import { ToolButton } from '../../component/ToolButton';
 import type { Routes, ScreenProps } from '../../navigation/routes';
 import { sharePhotos } from '../../store/export/share';
 import { useAppDispatch, useAppSelector, useViewServices } from '../../store/hooks';
+import { selectSinglePhotos } from '../../store/library/gallery';
 import { usePhotoPicture } from '../../store/library/hooks';
 import {
   selectAlbum,
   selectAlbumPhotos,
   selectPhoto,
-  selectPhotos,
+  selectPhotosNamed,
 } from '../../store/library/librarySlice';
 import { renamePhoto } from '../../store/library/manage';
 import type { Photo } from '../../store/library/model/photo';
@@ -28,9 +29,13 @@ type Props = ScreenProps<'PhotoViewer'>;
 
 /** When the photo is deleted, the one that takes its place is shown; after the last, the grid. */
 export function PhotoViewer({ navigation, route }: Props) {
-  const { albumId } = route.params;
+  const { albumId, foundIds } = route.params;
   const photos = useAppSelector(state =>
-    albumId ? selectAlbumPhotos(state, albumId) : selectPhotos(state),
+    albumId
+      ? selectAlbumPhotos(state, albumId)
+      : foundIds
+        ? selectPhotosNamed(state, foundIds)
+        : selectSinglePhotos(state),
   );
   const found = photos.findIndex(({ id }) => id === route.params.photoId);
   const [lastFound, setLastFound] = useState(found);
@@ -179,7 +184,7 @@ function Viewer({ navigation, route, photos, index, photo }: ViewerProps) {
           onClose={closeDialog}
         />
       )}
-      {dialog === 'delete' && <DeleteDialog photos={[photo]} onClose={closeDialog} />}
+      {dialog === 'delete' && <DeleteDialog entries={[photo]} onClose={closeDialog} />}
     </Screen>
   );
 }

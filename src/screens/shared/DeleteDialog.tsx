@@ -1,25 +1,38 @@
+import { useMemo } from 'react';
 import { Dialog } from '../../component/Dialog';
 import { useAppDispatch } from '../../store/hooks';
 import { deletePhotos } from '../../store/library/manage';
-import type { Photo } from '../../store/library/model/photo';
+import { isReel, photosIn, type Entry } from '../../store/library/model/entries';
+import { albumDeleteRequested } from '../../store/timelapse/timeLapseSlice';
 import { useUnsentWarning } from './useUnsentWarning';
+import { counted, STOPS_FIRST } from './words';
 
 interface Props {
-  photos: Photo[];
+  entries: Entry[];
   onClose(confirmed: boolean): void;
 }
 
-export function DeleteDialog({ photos, onClose }: Props) {
+/** A time lapse's tile takes its album with it. */
+export function DeleteDialog({ entries, onClose }: Props) {
   const dispatch = useAppDispatch();
+  const photos = useMemo(() => photosIn(entries), [entries]);
+  const reels = entries.filter(isReel);
   const { known, warning } = useUnsentWarning(photos);
   const onPress = () => {
-    void dispatch(deletePhotos(photos));
+    const albumIds = new Set(reels.map(({ id }) => id));
+    albumIds.forEach(id => dispatch(albumDeleteRequested({ id, withPhotos: true })));
+    void dispatch(deletePhotos(photos.filter(photo => !albumIds.has(photo.albumId ?? ''))));
     onClose(true);
   };
+  const sentences = [
+    reels.length > 0 && `That includes all the shots of ${counted(reels.length, 'time lapse')}.`,
+    reels.some(({ album }) => album.state === 'running') && STOPS_FIRST,
+    'This cannot be undone.',
+  ];
   return (
     <Dialog
       title={photos.length === 1 ? 'Delete this photo?' : `Delete ${photos.length} photos?`}
-      message="This cannot be undone."
+      message={sentences.filter(Boolean).join(' ')}
       warning={warning}
       confirm={{ label: 'Delete', tone: 'danger', disabled: !known, onPress }}
       onCancel={() => onClose(false)}

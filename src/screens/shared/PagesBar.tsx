@@ -3,14 +3,13 @@ import { Label } from '../../component/Label';
 import { ToolButton } from '../../component/ToolButton';
 import { useAnnouncement } from '../../component/useAnnouncement';
 import { useAppDispatch } from '../../store/hooks';
-import type { Photo } from '../../store/library/model/photo';
 import { moveInSet, takeOutOfSet } from '../../store/library/sets';
 import { size, space, STRIP_TEXT_SCALE, themed, useRoom } from '../../theme';
 import { counted } from './words';
 
 interface Props {
   setId: string;
-  pages: Photo[];
+  pages: { id: string }[];
   /** Null while not selecting. */
   selected: string[] | null;
   onTakenOut(): void;

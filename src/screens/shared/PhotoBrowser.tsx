@@ -1,38 +1,35 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '../../component/Button';
 import { Notice, NoticeLayer } from '../../component/Notice';
 import { BackButton, Screen, ScreenTitle } from '../../component/Screen';
 import { ToolButton } from '../../component/ToolButton';
 import { useAndroidBack } from '../../component/useAndroidBack';
 import { COMPARED } from '../../store/capture/model/comparison';
-import { sharePhotos } from '../../store/export/share';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
+import type { Section } from '../../store/lib/GridLayout';
+import { selectIsOpen } from '../../store/library/librarySlice';
 import { isSet, type Album } from '../../store/library/model/album';
-import type { Photo } from '../../store/library/model/photo';
+import { isReel, photosIn, type Entry } from '../../store/library/model/entries';
 import { useRoom } from '../../theme';
 import { AddToAlbumDialog } from './AddToAlbumDialog';
 import { DeleteDialog } from './DeleteDialog';
 import { Notices } from './Notices';
 import { PagesBar } from './PagesBar';
 import { PhotoGrid } from './PhotoGrid';
-
-type Selection = ReadonlySet<string> | null;
-
-function toggled(selection: Selection, id: string): Selection {
-  const next = new Set(selection);
-  if (!next.delete(id)) {
-    next.add(id);
-  }
-  return next;
-}
+import { SendButtons } from './SendButtons';
+import { useSelection, type Ticks } from './useSelection';
 
 interface Props {
   title: string;
-  photos: Photo[];
+  sections: Section<Entry>[];
   /** The album that they are the photos of. Without one, they are newest first. */
   album?: Album;
+  /** Gives a section's id its heading. */
+  headingOf?(id: string): string;
+  /** What was typed, if they are the results of a search. */
+  search?: string;
   status?: ReactNode;
   /** Gives way to the selection's own. */
   toolbar?: ReactNode;
@@ -43,45 +40,56 @@ interface Props {
 }
 
 /** A screen of photos that can be opened, or selected to send, compare, put in an album or delete. */
-export function PhotoBrowser({ title, photos, album, ...slots }: Props) {
+export function PhotoBrowser({ title, sections, album, headingOf, search, ...slots }: Props) {
   const albumId = album?.id;
-  const dispatch = useAppDispatch();
   const { narrow } = useRoom();
   const navigation = useNavigation();
-  const [selection, setSelection] = useState<Selection>(null);
+  // Until then a time lapse's tile does not hold all its shots.
+  const isOpen = useAppSelector(selectIsOpen);
+  const { ticks, selected, ...selection } = useSelection(sections);
   const [dialog, setDialog] = useState<'add' | 'delete' | null>(null);
   /** A selection that Compare could not take. It is explained until it changes. */
-  const [refused, setRefused] = useState<Selection>(null);
+  const [refused, setRefused] = useState<Ticks | null>(null);
 
-  const selected = useMemo(
-    () => (selection ? photos.filter(photo => selection.has(photo.id)) : []),
-    [photos, selection],
-  );
   // Outside an album the newest are shown first, but pages are read oldest first.
-  const photoIds = (album ? selected : [...selected].reverse()).map(({ id }) => id);
-  const disabled = selected.length === 0;
+  const photos = useMemo(
+    () => photosIn(albumId ? selected : [...selected].reverse()),
+    [albumId, selected],
+  );
+  const photoIds = useMemo(() => photos.map(({ id }) => id), [photos]);
+  const disabled = photos.length === 0;
   const numbered = album !== undefined && isSet(album);
-  const endSelecting = () => setSelection(null);
-  const toggle = useCallback((id: string) => setSelection(now => toggled(now, id)), []);
+
+  const found = search ? sections : undefined;
   const open = useCallback(
-    (photoId: string) => navigation.navigate('PhotoViewer', { photoId, albumId }),
-    [albumId, navigation],
+    (entry: Entry) =>
+      isReel(entry)
+        ? navigation.navigate('Album', { albumId: entry.id })
+        : navigation.navigate('PhotoViewer', {
+            photoId: entry.id,
+            albumId,
+            foundIds: found?.flatMap(({ items }) => items.map(({ id }) => id)),
+          }),
+    [albumId, found, navigation],
   );
 
   const compare = () =>
     photoIds.length >= COMPARED.least && photoIds.length <= COMPARED.most
       ? navigation.navigate('Compare', { photoIds })
-      : setRefused(selection);
+      : setRefused(ticks);
 
-  useAndroidBack(useIsFocused() && selection !== null, endSelecting);
+  const selecting = ticks !== null;
+  useAndroidBack(useIsFocused() && selecting, selection.end);
+  // It would cover the toolbar.
+  useEffect(() => void (selecting && Keyboard.dismiss()), [selecting]);
 
   return (
     <Screen
       header={
-        selection ? (
+        selecting ? (
           <>
-            <Button label="Done" tone="key" icon="check-bold" onPress={endSelecting} />
-            <ScreenTitle>{`${selected.length} selected`}</ScreenTitle>
+            <Button label="Done" tone="key" icon="check-bold" onPress={selection.end} />
+            <ScreenTitle>{`${photos.length} selected`}</ScreenTitle>
           </>
         ) : (
           <>
@@ -92,39 +100,29 @@ export function PhotoBrowser({ title, photos, album, ...slots }: Props) {
       }
       status={slots.status}
       actions={
-        !selection &&
-        photos.length > 0 && (
+        sections.length > 0 &&
+        (selecting ? (
+          <Button
+            label={selection.isAll ? 'Select none' : 'Select all'}
+            tone="strip"
+            icon={narrow ? undefined : 'check-all'}
+            onPress={selection.toggleAll}
+          />
+        ) : (
           <Button
             iconOnly={narrow}
             label="Select"
             tone="strip"
             icon="check-circle-outline"
-            onPress={() => setSelection(new Set())}
+            disabled={!isOpen}
+            onPress={selection.begin}
           />
-        )
+        ))
       }
       toolbar={
-        selection ? (
+        selecting ? (
           <>
-            <ToolButton
-              main
-              label="Share"
-              icon="share-variant"
-              disabled={disabled}
-              onPress={() => dispatch(sharePhotos(selected))}
-            />
-            <ToolButton
-              label="Upload"
-              icon="cloud-upload"
-              disabled={disabled}
-              onPress={() => navigation.navigate('UploadSheet', { photoIds })}
-            />
-            <ToolButton
-              label="PDF"
-              icon="file-document"
-              disabled={disabled}
-              onPress={() => navigation.navigate('PdfSheet', { photoIds })}
-            />
+            <SendButtons photos={photos} main="Share" />
             <ToolButton label="Compare" icon="compare" disabled={disabled} onPress={compare} />
             <ToolButton
               label="To album"
@@ -148,28 +146,30 @@ export function PhotoBrowser({ title, photos, album, ...slots }: Props) {
       {numbered && (
         <PagesBar
           setId={album.id}
-          pages={photos}
-          selected={selection && photoIds}
-          onTakenOut={endSelecting}
+          pages={sections[0]?.items ?? []}
+          selected={ticks && photoIds}
+          onTakenOut={selection.end}
         />
       )}
       <View style={styles.grid}>
-        {photos.length > 0 ? (
+        {sections.length > 0 ? (
           <PhotoGrid
-            photos={photos}
+            sections={sections}
+            headingOf={headingOf}
+            search={search}
             numbered={numbered}
-            selection={selection}
+            ticks={ticks}
             onOpen={open}
-            onToggle={toggle}
+            onToggle={isOpen ? selection.toggle : undefined}
           />
         ) : (
           slots.otherwise
         )}
         <NoticeLayer>
-          {selection && selection === refused && (
+          {ticks && ticks === refused && (
             <Notice
               title="Compare takes two to four photos"
-              detail={`You have selected ${selected.length}.`}
+              detail={`You have selected ${photos.length}.`}
             >
               <Button label="OK" onPress={() => setRefused(null)} />
             </Notice>
@@ -184,18 +184,18 @@ export function PhotoBrowser({ title, photos, album, ...slots }: Props) {
           onCancel={() => setDialog(null)}
           onAdded={id => {
             setDialog(null);
-            endSelecting();
+            selection.end();
             navigation.navigate('Album', { albumId: id });
           }}
         />
       )}
       {dialog === 'delete' && (
         <DeleteDialog
-          photos={selected}
+          entries={selected}
           onClose={confirmed => {
             setDialog(null);
             if (confirmed) {
-              endSelecting();
+              selection.end();
             }
           }}
         />

@@ -1,78 +1,52 @@
-import { memo, useState } from 'react';
-import { Tile, TileGrid, type TileShape } from '../../component/TileGrid';
-import type { Photo } from '../../store/library/model/photo';
-import { pageCaption, photoCaption } from '../../store/library/model/titles';
-import { shapeFor, Thumbnail } from './Thumbnail';
-
-interface TileEvents {
-  onOpen(id: string): void;
-  onToggle(id: string): void;
-}
-
-interface TileProps extends TileEvents {
-  photo: Photo;
-  width: number;
-  shape: TileShape;
-  /** Its number in a set. */
-  page: number | undefined;
-  /** Undefined while not selecting. */
-  selected: boolean | undefined;
-}
-
-const PhotoTile = memo(function OnePhoto({
-  photo,
-  width,
-  shape,
-  page,
-  selected,
-  onOpen,
-  onToggle,
-}: TileProps) {
-  const selecting = selected !== undefined;
-  const tick = selected ? 'check-circle' : 'checkbox-blank-circle-outline';
-  return (
-    <Tile
-      name={page ? `${photo.title}, page ${page}` : photo.title}
-      width={width}
-      role={selecting ? 'checkbox' : 'button'}
-      aria-checked={selected}
-      captions={[
-        {
-          text: page ? pageCaption(photo, page) : photoCaption(photo),
-          before: selecting ? tick : undefined,
-          after: photo.annotated && !selecting ? 'draw' : undefined,
-        },
-      ]}
-      onPress={() => (selecting ? onToggle : onOpen)(photo.id)}
-      onLongPress={() => onToggle(photo.id)}
-    >
-      <Thumbnail photo={photo} shape={shape} />
-    </Tile>
-  );
-});
+import { useState } from 'react';
+import { TileGrid } from '../../component/TileGrid';
+import type { Section } from '../../store/lib/GridLayout';
+import { coverOf, type Entry } from '../../store/library/model/entries';
+import { DayHeading } from './DayHeading';
+import { EntryTile, type TileEvents } from './EntryTile';
+import { shapeFor } from './Thumbnail';
+import { hasAll, type Ticks } from './useSelection';
 
 interface Props extends TileEvents {
-  photos: Photo[];
+  sections: Section<Entry>[];
+  /** Gives a section's id its heading. Without it there are none. */
+  headingOf?(id: string): string;
+  search?: string;
   numbered: boolean;
-  selection: ReadonlySet<string> | null;
+  ticks: Ticks | null;
 }
 
-export function PhotoGrid({ photos, numbered, selection, ...events }: Props) {
+export function PhotoGrid({ sections, headingOf, search, numbered, ticks, ...events }: Props) {
   // Chosen once, so that the tiles hold still when photos come, go or move.
-  const [shape] = useState(() => shapeFor(photos));
+  const [shape] = useState(() =>
+    shapeFor(
+      sections.flatMap(({ items }) => items),
+      coverOf,
+    ),
+  );
   return (
     <TileGrid
-      items={photos}
+      sections={sections}
       captions={1}
       shape={shape}
-      renderTile={(photo, width, index) => (
-        <PhotoTile
+      subject={search}
+      renderHeading={
+        headingOf &&
+        (({ id, items }) => (
+          <DayHeading
+            text={headingOf(id)}
+            selected={ticks ? hasAll(ticks, items) : undefined}
+            onToggle={() => events.onToggle?.(items)}
+          />
+        ))
+      }
+      renderTile={(entry, index) => (
+        <EntryTile
           {...events}
-          photo={photo}
-          width={width}
+          entry={entry}
           shape={shape}
           page={numbered ? index + 1 : undefined}
-          selected={selection?.has(photo.id)}
+          selected={ticks?.has(entry.id)}
         />
       )}
     />

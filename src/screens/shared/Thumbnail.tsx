@@ -1,5 +1,5 @@
 import { Image, StyleSheet, View } from 'react-native';
-import { TILE_SHAPES, type TileShape } from '../../component/TileGrid';
+import { TILE_SHAPES, type TileShape } from '../../component/Tile';
 import { useFileUri } from '../../store/library/hooks';
 import type { Photo } from '../../store/library/model/photo';
 import { themed } from '../../theme';
@@ -14,9 +14,9 @@ function StoredImage({ path }: { path: string }) {
 /** About what a grid's first screens hold. */
 const SAMPLE = 30;
 
-/** The shape that shows most of these photos best. */
-export function shapeFor(photos: Photo[]): TileShape {
-  const first = photos.slice(0, SAMPLE);
+/** The shape that shows most of these tiles best. */
+export function shapeFor<T>(tiles: T[], photoOf: (tile: T) => Photo | undefined): TileShape {
+  const first = tiles.slice(0, SAMPLE).flatMap(tile => photoOf(tile) ?? []);
   return first.filter(photo => photo.height > photo.width).length * 2 >= first.length
     ? 'page'
     : 'wide';

@@ -1,6 +1,11 @@
 import type { IconName } from '../../component/Icon';
 import type { Range } from '../../store/lib/numbers';
-import type { TimeLapse, Interruption } from '../../store/library/model/album';
+import {
+  isSet,
+  type Album,
+  type Interruption,
+  type TimeLapse,
+} from '../../store/library/model/album';
 
 export const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
@@ -12,6 +17,15 @@ export const ALBUM_STATES: Record<TimeLapse['state'], { word: string; icon: Icon
   stopped: { word: 'Stopped', icon: 'stop-circle' },
   interrupted: { word: 'Interrupted', icon: 'alert' },
 };
+
+/** For an album's tile. */
+export function albumSummary(album: Album, count: number) {
+  if (isSet(album)) {
+    return { text: counted(count, 'page'), before: SET_ICON };
+  }
+  const { word, icon } = ALBUM_STATES[album.state];
+  return { text: `${word}, ${counted(count, 'shot')}`, before: icon };
+}
 
 const INTERRUPTIONS: Record<Interruption, string> = {
   'camera-lost': 'the camera stopped sending pictures',
@@ -32,3 +46,5 @@ export const STOP_CONDITIONS = [
 ] as const;
 
 export const rangeWords = ({ min, max }: Range, unit: string) => `${min} to ${max} ${unit}`;
+
+export const STOPS_FIRST = 'The running time lapse stops first.';

@@ -2,6 +2,8 @@ import { useEffect, useState } from 'react';
 import { useViewServices } from '../hooks';
 import { messageOf } from '../lib/errors';
 import { createFrameSlot } from '../lib/Slot';
+import { atMidnight } from './midnight';
+import { dayOf } from './model/days';
 
 /** An address for `<Image>`; undefined while it is being opened, or if the file is gone. */
 export function useFileUri(path: string): string | undefined {
@@ -53,4 +55,15 @@ export function usePhotoPicture(path: string) {
   useEffect(() => () => slot.clear(), [slot]);
 
   return { slot, error };
+}
+
+/** Today's date, which changes at midnight. */
+export function useToday(): string {
+  const { clock, system } = useViewServices();
+  const [now, setNow] = useState(() => clock.now());
+  useEffect(
+    () => atMidnight({ clock, system }, now, () => setNow(clock.now())),
+    [clock, system, now],
+  );
+  return dayOf(now);
 }

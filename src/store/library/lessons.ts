@@ -1,5 +1,4 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import moment from 'moment';
 import * as v from 'valibot';
 import { until } from '../lib/async';
 import { logError } from '../lib/log';
@@ -8,12 +7,11 @@ import type { AppThunk, StartListening } from '../types';
 import { lessonBegan, lessonEnded, selectLesson } from './lessonSlice';
 import { albumDeleted, libraryOpened, selectAlbum } from './librarySlice';
 import { deleteAlbum } from './manage';
+import { atMidnight, midnightAfter } from './midnight';
 import { isSet, newSet, PageSetSchema, type PageSet } from './model/album';
 import { putInSet } from './sets';
 
 const KEY = 'lesson';
-
-const endOfDay = ({ createdAt }: PageSet) => moment(createdAt).endOf('day').valueOf() + 1;
 
 /** Its album stays, unless it is empty. */
 export const endLesson =
@@ -44,7 +42,7 @@ export const currentLesson =
   (): AppThunk<PageSet | null> =>
   (dispatch, getState, { clock }) => {
     const set = selectLesson(getState());
-    if (set && clock.now() >= endOfDay(set)) {
+    if (set && clock.now() >= midnightAfter(set.createdAt)) {
       void dispatch(endLesson());
     }
     return selectLesson(getState());
@@ -60,16 +58,12 @@ export const recallLesson =
   };
 
 export function listenToLessons(startListening: StartListening): void {
-  // A tablet's timers stop while it sleeps, so the date is also checked when it wakes.
   startListening({
     actionCreator: lessonBegan,
-    async effect({ payload: set }, { dispatch, extra: { clock, system }, signal, ...listener }) {
+    async effect({ payload: set }, { dispatch, extra, signal, ...listener }) {
       listener.cancelActiveListeners();
       while (!signal.aborted && dispatch(currentLesson())) {
-        await until(fire => {
-          const stops = [system.onForeground(fire), clock.after(endOfDay(set) - clock.now(), fire)];
-          return () => stops.forEach(stop => stop());
-        }, signal);
+        await until(fire => atMidnight(extra, set.createdAt, fire), signal);
       }
     },
   });

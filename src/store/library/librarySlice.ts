@@ -31,12 +31,15 @@ const initialState: LibraryState = {
 
 const NO_SHOTS: Photo[] = [];
 
-const selectShotsByAlbum = createSelector(
+const shotsByAlbum = createSelector(
   (state: LibraryState) => state.photos,
   photos => {
-    const albums = new Map<string | undefined, Photo[]>();
+    const albums = new Map<string, Photo[]>();
     for (let i = photos.length - 1; i >= 0; i--) {
       const photo = photos[i]!;
+      if (!photo.albumId) {
+        continue;
+      }
       const shots = albums.get(photo.albumId);
       if (shots) {
         shots.push(photo);
@@ -66,7 +69,7 @@ function photosOfAlbum(state: LibraryState, albumId: string): Photo[] {
   const album = findAlbum(state, albumId);
   return album && isSet(album)
     ? photosNamed(state.photos, album.photoIds)
-    : (selectShotsByAlbum(state).get(albumId) ?? NO_SHOTS);
+    : (shotsByAlbum(state).get(albumId) ?? NO_SHOTS);
 }
 
 function takenSinceLaunch({ photos, unchecked }: LibraryState): Photo[] {
@@ -119,6 +122,7 @@ export const librarySlice = createSlice({
     },
   },
   selectors: {
+    selectIsOpen: state => state.status === 'open',
     selectPhotos: state => state.photos,
     selectPhoto: (state, id: string) => byId(state.photos).get(id),
     selectPhotosNamed: (state, ids: string[]) =>
@@ -134,6 +138,7 @@ export const librarySlice = createSlice({
       return album && isTimeLapse(album) ? album : undefined;
     },
     selectAlbumPhotos: photosOfAlbum,
+    selectShotsByAlbum: shotsByAlbum,
     /** How many of an album's photos another album has too. */
     selectCountInOtherAlbums: createSelector(
       (state: LibraryState) => state.albums,
@@ -172,9 +177,11 @@ export const {
   selectAlbums,
   selectBytesUsed,
   selectCountInOtherAlbums,
+  selectIsOpen,
   selectPhoto,
   selectPhotos,
   selectPhotosNamed,
   selectSets,
+  selectShotsByAlbum,
   selectTimeLapse,
 } = librarySlice.selectors;

@@ -23,13 +23,18 @@ const shotNumber = (number: number) => `#${String(number).padStart(4, '0')}`;
 
 export const shotTitle = (album: string, number: number) => `${album} ${shotNumber(number)}`;
 
-/** For a tile, which cuts off the end of a title. That is where a shot has its number. */
-export function photoCaption({ title, sequenceIndex }: { title: string; sequenceIndex?: number }) {
-  const number = sequenceIndex ? shotNumber(sequenceIndex) : null;
-  return number && title.endsWith(` ${number}`)
-    ? `${number} ${title.slice(0, -number.length - 1)}`
-    : title;
+interface Titled {
+  title: string;
+  sequenceIndex?: number;
 }
+
+/** Whether it is a shot whose title ends in its number, as it does until the teacher renames it. */
+export const isNumbered = ({ title, sequenceIndex }: Titled) =>
+  !!sequenceIndex && title.endsWith(` ${shotNumber(sequenceIndex)}`);
+
+/** For a tile, which cuts off the end of a title. That is where a shot has its number. */
+export const photoCaption = (photo: Titled) =>
+  isNumbered(photo) ? photo.title.replace(/^(.*) (#\d+)$/, '$2 $1') : photo.title;
 
 /** For a tile among other time lapses, where the date is what tells the unnamed ones apart. */
 export const albumCaption = ({ title }: { title: string }) =>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
-import type { Size } from '../../store/lib/geometry';
+import type { Size } from '../store/lib/geometry';
 
 /** A view's size, from its first layout on. */
 export function useMeasured() {

@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+import { space } from '../theme';
+import { Button } from './Button';
+import { TextField } from './TextField';
+
+interface Props {
+  text: string;
+  onChange(text: string): void;
+}
+
+/** Far above any real search, so that a pasted page of text costs nothing. */
+const MAX_LENGTH = 200;
+
+export function SearchField({ text, onChange }: Props) {
+  return (
+    <View style={styles.row}>
+      <TextField
+        name="Search"
+        placeholder="Search titles and days"
+        value={text}
+        maxLength={MAX_LENGTH}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        onChangeText={onChange}
+      />
+      {text !== '' && (
+        <Button
+          iconOnly
+          label="Clear search"
+          tone="plain"
+          icon="close"
+          onPress={() => onChange('')}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.small },
+});

@@ -1,0 +1,50 @@
+import { useLayoutEffect, useRef, useState, type ComponentRef } from 'react';
+import type { NativeScrollEvent, NativeSyntheticEvent, ScrollView } from 'react-native';
+import type { GridLayout, Place } from '../store/lib/GridLayout';
+import { clamp } from '../store/lib/numbers';
+
+/**
+ * Keeps the tile at the top of a scroll view there while its grid changes shape or contents. At the
+ * very top it keeps none, so that new tiles are seen. A new `subject` starts from the top.
+ */
+export function useKeptPlace<Item extends { id: string }>(
+  layout: GridLayout<Item>,
+  lastOffset: number,
+  subject: unknown,
+) {
+  const view = useRef<ComponentRef<typeof ScrollView>>(null);
+  const exact = useRef({ subject, place: null as Place | null, scrolledTo: 0 });
+  // This follows only from row to row, which is all that drawing needs.
+  const [rough, setRough] = useState({ subject, place: null as Place | null });
+
+  const offsetOf = (kept: typeof rough) =>
+    kept.place && kept.subject === subject ? clamp(layout.offsetOf(kept.place), 0, lastOffset) : 0;
+  const isAtPlace = () => Math.abs(offsetOf(exact.current) - exact.current.scrolledTo) < 1;
+
+  // Only if it must, since that would stop a fling.
+  const restore = () => {
+    if (!isAtPlace()) {
+      view.current?.scrollTo({ y: offsetOf(exact.current), animated: false });
+    }
+  };
+  useLayoutEffect(restore);
+
+  const onScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
+    const scrolledTo = clamp(nativeEvent.contentOffset.y, 0, lastOffset);
+    exact.current.scrolledTo = scrolledTo;
+    // What `restore` did is not the teacher's doing, so a turn and a turn back come to the same tile.
+    if (!isAtPlace() || exact.current.subject !== subject) {
+      const place = scrolledTo > 0 ? layout.placeAt(scrolledTo) : null;
+      exact.current = { subject, place, scrolledTo };
+      setRough(now =>
+        now.subject === subject && now.place?.id === place?.id ? now : { subject, place },
+      );
+    }
+  };
+
+  // A tablet may not scroll to the place until its content has grown.
+  return {
+    offset: offsetOf(rough),
+    scrolling: { ref: view, onScroll, onContentSizeChange: restore },
+  };
+}

@@ -1,0 +1,38 @@
+import { useCallback, useMemo, useState } from 'react';
+import type { Section } from '../../store/lib/GridLayout';
+
+export type Ticks = ReadonlySet<string>;
+
+type Items = readonly { id: string }[];
+
+export const hasAll = (ticks: Ticks, items: Items) => items.every(({ id }) => ticks.has(id));
+
+/** Which tiles are selected. A tick on one that is not shown, as during a search, does not count. */
+export function useSelection<Item extends { id: string }>(sections: Section<Item>[]) {
+  /** Null while not selecting. */
+  const [ticks, setTicks] = useState<Ticks | null>(null);
+  const selected = useMemo(
+    () => (ticks ? sections.flatMap(({ items }) => items.filter(({ id }) => ticks.has(id))) : []),
+    [sections, ticks],
+  );
+  /** Selects them all, unless they all are. */
+  const toggle = useCallback(
+    (items: Items) =>
+      setTicks(now => {
+        const next = new Set(now);
+        const change = hasAll(next, items) ? 'delete' : 'add';
+        items.forEach(({ id }) => next[change](id));
+        return next;
+      }),
+    [],
+  );
+  return {
+    ticks,
+    selected,
+    isAll: selected.length === sections.reduce((sum, { items }) => sum + items.length, 0),
+    toggle,
+    toggleAll: () => toggle(sections.flatMap(({ items }) => items)),
+    begin: () => setTicks(new Set()),
+    end: () => setTicks(null),
+  };
+}

@@ -1,0 +1,105 @@
+import { clamp } from './numbers';
+
+export interface Section<Item> {
+  id: string;
+  /** At least one. */
+  items: Item[];
+}
+
+/** For a grid without headings. */
+export const asSections = <Item>(items: Item[]): Section<Item>[] =>
+  items.length > 0 ? [{ id: '', items }] : [];
+
+export interface GridMeasures {
+  columns: number;
+  rowHeight: number;
+  /** 0 for a grid without headings. */
+  headingHeight: number;
+}
+
+/** A spot in a grid, told by a tile, so that it can be found again when the grid has changed. */
+export interface Place {
+  id: string;
+  /** Where the tile was. If it has gone, the one that is there now stands in for it. */
+  section: number;
+  index: number;
+  /** How far the spot is below the tile's top, in rows. */
+  below: number;
+}
+
+/** A tile, or without an `index` its section's heading. */
+export interface Cell<Item> {
+  section: Section<Item>;
+  index?: number;
+  top: number;
+}
+
+/** Where the tiles and headings of a grid lie. Nothing is kept for a tile, so any number will do. */
+export class GridLayout<Item extends { id: string }> {
+  readonly height: number = 0;
+  private readonly tops: number[] = [];
+
+  constructor(
+    private readonly sections: Section<Item>[],
+    private readonly measures: GridMeasures,
+  ) {
+    const { columns, rowHeight, headingHeight } = measures;
+    for (const { items } of sections) {
+      this.tops.push(this.height);
+      this.height += headingHeight + Math.ceil(items.length / columns) * rowHeight;
+    }
+  }
+
+  /** In reading order, from the row at `top` to the last that begins above `bottom`. */
+  cellsBetween(top: number, bottom: number): Cell<Item>[] {
+    const cells: Cell<Item>[] = [];
+    const start = this.placeAt(top);
+    for (let at = start.section; this.tops[at]! < bottom; at++) {
+      const section = this.sections[at]!;
+      let index = at === start.section ? start.index : 0;
+      if (index === 0 && this.measures.headingHeight > 0) {
+        cells.push({ section, top: this.tops[at]! });
+      }
+      for (; index < section.items.length && this.topOf(at, index) < bottom; index++) {
+        cells.push({ section, index, top: this.topOf(at, index) });
+      }
+    }
+    return cells;
+  }
+
+  /** By the first tile of the row at `offset`, or of the row under the heading that is there. */
+  placeAt(offset: number): Place {
+    const { columns, rowHeight } = this.measures;
+    const section = Math.max(0, this.tops.filter(top => top <= offset).length - 1);
+    const { items } = this.sections[section]!;
+    const row = Math.floor((offset - this.topOf(section, 0)) / rowHeight);
+    const index = clamp(row, 0, Math.ceil(items.length / columns) - 1) * columns;
+    const below = (offset - this.topOf(section, index)) / rowHeight;
+    return { id: items[index]!.id, section, index, below };
+  }
+
+  offsetOf(place: Place): number {
+    const [section, index] = this.find(place);
+    return this.topOf(section, index) + place.below * this.measures.rowHeight;
+  }
+
+  private topOf(section: number, index: number): number {
+    const { columns, rowHeight, headingHeight } = this.measures;
+    return this.tops[section]! + headingHeight + Math.floor(index / columns) * rowHeight;
+  }
+
+  private find({ id, section, index }: Place): [section: number, index: number] {
+    const { sections } = this;
+    if (sections[section]?.items[index]?.id === id) {
+      return [section, index];
+    }
+    for (const [at, { items }] of sections.entries()) {
+      const found = items.findIndex(item => item.id === id);
+      if (found >= 0) {
+        return [at, found];
+      }
+    }
+    const nearest = Math.min(section, sections.length - 1);
+    return [nearest, Math.min(index, sections[nearest]!.items.length - 1)];
+  }
+}
