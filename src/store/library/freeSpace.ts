@@ -1,7 +1,7 @@
 import { noticeReworded, type Problem } from '../notices/noticesSlice';
 import type { Files } from './model/adapters';
 
-const MIN_FREE_BYTES = 50 * 1024 * 1024;
+export const MIN_FREE_BYTES = 50 * 1024 * 1024;
 
 export const isStorageFull = async (files: Files, bytesToCome = 0) =>
   (await files.freeBytes()) - bytesToCome < MIN_FREE_BYTES;
