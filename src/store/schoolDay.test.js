@@ -14,7 +14,7 @@ import { OTHER } from '../../testing/uploading';
 import { deletePhotos, renamePhoto } from './library/manage';
 import { connectAccount, disconnectAccount } from './uploads/accounts';
 import { cancelJobs, retryJobs, uploadPhotos } from './uploads/jobs';
-import { selectUnfinishedJobs } from './uploads/uploadsSlice';
+import { selectAllJobs, selectUnfinishedJobs } from './uploads/uploadsSlice';
 
 const PEOPLE = [TEACHER, OTHER];
 const FOLDERS = ['DocCam', 'Year 4/Science'];
@@ -50,8 +50,8 @@ const ACTIONS = {
     await app.dispatch(uploadPhotos(some, provider, folder));
   },
   // Given every job there is, as by a screen that is out of date.
-  retry: ({ app }) => app.dispatch(retryJobs(app.getState().uploads.jobs)),
-  cancel: ({ app }) => app.dispatch(cancelJobs(app.getState().uploads.jobs)),
+  retry: ({ app }) => app.dispatch(retryJobs(selectAllJobs(app.getState()))),
+  cancel: ({ app }) => app.dispatch(cancelJobs(selectAllJobs(app.getState()))),
   async handOver({ app, provider }, n) {
     if (!app.getState().uploads.accounts[provider]?.expired) {
       await app.dispatch(disconnectAccount(provider));
@@ -168,7 +168,7 @@ test.each([
         );
         expect(sent).toEqual([...new Set(sent)]);
         expect(sent.filter(file => !day.asked.has(file))).toEqual([]);
-        for (const job of app.getState().uploads.jobs.filter(({ state }) => state === 'done')) {
+        for (const job of selectAllJobs(app.getState()).filter(({ state }) => state === 'done')) {
           const { remoteId: id, remoteName: name, owner, folder } = job;
           expect(files).toContainEqual(expect.objectContaining({ id, name, owner, folder }));
         }

@@ -6,16 +6,14 @@ import { useAppDispatch, useAppSelector, useViewServices } from '../../store/hoo
 import { messageOf } from '../../store/lib/errors';
 import { disconnectAccount } from '../../store/uploads/accounts';
 import { PROVIDERS, type Provider } from '../../store/uploads/model/account';
-import { selectUnfinishedJobs } from '../../store/uploads/uploadsSlice';
+import { selectCounts } from '../../store/uploads/summaries';
 import { AccountRow } from '../shared/AccountRow';
 import { counted } from '../shared/words';
 
 function Account({ provider }: { provider: Provider }) {
   const dispatch = useAppDispatch();
   const { name } = useViewServices().cloud[provider];
-  const waiting = useAppSelector(selectUnfinishedJobs).filter(
-    job => job.provider === provider && job.state === 'queued',
-  );
+  const waiting = useAppSelector(state => selectCounts(state).queuedFor[provider]);
   const [asking, setAsking] = useState(false);
   const [error, setError] = useState<string>();
   const connected = useAppSelector(state => provider in state.uploads.accounts);
@@ -42,7 +40,7 @@ function Account({ provider }: { provider: Provider }) {
         <Button
           label="Disconnect"
           tone="danger"
-          onPress={() => (waiting.length > 0 ? setAsking(true) : disconnect())}
+          onPress={() => (waiting > 0 ? setAsking(true) : disconnect())}
         />
       </AccountRow>
       <FieldError message={error} />
@@ -50,7 +48,7 @@ function Account({ provider }: { provider: Provider }) {
         <Dialog
           title={`Disconnect ${name}?`}
           message={`${counted(
-            waiting.length,
+            waiting,
             'upload',
           )} will wait until this same account is connected again. No other account gets them.`}
           confirm={{ label: 'Disconnect', tone: 'danger', onPress: disconnect }}

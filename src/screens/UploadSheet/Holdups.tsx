@@ -1,8 +1,8 @@
 import { Label } from '../../component/Label';
 import { useAppSelector, useViewServices } from '../../store/hooks';
 import { PROVIDERS } from '../../store/uploads/model/account';
-import type { UploadJob } from '../../store/uploads/model/job';
-import { selectUnfinishedJobs, type Holdup } from '../../store/uploads/uploadsSlice';
+import type { Batch } from '../../store/uploads/summaries';
+import type { Holdup } from '../../store/uploads/uploadsSlice';
 import { counted } from '../shared/words';
 
 function holdupWords({ trouble, message }: Holdup, name: string): string {
@@ -18,18 +18,13 @@ function holdupWords({ trouble, message }: Holdup, name: string): string {
   }
 }
 
-/** Why these queued jobs are not going out. */
-export function Holdups({ queued }: { queued: UploadJob[] }) {
+/** Why the batch's queued jobs are not going out. */
+export function Holdups({ batch: { queuedFor, ahead } }: { batch: Batch }) {
   const { cloud } = useViewServices();
   const holdups = useAppSelector(state => state.uploads.holdups);
-  const all = useAppSelector(selectUnfinishedJobs);
   const reasons = PROVIDERS.flatMap(id =>
-    holdups[id] && queued.some(job => job.provider === id)
-      ? holdupWords(holdups[id], cloud[id].name)
-      : [],
+    holdups[id] && queuedFor[id] > 0 ? holdupWords(holdups[id], cloud[id].name) : [],
   );
-  const own = new Set(queued);
-  const ahead = all.filter(job => job.state === 'queued').findIndex(job => own.has(job));
   if (reasons.length === 0 && ahead > 0) {
     reasons.push(`Waiting for ${counted(ahead, 'earlier upload')}.`);
   }

@@ -1,14 +1,14 @@
 import { useCallback, useMemo, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View, VirtualizedList } from 'react-native';
 import { Button } from '../../component/Button';
 import { Label } from '../../component/Label';
 import { Notice } from '../../component/Notice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { messageOf } from '../../store/lib/errors';
-import { cancelJobs, canRetry, retryJobs } from '../../store/uploads/jobs';
+import { cancelJobs, retryJobs } from '../../store/uploads/jobs';
 import { PROVIDERS } from '../../store/uploads/model/account';
 import type { UploadJob } from '../../store/uploads/model/job';
-import { selectJobs } from '../../store/uploads/uploadsSlice';
+import { batchSelector, type Batch } from '../../store/uploads/summaries';
 import { space } from '../../theme';
 import { AccountRow } from '../shared/AccountRow';
 import { Holdups } from './Holdups';
@@ -25,22 +25,13 @@ interface Props {
 /** The jobs with these ids, the failed ones first, under how far they have come. */
 export function JobList({ ids, failure, onFailure, onCancelled }: Props) {
   const dispatch = useAppDispatch();
-  const all = useAppSelector(selectJobs);
+  const batch = useAppSelector(useMemo(() => batchSelector(ids), [ids]));
+  const { total, queued, failed, unfinished, retriable } = batch;
   const accounts = useAppSelector(state => state.uploads.accounts);
-  const jobs = useMemo(() => {
-    const byId = new Map(all.map(job => [job.id, job]));
-    return ids.flatMap(id => byId.get(id) ?? []);
-  }, [all, ids]);
   // "Reconnect account" was answered with another account, while its jobs were on the sheet.
   const [owners] = useState(accounts);
   const leftBehind = PROVIDERS.some(id => owners[id]?.displayLabel !== accounts[id]?.displayLabel);
-  const queued = jobs.filter(job => job.state === 'queued');
-  const failed = jobs.filter(job => job.state === 'failed');
-  const unfinished = failed.concat(queued);
-  const retriable = failed.filter(canRetry);
-  const signedOut = PROVIDERS.filter(
-    id => accounts[id]?.expired && retriable.some(job => job.provider === id),
-  );
+  const signedOut = PROVIDERS.filter(id => accounts[id]?.expired && batch.retriableFor[id] > 0);
   const retry = useCallback(
     (some: UploadJob[]) => dispatch(retryJobs(some)).catch(onFailure),
     [dispatch, onFailure],
@@ -49,22 +40,22 @@ export function JobList({ ids, failure, onFailure, onCancelled }: Props) {
   const summary = (
     <View style={styles.summary}>
       <View style={styles.counts}>
-        {jobs.length > 0 && (
-          <Label kind="heading" color={failed.length > 0 ? 'danger' : 'text'} style={styles.words}>
-            {`${jobs.length - unfinished.length} of ${jobs.length} uploaded`}
-            {failed.length > 0 && `, ${failed.length} failed`}
+        {total > 0 && (
+          <Label kind="heading" color={failed > 0 ? 'danger' : 'text'} style={styles.words}>
+            {`${total - unfinished} of ${total} uploaded`}
+            {failed > 0 && `, ${failed} failed`}
           </Label>
         )}
-        {retriable.length > 1 && <Button label="Retry all" onPress={() => retry(retriable)} />}
-        {unfinished.length > 0 && (
+        {retriable > 1 && <Button label="Retry all" onPress={() => retry(batch.jobs())} />}
+        {unfinished > 0 && (
           <Button
             label="Cancel the rest"
             tone="plain"
-            onPress={() => dispatch(cancelJobs(unfinished)).then(onCancelled)}
+            onPress={() => dispatch(cancelJobs(batch.jobs())).then(onCancelled)}
           />
         )}
       </View>
-      {failure !== undefined && queued.length > 0 && (
+      {failure !== undefined && queued > 0 && (
         <Notice
           title="The list of uploads was not saved"
           detail={`Keep DocCam open until they are done. ${messageOf(failure)}`}
@@ -76,7 +67,7 @@ export function JobList({ ids, failure, onFailure, onCancelled }: Props) {
           Settings.
         </Label>
       )}
-      <Holdups queued={queued} />
+      <Holdups batch={batch} />
       {signedOut.map(id => (
         <AccountRow key={id} provider={id} />
       ))}
@@ -84,13 +75,15 @@ export function JobList({ ids, failure, onFailure, onCancelled }: Props) {
   );
 
   return (
-    <FlatList
+    <VirtualizedList
       role="list"
       ListHeaderComponent={summary}
-      data={failed.concat(jobs.filter(job => job.state !== 'failed'))}
+      data={batch}
+      getItemCount={(rows: Batch) => rows.total}
+      getItem={(rows: Batch, row) => rows.at(row)}
       windowSize={3}
-      keyExtractor={job => job.id}
-      renderItem={({ item }) => <JobRow job={item} onRetry={retry} />}
+      keyExtractor={(job: UploadJob) => job.id}
+      renderItem={({ item }: { item: UploadJob }) => <JobRow job={item} onRetry={retry} />}
       contentContainerStyle={styles.list}
     />
   );

@@ -4,8 +4,7 @@ import { Button } from '../../component/Button';
 import { Label } from '../../component/Label';
 import { ProgressRing } from '../../component/ProgressRing';
 import { useAppSelector, useViewServices } from '../../store/hooks';
-import { canRetry } from '../../store/uploads/jobs';
-import { fileNameOf, type UploadJob } from '../../store/uploads/model/job';
+import { canRetry, fileNameOf, type UploadJob } from '../../store/uploads/model/job';
 import { space } from '../../theme';
 
 const LOOKS = {

@@ -1,8 +1,10 @@
 import { useEffect, useState } from 'react';
+import { useStore } from 'react-redux';
 import { Sheet } from '../../component/Sheet';
 import type { ScreenProps } from '../../navigation/routes';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppDispatch } from '../../store/hooks';
 import { discardFile } from '../../store/library/madeFiles';
+import type { RootState } from '../../store/types';
 import { destination, uploadMadeFile, uploadPhotos } from '../../store/uploads/jobs';
 import type { CloudAccount } from '../../store/uploads/model/account';
 import { selectUnfinishedJobs } from '../../store/uploads/uploadsSlice';
@@ -15,8 +17,11 @@ export function UploadSheet({ navigation, route: { params } }: ScreenProps<'Uplo
   const dispatch = useAppDispatch();
   const [file, subject] = params && 'file' in params ? [params.file] : [undefined, params];
   const photos = useSubjectPhotos(subject);
-  const unfinished = useAppSelector(selectUnfinishedJobs);
-  const [jobIds, setJobIds] = useState(() => (params ? null : unfinished.map(job => job.id)));
+  // Read once, as the sheet opens: a subscription would list them again at every change.
+  const store = useStore<RootState>();
+  const [jobIds, setJobIds] = useState(() =>
+    params ? null : selectUnfinishedJobs(store.getState()).map(job => job.id),
+  );
   const [failure, setFailure] = useState<unknown>();
 
   const unsent = jobIds ? undefined : file;

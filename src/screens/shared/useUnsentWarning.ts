@@ -1,13 +1,14 @@
+import { useMemo } from 'react';
 import { useAppSelector } from '../../store/hooks';
 import type { Photo } from '../../store/library/model/photo';
-import { selectUnsentPhotoIds } from '../../store/uploads/uploadsSlice';
+import { unsentCounter } from '../../store/uploads/summaries';
 
 /** What to say before photos are deleted. Until `known`, the question must not be answered. */
 export function useUnsentWarning(photos: Photo[]): { known: boolean; warning?: string } {
   const status = useAppSelector(({ library, uploads }) =>
     library.status === 'failed' ? 'failed' : uploads.status,
   );
-  const unsent = useAppSelector(selectUnsentPhotoIds);
+  const count = useAppSelector(useMemo(() => unsentCounter(photos), [photos]));
   if (status === 'reading') {
     return { known: false, warning: 'Checking for waiting uploads…' };
   }
@@ -17,7 +18,6 @@ export function useUnsentWarning(photos: Photo[]): { known: boolean; warning?: s
       warning: 'The list of uploads could not be read, so some may not be done yet.',
     };
   }
-  const count = photos.filter(({ id }) => unsent.has(id)).length;
   const which = photos.length === 1 ? 'It' : `${count} of them`;
   const warning =
     count === 1

@@ -7,14 +7,12 @@ import { changeJobs } from './jobs';
 import { PROVIDERS, type Provider } from './model/account';
 import { CloudError, signedOut, type Uploader } from './model/adapters';
 import type { UploadJob } from './model/job';
-import { queuedJob, sendJob } from './sendJob';
-import { holdupChanged, holdupOf, selectJobs } from './uploadsSlice';
+import { sendJob } from './sendJob';
+import { nextJob, queuedJob } from './summaries';
+import { holdupChanged, holdupOf } from './uploadsSlice';
 
 const FIRST_BACKOFF_MS = 5000;
 const MAX_BACKOFF_MS = 120_000;
-
-const nextJob = (state: RootState, skipping: Provider[] = []) =>
-  selectJobs(state).find(job => job.state === 'queued' && !skipping.includes(job.provider));
 
 /** How the job ends, or a trouble that is not this one job's. */
 type Outcome = Partial<UploadJob> | CloudError;

@@ -6,7 +6,8 @@ import type { Photo } from '../library/model/photo';
 import { problemArose, problemEnded } from '../notices/noticesSlice';
 import type { AppThunk, RootState } from '../types';
 import type { CloudAccount, Provider } from './model/account';
-import { isUnfinished, jobId, nameAt, UNKNOWN_OWNER, type UploadJob } from './model/job';
+import { canRetry, isUnfinished, jobId, nameAt, UNKNOWN_OWNER, type UploadJob } from './model/job';
+import { itemWithId } from './model/trackedList';
 import { accountTable, jobTable } from './tables';
 import {
   accountChanged,
@@ -23,8 +24,6 @@ export function inSendingOrder(a: UploadJob, b: UploadJob): number {
   }
   return (a.place ?? 0) - (b.place ?? 0) || (a.photoId < b.photoId ? -1 : 1);
 }
-
-export const canRetry = (job: UploadJob) => job.state === 'failed' && job.owner !== UNKNOWN_OWNER;
 
 /** The job that takes a photo or a made file to an account's folder, as far as those three tell. */
 export function destination(account: CloudAccount, folder: string, sent: Photo | MadeFile) {
@@ -90,11 +89,11 @@ export const uploadPhotos =
   (photos: Photo[], provider: Provider, folder: string): AppThunk<Promise<unknown>> =>
   async (dispatch, getState) => {
     const account = dispatch(chooseAccount(provider, folder));
-    const known = new Map(getState().uploads.jobs.map(job => [job.id, job]));
+    const known = (id: string) => itemWithId(getState().uploads.jobs, id);
     const jobs = photos.map(photo => {
       const job = destination(account, folder, photo);
       // An earlier release may have sent it to this very account.
-      const earlier = known.get(job.id) ?? known.get(jobId({ ...job, owner: UNKNOWN_OWNER }));
+      const earlier = known(job.id) ?? known(jobId({ ...job, owner: UNKNOWN_OWNER }));
       return { ...earlier, ...job, folder: earlier?.folder ?? job.folder, title: photo.title };
     });
     const photoIds = new Set(photos.map(({ id }) => id));
@@ -112,7 +111,7 @@ export const uploadMadeFile =
   (file: MadeFile, provider: Provider, folder: string): AppThunk<Promise<void>> =>
   async (dispatch, getState) => {
     const job = destination(dispatch(chooseAccount(provider, folder)), folder, file);
-    const earlier = getState().uploads.jobs.find(({ id }) => id === job.id);
+    const earlier = itemWithId(getState().uploads.jobs, job.id);
     // A queued job's own file may be going out just now. A failed job's may be what was wrong.
     const [made, spare] =
       earlier?.state === 'queued' ? [earlier.made, file] : [file, earlier?.made];

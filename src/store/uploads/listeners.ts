@@ -13,6 +13,7 @@ import {
   jobsChanged,
   jobsQueued,
   jobsRemoved,
+  selectAllJobs,
   uploadsRecalled,
 } from './uploadsSlice';
 
@@ -30,7 +31,7 @@ export function listenToUploads(startListening: StartListening): void {
       if (getState().uploads.status !== 'ready') {
         await take(uploadsRecalled.match);
       }
-      const { jobs } = getState().uploads;
+      const jobs = selectAllJobs(getState());
       const needed = new Set(jobs.filter(keepsFile).map(job => job.made?.path));
       for (const path of paths.filter(one => !needed.has(one))) {
         await dispatch(discardFile({ path }));
@@ -52,7 +53,9 @@ export function listenToUploads(startListening: StartListening): void {
     actionCreator: photosDeleted,
     effect: ({ payload }, { dispatch, getState }) => {
       const gone = new Set(payload);
-      const jobs = getState().uploads.jobs.filter(job => gone.has(job.photoId) && !keepsFile(job));
+      const jobs = selectAllJobs(getState()).filter(
+        job => gone.has(job.photoId) && !keepsFile(job),
+      );
       // If their records stay, the next launch removes them.
       return dispatch(removeJobs(jobs)).catch(logError);
     },

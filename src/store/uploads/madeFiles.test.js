@@ -7,7 +7,8 @@ import { forEachProvider, NAMES, OTHER, signedIn } from '../../../testing/upload
 import { makePdf } from '../export/pdf';
 import { deletePhotos } from '../library/manage';
 import { cancelJobs, retryJobs, uploadMadeFile } from './jobs';
-import { selectUnfinishedJobs, selectUnsentPhotoIds } from './uploadsSlice';
+import { selectKeptFiles, unsentCounter } from './summaries';
+import { selectAllJobs, selectUnfinishedJobs } from './uploadsSlice';
 
 const kept = app => app.device.files.list('documents');
 const keepsNothing = app => eventually(async () => expect(await kept(app)).toEqual([]));
@@ -73,7 +74,8 @@ forEachProvider('a made file to %s', (provider, os) => {
     const bytes = await uploadOffline();
     await upload();
     expect(await kept(app)).toHaveLength(1);
-    expect(selectUnsentPhotoIds(app.getState()).size).toBe(0);
+    expect(unsentCounter(photos)(app.getState())).toBe(0);
+    expect(selectKeptFiles(app.getState())).toEqual({ count: 1, bytes: bytes.length });
     await app.dispatch(deletePhotos(photos));
     await settled();
     app.cloud.offline = false;
@@ -176,7 +178,7 @@ forEachProvider('a made file to %s', (provider, os) => {
         await life.kill();
 
         const next = await startLife(cloud, device.records, 0, { target: Infinity });
-        await next.dispatch(retryJobs(next.getState().uploads.jobs));
+        await next.dispatch(retryJobs(selectAllJobs(next.getState())));
         await isIdle(next);
         await keepsNothing(next);
         expect(wasStored ? [1] : [0, 1]).toContain(copies(name).length);

@@ -3,11 +3,12 @@ import { messageOf } from '../lib/errors';
 import { selectPhoto } from '../library/librarySlice';
 import type { Files, OutgoingFile } from '../library/model/adapters';
 import { fileOf } from '../library/model/photo';
-import type { RootState, Task } from '../types';
+import type { Task } from '../types';
 import { changeJobs } from './jobs';
 import { CloudError, type Upload, type Uploader } from './model/adapters';
 import { contentOf, fileNameOf, type RemoteFile, type UploadJob } from './model/job';
-import { holdupChanged, holdupOf, progressed, selectJobs } from './uploadsSlice';
+import { isAnothersFile, queuedJob } from './summaries';
+import { holdupChanged, holdupOf, progressed } from './uploadsSlice';
 
 const ATTEMPTS = 2;
 const RETRY_PAUSE_MS = 2000;
@@ -15,10 +16,6 @@ const RETRY_PAUSE_MS = 2000;
 /** Being asked to wait spends no attempt, within these limits. */
 const MAX_WAITS = 6;
 const MAX_WAIT_MS = 15 * 60_000;
-
-/** Undefined once the job has ended, or its account has gone. */
-export const queuedJob = (state: RootState, id: string) =>
-  selectJobs(state).find(job => job.id === id && job.state === 'queued');
 
 /** The file as it is on the disk, where a power cut can have left it shorter than it was written. */
 async function measured(file: OutgoingFile, noun: string, files: Files) {
@@ -41,10 +38,7 @@ async function uploadFor({ dispatch, getState, extra, signal }: Task, job: Uploa
     file,
     signal,
     onProgress: progress => dispatch(progressed({ id: job.id, progress })),
-    isAnothers: remoteId =>
-      selectJobs(getState()).some(
-        other => other.remoteId === remoteId && contentOf(other) !== contentOf(job),
-      ),
+    isAnothers: remoteId => isAnothersFile(getState(), job, remoteId),
     async keep(remote) {
       Object.assign(upload, remote);
       // The provider has answered, so whatever held it up is over.

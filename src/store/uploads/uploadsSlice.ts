@@ -3,11 +3,13 @@ import {
   createSlice,
   freeze,
   original,
+  weakMapMemoize,
   type PayloadAction,
 } from '@reduxjs/toolkit';
-import type { CloudAccount, Provider } from './model/account';
+import { PROVIDERS, type CloudAccount, type Provider } from './model/account';
 import type { CloudError } from './model/adapters';
 import { isUnfinished, UNKNOWN_OWNER, type UploadJob } from './model/job';
+import { itemsOf, listOf, withReplaced, type TrackedList } from './model/trackedList';
 
 /** Why a provider's next job is not going out just now. */
 export type Holdup = Pick<CloudError, 'trouble' | 'message'>;
@@ -18,8 +20,8 @@ export interface UploadsState {
   /** Of reading the accounts and jobs from storage. */
   status: 'reading' | 'ready' | 'failed';
   accounts: Partial<Record<Provider, CloudAccount>>;
-  /** Every account's, in the order they are sent. Screens and the queue use `selectJobs`. */
-  jobs: UploadJob[];
+  /** Every account's, in the order they are sent. */
+  jobs: TrackedList<UploadJob>;
   /** The job whose bytes are going out. */
   sending: { id: string; progress: number } | null;
   holdups: Partial<Record<Provider, Holdup>>;
@@ -28,20 +30,31 @@ export interface UploadsState {
 const initialState: UploadsState = {
   status: 'reading',
   accounts: {},
-  jobs: [],
+  jobs: listOf([]),
   sending: null,
   holdups: {},
 };
 
+/** The same function for the same owners, so that what was counted with it stays known. */
+const ownershipOf = weakMapMemoize((...owners: (string | undefined)[]) => {
+  const ownerAt = Object.fromEntries(PROVIDERS.map((id, i) => [id, owners[i]]));
+  return ({ provider, owner, state }: UploadJob) =>
+    owner === UNKNOWN_OWNER
+      ? state === 'failed'
+      : owner === ownerAt[provider] && state !== 'cancelled';
+});
+
+const selectOwnership = createSelector(
+  (state: UploadsState) => state.accounts,
+  accounts => ownershipOf(...PROVIDERS.map(id => accounts[id]?.displayLabel)),
+);
+
+const allJobs = (state: UploadsState) => itemsOf(state.jobs);
+
 const selectOwnJobs = createSelector(
   (state: UploadsState) => state.jobs,
-  (state: UploadsState) => state.accounts,
-  (jobs, accounts) =>
-    jobs.filter(({ provider, owner, state }) =>
-      owner === UNKNOWN_OWNER
-        ? state === 'failed'
-        : owner === accounts[provider]?.displayLabel && state !== 'cancelled',
-    ),
+  selectOwnership,
+  (jobs, isOwn) => itemsOf(jobs).filter(isOwn),
 );
 
 // As with photos, the jobs are kept clear of Immer: an album can make tens of thousands.
@@ -54,7 +67,7 @@ export const uploadsSlice = createSlice({
       { payload }: PayloadAction<{ accounts: CloudAccount[]; jobs: UploadJob[] }>,
     ) {
       payload.accounts.forEach(account => (state.accounts[account.id] = account));
-      state.jobs = freeze(payload.jobs);
+      state.jobs = freeze(listOf(payload.jobs));
       state.status = 'ready';
     },
     recallFailed(state) {
@@ -67,20 +80,20 @@ export const uploadsSlice = createSlice({
       delete state.accounts[payload];
     },
     jobsQueued(state, { payload }: PayloadAction<UploadJob[]>) {
-      const ids = new Set(payload.map(job => job.id));
-      state.jobs = freeze(
-        original(state)
-          .jobs.filter(job => !ids.has(job.id))
-          .concat(payload),
-      );
+      if (payload.length > 0) {
+        const ids = new Set(payload.map(job => job.id));
+        const others = allJobs(original(state)).filter(job => !ids.has(job.id));
+        state.jobs = freeze(listOf(others.concat(payload)));
+      }
     },
     jobsChanged(state, { payload }: PayloadAction<UploadJob[]>) {
-      const changed = new Map(payload.map(job => [job.id, job]));
-      state.jobs = freeze(original(state).jobs.map(job => changed.get(job.id) ?? job));
+      state.jobs = freeze(withReplaced(original(state).jobs, payload));
     },
     jobsRemoved(state, { payload }: PayloadAction<string[]>) {
-      const ids = new Set(payload);
-      state.jobs = freeze(original(state).jobs.filter(job => !ids.has(job.id)));
+      if (payload.length > 0) {
+        const ids = new Set(payload);
+        state.jobs = freeze(listOf(allJobs(original(state)).filter(job => !ids.has(job.id))));
+      }
     },
     progressed(state, { payload }: PayloadAction<UploadsState['sending']>) {
       state.sending = payload;
@@ -89,15 +102,14 @@ export const uploadsSlice = createSlice({
       state.holdups[payload.provider] = payload.holdup;
     },
   },
+  // The lists take a pass over every job. What is read at each change of one is in summaries.ts.
   selectors: {
-    /** Those of the connected accounts, and those that an earlier release left unsent. */
+    selectAllJobs: allJobs,
+    /** Tells the jobs of the connected accounts, and those that an earlier release left unsent. */
+    selectIsOwn: selectOwnership,
+    /** Those that `selectIsOwn` tells. */
     selectJobs: selectOwnJobs,
     selectUnfinishedJobs: createSelector(selectOwnJobs, jobs => jobs.filter(isUnfinished)),
-    /** Photos that some account, connected or not, is still to get. */
-    selectUnsentPhotoIds: createSelector(
-      (state: UploadsState) => state.jobs,
-      jobs => new Set(jobs.filter(job => isUnfinished(job) && !job.made).map(job => job.photoId)),
-    ),
   },
 });
 
@@ -113,4 +125,5 @@ export const {
   uploadsRecalled,
 } = uploadsSlice.actions;
 
-export const { selectJobs, selectUnfinishedJobs, selectUnsentPhotoIds } = uploadsSlice.selectors;
+export const { selectAllJobs, selectIsOwn, selectJobs, selectUnfinishedJobs } =
+  uploadsSlice.selectors;

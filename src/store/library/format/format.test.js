@@ -18,7 +18,7 @@ import { startTimeLapse } from '../../timelapse/run';
 import { connectAccount } from '../../uploads/accounts';
 import { retryJobs, uploadPhotos } from '../../uploads/jobs';
 import { CloudError } from '../../uploads/model/adapters';
-import { selectJobs } from '../../uploads/uploadsSlice';
+import { selectAllJobs, selectJobs } from '../../uploads/uploadsSlice';
 import { openLibrary } from '../manage';
 import { FORMAT_VERSION } from './StoredFormat';
 
@@ -95,7 +95,7 @@ async function expectWhole({ device, folder, all, secretPath }) {
     jobs
       .map(job => [job.provider, job.photoId, job.title, job.remoteId, job.state === 'done'])
       .sort();
-  expect(gist(uploads.jobs)).toEqual(gist(all('upload/')));
+  expect(gist(selectAllJobs(app.getState()))).toEqual(gist(all('upload/')));
 
   const stored = await allRecords(device);
   expect(Object.keys(stored)).toHaveLength(all('').length);
@@ -156,7 +156,7 @@ test("0.2.0's uploads are sent to nobody on a guess, and make no second file whe
   const states = () => selectJobs(app.getState()).map(job => job.state);
   await app.dispatch(connectAccount('drive'));
   await app.dispatch(connectAccount('dropbox'));
-  await app.dispatch(retryJobs(app.getState().uploads.jobs));
+  await app.dispatch(retryJobs(selectAllJobs(app.getState())));
   expect(states()).toEqual(['failed', 'failed', 'failed', 'failed']);
 
   for (const { photoId, folder } of [sent, unsent]) {

@@ -39,6 +39,8 @@ export type RemoteFile = Pick<UploadJob, 'remoteId' | 'remoteName'>;
 
 export const isUnfinished = ({ state }: UploadJob) => state === 'queued' || state === 'failed';
 
+export const canRetry = (job: UploadJob) => job.state === 'failed' && job.owner !== UNKNOWN_OWNER;
+
 /** The id of what the job sends. */
 export const contentOf = (job: Pick<UploadJob, 'photoId' | 'made'>) => job.made?.id ?? job.photoId;
 
