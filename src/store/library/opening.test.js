@@ -1,9 +1,12 @@
 import fc from 'fast-check';
 import { tabletDisk } from '../../../testing/doubles/fs';
 import { settled } from '../../../testing/inFlight';
+import { timeLapse } from '../../../testing/schoolDays';
 import { launch, newDevice, savePhoto, wirelessCamera } from '../../../testing/tablet';
 import { eventually } from '../../../testing/time';
 import { startTimeLapse } from '../timelapse/run';
+import { albumTable, photoTable } from './disk';
+import { selectDaysFound } from './gallery';
 import { deletePhotos, renamePhoto } from './manage';
 
 /** A second after the last, so that their order is known. */
@@ -39,6 +42,23 @@ test('the newest photos are listed at once, and one whose picture is gone then l
   expect([app.status(), app.photos()]).toEqual(['opening', [gone, kept]]);
   await app.goOn();
   expect([app.status(), app.photos()]).toEqual(['open', [kept]]);
+});
+
+test('a time lapse has its tile at once, and takes no room from the photos beneath it', async () => {
+  const before = await launch();
+  const photo = await save(before, 1);
+  const { album, labels } = timeLapse(600, before.clock.now() + 1000);
+  await albumTable.write(before.device.records, [album]);
+  await photoTable.write(
+    before.device.records,
+    labels.map(label => ({ ...photo, ...label })),
+  );
+  const { getState } = await restartSlowly(before);
+  expect(selectDaysFound(getState(), '', '').flatMap(day => day.items)).toMatchObject([
+    { id: album.id, count: 600 },
+    photo,
+  ]);
+  expect(getState().library.albums).toEqual([]);
 });
 
 test('a capture and a time lapse do not wait for the checks, which leave them alone', async () => {
