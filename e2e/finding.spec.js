@@ -1,15 +1,11 @@
 import moment from 'moment';
-import { fillLibrary } from '../bench/fillLibrary';
-import { loadCanvasKit } from '../preview/canvasKit';
-import { numberedJpeg } from '../testing/pixels';
 import { expect, test as base } from './support/fixtures';
+import { fillSchoolDays } from './support/schoolDays';
 
 const test = base.extend({
   /** In Gallery, with a hundred photos on each of three days, a set on the second and a time lapse on the third. */
   teacher: async ({ teacher, page, preview }, provide) => {
-    const frames = [numberedJpeg(1, 1920, 1080)];
-    await fillLibrary(page, { app: preview.url, frames, kit: await loadCanvasKit() }, [], 300);
-    await page.goto(preview.url);
+    await fillSchoolDays(page, preview, 300);
     await teacher.press('Open Gallery');
     await expect(teacher.get('button', 'Select')).toBeEnabled();
     await provide(teacher);

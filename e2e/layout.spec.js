@@ -1,6 +1,7 @@
 import { serveRaw } from '../testing/rawServer';
 import { findCutOff } from './support/cutOff';
 import { expect, test as base } from './support/desk';
+import { fillSchoolDays } from './support/schoolDays';
 
 const DROPBOX = 'Dropbox (stand-in)';
 
@@ -240,4 +241,15 @@ test("nothing is cut off in a camera's dialogs", async ({ teacher, camera, page,
   await look('a remembered camera');
   await teacher.press('Edit');
   await look('editing a camera');
+});
+
+test('nothing is cut off in a full Gallery', async ({ teacher, preview, page, look }) => {
+  await fillSchoolDays(page, preview, 300);
+  await teacher.press('Open Gallery');
+  await look('days');
+  await teacher.fill({ Search: 'time' });
+  await teacher.press('Select', 'Select all');
+  await look('found and selected');
+  await teacher.fill({ Search: 'zebra' });
+  await look('nothing found');
 });

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { space } from '../theme';
+import { space, useRoom } from '../theme';
 import { Button } from './Button';
 import { TextField } from './TextField';
 
@@ -16,7 +16,7 @@ export function SearchField({ text, onChange }: Props) {
     <View style={styles.row}>
       <TextField
         name="Search"
-        placeholder="Search titles and days"
+        placeholder={useRoom().compact ? 'Search' : 'Search titles and days'}
         value={text}
         maxLength={MAX_LENGTH}
         autoCapitalize="none"

@@ -12,9 +12,9 @@ interface Props<Key> {
 
 export function Tabs<Key extends string>({ tabs, selected, onSelect }: Props<Key>) {
   const styles = useStyles();
-  const { compact, narrow } = useRoom();
-  // Three words fill a phone's width, so they go without pictograms and share it by their length.
-  const crowded = narrow && tabs.length > 2;
+  const { compact } = useRoom();
+  // Three words fill the room that a phone has, so they go without pictograms and share it by their length.
+  const crowded = compact && tabs.length > 2;
   return (
     <View role="tablist" style={styles.tabs}>
       {tabs.map(({ key, label, icon }) => {

@@ -16,7 +16,7 @@ interface Props<Item> {
   shape: TileShape;
   /** What is being looked for. When that changes, the grid starts from the top. */
   subject?: string;
-  renderTile(item: Item, index: number): ReactElement;
+  renderTile(item: Item, index: number, section: Section<Item>): ReactElement;
   /** It has `size.target` of height. */
   renderHeading?(section: Section<Item>): ReactElement;
 }
@@ -75,7 +75,7 @@ export function TileGrid<Item extends { id: string }>({
                 { top: margin + top, start: GAP + (index % columns) * (width + GAP), width },
               ]}
             >
-              {renderTile(section.items[index]!, index)}
+              {renderTile(section.items[index]!, index, section)}
             </View>
           ),
         )}

@@ -30,6 +30,10 @@ export function useKeptPlace<Item extends { id: string }>(
   useLayoutEffect(restore);
 
   const onScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
+    // A browser lays a covered screen out at no size, and then says that it is at the top.
+    if (nativeEvent.layoutMeasurement.height === 0) {
+      return;
+    }
     const scrolledTo = clamp(nativeEvent.contentOffset.y, 0, lastOffset);
     exact.current.scrolledTo = scrolledTo;
     // What `restore` did is not the teacher's doing, so a turn and a turn back come to the same tile.

@@ -1,4 +1,5 @@
 import { useEffect, useMemo, useState } from 'react';
+import { Button } from '../../component/Button';
 import { EmptyState } from '../../component/EmptyState';
 import { ToolButton } from '../../component/ToolButton';
 import type { ScreenProps } from '../../navigation/routes';
@@ -7,6 +8,7 @@ import { asSections } from '../../store/lib/GridLayout';
 import { selectAlbum, selectAlbumPhotos } from '../../store/library/librarySlice';
 import { renameAlbum } from '../../store/library/manage';
 import { isSet } from '../../store/library/model/album';
+import { useRoom } from '../../theme';
 import { PhotoBrowser } from '../shared/PhotoBrowser';
 import { RenameDialog } from '../shared/RenameDialog';
 import { SendButtons } from '../shared/SendButtons';
@@ -28,6 +30,7 @@ export function Album({
   const photos = useMemo(() => (deleting ? [] : stored), [deleting, stored]);
   const sections = useMemo(() => asSections(photos), [photos]);
   const [dialog, setDialog] = useState<'rename' | 'delete' | null>(null);
+  const { wide } = useRoom();
   const closeDialog = () => setDialog(null);
 
   useEffect(() => {
@@ -49,6 +52,16 @@ export function Album({
       title={album.title}
       sections={sections}
       album={album}
+      action={
+        <Button
+          iconOnly={!wide}
+          label="Rename"
+          tone="strip"
+          icon="form-textbox"
+          disabled={deleting}
+          onPress={() => setDialog('rename')}
+        />
+      }
       toolbar={
         <>
           {!isSet(album) && (
@@ -61,12 +74,6 @@ export function Album({
             />
           )}
           <SendButtons photos={photos} albumId={albumId} main={isSet(album) ? 'PDF' : undefined} />
-          <ToolButton
-            label="Rename"
-            icon="form-textbox"
-            disabled={deleting}
-            onPress={() => setDialog('rename')}
-          />
           <ToolButton
             label="Delete"
             icon="delete"

@@ -4,7 +4,7 @@ import { Icon } from '../../component/Icon';
 import { Label } from '../../component/Label';
 import { tickFor, Tile, type TileShape } from '../../component/Tile';
 import { coverOf, isReel, type Entry, type Reel } from '../../store/library/model/entries';
-import { pageCaption, photoCaption } from '../../store/library/model/titles';
+import { captionOn, pageCaption, photoCaption } from '../../store/library/model/titles';
 import { radius, space, STRIP_TEXT_SCALE, themed } from '../../theme';
 import { Thumbnail } from './Thumbnail';
 import { albumSummary, counted } from './words';
@@ -18,6 +18,8 @@ export interface TileEvents {
 interface Props extends TileEvents {
   entry: Entry;
   shape: TileShape;
+  /** The date of the heading that it is under. */
+  day: string | undefined;
   /** Its number in a set. */
   page: number | undefined;
   /** Undefined while not selecting. */
@@ -43,12 +45,14 @@ function nameOf(entry: Entry, page: number | undefined) {
 export const EntryTile = memo(function OneEntry({
   entry,
   shape,
+  day,
   page,
   selected,
   onOpen,
   onToggle,
 }: Props) {
   const selecting = selected !== undefined;
+  const caption = page ? pageCaption(entry, page) : photoCaption(entry);
   const toggle = onToggle && (() => onToggle([entry]));
   return (
     <Tile
@@ -57,7 +61,7 @@ export const EntryTile = memo(function OneEntry({
       aria-checked={selected}
       captions={[
         {
-          text: page ? pageCaption(entry, page) : photoCaption(entry),
+          text: day ? captionOn(day, caption) : caption,
           before: selecting ? tickFor(selected) : undefined,
           after: !selecting && !isReel(entry) && entry.annotated ? 'draw' : undefined,
         },

@@ -26,12 +26,13 @@ interface Props {
   sections: Section<Entry>[];
   /** The album that they are the photos of. Without one, they are newest first. */
   album?: Album;
-  /** Gives a section's id its heading. */
+  /** If the sections are days, gives each its heading. */
   headingOf?(id: string): string;
   /** What was typed, if they are the results of a search. */
   search?: string;
   status?: ReactNode;
-  /** Gives way to the selection's own. */
+  /** After the title. It and the toolbar give way to the selection's own. */
+  action?: ReactNode;
   toolbar?: ReactNode;
   /** Takes the grid's place when there are no photos. */
   otherwise: ReactNode;
@@ -88,13 +89,19 @@ export function PhotoBrowser({ title, sections, album, headingOf, search, ...slo
       header={
         selecting ? (
           <>
-            <Button label="Done" tone="key" icon="check-bold" onPress={selection.end} />
+            <Button
+              label="Done"
+              tone="key"
+              icon={narrow ? undefined : 'check-bold'}
+              onPress={selection.end}
+            />
             <ScreenTitle>{`${photos.length} selected`}</ScreenTitle>
           </>
         ) : (
           <>
             <BackButton onPress={navigation.goBack} />
             <ScreenTitle>{title}</ScreenTitle>
+            {slots.action}
           </>
         )
       }

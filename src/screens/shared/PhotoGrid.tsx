@@ -9,7 +9,7 @@ import { hasAll, type Ticks } from './useSelection';
 
 interface Props extends TileEvents {
   sections: Section<Entry>[];
-  /** Gives a section's id its heading. Without it there are none. */
+  /** If the sections are days, gives each its heading. */
   headingOf?(id: string): string;
   search?: string;
   numbered: boolean;
@@ -40,11 +40,12 @@ export function PhotoGrid({ sections, headingOf, search, numbered, ticks, ...eve
           />
         ))
       }
-      renderTile={(entry, index) => (
+      renderTile={(entry, index, section) => (
         <EntryTile
           {...events}
           entry={entry}
           shape={shape}
+          day={headingOf && section.id}
           page={numbered ? index + 1 : undefined}
           selected={ticks?.has(entry.id)}
         />

@@ -36,6 +36,9 @@ export const isNumbered = ({ title, sequenceIndex }: Titled) =>
 export const photoCaption = (photo: Titled) =>
   isNumbered(photo) ? photo.title.replace(/^(.*) (#\d+)$/, '$2 $1') : photo.title;
 
+/** Under a day's heading, the date would only crowd out the time. */
+export const captionOn = (day: string, caption: string) => caption.replace(` ${day} `, ' ');
+
 /** For a tile among other time lapses, where the date is what tells the unnamed ones apart. */
 export const albumCaption = ({ title }: { title: string }) =>
   title.replace(new RegExp(`^Time lapse (${STAMP})$`), '$1');
