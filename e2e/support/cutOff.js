@@ -39,7 +39,7 @@ export function findCutOff() {
     const { x, y, width, height } = control.getBoundingClientRect();
     const onTop = document.elementFromPoint(x + width / 2, y + Math.min(height / 2, 24));
     const isGridUnderNotice =
-      control.querySelector('img, [role=heading]') && layer.querySelector('[role=alert]');
+      control.querySelector('img, h1') && layer.querySelector('[role=alert]');
     const free = control.contains(onTop) || control.ariaDisabled || isGridUnderNotice;
     if (!whole || !free || Math.min(width, height) < 47.5) {
       faults.push(`control: ${control.ariaLabel}`);
