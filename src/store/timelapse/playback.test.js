@@ -16,7 +16,7 @@ beforeEach(async () => {
 
 function start(fps, from = 0) {
   const onShown = (index, readable) => shown.push({ index, readable, at: app.clock.elapsed() });
-  return play({ shots, from, fps, onShown }, slot, app.device, controller.signal);
+  return play({ shots: () => shots, from, fps, onShown }, slot, app.device, controller.signal);
 }
 
 async function step(ms) {

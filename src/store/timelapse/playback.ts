@@ -6,12 +6,21 @@ import type { Device } from '../types';
 export const PLAYBACK_RATES = Array.from({ length: 10 }, (_, i) => i + 1);
 
 export interface Playback {
-  shots: Photo[];
   from: number;
-  /** Asked at each frame. */
+  /** Asked at each frame, as is `fps`. */
+  shots(): Photo[];
   fps(): number;
   onShown(index: number, readable: boolean): void;
 }
+
+export type PlaybackDevice = Pick<Device, 'clock' | 'codec' | 'files'>;
+
+/** Null if its file is missing or damaged. */
+export const loadShot = (shot: Photo, { codec, files }: PlaybackDevice) =>
+  files
+    .read(shot.fileUri)
+    .then(codec.decode)
+    .catch(() => null);
 
 /**
  * Shows every shot, in order, until the last or until `signal` aborts. The next is read and decoded
@@ -20,18 +29,13 @@ export interface Playback {
 export async function play(
   { shots, from, fps, onShown }: Playback,
   slot: FrameSlot,
-  { clock, codec, files }: Pick<Device, 'clock' | 'codec' | 'files'>,
+  device: PlaybackDevice,
   signal: AbortSignal,
 ): Promise<void> {
-  const load = (shot: Photo) =>
-    files
-      .read(shot.fileUri)
-      .then(codec.decode)
-      .catch(() => null);
-
+  const { clock } = device;
   let due = clock.elapsed();
-  for (let index = from; index < shots.length && !signal.aborted; index++) {
-    const image = await load(shots[index]!);
+  for (let index = from; index < shots().length && !signal.aborted; index++) {
+    const image = await loadShot(shots()[index]!, device);
     await sleep(clock, Math.max(0, due - clock.elapsed()), signal);
     if (signal.aborted) {
       image?.dispose();

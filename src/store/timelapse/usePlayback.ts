@@ -1,46 +1,26 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { useViewServices } from '../hooks';
-import { createFrameSlot } from '../lib/Slot';
 import type { Photo } from '../library/model/photo';
-import { play } from './playback';
+import { Playhead, type PlayheadState } from './Playhead';
 
-const DEFAULT_FPS = 5;
+/** One value at a time, so that a frame draws again only the views that show its number. */
+export const usePlayhead = <Key extends keyof PlayheadState>(playhead: Playhead, key: Key) =>
+  useSyncExternalStore(playhead.watch, () => playhead.state[key]);
 
-/** Plays from the first shot at once. Play after the last shot starts over. */
-export function usePlayback(shots: Photo[]) {
+/** Plays from the first shot at once. */
+export function usePlayback(shots: Photo[]): Playhead {
   const services = useViewServices();
-  const [slot] = useState(createFrameSlot);
-  const [fps, setFps] = useState(DEFAULT_FPS);
-  const [playing, setPlaying] = useState(true);
-  const [shown, setShown] = useState({ index: -1, readable: true });
+  const [playhead] = useState(() => new Playhead(services));
+  const playing = usePlayhead(playhead, 'playing');
 
-  const currentFps = useEffectEvent(() => fps);
-  const start = useEffectEvent(async (signal: AbortSignal) => {
-    const playback = {
-      shots,
-      from: (shown.index + 1) % Math.max(1, shots.length),
-      fps: () => currentFps(),
-      onShown: (index: number, readable: boolean) => setShown({ index, readable }),
-    };
-    await play(playback, slot, services, signal);
-    if (!signal.aborted) {
-      setPlaying(false);
-    }
-  });
+  useEffect(() => playhead.setShots(shots), [playhead, shots]);
 
   useEffect(() => {
-    if (playing) {
-      const controller = new AbortController();
-      const letSleep = services.system.keepAwake();
-      void start(controller.signal);
-      return () => {
-        controller.abort();
-        letSleep();
-      };
-    }
-  }, [playing, services]);
+    playhead.setPlaying(true);
+    return () => playhead.close();
+  }, [playhead]);
 
-  useEffect(() => () => slot.clear(), [slot]);
+  useEffect(() => (playing ? services.system.keepAwake() : undefined), [playing, services]);
 
-  return { slot, ...shown, fps, setFps, playing, setPlaying };
+  return playhead;
 }
