@@ -13,12 +13,15 @@ interface Props {
   confirm: ButtonProps;
   /** A milder way to go ahead. */
   other?: ButtonProps;
+  /** In place of Cancel. */
+  cancelLabel?: string;
   onCancel(): void;
   children?: ReactNode;
 }
 
 /** Sits high on the screen, where the keyboard cannot cover it. */
-export function Dialog({ title, message, warning, confirm, other, onCancel, children }: Props) {
+export function Dialog(props: Props) {
+  const { title, message, warning, confirm, other, cancelLabel, onCancel, children } = props;
   const styles = useStyles();
   const { short } = useRoom();
   return (
@@ -45,7 +48,7 @@ export function Dialog({ title, message, warning, confirm, other, onCancel, chil
           ) : null}
           {children}
           <View style={styles.buttons}>
-            <Button label="Cancel" tone="plain" onPress={onCancel} />
+            <Button label={cancelLabel ?? 'Cancel'} tone="plain" onPress={onCancel} />
             {other && <Button {...other} />}
             <Button {...confirm} />
           </View>

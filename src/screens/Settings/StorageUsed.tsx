@@ -4,14 +4,7 @@ import { useAppSelector, useViewServices } from '../../store/hooks';
 import { logError } from '../../store/lib/log';
 import { selectBytesUsed, selectPhotos } from '../../store/library/librarySlice';
 import { selectKeptFiles } from '../../store/uploads/summaries';
-import { counted } from '../shared/words';
-
-function sizeWords(bytes: number): string {
-  if (bytes < 1e6) {
-    return `${Math.ceil(bytes / 1e3)} KB`;
-  }
-  return bytes < 1e9 ? `${(bytes / 1e6).toFixed(1)} MB` : `${(bytes / 1e9).toFixed(1)} GB`;
-}
+import { counted, sizeWords } from '../shared/words';
 
 export function StorageUsed() {
   const { files } = useViewServices();

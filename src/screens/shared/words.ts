@@ -9,6 +9,13 @@ import {
 
 export const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
+export function sizeWords(bytes: number): string {
+  if (bytes < 1e6) {
+    return `${Math.ceil(bytes / 1e3)} KB`;
+  }
+  return bytes < 1e9 ? `${(bytes / 1e6).toFixed(1)} MB` : `${(bytes / 1e9).toFixed(1)} GB`;
+}
+
 export const SET_ICON = 'book-open-page-variant' as const satisfies IconName;
 
 export const ALBUM_STATES: Record<TimeLapse['state'], { word: string; icon: IconName }> = {

@@ -3,8 +3,11 @@ import type { Files } from './model/adapters';
 
 export const MIN_FREE_BYTES = 50 * 1024 * 1024;
 
+/** What is free beyond the reserve. Negative once that has been broken into. */
+export const usableBytes = async (files: Files) => (await files.freeBytes()) - MIN_FREE_BYTES;
+
 export const isStorageFull = async (files: Files, bytesToCome = 0) =>
-  (await files.freeBytes()) - bytesToCome < MIN_FREE_BYTES;
+  (await usableBytes(files)) < bytesToCome;
 
 export class StorageFullError extends Error {}
 
