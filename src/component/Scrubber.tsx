@@ -105,7 +105,7 @@ const useStyles = themed(colors =>
       height: size.target,
       justifyContent: 'center',
       paddingHorizontal: INSET,
-      backgroundColor: colors.toolStrip,
+      backgroundColor: colors.stage,
       // So that a touch's place is always measured from the strip, and never from the thumb.
       pointerEvents: 'box-only',
       userSelect: 'none',
