@@ -12,7 +12,7 @@ const says = text => screen.findByText(text, {}, PATIENT);
 
 async function type(values) {
   for (const [name, text] of Object.entries(values)) {
-    await fireEvent.changeText(screen.getByLabelText(name), text);
+    await fireEvent.changeText(screen.getAllByLabelText(name).at(-1), text);
   }
 }
 
