@@ -3,8 +3,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler, Linking, Platform } from 'react-native';
 import { display } from '../../testing/doubles/keepAwake';
 import { usb } from '../../testing/doubles/visionCamera';
+import { settled } from '../../testing/inFlight';
 import { open, openLive, PATIENT, press } from '../../testing/screens';
-import { wirelessCamera } from '../../testing/tablet';
+import { savePhoto, wirelessCamera } from '../../testing/tablet';
 import { eventually } from '../../testing/time';
 
 test('a refused camera permission is explained, with a link to Settings', async () => {
@@ -43,4 +44,20 @@ test("Android's Back leaves Live View for Camera Connect", async () => {
   await act(async () => expect(onBack()).toBe(true));
   expect(screen.getByText('Connect a camera')).toBeTruthy();
   expect(display.awake).toBe(false);
+});
+
+test("Android's Back closes a copy's Corners, and stays on the copy", async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  const app = await open();
+  const photo = await act(() => savePhoto(app, 1));
+  await press('Open Gallery', photo.title, 'Annotate');
+  jest.replaceProperty(Platform, 'OS', 'android');
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(36);
+  await press('Corners');
+  await act(settled);
+  expect(screen.getByText('Drag the corners')).toBeTruthy();
+  const [, onBack] = listen.mock.calls.at(-1);
+  await act(async () => expect(onBack()).toBe(true));
+  expect(screen.queryByText('Drag the corners')).toBeNull();
+  expect(screen.getByText(`Copy of ${photo.title}`)).toBeTruthy();
 });

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { NoticeLayer } from '../component/Notice';
 import { BackButton, Screen, ScreenTitle } from '../component/Screen';
 import { ToolButton } from '../component/ToolButton';
+import { useAndroidBack } from '../component/useAndroidBack';
 import type { ScreenProps } from '../navigation/routes';
 import { openCopy, saveCopy } from '../store/capture/copy';
 import { useCopy } from '../store/capture/useCopy';
@@ -25,6 +26,8 @@ export function PhotoCopy({ navigation, route }: ScreenProps<'PhotoCopy'>) {
   const typing = useIsTyping('copy');
   const [mode, setMode] = useState(toDo);
   const { unsaved, saving, saved: copy, save, question } = useCopySaving('copy');
+
+  useAndroidBack(mode === 'corners', () => setMode('clean'));
 
   const begin = (next: typeof toDo) => {
     if (next !== 'annotate') {
