@@ -24,6 +24,24 @@ test('a dead address says so and stays on Camera Connect', async ({ teacher, cam
   await expect(teacher.get('textbox', 'Add by address')).toHaveValue(`127.0.0.1:${camera.port}`);
 });
 
+test('a password in a URL is hidden after a failed Connect, and sent again by the next', async ({
+  teacher,
+  page,
+}) => {
+  const asked = [];
+  const server = await serveRaw((socket, path) => {
+    asked.push(path);
+    socket.end('HTTP/1.0 404 Not Found\r\n\r\n');
+  });
+  const field = teacher.get('textbox', 'Add by address');
+  await teacher.enterAddress(`127.0.0.1:${server.port}/one?pwd=s3cret`);
+  await expect(page.getByRole('alert')).toBeVisible();
+  await expect(field).toHaveValue(`127.0.0.1:${server.port}/one?pwd=••••`);
+  await teacher.enterAddress((await field.inputValue()).replace('one', 'two'));
+  await expect.poll(() => asked).toContain('/two?pwd=s3cret');
+  await server.close();
+});
+
 test('a malformed address says what is wrong; a pasted URL and Enter connect', async ({
   teacher,
   camera,

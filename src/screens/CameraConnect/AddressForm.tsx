@@ -5,31 +5,40 @@ import { Label } from '../../component/Label';
 import { FieldError, TextField } from '../../component/TextField';
 import { connectRequested, problemDismissed } from '../../store/camera/connectionSlice';
 import { parseAddress, withoutLogin } from '../../store/camera/model/address';
+import { masked, unmasked, type AddressField } from '../../store/camera/model/addressField';
 import { useAppDispatch } from '../../store/hooks';
 import { space, useRoom } from '../../theme';
 
 const NAME = 'Add by address';
 
 interface Props {
-  text: string;
-  onChange(text: string): void;
+  field: AddressField;
+  onChange(field: AddressField): void;
 }
 
-export function AddressForm({ text, onChange }: Props) {
+export function AddressForm({ field, onChange }: Props) {
   const dispatch = useAppDispatch();
   const { narrow } = useRoom();
   const [error, setError] = useState<string>();
 
+  const refuse = (reason: string | undefined) => {
+    setError(reason);
+    dispatch(problemDismissed());
+  };
+
   const submit = () => {
-    const parsed = parseAddress(text);
-    setError(parsed.error);
-    if (parsed.value) {
-      Keyboard.dismiss();
-      onChange(withoutLogin(text));
-      dispatch(connectRequested({ kind: 'address', ...parsed.value }));
-    } else {
-      dispatch(problemDismissed());
+    const { value: typed, error: unreadable } = unmasked(field);
+    if (typed === undefined) {
+      return refuse(unreadable);
     }
+    const parsed = parseAddress(typed);
+    onChange(masked(parsed.value ? withoutLogin(typed) : typed));
+    if (!parsed.value) {
+      return refuse(parsed.error);
+    }
+    setError(undefined);
+    Keyboard.dismiss();
+    dispatch(connectRequested({ kind: 'address', ...parsed.value }));
   };
 
   return (
@@ -39,15 +48,15 @@ export function AddressForm({ text, onChange }: Props) {
         <TextField
           name={NAME}
           placeholder={`${narrow ? '' : 'For example '}192.168.1.5:8080`}
-          value={text}
+          value={field.text}
           invalid={error !== undefined}
           inputMode="url"
           enterKeyHint="go"
           autoCapitalize="none"
           autoCorrect={false}
           submitBehavior="submit"
-          onChangeText={typed => {
-            onChange(typed);
+          onChangeText={text => {
+            onChange({ ...field, text });
             setError(undefined);
           }}
           onSubmitEditing={submit}

@@ -9,6 +9,7 @@ import { Tabs } from '../../component/Tabs';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectLastUsedKind } from '../../store/camera/cameraListSlice';
 import { problemDismissed } from '../../store/camera/connectionSlice';
+import { EMPTY_FIELD } from '../../store/camera/model/addressField';
 import type { CameraSource } from '../../store/camera/model/cameras';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { space, useRoom } from '../../theme';
@@ -29,7 +30,7 @@ export function CameraConnect({ navigation }: ScreenProps<'Camera'>) {
   const lastUsed = useAppSelector(selectLastUsedKind);
   const connecting = useAppSelector(state => state.connection.status === 'connecting');
   const [chosen, setChosen] = useState<CameraSource['kind']>();
-  const [address, setAddress] = useState('');
+  const [address, setAddress] = useState(EMPTY_FIELD);
   const tab = chosen ?? lastUsed ?? 'wired';
   const List = tab === 'wired' ? WiredList : WirelessList;
   // A search would take the one connection that a small camera has to give.
@@ -65,7 +66,7 @@ export function CameraConnect({ navigation }: ScreenProps<'Camera'>) {
       <TimeLapseBar onOpen={albumId => navigation.navigate('Album', { albumId })} />
       <Column>
         <Tabs tabs={TABS} selected={tab} onSelect={chooseTab} />
-        {tab === 'wireless' && <AddressForm text={address} onChange={setAddress} />}
+        {tab === 'wireless' && <AddressForm field={address} onChange={setAddress} />}
         <List searching={searching} />
       </Column>
       {/* Under the list and outside it, so that it is seen however long that is, and moves no row. */}

@@ -69,7 +69,7 @@ export const hostOf = ({ address, port }: Pick<Endpoint, 'address' | 'port'>) =>
   `${address}:${port}`;
 
 /** A parameter that looks like part of a login. Some cameras part theirs with `_`, in the path. */
-const SECRET =
+export const SECRET =
   /([?&;/_])(u|p|[a-z]*(user|usr|pass|pwd|login|auth|token|key)[a-z]*)=.*?(?=[&;]|_[a-z]+=|$)/gi;
 
 /** The same for one camera, whichever usual path it was found at, and whatever its password is. */
