@@ -1,4 +1,5 @@
 import { isAnyOf } from '@reduxjs/toolkit';
+import { problemArose } from '../notices/noticesSlice';
 import type { StartListening } from '../types';
 import {
   cameraLeft,
@@ -7,6 +8,7 @@ import {
   qualityChosen,
   retryRequested,
 } from './connectionSlice';
+import { isSharp } from './model/cameras';
 import { pictureTurned } from './orientationSlice';
 import { rememberCamera, rememberOrientations } from './remembered';
 import { connect, reconnect, restart } from './session';
@@ -50,6 +52,26 @@ export function listenToCamera(startListening: StartListening): void {
   startListening({
     actionCreator: connected,
     effect: ({ payload }, { dispatch }) => dispatch(rememberCamera(payload)),
+  });
+
+  startListening({
+    actionCreator: connected,
+    effect: ({ payload: camera }, { dispatch, getOriginalState }) => {
+      const { cameraList, connection } = getOriginalState();
+      if (
+        connection.status === 'connecting' &&
+        isSharp(cameraList.known[camera.id]) &&
+        !isSharp(camera)
+      ) {
+        dispatch(
+          problemArose({
+            subject: camera.id,
+            title: 'Sharp did not work',
+            detail: `${camera.name} sent no picture with Sharp, so it was switched to Smooth. Both are in View.`,
+          }),
+        );
+      }
+    },
   });
 
   startListening({

@@ -14,7 +14,7 @@ import {
   type ConnectTarget,
 } from './connectionSlice';
 import { addressFeed, cameraFeed, withSecondTry, type Feed } from './feeds';
-import type { CameraSource } from './model/cameras';
+import { isSharp, type CameraSource } from './model/cameras';
 import { recallCameras } from './remembered';
 import { show, STALL_MS, type Showing } from './show';
 
@@ -89,8 +89,26 @@ function firstFeed({ getState, extra }: Session, target: ConnectTarget): Feed {
   const feed =
     target.kind === 'address'
       ? addressFeed(target, selectWirelessCameras(getState()), extra)
-      : cameraFeed(withQuality(target, getState().cameraList), extra);
+      : cameraFeed(target, extra);
   return withSecondTry(feed, extra);
+}
+
+const NO_PICTURE: Showing['failure'][] = [undefined, 'wired-failed', 'undecodable'];
+
+/**
+ * Sharp may need more than a hub or a cable now gives. Smooth is chosen in Live View, which a camera
+ * without a picture never reaches, so it is tried here. It is remembered only if it works.
+ */
+async function showFirst(session: Session, asked: ConnectTarget): Promise<Showing> {
+  const attempt = (target: ConnectTarget) =>
+    show(session, firstFeed(session, target), CONNECT_DEADLINE_MS);
+  const target = asked.kind === 'wired' ? withQuality(asked, session.getState().cameraList) : asked;
+  const showing = await attempt(target);
+  const failed = showing.firstPictureMs === undefined && NO_PICTURE.includes(showing.failure);
+  if (!failed || session.signal.aborted || target.kind !== 'wired' || !isSharp(target)) {
+    return showing;
+  }
+  return attempt({ ...target, quality: 'smooth' });
 }
 
 export async function connect(session: Session, target: ConnectTarget): Promise<void> {
@@ -108,7 +126,7 @@ export async function connect(session: Session, target: ConnectTarget): Promise<
   }
   const { firstPictureMs, failure = silence }: Showing = refused
     ? { failure: refused }
-    : await show(session, firstFeed(session, target), CONNECT_DEADLINE_MS);
+    : await showFirst(session, target);
   if (signal.aborted) {
     return;
   }

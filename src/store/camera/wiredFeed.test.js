@@ -3,7 +3,7 @@ import { settled } from '../../../testing/inFlight';
 import { numberedJpeg } from '../../../testing/pixels';
 import { launch, newDevice } from '../../../testing/tablet';
 import { eventually } from '../../../testing/time';
-import { connectRequested, freezeToggled, qualityChosen } from './connectionSlice';
+import { cameraLeft, connectRequested, freezeToggled, qualityChosen } from './connectionSlice';
 
 const formats = [
   { width: 1600, height: 1200, fps: 30 },
@@ -40,6 +40,40 @@ test('Sharp restarts the stream under a frozen page, and is remembered for the c
   usb.running = false;
   const later = await live(3264, newDevice({ records: app.device.records }));
   expect(later.connection().camera.quality).toBe('sharp');
+});
+
+describe('a remembered Sharp that sends no picture', () => {
+  let app;
+  const relaunched = () => newDevice({ records: app.device.records });
+
+  beforeEach(async () => {
+    app = await live(1600, newDevice());
+    app.dispatch(qualityChosen('sharp'));
+    await runsAt(3264);
+    usb.send(numberedJpeg(2));
+    await app.shows(2);
+    app.dispatch(cameraLeft());
+    await settled();
+    app.dispatch(connectRequested({ kind: 'wired', id: 'usb', name: 'Doc cam' }));
+    await runsAt(3264);
+    await app.clock.advance(9000);
+    await runsAt(1600);
+  });
+
+  test('gives way to Smooth, which is told and remembered', async () => {
+    usb.send(numberedJpeg(3));
+    await app.shows(3);
+    expect(app.notices()).toEqual(['Sharp did not work']);
+    app.dispatch(cameraLeft());
+    await settled();
+    expect((await live(1600, relaunched())).notices()).toEqual([]);
+  });
+
+  test('stays if Smooth sends none either', async () => {
+    await app.clock.advance(9000);
+    expect([app.connection().problem.cause, app.notices()]).toEqual(['wired-failed', []]);
+    await live(3264, relaunched());
+  });
 });
 
 test('while frozen few frames are copied, all are counted, and Unfreeze waits for none', async () => {

@@ -56,6 +56,9 @@ export type WirelessCamera = v.InferOutput<typeof WirelessCameraSchema> & Endpoi
 
 export type CameraSource = WiredCamera | WirelessCamera;
 
+export const isSharp = (camera: CameraSource | undefined) =>
+  camera?.kind === 'wired' && camera.quality === 'sharp';
+
 /** Why an iPad has taken a wired camera away from the app, for the time being. */
 export type CameraPause = 'split-view' | 'other-app' | 'too-hot';
 
