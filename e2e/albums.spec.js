@@ -37,8 +37,12 @@ test('a set is made, arranged, renamed and deleted, through double taps and a re
   await teacher.confirm('Exit tickets');
   await shows('1. A', '2. C', '3. B');
 
+  const barHeight = async () =>
+    (await teacher.get('group', 'Pages of the album').boundingBox()).height;
+  const height = await barHeight();
   await teacher.press('Select');
   await tick('B');
+  expect(await barHeight()).toBe(height);
   await teacher.doubleTap(teacher.get('button', 'Earlier'), 60);
   await shows('1. B', '2. A', '3. C');
   await expect(page.getByText('Page 1 of 3')).toBeVisible();

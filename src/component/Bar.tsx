@@ -10,7 +10,7 @@ interface Props {
   headline: ReactNode;
   /** A headline that changes every second is not read out. */
   ticking?: boolean;
-  detail: string;
+  detail?: string;
   lit?: boolean;
   /** Buttons. */
   children?: ReactNode;
@@ -39,9 +39,11 @@ export function Bar({ name, icon, headline, ticking, detail, lit, children }: Pr
         >
           {headline}
         </Label>
-        <Label {...words} kind={compact ? 'fine' : 'body'}>
-          {detail}
-        </Label>
+        {detail ? (
+          <Label {...words} kind={compact ? 'fine' : 'body'}>
+            {detail}
+          </Label>
+        ) : null}
       </View>
       {children}
     </View>
