@@ -1,8 +1,6 @@
-import { tabletDisk } from '../../../testing/doubles/fs';
-import { faulty } from '../../../testing/faults';
-import { settled } from '../../../testing/inFlight';
+import { failEachStep, WAYS_TO_FAIL } from '../../../testing/eachFault';
 import { numberedJpeg } from '../../../testing/pixels';
-import { launch, newDevice, savePhoto as save } from '../../../testing/tablet';
+import { launch, savePhoto as save } from '../../../testing/tablet';
 import { deletePhotos, openLibrary } from './manage';
 
 /** Restarts, checks that every photo is whole and nothing else is stored, and returns their numbers. */
@@ -30,36 +28,21 @@ async function numbersAfterRestart(device) {
   return numbers.sort();
 }
 
-/** Runs `act` with each of its steps failing in turn, and returns what each restart finds. */
-async function failEachStep(how, act) {
-  const outcomes = [];
-  for (let target = 1; ; target++) {
-    tabletDisk.wipe();
-    const device = newDevice();
-    const fault = faulty(device, { ...how, target });
-    const app = await launch({ device: fault.device });
-    const photos = [await save(app, 1), await save(app, 2), await save(app, 3)];
-    fault.armed = true;
-    await act(app, photos);
-    await settled();
-    if (fault.steps < target) {
-      return outcomes;
-    }
-    const { title } = app.problem();
-    const numbers = await numbersAfterRestart(device);
-    expect(numbers.includes(4) || !title.includes('is saved')).toBe(true);
-    outcomes.push(numbers.join(''));
-  }
-}
+const outcomesOf = (how, act) =>
+  failEachStep(how, {
+    prepare: async app => [await save(app, 1), await save(app, 2), await save(app, 3)],
+    act,
+    async inspect(device, app) {
+      const { title } = app.problem();
+      const numbers = await numbersAfterRestart(device);
+      expect(numbers.includes(4) || !title.includes('is saved')).toBe(true);
+      return numbers.join('');
+    },
+  });
 
-describe.each([
-  { when: 'before', dies: false },
-  { when: 'before', dies: true },
-  { when: 'after', dies: false },
-  { when: 'after', dies: true },
-])('a failure $when each step (the app dies: $dies)', how => {
+describe.each(WAYS_TO_FAIL)('a failure $when each step (the app dies: $dies)', how => {
   test('of a capture leaves a whole photo or none', async () => {
-    const outcomes = await failEachStep(how, app => save(app, 4));
+    const outcomes = await outcomesOf(how, app => save(app, 4));
     // Free space, the picture's write, the thumbnail's, their two moves, the record.
     const withoutThumbnail = how.dies ? '123' : '1234';
     const onceMoved = how.when === 'after' ? '1234' : '123';
@@ -67,7 +50,7 @@ describe.each([
   });
 
   test('of a delete leaves whole photos or none', async () => {
-    const outcomes = await failEachStep(how, (app, photos) =>
+    const outcomes = await outcomesOf(how, (app, photos) =>
       app.dispatch(deletePhotos(photos.slice(0, 2))),
     );
     expect(outcomes).toEqual([how.when === 'after' ? '3' : '123', '3', '3', '3', '3', '3']);

@@ -1,8 +1,7 @@
-import { tabletDisk } from '../../../testing/doubles/fs';
-import { faulty } from '../../../testing/faults';
+import { failEachStep, WAYS_TO_FAIL } from '../../../testing/eachFault';
 import { settled } from '../../../testing/inFlight';
 import { numberedJpeg, Pixels } from '../../../testing/pixels';
-import { launch, newDevice } from '../../../testing/tablet';
+import { launch } from '../../../testing/tablet';
 import { newId } from '../lib/ids';
 import { photoStored, selectAlbumPhotos, selectBytesUsed } from './librarySlice';
 import { deletePhotos } from './manage';
@@ -59,33 +58,20 @@ async function numbersAfterRestart(device, set) {
   return numbers;
 }
 
-async function failEachStep(how, act) {
-  const outcomes = [];
-  for (let target = 1; ; target++) {
-    tabletDisk.wipe();
-    const device = newDevice();
-    const fault = faulty(device, { ...how, target });
-    const app = await launch({ device: fault.device });
-    const set = newSet('Tickets', 0);
-    const photos = [await saveEdited(app, 1, set), await saveEdited(app, 2, set)];
-    fault.armed = true;
-    await act(app, photos, set).catch(error => expect(error.message).toBe('Disk error'));
-    await settled();
-    if (fault.steps < target) {
-      return outcomes;
-    }
-    outcomes.push(await numbersAfterRestart(device, set));
-  }
-}
+const outcomesOf = (how, act) =>
+  failEachStep(how, {
+    async prepare(app) {
+      const set = newSet('Tickets', 0);
+      return { set, photos: [await saveEdited(app, 1, set), await saveEdited(app, 2, set)] };
+    },
+    act: (app, { photos, set }) =>
+      act(app, photos, set).catch(error => expect(error.message).toBe('Disk error')),
+    inspect: (device, _app, { set }) => numbersAfterRestart(device, set),
+  });
 
-describe.each([
-  { when: 'before', dies: false },
-  { when: 'before', dies: true },
-  { when: 'after', dies: false },
-  { when: 'after', dies: true },
-])('a failure $when each step (the app dies: $dies)', how => {
+describe.each(WAYS_TO_FAIL)('a failure $when each step (the app dies: $dies)', how => {
   test('of a scanned page leaves it whole, with its original and in its set, or not at all', async () => {
-    const outcomes = await failEachStep(how, (app, _photos, set) => saveEdited(app, 3, set));
+    const outcomes = await outcomesOf(how, (app, _photos, set) => saveEdited(app, 3, set));
     // The set, the edits, the original's write and move; then the five steps of any photo.
     expect(outcomes).toEqual([
       ...Array(5).fill('12'),
@@ -98,7 +84,7 @@ describe.each([
 
   test('of a delete leaves no original behind', async () => {
     jest.spyOn(console, 'warn').mockImplementation(() => {});
-    const outcomes = await failEachStep(how, (app, [first]) => app.dispatch(deletePhotos([first])));
+    const outcomes = await outcomesOf(how, (app, [first]) => app.dispatch(deletePhotos([first])));
     expect(outcomes).toEqual([how.when === 'after' ? '2' : '12', ...Array(6).fill('2')]);
   });
 });
