@@ -31,6 +31,19 @@ test('the scrubber goes to any shot, by a finger or by keys, and holds the playb
   await slider.press('Home');
   await shows(0);
 
+  const devtools = await page.context().newCDPSession(page);
+  for (const [type, part] of [
+    ['touchStart', 0.1],
+    ['touchMove', 0.4],
+    ['touchMove', 0.7],
+    ['touchMove', 0.99],
+  ]) {
+    const touchPoints = [{ x: x + part * width, y: y + height / 2 }];
+    await devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
+  }
+  await shows(last);
+  await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+
   await teacher.choose('1 fps');
   await teacher.press('Play');
   await moveTo(last);

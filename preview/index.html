@@ -21,6 +21,10 @@
       #root {
         display: flex;
       }
+      /* Or the browser takes a finger's drag for a swipe back through its history. */
+      [role='slider'] {
+        touch-action: none;
+      }
     </style>
   </head>
   <body>

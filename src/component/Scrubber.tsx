@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { StyleSheet, View, type GestureResponderEvent, type ViewProps } from 'react-native';
 import { clamp } from '../store/lib/numbers';
 import { radius, size, space, themed } from '../theme';
-import { useMeasured } from './stage/useMeasured';
+import { useMeasured } from './useMeasured';
 
 const THUMB = size.swatch;
 
