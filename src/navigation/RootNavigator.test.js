@@ -50,7 +50,10 @@ test("Android's Back closes a copy's Corners, and stays on the copy", async () =
   const listen = jest.spyOn(BackHandler, 'addEventListener');
   const app = await open();
   const photo = await act(() => savePhoto(app, 1));
-  await press('Open Gallery', photo.title, 'Annotate');
+  await press('Open Gallery', photo.title);
+  await act(settled);
+  await press('Annotate');
+  await act(settled);
   jest.replaceProperty(Platform, 'OS', 'android');
   jest.spyOn(Platform, 'Version', 'get').mockReturnValue(36);
   await press('Corners');
@@ -58,6 +61,7 @@ test("Android's Back closes a copy's Corners, and stays on the copy", async () =
   expect(screen.getByText('Drag the corners')).toBeTruthy();
   const [, onBack] = listen.mock.calls.at(-1);
   await act(async () => expect(onBack()).toBe(true));
+  await act(settled);
   expect(screen.queryByText('Drag the corners')).toBeNull();
   expect(screen.getByText(`Copy of ${photo.title}`)).toBeTruthy();
 });
