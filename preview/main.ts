@@ -1,6 +1,7 @@
 import { createElement } from 'react';
 import { createRoot } from 'react-dom/client';
 import { loadSkia } from './loadSkia';
+import { matchTabletSurfaces } from './screenSurfaces';
 
 // A browser follows a tap with a mouse press, which would take the focus from the Text field
 // that the tap has just opened.
@@ -11,6 +12,7 @@ document.addEventListener('mousedown', event => {
 });
 
 void loadSkia().then(async () => {
+  matchTabletSurfaces(globalThis.CanvasKit);
   const { default: App } = await import('../App');
   createRoot(document.getElementById('root')!).render(createElement(App));
 });

@@ -1,12 +1,19 @@
 import type { Codec } from '../lib/codec';
-import { imageOf, rasterOf } from '../lib/pixels';
+import { imageOf, rasterOf, type Raster } from '../lib/pixels';
 import { decoder, encoder } from './runtimes.web';
+
+/** Skia has copied it, so the decoder may fill it again. A new one for each frame keeps the collector busy. */
+let spare: Raster | null = null;
 
 /** Skia's objects cannot leave their thread in a browser, so pixels go to and fro. */
 export const codec: Codec = {
   async decode(jpeg) {
-    const raster = await decoder.run('decode', jpeg);
-    return raster && imageOf(raster);
+    const decoding = decoder.run('decode', jpeg, spare);
+    spare = null;
+    const raster = await decoding;
+    const image = raster && imageOf(raster);
+    spare = raster;
+    return image;
   },
 
   encode: async (image, quality) => encoder.run('encode', rasterOf(image), quality),

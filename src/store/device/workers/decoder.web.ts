@@ -4,7 +4,7 @@ import { serve } from './serve.web';
 const RGBA = { format: 'RGBA' } as const;
 
 /** Null if EXIF turns the picture, which `copyTo` would ignore. */
-async function byBrowser(jpeg: Uint8Array): Promise<Raster | null> {
+async function byBrowser(jpeg: Uint8Array, spare: Raster | null): Promise<Raster | null> {
   const decoder = new ImageDecoder({ data: jpeg, type: 'image/jpeg' });
   let frame: (VideoFrame & { rotation?: number; flip?: boolean }) | undefined;
   try {
@@ -13,7 +13,8 @@ async function byBrowser(jpeg: Uint8Array): Promise<Raster | null> {
       return null;
     }
     const { width, height } = frame.visibleRect!;
-    const data = new Uint8Array(width * height * 4);
+    const length = width * height * 4;
+    const data = spare?.data.length === length ? spare.data : new Uint8Array(length);
     await frame.copyTo(data, RGBA);
     return { width, height, data };
   } finally {
@@ -32,7 +33,8 @@ const jobs = {
    * The browser's decoder is as quick as a tablet's, but refuses some pictures that a tablet takes,
    * such as one with no end marker. Skia is loaded for those.
    */
-  decode: async (jpeg: Uint8Array) => (await byBrowser(jpeg).catch(() => null)) ?? bySkia(jpeg),
+  decode: async (jpeg: Uint8Array, spare: Raster | null) =>
+    (await byBrowser(jpeg, spare).catch(() => null)) ?? bySkia(jpeg),
 };
 
 export type DecoderJobs = typeof jobs;
