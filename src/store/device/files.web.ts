@@ -1,8 +1,9 @@
 import type { Files } from '../library/model/adapters';
-import { blobAt, fileAt, folderNamed, locate } from './privateFiles.web';
+import { listFolder } from './listFolder.web';
+import { blobAt, fileAt, locate } from './privateFiles.web';
 
 export const files: Files = {
-  list: async folder => Array.fromAsync((await folderNamed(folder)).keys()),
+  list: listFolder,
 
   read: async path => new Uint8Array(await (await blobAt(path)).arrayBuffer()),
 

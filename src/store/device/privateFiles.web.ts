@@ -5,12 +5,21 @@ type MovableFile = FileSystemFileHandle & {
   move(folder: FileSystemDirectoryHandle, name: string): Promise<void>;
 };
 
-const folders = new Map<string, FileSystemDirectoryHandle>();
+const folders = new Map<string, Promise<FileSystemDirectoryHandle>>();
 
-export async function folderNamed(name: string): Promise<FileSystemDirectoryHandle> {
-  const folder =
-    folders.get(name) ??
-    (await (await navigator.storage.getDirectory()).getDirectoryHandle(name, { create: true }));
+async function openFolder(name: string): Promise<FileSystemDirectoryHandle> {
+  try {
+    return await (
+      await navigator.storage.getDirectory()
+    ).getDirectoryHandle(name, { create: true });
+  } catch (error) {
+    folders.delete(name);
+    throw error;
+  }
+}
+
+export function folderNamed(name: string): Promise<FileSystemDirectoryHandle> {
+  const folder = folders.get(name) ?? openFolder(name);
   folders.set(name, folder);
   return folder;
 }
