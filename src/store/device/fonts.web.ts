@@ -1,16 +1,27 @@
-import { Skia } from '@shopify/react-native-skia';
+import { Skia, type SkTypefaceFontProvider } from '@shopify/react-native-skia';
 import type { MarkFonts } from '../marks/model/textLayout';
 import { askPreview } from './preview.web';
 
 /** Skia cannot see a browser's fonts, so the preview's server lends it some. */
 const families = await askPreview<string[]>('fonts');
-const provider = Skia.TypefaceFontProvider.Make();
-
-await Promise.all(
-  families.map(async family => {
-    const data = await Skia.Data.fromURI(`/preview/fonts/${family}`);
-    provider.registerFont(Skia.Typeface.MakeFreeTypeFaceFromData(data)!, family);
-  }),
+const files = await Promise.all(
+  families.map(family => Skia.Data.fromURI(`/preview/fonts/${family}`)),
 );
 
-export const fonts: MarkFonts = { families, provider };
+function unpack(): SkTypefaceFontProvider {
+  const provider = Skia.TypefaceFontProvider.Make();
+  files.splice(0).forEach((data, i) => {
+    provider.registerFont(Skia.Typeface.MakeFreeTypeFaceFromData(data)!, families[i]!);
+  });
+  return provider;
+}
+
+let unpacked: SkTypefaceFontProvider | undefined;
+
+/** They are unpacked for the first text. A tablet's launch spends nothing on fonts either. */
+export const fonts: MarkFonts = {
+  families,
+  get provider() {
+    return (unpacked ??= unpack());
+  },
+};

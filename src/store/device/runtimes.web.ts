@@ -20,8 +20,5 @@ export const surveyor = new Thread<SurveyorJobs>(
   () => new Worker(new URL('./workers/surveyor.web.ts', import.meta.url), { type: 'module' }),
 );
 
-/** The encoder has Skia and fonts to load: after the launch, and before a camera is connected. */
-const ENCODER_STARTS_MS = 500;
-
 decoder.start();
-setTimeout(() => encoder.start(), ENCODER_STARTS_MS);
+encoder.start();

@@ -4,6 +4,7 @@ import { flatten, type Finish } from '../../capture/model/flatten';
 import { recordMarks } from '../../capture/model/recordMarks';
 import { disposing, jpegOf } from '../../lib/images';
 import { imageOf, rasterOf, type Raster } from '../../lib/pixels';
+import { PLAIN } from '../../page/model/look';
 import { fonts } from '../fonts.web';
 import { serve } from './serve.web';
 
@@ -21,5 +22,15 @@ const jobs = {
 };
 
 export type EncoderJobs = typeof jobs;
+
+// A tablet's Skia is compiled ahead. Here it is slow until it has run, so a small picture goes first.
+jobs.flatten(
+  {
+    width: 480,
+    height: 270,
+    data: Uint8Array.from({ length: 480 * 270 * 4 }, (_, i) => (i % 4 === 3 ? 255 : i % 251)),
+  },
+  { marks: [], look: PLAIN, quality: 90, keepFrame: false },
+);
 
 serve(jobs);
