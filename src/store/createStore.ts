@@ -53,13 +53,14 @@ export const reducer = combineSlices(
 export function createStore(device: Device, slots: Slots, places = USUAL_PLACES) {
   const format = new StoredFormat(device);
   const guarded = { ...device, format, records: format.records };
+  const saves = new SaveQueue();
   const services: Services = {
     ...guarded,
     frames: slots.live,
     slots,
-    library: new Library(guarded),
+    library: new Library(guarded, () => saves.idle()),
     pageTurns: createQueue(),
-    saves: new SaveQueue(),
+    saves,
     scanner: new Scanner(),
     streams: new WirelessStreams(device, places),
   };

@@ -40,9 +40,13 @@ export const recallCameras =
     }
     try {
       await services.format.upgraded();
-      const text = await services.records.getItem(ORIENTATIONS_KEY);
+      // Asked for at once, so that the library's listing of the keys serves the cameras too.
+      const [cameras, text] = await Promise.all([
+        readCameras(services),
+        services.records.getItem(ORIENTATIONS_KEY),
+      ]);
       dispatch(orientationsRecalled(v.parse(OrientationsSchema, parseJson(text))));
-      dispatch(camerasRecalled(await readCameras(services)));
+      dispatch(camerasRecalled(cameras));
     } catch (error) {
       logError(error);
     }

@@ -30,7 +30,11 @@ export class Library {
   /** While it is opening, the files of new photos, which would pass for leftovers. */
   private arriving: Set<string> | null = null;
 
-  constructor(private readonly disk: Disk) {}
+  /** The opening's checks pause until `saved` resolves, so that they do not slow a capture. */
+  constructor(
+    private readonly disk: Disk,
+    private readonly saved: () => Promise<unknown> = async () => {},
+  ) {}
 
   open(onNewest: (newest: Newest) => void): Promise<Contents> {
     const { format, records } = this.disk;
@@ -44,7 +48,7 @@ export class Library {
           this.arriving = arriving;
           return records.getAllKeys();
         });
-        return await recover(this.disk, { keys, arriving }, onNewest);
+        return await recover(this.disk, { keys, arriving, giveWay: this.saved }, onNewest);
       } finally {
         this.arriving = null;
       }

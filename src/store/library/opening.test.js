@@ -6,6 +6,7 @@ import { launch, newDevice, savePhoto, wirelessCamera } from '../../../testing/t
 import { eventually } from '../../../testing/time';
 import { startTimeLapse } from '../timelapse/run';
 import { albumTable, photoTable } from './disk';
+import { StoredFormat } from './format/StoredFormat';
 import { selectDaysFound } from './gallery';
 import { deletePhotos, renamePhoto } from './manage';
 
@@ -134,3 +135,45 @@ test('however the steps of the checks and of captures interleave, each photo is 
     }),
     { numRuns: 40 },
   ));
+
+test('the checks list no folder while a capture is being saved', async () => {
+  const before = await launch();
+  const old = await save(before, 1);
+  const { device } = before;
+  const [read, flattened] = [Promise.withResolvers(), Promise.withResolvers()];
+  const list = jest.fn(device.files.list);
+  const getMany = keys => read.promise.then(() => device.records.getMany(keys));
+  const app = await launch({
+    device: {
+      ...device,
+      files: { ...device.files, list },
+      records: Object.assign(Object.create(device.records), { getMany }),
+      flatten: (...job) => flattened.promise.then(() => device.flatten(...job)),
+    },
+    opened: false,
+  });
+  const saving = save(app, 2);
+  read.resolve();
+  await eventually(() => expect(app.photos()).toEqual([old]));
+  await settled();
+  expect(list).not.toHaveBeenCalledWith('tmp');
+
+  flattened.resolve();
+  await app.opened();
+  expect(app.photos()).toEqual([await saving, old]);
+});
+
+test('those who ask for the keys at once share one reading, unless a write came between', async () => {
+  const { records } = newDevice();
+  const answer = Promise.withResolvers();
+  const getAllKeys = jest.fn(() => records.getAllKeys().finally(() => answer.promise));
+  const shared = new StoredFormat({
+    records: Object.assign(Object.create(records), { getAllKeys }),
+  }).records;
+  const early = [shared.getAllKeys(), shared.getAllKeys()];
+  await shared.setItem('new', '1');
+  const late = shared.getAllKeys();
+  answer.resolve();
+  expect(await Promise.all([...early, late])).toEqual([[], [], ['new']]);
+  expect(getAllKeys).toHaveBeenCalledTimes(2);
+});

@@ -2,7 +2,7 @@ import { timeOfId } from '../lib/ids';
 import { disposingAfter, sizeOf } from '../lib/images';
 import { isWholeJpeg } from '../lib/JpegScanner';
 import { logError } from '../lib/log';
-import { BATCH_SIZE } from '../lib/records';
+import { BATCH_SIZE, batchesOf } from '../lib/records';
 import {
   albumTable,
   EDITS_PREFIX,
@@ -41,13 +41,16 @@ export type Newest = Pick<Contents, 'photos' | 'albums'>;
 interface Survey {
   keys: string[];
   arriving: ReadonlySet<string>;
+  /** Awaited before each piece of work that keeps the disk busy. */
+  giveWay: () => Promise<unknown>;
 }
 
 /** A repair that fails must not hide the other photos; the next launch tries it again. */
 const repair = <T>(work: Promise<T>) => work.catch(logError);
 
 /** By name, without the folder: joining tens of thousands of paths would slow the launch. */
-async function namesIn({ files }: Disk, folder: string, { arriving }: Survey) {
+async function namesIn({ files }: Disk, folder: string, { arriving, giveWay }: Survey) {
+  await giveWay();
   const names = new Set(await files.list(folder));
   arriving.forEach(path => path.startsWith(folder) && names.delete(path.slice(folder.length + 1)));
   return names;
@@ -110,12 +113,15 @@ async function findDamaged({ files, records }: Disk, newest: Photo[]): Promise<P
 async function recoverPhotos(disk: Disk, survey: Survey, photoKeys: string[], albums: Album[]) {
   const { records } = disk;
   // Before the folders are listed, which keeps the disk from Gallery's first thumbnails.
-  const stored = await photoTable.read(records, photoKeys);
-  const [temporary, pictures, thumbnails] = await Promise.all([
-    namesIn(disk, TEMPORARY_FOLDER, survey),
-    namesIn(disk, PHOTO_FOLDER, survey),
-    namesIn(disk, THUMBNAIL_FOLDER, survey),
-  ]);
+  const stored: Photo[] = [];
+  for (const batch of batchesOf(photoKeys)) {
+    await survey.giveWay();
+    stored.push(...(await photoTable.read(records, batch)));
+  }
+  // One at a time, since no file can be written while a folder is being listed.
+  const temporary = await namesIn(disk, TEMPORARY_FOLDER, survey);
+  const pictures = await namesIn(disk, PHOTO_FOLDER, survey);
+  const thumbnails = await namesIn(disk, THUMBNAIL_FOLDER, survey);
 
   await removeAll(disk, TEMPORARY_FOLDER, temporary);
   const marked = stored.filter(photo => photo.deleted);
@@ -144,6 +150,7 @@ async function recoverPhotos(disk: Disk, survey: Survey, photoKeys: string[], al
   }
 
   const unmarked = present.filter(photo => !photo.damaged);
+  await survey.giveWay();
   const damaged = await findDamaged(disk, unmarked.slice(0, BATCH_SIZE));
   const isWhole = (photo: Photo) => !photo.damaged && !damaged.includes(photo);
   const photos = damaged.length > 0 ? unmarked.filter(isWhole) : unmarked;

@@ -25,6 +25,8 @@ function refuseNewer(version: number): void {
 export class StoredFormat {
   private version?: Promise<number>;
   private upgrading?: Promise<void>;
+  /** All the keys, while they are being read and no write has ended since that began. */
+  private listing?: ReturnType<Records['getAllKeys']>;
 
   /** The device's records, whose every write first passes `checkWritable`. */
   readonly records: Records;
@@ -34,10 +36,10 @@ export class StoredFormat {
     this.records = {
       getItem: key => records.getItem(key),
       getMany: keys => records.getMany(keys),
-      getAllKeys: () => records.getAllKeys(),
-      setItem: (key, value) => this.checkWritable().then(() => records.setItem(key, value)),
-      setMany: entries => this.checkWritable().then(() => records.setMany(entries)),
-      removeMany: keys => this.checkWritable().then(() => records.removeMany(keys)),
+      getAllKeys: () => this.listKeys(),
+      setItem: (key, value) => this.write(() => records.setItem(key, value)),
+      setMany: entries => this.write(() => records.setMany(entries)),
+      removeMany: keys => this.write(() => records.removeMany(keys)),
     };
   }
 
@@ -59,6 +61,19 @@ export class StoredFormat {
     const version = await this.readVersion();
     refuseNewer(version);
     await (this.upgrading ??= this.migrateFrom(version));
+  }
+
+  private write(change: () => Promise<void>): Promise<void> {
+    return this.checkWritable()
+      .then(change)
+      .finally(() => (this.listing = undefined));
+  }
+
+  /** A launch asks more than once, and in a large library each answer holds up all other reading. */
+  private listKeys() {
+    return (this.listing ??= this.device.records
+      .getAllKeys()
+      .finally(() => (this.listing = undefined)));
   }
 
   /** A version that is missing or is no number counts as the first. */
