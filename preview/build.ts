@@ -1,6 +1,7 @@
 import { transformAsync } from '@babel/core';
 import path from 'node:path';
 import type { Plugin } from 'vite';
+import { VIDEO_MODULE, videoModuleSource } from '../scripts/video-script';
 
 const PROJECT = path.resolve(__dirname, '..');
 
@@ -41,6 +42,12 @@ const workerSkia: Plugin = {
     id === '@shopify/react-native-skia' ? path.join(__dirname, 'workerSkia.ts') : null,
 };
 
+const videoScript: Plugin = {
+  name: 'video-script',
+  resolveId: id => (id === VIDEO_MODULE ? `\0${id}` : null),
+  load: id => (id === `\0${VIDEO_MODULE}` ? videoModuleSource() : null),
+};
+
 /** Bundles the page in the folder `root` for a browser, as a release build. */
 export async function buildPage(root: string, outDir: string): Promise<void> {
   // Not a static import, which tsx would turn into CommonJS; Vite breaks as that.
@@ -49,7 +56,7 @@ export async function buildPage(root: string, outDir: string): Promise<void> {
     root,
     configFile: false,
     logLevel: 'error',
-    plugins: [worklets],
+    plugins: [worklets, videoScript],
     worker: { format: 'es', plugins: () => [workerSkia] },
     define: { global: 'globalThis', __DEV__: 'false', 'process.env': '{}' },
     resolve: {

@@ -28,8 +28,12 @@ for (const platform of ['ios', 'android']) {
   const { sections } = JSON.parse(readFileSync(`${bundle}.map`, 'utf8')) as SourceMap;
   const sources = sections.flatMap(({ map }) => map.sources).map(file => path.relative('.', file));
   assert(sources.includes('src/store/device/network.ts'), `The ${platform} bundle lacks the app.`);
+  assert(
+    sources.includes('build/metro/video-script.js'),
+    `The ${platform} bundle lacks the video page.`,
+  );
   const strays = sources.filter(source =>
-    /^(preview|testing|e2e|bench)\/|^src\/.*\.web\.ts$/.test(source),
+    /^(preview|testing|e2e|bench)\/|^src\/.*\.(web|page)\.ts$/.test(source),
   );
   assert.deepEqual(strays, [], `The ${platform} bundle holds code that is not for tablets.`);
   // The iPad app does not link it, and importing it there would crash at launch.

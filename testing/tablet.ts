@@ -16,6 +16,7 @@ import { createStore } from '../src/store/createStore';
 import { createDevice } from '../src/store/device';
 import { createCloud } from '../src/store/device/cloud';
 import { createPictureWork } from '../src/store/device/pictureWork';
+import { createVideoMaker } from '../src/store/device/video';
 import { launch as launchApp } from '../src/store/launch';
 import { disposing, imageFromJpeg } from '../src/store/lib/images';
 import type { Records } from '../src/store/lib/records';
@@ -139,6 +140,7 @@ export function newDevice({
     ...device,
     ...createPictureWork(fonts),
     clock,
+    encodeVideo: createVideoMaker(clock),
     fonts,
     cloud: createCloud(standInHosts(cloud?.url), { ...device, clock }),
     records: records ?? device.records,

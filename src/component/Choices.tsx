@@ -8,11 +8,18 @@ interface Props<Key> {
   name: string;
   choices: readonly { key: Key; label: string }[];
   chosen: Key;
+  disabled?: boolean;
   onChoose(key: NoInfer<Key>): void;
 }
 
 /** A few pills under a label, of which one is ticked. */
-export function Choices<Key extends string>({ name, choices, chosen, onChoose }: Props<Key>) {
+export function Choices<Key extends string>({
+  name,
+  choices,
+  chosen,
+  disabled,
+  onChoose,
+}: Props<Key>) {
   const styles = useStyles();
   return (
     <View style={styles.field}>
@@ -27,6 +34,7 @@ export function Choices<Key extends string>({ name, choices, chosen, onChoose }:
               role="radio"
               name={label}
               aria-checked={ticked}
+              disabled={disabled}
               onPress={() => onChoose(key)}
               style={[styles.choice, ticked && styles.ticked]}
             >

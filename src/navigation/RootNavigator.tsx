@@ -14,6 +14,7 @@ import { Player } from '../screens/Player';
 import { Settings } from '../screens/Settings';
 import { TimeLapseSheet } from '../screens/TimeLapseSheet';
 import { UploadSheet } from '../screens/UploadSheet';
+import { VideoSheet } from '../screens/VideoSheet';
 import { useAppSelector } from '../store/hooks';
 import type { Routes, ScreenProps } from './routes';
 
@@ -50,6 +51,7 @@ export function RootNavigator() {
         <Stack.Group screenOptions={{ presentation: 'transparentModal' }}>
           <Stack.Screen name="TimeLapseSheet" component={TimeLapseSheet} />
           <Stack.Screen name="PdfSheet" component={PdfSheet} />
+          <Stack.Screen name="VideoSheet" component={VideoSheet} />
           <Stack.Screen name="UploadSheet" component={UploadSheet} />
         </Stack.Group>
       </Stack.Navigator>

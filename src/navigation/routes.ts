@@ -21,6 +21,7 @@ export type Routes = {
   // A route whose name ends in Sheet leaves the screen beneath it showing.
   TimeLapseSheet: undefined;
   PdfSheet: UploadSubject;
+  VideoSheet: { albumId: string };
   /** Without a subject, it shows the uploads that are not done. It becomes a file's keeper. */
   UploadSheet: UploadSubject | { file: MadeFile } | undefined;
 };

@@ -17,11 +17,13 @@ export function PdfSheet({ route: { params: subject } }: ScreenProps<'PdfSheet'>
   return (
     <FileSheet
       kind="PDF"
+      title="PDF"
       suggestedName={album?.title ?? datedPdfName(photos[0]?.createdAt)}
       refusal={pdfRefusal(photos.map(fileOf))}
+      progressSteps={20}
       make={making => makePdf(photos, making)}
     >
-      <Label>{counted(photos.length, 'page')}</Label>
+      {() => <Label>{counted(photos.length, 'page')}</Label>}
     </FileSheet>
   );
 }

@@ -11,7 +11,7 @@ import type { Composer, Flattener, Glimpser } from './capture/model/adapters';
 import type { SaveQueue } from './capture/SaveQueue';
 import { Scanner } from './capture/Scanner';
 import type { reducer } from './createStore';
-import type { Sharing } from './export/model/adapters';
+import type { Sharing, VideoMaker } from './export/model/adapters';
 import { createQueue } from './lib/async';
 import type { Clock } from './lib/clock';
 import type { Codec } from './lib/codec';
@@ -33,6 +33,7 @@ export interface Device {
   codec: Codec;
   compose: Composer;
   discovery: Discovery;
+  encodeVideo: VideoMaker;
   files: Files;
   flatten: Flattener;
   fonts: MarkFonts;

@@ -41,6 +41,16 @@ export const writeFile: typeof Library.writeFile = (file, content, encoding) =>
 export const appendFile: typeof Library.appendFile = (file, content, encoding) =>
   counted(disk.appendFile(file, content, encoding === 'base64' ? 'base64' : 'utf8'));
 
+/** As on both platforms, it makes a file that is missing. */
+export const write: typeof Library.write = (file, content, position, encoding) => {
+  const bytes = Buffer.from(content, encoding === 'base64' ? 'base64' : 'utf8');
+  const writing = async () => {
+    const handle = await disk.open(file, existsSync(file) ? 'r+' : 'w');
+    await handle.write(bytes, 0, bytes.length, position).finally(() => handle.close());
+  };
+  return counted(writing());
+};
+
 export const copyFile: typeof Library.copyFile = (from, to) =>
   counted(disk.copyFile(from, to, constants.COPYFILE_EXCL));
 

@@ -73,6 +73,14 @@ export function Album({
               onPress={() => navigation.navigate('Player', { albumId })}
             />
           )}
+          {!isSet(album) && (
+            <ToolButton
+              label="Video"
+              icon="movie-open"
+              disabled={disabled}
+              onPress={() => navigation.navigate('VideoSheet', { albumId })}
+            />
+          )}
           <SendButtons photos={photos} albumId={albumId} main={isSet(album) ? 'PDF' : undefined} />
           <ToolButton
             label="Delete"

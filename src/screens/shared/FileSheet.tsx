@@ -19,22 +19,23 @@ import type { AppThunk } from '../../store/types';
 import { space } from '../../theme';
 
 interface Props {
-  /** What is made: the sheet's title, and a noun in its sentences. */
+  /** What is made, as a noun in the sheet's sentences. */
   kind: string;
+  title: string;
   suggestedName: string;
   /** Why it cannot be made, if so. */
   refusal: string | undefined;
   /** Resolves with null if it was cancelled. */
   make(making: Making): AppThunk<Promise<MadeFile | null>>;
+  /** Each step draws the sheet again, on the thread that does the work. */
+  progressSteps: number;
   /** What the file will hold. */
-  children: ReactNode;
+  children(isMaking: boolean): ReactNode;
 }
 
-/** Each step draws the sheet again, on the thread that does the work. */
-const PROGRESS_STEPS = 20;
-
 /** Names a file, makes it, and hands it to the share sheet or the Upload sheet. */
-export function FileSheet({ kind, suggestedName, refusal, make, children }: Props) {
+export function FileSheet(props: Props) {
+  const { kind, title, suggestedName, refusal, make, progressSteps, children } = props;
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const [text, setText] = useState(suggestedName);
@@ -53,7 +54,7 @@ export function FileSheet({ kind, suggestedName, refusal, make, children }: Prop
     }
     const { signal } = (work.current = new AbortController());
     const onProgress = (done: number) =>
-      setProgress(Math.floor(done * PROGRESS_STEPS) / PROGRESS_STEPS);
+      setProgress(Math.floor(done * progressSteps) / progressSteps);
     Keyboard.dismiss();
     setProblem(undefined);
     setProgress(0);
@@ -74,7 +75,7 @@ export function FileSheet({ kind, suggestedName, refusal, make, children }: Prop
     navigation.dispatch(StackActions.replace('UploadSheet', { file }));
 
   return (
-    <Sheet title={kind} onClose={navigation.goBack}>
+    <Sheet title={title} onClose={navigation.goBack}>
       <Column>
         {refusal ? (
           <Notice title={`This ${kind} cannot be made`} detail={refusal} />
@@ -91,7 +92,7 @@ export function FileSheet({ kind, suggestedName, refusal, make, children }: Prop
                   setNameError(undefined);
                 }}
               />
-              {children}
+              {children(progress !== null)}
             </View>
             {problem && <Notice {...problem} />}
             {progress === null ? (
@@ -105,7 +106,7 @@ export function FileSheet({ kind, suggestedName, refusal, make, children }: Prop
               </View>
             ) : (
               <View style={styles.row}>
-                <ProgressRing name={kind} progress={progress} icon="file-outline" color="action" />
+                <ProgressRing name={title} progress={progress} icon="file-outline" color="action" />
                 <Label kind="label" role="status" aria-live="polite" style={styles.wide}>
                   {`Making the ${kind}…`}
                 </Label>

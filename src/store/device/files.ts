@@ -7,6 +7,7 @@ import {
   readdir,
   readFile,
   stat,
+  write,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import { fromByteArray, toByteArray } from 'react-native-quick-base64';
@@ -30,7 +31,11 @@ export const files: Files = {
   async writeInPieces(path, fill) {
     await makeFolderFor(path);
     await writeFile(absolutePath(path), '', 'utf8');
-    await fill(piece => appendFile(absolutePath(path), fromByteArray(piece), 'base64'));
+    await fill((piece, position) =>
+      position === undefined
+        ? appendFile(absolutePath(path), fromByteArray(piece), 'base64')
+        : write(absolutePath(path), fromByteArray(piece), position, 'base64'),
+    );
   },
 
   async move(from, to) {

@@ -13,8 +13,12 @@ export const files: Files = {
 
   async writeInPieces(path, fill) {
     const stream = await (await fileAt(path, { create: true })).createWritable();
+    let end = 0;
     try {
-      await fill(piece => stream.write(piece as Uint8Array<ArrayBuffer>));
+      await fill((piece, position = end) => {
+        end = Math.max(end, position + piece.length);
+        return stream.write({ type: 'write', data: piece as Uint8Array<ArrayBuffer>, position });
+      });
     } catch (error) {
       // An open file cannot be removed.
       await stream.abort();

@@ -13,6 +13,7 @@ import { network } from './network';
 import { createPictureWork } from './pictureWork';
 import { sharing } from './sharing';
 import { system } from './system';
+import { createVideoMaker } from './video';
 import { wired } from './wired';
 
 /** The bundler picks an adapter's `.web.ts` twin for the browser. */
@@ -21,6 +22,7 @@ export const createDevice = (): Device => ({
   cloud: createCloud(cloudHosts, { clock, keychain }),
   codec,
   discovery,
+  encodeVideo: createVideoMaker(clock),
   files,
   fonts,
   h264,

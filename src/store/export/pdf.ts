@@ -1,14 +1,14 @@
 import { messageOf } from '../lib/errors';
-import { idFor, randomId } from '../lib/ids';
+import { idFor } from '../lib/ids';
 import { isWholeJpeg } from '../lib/JpegScanner';
 import { isStorageFull } from '../library/freeSpace';
-import { discardFile } from '../library/madeFiles';
 import type { Files } from '../library/model/adapters';
-import { MADE_FOLDER, type MadeFile } from '../library/model/madeFile';
+import type { MadeFile } from '../library/model/madeFile';
 import { fileOf, type Photo } from '../library/model/photo';
 import type { AppThunk } from '../types';
 import type { Making } from './model/making';
 import { bytesIn, megabytes, pdfRefusal } from './model/pdfRules';
+import { writeMadeFile } from './writeMadeFile';
 
 async function readPage(files: Files, photo: Photo, number: number): Promise<Uint8Array> {
   const page = `Page ${number}, "${photo.title}",`;
@@ -45,21 +45,16 @@ export const makePdf =
 
     // Not at launch, which pdf-lib would slow.
     const pdf = new (await import('./model/PdfPieces')).PdfPieces();
-    const path = `${MADE_FOLDER}/${randomId()}.pdf`;
-    try {
-      await files.writeInPieces(path, async append => {
+    const path = await dispatch(
+      writeMadeFile('pdf', signal, async append => {
         for (let page = 1; page <= photos.length && !signal.aborted; page++) {
           await append(await pdf.page(await readPage(files, photos[page - 1]!, page)));
           onProgress(page / photos.length);
         }
         await append(pdf.end(name));
-      });
-    } catch (error) {
-      await dispatch(discardFile({ path }));
-      throw error;
-    }
-    if (signal.aborted) {
-      await dispatch(discardFile({ path }));
+      }),
+    );
+    if (path === null) {
       return null;
     }
     return {

@@ -1,7 +1,12 @@
 import type { AxiosResponse } from 'axios';
 import * as v from 'valibot';
 import type { Device } from '../../types';
-import { CloudError, type CloudClient, type Upload } from '../../uploads/model/adapters';
+import {
+  CloudError,
+  MAX_DROPBOX_BYTES,
+  type CloudClient,
+  type Upload,
+} from '../../uploads/model/adapters';
 import { Api, onlyOf, uncancelled, type Credentials } from './Api';
 import type { CloudHosts, OAuthApp } from './hosts';
 import { callWithoutArguments, oauthCredentials } from './oauth';
@@ -92,6 +97,13 @@ export function createDropbox(
    * tried. Dropbox's own renaming would pick a new path each time, so a taken name gets an ending here.
    */
   async function store(own: Credentials, upload: Upload) {
+    if (upload.file.size > MAX_DROPBOX_BYTES) {
+      const [most, size] = [Math.floor(MAX_DROPBOX_BYTES / 1e6), Math.ceil(upload.file.size / 1e6)];
+      throw new CloudError(
+        'refused',
+        `DocCam sends ${host.name} files of up to ${most} MB, and this is ${size} MB. Use Share or Google Drive.`,
+      );
+    }
     // No name is settled on while Dropbox cannot be reached.
     await own.token(upload.signal);
     const mayBeThere = upload.remoteName !== undefined;

@@ -1,19 +1,19 @@
 import { createRef, useSyncExternalStore, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
-import { CODEC_PAGE } from './page';
-import type { OpenPage, PageEvents } from './port';
+import type { PageEvents, PagePort } from './port';
 
 /** WebCodecs needs a secure context. Nothing is fetched from here, and the name cannot exist. */
-const SOURCE = { html: CODEC_PAGE, baseUrl: 'https://codec.invalid/' };
+const BASE_URL = 'https://codec.invalid/';
 
 /** An address that is not on this list would be opened in the system's browser. */
 const EVERY_ORIGIN = ['*'];
 
-const isThePage = ({ url }: { url: string }) => url === SOURCE.baseUrl || url === 'about:blank';
+const isThePage = ({ url }: { url: string }) => url === BASE_URL || url === 'about:blank';
 
 interface Page {
   key: number;
+  source: { html: string; baseUrl: string };
   view: RefObject<WebView | null>;
   events: PageEvents;
 }
@@ -32,22 +32,23 @@ function watch(watcher: () => void) {
   return () => watchers.delete(watcher);
 }
 
-export const openCodecPage: OpenPage = events => {
-  const page = { key: ++opened, view: createRef<WebView>(), events };
+export function openCodecPage(html: string, events: PageEvents): PagePort {
+  const source = { html, baseUrl: BASE_URL };
+  const page = { key: ++opened, source, view: createRef<WebView>(), events };
   setPages([...pages, page]);
   return {
     send: message => page.view.current?.postMessage(message),
     close: () => setPages(pages.filter(other => other !== page)),
   };
-};
+}
 
 /** Holds a web view for each open page. It has a size, since one that is off screen may be suspended. */
 export function CodecPages(): ReactNode {
-  return useSyncExternalStore(watch, () => pages).map(({ key, view, events }) => (
+  return useSyncExternalStore(watch, () => pages).map(({ key, source, view, events }) => (
     <View key={key} style={styles.unseen} aria-hidden>
       <WebView
         ref={view}
-        source={SOURCE}
+        source={source}
         originWhitelist={EVERY_ORIGIN}
         onShouldStartLoadWithRequest={isThePage}
         fraudulentWebsiteWarningEnabled={false}

@@ -1,12 +1,11 @@
 import type * as Native from './host';
-import { CODEC_PAGE } from './page';
 
-export const openCodecPage: typeof Native.openCodecPage = events => {
+export const openCodecPage: typeof Native.openCodecPage = (html, events) => {
   const frame = Object.assign(document.createElement('iframe'), {
     title: 'Codec',
     hidden: true,
     sandbox: 'allow-scripts',
-    srcdoc: CODEC_PAGE,
+    srcdoc: html,
   });
   const hear = ({ source, data }: MessageEvent<string>) => {
     if (source && source === frame.contentWindow) {

@@ -1,4 +1,4 @@
-// The codec page. Its scripts are strings, since Hermes keeps no function's source. They use no
+// The codec page, as it decodes. Its scripts are strings, since Hermes keeps no function's source. They use no
 // timers or animation frames, which an unseen page may not be given.
 //
 // To the page                 From the page
@@ -202,7 +202,10 @@ say(window.VideoDecoder ? 'ready' : 'unsupported');`;
 const POLICY =
   "default-src 'none'; script-src 'unsafe-inline'; worker-src blob:; base-uri 'none'; form-action 'none'";
 
-export const CODEC_PAGE = `<!doctype html>
+/** The page, running this script. */
+export const pageWith = (script: string) => `<!doctype html>
 <meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="${POLICY}">
-<script>${SCRIPT}</script>`;
+<script>${script}</script>`;
+
+export const CODEC_PAGE = pageWith(SCRIPT);

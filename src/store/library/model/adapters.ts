@@ -1,5 +1,5 @@
-/** Adds to the end of a file. Each call must have ended before the next. */
-export type Append = (piece: Uint8Array) => Promise<void>;
+/** Adds to the end of a file, or writes over it at `position`. Each call must have ended before the next. */
+export type Append = (piece: Uint8Array, position?: number) => Promise<void>;
 
 /** Paths are `folder/name`, relative to the app's own folder, which iOS moves on update. */
 export interface Files {

@@ -23,6 +23,9 @@ export class CloudError extends Error {
   }
 }
 
+/** The most that Dropbox takes in one call. */
+export const MAX_DROPBOX_BYTES = 150 * 2 ** 20;
+
 export const signedOut = () => new CloudError('signed-out', RECONNECT);
 
 export interface Upload extends RemoteFile, Pick<UploadJob, 'folder'> {

@@ -1,0 +1,159 @@
+import { readFileSync } from 'node:fs';
+import { BLUE, GREEN, jpegOf, RED } from '../testing/pixels';
+import { boxesOf, readVideo } from '../testing/video';
+import { findCutOff } from './support/cutOff';
+import { expect, test } from './support/fixtures';
+import { storeTimeLapse } from './support/storedTimeLapse';
+
+const DRIVE = 'Google Drive (stand-in)';
+const [BLACK, WHITE] = [0, 255].map(level => [level, level, level]);
+const SWATCHES = [RED, GREEN, BLUE, BLACK, WHITE, [24, 24, 24], [128, 128, 128], [235, 235, 235]];
+const EIGHTHS = SWATCHES.map((_, i) => (i + 0.5) / 8);
+
+/** Its number in eight bits above, and the swatches below. */
+const shot = (n, width = 640, height = 360) => ({
+  width,
+  height,
+  jpeg: jpegOf(width, height, (x, y) => {
+    const column = Math.floor(x * 8);
+    return y >= 0.5 ? SWATCHES[column] : Math.floor(n / 2 ** column) % 2 ? BLACK : WHITE;
+  }),
+});
+
+const numbered = (count, ...size) => Array.from({ length: count }, (_, n) => shot(n + 1, ...size));
+
+async function openSheet({ teacher, page }, shots) {
+  await storeTimeLapse(page, 'Cress', shots);
+  await teacher.press('Open Gallery');
+  await teacher.get('tab', 'Time lapses').click();
+  await page.getByRole('button', { name: /^Cress/ }).click();
+  await teacher.press('Video');
+  return teacher.get('dialog', 'Video');
+}
+
+async function share({ teacher, page }) {
+  const sharing = page.waitForEvent('download');
+  await teacher.confirm('Share');
+  const download = await sharing;
+  return { name: download.suggestedFilename(), path: await download.path() };
+}
+
+const keepsNothing = async ({ teacher, page }) => {
+  await expect.poll(() => teacher.stored('documents')).toEqual([]);
+  await expect(page.locator('iframe')).toHaveCount(0);
+};
+
+test('every shot is in the video once, in order, whole and in its own colours', async ({
+  teacher,
+  page,
+  cloud,
+}) => {
+  const app = { teacher, page };
+  const shots = numbered(64);
+  const odd = { 0: [360, 640], 7: [1280, 720], 8: [321, 241], 30: [900, 300], 63: [481, 641] };
+  Object.entries(odd).forEach(([i, size]) => (shots[i] = shot(Number(i) + 1, ...size)));
+  const sheet = await openSheet(app, shots);
+  await expect(sheet).toContainText('64 shots, 13 s long');
+  await teacher.choose('2 fps');
+  await expect(sheet).toContainText('64 shots, 32 s long');
+
+  const { name, path } = await share(app);
+  const video = readVideo(path);
+  expect(name).toBe('Cress.mp4');
+  expect(boxesOf(readFileSync(path))).toEqual(['ftyp', 'moov', 'free', 'mdat']);
+  expect(video.stream).toMatch(/^h264 \(Constrained Baseline\).* yuv420p\(tv, .* 640x360/);
+  expect(video.duration).toBe('00:00:32.00');
+  expect(video.frames.map(({ time }) => time)).toEqual(shots.map((_, i) => i / 2));
+  video.frames.forEach((frame, i) => {
+    const wider = shots[i].width / shots[i].height / (16 / 9);
+    const [across, down] = [Math.min(1, wider), Math.min(1, 1 / wider)];
+    const at = (x, y) => frame.at(0.5 + (x - 0.5) * across, 0.5 + (y - 0.5) * down);
+    const bits = EIGHTHS.map((x, bit) => (at(x, 0.25)[0] < 128 ? 2 ** bit : 0));
+    expect(bits.reduce((a, b) => a + b)).toBe(i + 1);
+    const errors = EIGHTHS.flatMap((x, n) => at(x, 0.75).map((v, c) => v - SWATCHES[n][c]));
+    expect(Math.max(...errors.map(Math.abs)), `shot ${i + 1}: ${errors}`).toBeLessThan(9);
+    if (wider !== 1) {
+      expect(Math.max(...frame.at(0.99, 0.99))).toBeLessThan(9);
+    }
+  });
+  await keepsNothing(app);
+
+  await teacher.confirm('Upload');
+  await expect(teacher.get('dialog', 'Upload 1 file')).toBeVisible();
+  await teacher.signIn(DRIVE);
+  await expect(page.getByRole('radio', { name: DRIVE })).toBeChecked();
+  await teacher.confirm('Upload');
+  await expect.poll(() => cloud.drive.files).toMatchObject([{ name: 'Cress.mp4' }]);
+  expect(cloud.drive.files[0].bytes.equals(readFileSync(path))).toBe(true);
+  await keepsNothing(app);
+});
+
+test('one large upright shot is a 1080p video, also without the newer base64', async ({
+  teacher,
+  page,
+}) => {
+  const app = { teacher, page };
+  const sheet = await openSheet(app, [shot(1, 1201, 1601)]);
+  await expect(sheet).toContainText('1 shot, 0.5 s long');
+  await page.addInitScript('delete Uint8Array.fromBase64; delete Uint8Array.prototype.toBase64');
+  const video = readVideo((await share(app)).path);
+  expect(video).toMatchObject({ width: 1080, height: 1440, duration: '00:00:00.50' });
+  expect(video.frames.map(frame => frame.at(0.05, 0.25)[0] < 128)).toEqual([true]);
+});
+
+test('Cancel, Close, a damaged shot and no encoder leave no file, and the sheet fits', async ({
+  teacher,
+  page,
+}) => {
+  const app = { teacher, page };
+  const downloads = [];
+  page.on('download', download => downloads.push(download));
+  async function fits(state) {
+    for (const [width, height] of [
+      [360, 640],
+      [844, 390],
+      [1280, 800],
+    ]) {
+      await page.setViewportSize({ width, height });
+      await expect.poll(() => page.evaluate(findCutOff)).toEqual([]);
+      if (process.env.SHOTS) {
+        await page.screenshot({ path: `${process.env.SHOTS}/video-${state}-${width}.png` });
+      }
+    }
+  }
+  const shots = numbered(12);
+  // It begins and ends as a JPEG does, but says that it has no pixels.
+  const { jpeg } = shots[9];
+  const size = Buffer.from(jpeg).indexOf(Buffer.of(0xff, 0xc0)) + 5;
+  jpeg.fill(0, size, size + 4);
+  const sheet = await openSheet(app, shots);
+  await fits('ready');
+
+  await teacher.confirm('Share');
+  await expect(page.getByRole('alert')).toHaveText(/video was not made.*"Cress.*10" is damaged/);
+  await fits('failed');
+  await keepsNothing(app);
+
+  // From here on the encoder takes frames, and never gets to them.
+  await page.addInitScript(
+    `Object.defineProperty(VideoEncoder.prototype, 'encodeQueueSize', { get: () => 9 })`,
+  );
+  await teacher.confirm('Share');
+  await expect(page.locator('iframe')).toHaveCount(1);
+  await expect(teacher.get('radio', '30 fps')).toBeDisabled();
+  await fits('making');
+  await teacher.confirm('Cancel');
+  await keepsNothing(app);
+  await teacher.confirm('Upload');
+  await expect(page.locator('iframe')).toHaveCount(1);
+  await teacher.press('Close');
+  await expect(sheet).toBeHidden();
+  await keepsNothing(app);
+
+  await page.addInitScript('VideoEncoder.isConfigSupported = async () => ({ supported: false })');
+  await teacher.press('Video');
+  await teacher.confirm('Share');
+  await expect(page.getByRole('alert')).toContainText('This tablet cannot make H.264 video');
+  await keepsNothing(app);
+  expect(downloads).toEqual([]);
+});

@@ -1,0 +1,2 @@
+export const VIDEO_MODULE: string;
+export function videoModuleSource(): string;

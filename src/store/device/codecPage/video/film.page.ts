@@ -1,0 +1,131 @@
+import {
+  EncodedPacket,
+  EncodedVideoPacketSource,
+  Mp4OutputFormat,
+  Output,
+  StreamTarget,
+  type StreamTargetChunk,
+} from 'mediabunny';
+import type { WritePiece } from '../../../export/model/adapters';
+import type { VideoPlan } from '../../../export/model/videoRules';
+import { fitter } from './fitter.page';
+import { COLOR_SPACE, toI420 } from './i420';
+
+/** Constrained Baseline, which every phone plays, then Main and High. Level 4 holds 1080p at 30 fps. */
+const CODECS = ['avc1.42e028', 'avc1.4d0028', 'avc1.640028'];
+
+/**
+ * The encoder is always told this rate, and its packets are timed afresh. Told of a slow one, it
+ * would take the bitrate to be low, and blur the picture.
+ */
+const ENCODER_FPS = 30;
+const MICROSECONDS_EACH = 1e6 / ENCODER_FPS;
+
+const SHOTS_BETWEEN_KEYS = 60;
+const MAX_QUEUED_FRAMES = 2;
+const PIECE_BYTES = 512 * 1024;
+
+export interface Film {
+  /** Resolves when there is room for the next. */
+  add(picture: ImageBitmap): Promise<void>;
+  /** Resolves when the last piece has been written. */
+  finish(): Promise<void>;
+}
+
+async function supportedConfig({ width, height, bytesPerShot }: VideoPlan) {
+  for (const codec of CODECS) {
+    const config: VideoEncoderConfig = {
+      codec,
+      width,
+      height,
+      framerate: ENCODER_FPS,
+      bitrate: bytesPerShot * 8 * ENCODER_FPS,
+      // The other mode may drop frames.
+      latencyMode: 'quality',
+    };
+    const answer = await VideoEncoder.isConfigSupported(config).catch(() => null);
+    if (answer?.supported) {
+      return config;
+    }
+  }
+  return null;
+}
+
+/** Null if the browser has no encoder for it. */
+export async function startFilm(
+  plan: VideoPlan,
+  write: WritePiece,
+  onError: (error: unknown) => void,
+): Promise<Film | null> {
+  const { count, fps, width, height } = plan;
+  const config = await supportedConfig(plan);
+  if (!config) {
+    return null;
+  }
+
+  const pieces = new WritableStream<StreamTargetChunk>({
+    write: ({ data, position }) => write(data, position),
+  });
+  const output = new Output({
+    // The index is written last, into room left at the front, so the file plays as it downloads.
+    format: new Mp4OutputFormat({ fastStart: 'reserve' }),
+    target: new StreamTarget(pieces, { chunked: true, chunkSize: PIECE_BYTES }),
+  });
+  const track = new EncodedVideoPacketSource('avc');
+  output.addVideoTrack(track, { frameRate: fps, maximumPacketCount: count });
+  // No date, so that the same shots make the same file.
+  output.setMetadataTags({ creationTime: null });
+  await output.start();
+
+  let [added, encoded] = [0, 0];
+  let muxing: Promise<unknown> = Promise.resolve();
+  const encoder = new VideoEncoder({
+    output(chunk, about) {
+      encoded++;
+      const timestamp = Math.round(chunk.timestamp / MICROSECONDS_EACH) / fps;
+      const packet = EncodedPacket.fromEncodedChunk(chunk).clone({ timestamp, duration: 1 / fps });
+      const decoderConfig = about?.decoderConfig && {
+        ...about.decoderConfig,
+        colorSpace: COLOR_SPACE,
+      };
+      muxing = muxing.then(() => track.add(packet, { decoderConfig })).catch(onError);
+    },
+    error: onError,
+  });
+  encoder.configure(config);
+  const fit = fitter(plan);
+  const planes = new Uint8Array(width * height * 1.5);
+
+  return {
+    async add(picture) {
+      toI420(new Int32Array(fit(picture).buffer), plan, planes);
+      const frame = new VideoFrame(planes, {
+        format: 'I420',
+        codedWidth: width,
+        codedHeight: height,
+        colorSpace: COLOR_SPACE,
+        timestamp: Math.round(added * MICROSECONDS_EACH),
+        duration: Math.round(MICROSECONDS_EACH),
+      });
+      try {
+        encoder.encode(frame, { keyFrame: added++ % SHOTS_BETWEEN_KEYS === 0 });
+      } finally {
+        frame.close();
+      }
+      while (encoder.encodeQueueSize > MAX_QUEUED_FRAMES) {
+        await new Promise(resolve => encoder.addEventListener('dequeue', resolve, { once: true }));
+      }
+      await muxing;
+    },
+
+    async finish() {
+      await encoder.flush();
+      await muxing;
+      if (encoded !== count) {
+        throw new Error(`It gave back ${encoded} of ${count} shots.`);
+      }
+      encoder.close();
+      await output.finalize();
+    },
+  };
+}

@@ -1,0 +1,69 @@
+// The codec page's script for making a video. It is bundled by scripts/video-script.js, and uses no
+// timers or animation frames, which an unseen page may not be given.
+import type { VideoPlan } from '../../../export/model/videoRules';
+import { createQueue } from '../../../lib/async';
+import { messageOf } from '../../../lib/errors';
+import { fromBase64, toBase64 } from '../base64.web';
+import { startFilm, type Film } from './film.page';
+import { firstWord } from './messages';
+
+const { ReactNativeWebView: app } = window as {
+  ReactNativeWebView?: { postMessage(text: string): void };
+};
+
+const say = (text: string) => (app ? app.postMessage(text) : parent.postMessage(text, '*'));
+const fail = (error: unknown) => say(`failed ${messageOf(error)}`);
+
+const inTurn = createQueue();
+let film: Film | null = null;
+let [count, received] = [0, 0];
+let onWritten = () => {};
+
+const write = (piece: Uint8Array, position: number) =>
+  new Promise<void>(resolve => {
+    onWritten = resolve;
+    say(`piece ${position} ${toBase64(piece)}`);
+  });
+
+async function start(plan: VideoPlan): Promise<void> {
+  count = plan.count;
+  film = await startFilm(plan, write, fail);
+  if (!film) {
+    say('unsupported');
+  }
+}
+
+/** Shots are decoded side by side, off this thread, and encoded in the order that they came. */
+function take(base64: string): Promise<void> {
+  const index = received++;
+  const jpeg = new Blob([fromBase64(base64) as Uint8Array<ArrayBuffer>], { type: 'image/jpeg' });
+  const decoding = createImageBitmap(jpeg).catch(() => null);
+  return inTurn(async () => {
+    const picture = await decoding;
+    if (!picture) {
+      say(`damaged ${index}`);
+    } else if (film) {
+      await film.add(picture).finally(() => picture.close());
+      say('took');
+      if (index === count - 1) {
+        await film.finish();
+        say('done');
+      }
+    }
+  });
+}
+
+async function hear(message: string): Promise<void> {
+  const [type, rest] = firstWord(message);
+  if (type === 'start') {
+    await inTurn(() => start(JSON.parse(rest) as VideoPlan));
+  } else if (type === 'shot') {
+    await take(rest);
+  } else if (type === 'wrote') {
+    onWritten();
+  }
+}
+
+// Android sends to the document and iOS to the window. Capturing hears both.
+addEventListener('message', ({ data }) => void hear(String(data)).catch(fail), true);
+say('VideoEncoder' in window ? 'ready' : 'unsupported');

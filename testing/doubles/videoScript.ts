@@ -1,0 +1,2 @@
+/** Jest runs no page. */
+export const VIDEO_SCRIPT = '';
