@@ -72,7 +72,7 @@ export async function startFilm(
     target: new StreamTarget(pieces, { chunked: true, chunkSize: PIECE_BYTES }),
   });
   const track = new EncodedVideoPacketSource('avc');
-  output.addVideoTrack(track, { frameRate: fps, maximumPacketCount: count });
+  output.addVideoTrack(track, { maximumPacketCount: count });
   // No date, so that the same shots make the same file.
   output.setMetadataTags({ creationTime: null });
   await output.start();

@@ -1,0 +1,34 @@
+import * as fs from '../../../testing/doubles/fs';
+import { savePhoto } from '../../../testing/tablet';
+import { signedIn } from '../../../testing/uploading';
+import { uploadMadeFile } from '../uploads/jobs';
+import { MAX_DROPBOX_BYTES } from '../uploads/model/adapters';
+
+/** Queues a file of this size, which is nearly all a hole. */
+async function uploadVideo(provider, size) {
+  const app = await signedIn(provider);
+  await savePhoto(app, 1);
+  const path = 'documents/video.mp4';
+  await app.device.files.writeInPieces(path, write => write(Uint8Array.of(7), size - 1));
+  const file = { id: 'video', path, name: 'Cress.mp4', type: 'video/mp4', size };
+  jest.spyOn(fs, 'readFile');
+  app.cloud.calls.length = 0;
+  await app.dispatch(uploadMadeFile({ ...file, photoId: app.photos()[0].id }, provider, 'DocCam'));
+  return app;
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test.each(['drive', 'dropbox'])('%s takes a video that JavaScript never reads', async provider => {
+  const app = await uploadVideo(provider, 6e6);
+  await app.endsAs('done');
+  const [{ name, bytes }] = app.remote.files;
+  expect([name, bytes.length, bytes.at(-1)]).toEqual(['Cress.mp4', 6e6, 7]);
+  expect(fs.readFile).not.toHaveBeenCalled();
+});
+
+test('a video too large for Dropbox fails with the cause, and nothing is sent', async () => {
+  const app = await uploadVideo('dropbox', MAX_DROPBOX_BYTES + 1);
+  await app.endsAs(expect.stringContaining('up to 157 MB, and this is 158 MB'));
+  expect(app.cloud.calls).toEqual([]);
+});
