@@ -1,5 +1,7 @@
+import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { BLUE, GREEN, jpegOf, RED } from '../testing/pixels';
+import { program } from '../testing/programs';
 import { boxesOf, readVideo } from '../testing/video';
 import { findCutOff } from './support/cutOff';
 import { expect, test } from './support/fixtures';
@@ -19,6 +21,12 @@ const shot = (n, width = 640, height = 360) => ({
     return y >= 0.5 ? SWATCHES[column] : Math.floor(n / 2 ** column) % 2 ? BLACK : WHITE;
   }),
 });
+
+/** With one colour for four pixels, as the app saves its own. The page decodes those another way. */
+function subsampled({ jpeg, ...size }) {
+  const args = '-v error -f mjpeg -i - -pix_fmt yuvj420p -q:v 2 -f mjpeg -'.split(' ');
+  return { ...size, jpeg: execFileSync(program('ffmpeg'), args, { input: jpeg }) };
+}
 
 const numbered = (count, ...size) => Array.from({ length: count }, (_, n) => shot(n + 1, ...size));
 
@@ -52,6 +60,7 @@ test('every shot is in the video once, in order, whole and in its own colours', 
   const shots = numbered(64);
   const odd = { 0: [360, 640], 7: [1280, 720], 8: [321, 241], 30: [900, 300], 63: [481, 641] };
   Object.entries(odd).forEach(([i, size]) => (shots[i] = shot(Number(i) + 1, ...size)));
+  [1, 2, 4, 7, 8, 9, 12].forEach(i => (shots[i] = subsampled(shots[i])));
   const sheet = await openSheet(app, shots);
   await expect(sheet).toContainText('64 shots, 13 s long');
   await teacher.choose('2 fps');
@@ -88,14 +97,14 @@ test('every shot is in the video once, in order, whole and in its own colours', 
   await keepsNothing(app);
 });
 
-test('one large upright shot is a 1080p video, also without the newer base64', async ({
+test('one large upright shot is a 1080p video, also in an older web view', async ({
   teacher,
   page,
 }) => {
   const app = { teacher, page };
   const sheet = await openSheet(app, [shot(1, 1201, 1601)]);
   await expect(sheet).toContainText('1 shot, 0.5 s long');
-  await page.addInitScript('delete Uint8Array.fromBase64; delete Uint8Array.prototype.toBase64');
+  await page.addInitScript('delete window.ImageDecoder; delete Uint8Array.fromBase64; delete Uint8Array.prototype.toBase64');
   const video = readVideo((await share(app)).path);
   expect(video).toMatchObject({ width: 1080, height: 1440, duration: '00:00:00.50' });
   expect(video.frames.map(frame => frame.at(0.05, 0.25)[0] < 128)).toEqual([true]);

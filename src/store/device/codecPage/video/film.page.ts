@@ -8,8 +8,8 @@ import {
 } from 'mediabunny';
 import type { WritePiece } from '../../../export/model/adapters';
 import type { VideoPlan } from '../../../export/model/videoRules';
-import { fitter } from './fitter.page';
-import { COLOR_SPACE, toI420 } from './i420';
+import { COLOR_SPACE } from './i420';
+import { fitterFor, type Picture } from './pictures.page';
 
 /** Constrained Baseline, which every phone plays, then Main and High. Level 4 holds 1080p at 30 fps. */
 const CODECS = ['avc1.42e028', 'avc1.4d0028', 'avc1.640028'];
@@ -27,7 +27,7 @@ const PIECE_BYTES = 512 * 1024;
 
 export interface Film {
   /** Resolves when there is room for the next. */
-  add(picture: ImageBitmap): Promise<void>;
+  add(picture: Picture): Promise<void>;
   /** Resolves when the last piece has been written. */
   finish(): Promise<void>;
 }
@@ -93,13 +93,11 @@ export async function startFilm(
     error: onError,
   });
   encoder.configure(config);
-  const fit = fitter(plan);
-  const planes = new Uint8Array(width * height * 1.5);
+  const fit = fitterFor(plan);
 
   return {
     async add(picture) {
-      toI420(new Int32Array(fit(picture).buffer), plan, planes);
-      const frame = new VideoFrame(planes, {
+      const frame = new VideoFrame(await fit(picture), {
         format: 'I420',
         codedWidth: width,
         codedHeight: height,

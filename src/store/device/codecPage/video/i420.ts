@@ -2,7 +2,7 @@
 import type { Size } from '../../../lib/geometry';
 
 /**
- * What `toI420` makes, and what a player assumes when it ignores the tags. Given RGB, each browser
+ * What this file makes, and what a player assumes when it ignores the tags. Given RGB, each browser
  * picks a matrix and a range of its own: Chromium's is full range, which some players crush.
  */
 export const COLOR_SPACE = {
@@ -47,6 +47,33 @@ export function toI420(pixels: Int32Array, { width, height }: Size, planes: Uint
       const blue = both >> 16;
       planes[u++] = (28784 * blue - 6596 * red - 22188 * green + 0x2020000) >> 18;
       planes[v++] = (28784 * red - 26145 * green - 2639 * blue + 0x2020000) >> 18;
+    }
+  }
+}
+
+/** No real colour leaves 16–235, but a JPEG can hold others, and those must not wrap round. */
+function level(y: number, shift: number): number {
+  const value = (56284 * y + shift) >> 16;
+  return value < 16 ? 16 : value > 235 ? 235 : value;
+}
+
+/** Converts a JPEG's planes, which are full-range BT.601, where they lie. */
+export function jpegToI420(planes: Uint8Array, { width, height }: Size): void {
+  let u = width * height;
+  let v = u + (u >> 2);
+  for (let row = 0; row < height; row += 2) {
+    const end = (row + 1) * width;
+    for (let top = row * width, bottom = end; top < end; top += 2, bottom += 2) {
+      const blue = planes[u]! - 128;
+      const red = planes[v]! - 128;
+      planes[u++] = (58642 * blue + 6598 * red + 0x808000) >> 16;
+      planes[v++] = (4321 * blue + 59027 * red + 0x808000) >> 16;
+
+      const shift = 0x108000 - 6652 * blue - 11971 * red;
+      planes[top] = level(planes[top]!, shift);
+      planes[top + 1] = level(planes[top + 1]!, shift);
+      planes[bottom] = level(planes[bottom]!, shift);
+      planes[bottom + 1] = level(planes[bottom + 1]!, shift);
     }
   }
 }

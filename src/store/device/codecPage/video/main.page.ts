@@ -6,6 +6,7 @@ import { messageOf } from '../../../lib/errors';
 import { fromBase64, toBase64 } from '../base64.web';
 import { startFilm, type Film } from './film.page';
 import { firstWord } from './messages';
+import { decoderFor } from './pictures.page';
 
 const { ReactNativeWebView: app } = window as {
   ReactNativeWebView?: { postMessage(text: string): void };
@@ -16,6 +17,7 @@ const fail = (error: unknown) => say(`failed ${messageOf(error)}`);
 
 const inTurn = createQueue();
 let film: Film | null = null;
+let decode: ReturnType<typeof decoderFor>;
 let [count, received] = [0, 0];
 let onWritten = () => {};
 
@@ -27,17 +29,19 @@ const write = (piece: Uint8Array, position: number) =>
 
 async function start(plan: VideoPlan): Promise<void> {
   count = plan.count;
-  film = await startFilm(plan, write, fail);
-  if (!film) {
-    say('unsupported');
-  }
+  decode = decoderFor(plan);
+  await inTurn(async () => {
+    film = await startFilm(plan, write, fail);
+    if (!film) {
+      say('unsupported');
+    }
+  });
 }
 
 /** Shots are decoded side by side, off this thread, and encoded in the order that they came. */
 function take(base64: string): Promise<void> {
   const index = received++;
-  const jpeg = new Blob([fromBase64(base64) as Uint8Array<ArrayBuffer>], { type: 'image/jpeg' });
-  const decoding = createImageBitmap(jpeg).catch(() => null);
+  const decoding = decode(fromBase64(base64) as Uint8Array<ArrayBuffer>).catch(() => null);
   return inTurn(async () => {
     const picture = await decoding;
     if (!picture) {
@@ -56,7 +60,7 @@ function take(base64: string): Promise<void> {
 async function hear(message: string): Promise<void> {
   const [type, rest] = firstWord(message);
   if (type === 'start') {
-    await inTurn(() => start(JSON.parse(rest) as VideoPlan));
+    await start(JSON.parse(rest) as VideoPlan);
   } else if (type === 'shot') {
     await take(rest);
   } else if (type === 'wrote') {
