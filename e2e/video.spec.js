@@ -104,7 +104,9 @@ test('one large upright shot is a 1080p video, also in an older web view', async
   const app = { teacher, page };
   const sheet = await openSheet(app, [shot(1, 1201, 1601)]);
   await expect(sheet).toContainText('1 shot, 0.5 s long');
-  await page.addInitScript('delete window.ImageDecoder; delete Uint8Array.fromBase64; delete Uint8Array.prototype.toBase64');
+  await page.addInitScript(
+    'delete window.ImageDecoder; delete Uint8Array.fromBase64; delete Uint8Array.prototype.toBase64',
+  );
   const video = readVideo((await share(app)).path);
   expect(video).toMatchObject({ width: 1080, height: 1440, duration: '00:00:00.50' });
   expect(video.frames.map(frame => frame.at(0.05, 0.25)[0] < 128)).toEqual([true]);

@@ -25,7 +25,11 @@ test("a JPEG's planes come out as its colours would", () => {
     fc.property(fc.nat(255), fc.nat(255), fc.nat(255), (r, g, b) => {
       const y = 0.299 * r + 0.587 * g + 0.114 * b;
       const jpeg = Uint8ClampedArray.of(y, y, y, y, 128 + (b - y) / 1.772, 128 + (r - y) / 1.402);
-      const [planes, expected, size] = [Uint8Array.from(jpeg), new Uint8Array(6), { width: 2, height: 2 }];
+      const [planes, expected, size] = [
+        Uint8Array.from(jpeg),
+        new Uint8Array(6),
+        { width: 2, height: 2 },
+      ];
       jpegToI420(planes, size);
       toI420(new Int32Array(4).fill(r + g * 256 + b * 65536), size, expected);
       expect(planes.filter((value, i) => Math.abs(value - expected[i]) > 1)).toHaveLength(0);
@@ -34,7 +38,10 @@ test("a JPEG's planes come out as its colours would", () => {
 });
 
 test('a colour that cannot exist stays black or white', () => {
-  const [dark, light] = [Uint8Array.of(0, 0, 0, 0, 255, 255), Uint8Array.of(255, 255, 255, 255, 0, 0)];
+  const [dark, light] = [
+    Uint8Array.of(0, 0, 0, 0, 255, 255),
+    Uint8Array.of(255, 255, 255, 255, 0, 0),
+  ];
   [dark, light].forEach(planes => jpegToI420(planes, { width: 2, height: 2 }));
   expect([dark[0], light[0]]).toEqual([16, 235]);
 });

@@ -15,7 +15,12 @@ async function planesOf(data: Uint8Array, { width, height }: Size): Promise<Vide
   const decoder = new ImageDecoder({ data, type: 'image/jpeg' });
   const { image } = await decoder.decode().finally(() => decoder.close());
   const { format, colorSpace, visibleRect: rect } = image;
-  if (format === 'I420' && colorSpace.fullRange && rect?.width === width && rect.height === height) {
+  if (
+    format === 'I420' &&
+    colorSpace.fullRange &&
+    rect?.width === width &&
+    rect.height === height
+  ) {
     return image;
   }
   image.close();
