@@ -35,7 +35,7 @@ export function PhotoCopy({ navigation, route }: ScreenProps<'PhotoCopy'>) {
     }
     setMode(next);
   };
-  const { error } = useCopy(photoId, photo && (signal => openCopy(photo, signal)), () =>
+  const { opened, error } = useCopy(photoId, photo && (signal => openCopy(photo, signal)), () =>
     begin(toDo),
   );
 
@@ -79,7 +79,11 @@ export function PhotoCopy({ navigation, route }: ScreenProps<'PhotoCopy'>) {
       }
       actions={
         !typing && (
-          <CleanSwitch board="copy" onPress={() => mode === 'corners' && setMode('clean')} />
+          <CleanSwitch
+            board="copy"
+            disabled={!opened}
+            onPress={() => mode === 'corners' && setMode('clean')}
+          />
         )
       }
       toolbar={
@@ -89,7 +93,7 @@ export function PhotoCopy({ navigation, route }: ScreenProps<'PhotoCopy'>) {
             icon="draw"
             lit={mode === 'annotate'}
             aria-expanded={mode === 'annotate'}
-            disabled={typing}
+            disabled={!opened || typing}
             onPress={() => setMode(mode === 'annotate' ? 'clean' : 'annotate')}
           />
           <ToolButton
@@ -97,7 +101,7 @@ export function PhotoCopy({ navigation, route }: ScreenProps<'PhotoCopy'>) {
             icon="crop-free"
             lit={mode === 'corners'}
             aria-expanded={mode === 'corners'}
-            disabled={typing}
+            disabled={!opened || typing}
             onPress={() => begin(mode === 'corners' ? 'clean' : 'corners')}
           />
           <ToolButton

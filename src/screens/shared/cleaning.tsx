@@ -12,7 +12,13 @@ import type { BoardName } from '../../store/lib/boards';
 import { cleanSwitched, cornersPlaced, selectPage } from '../../store/page/pageSlice';
 import { space, useRoom } from '../../theme';
 
-export function CleanSwitch({ board, onPress }: { board: BoardName; onPress(): void }) {
+interface SwitchProps {
+  board: BoardName;
+  disabled?: boolean;
+  onPress(): void;
+}
+
+export function CleanSwitch({ board, disabled, onPress }: SwitchProps) {
   const dispatch = useAppDispatch();
   const clean = useAppSelector(state => selectPage(state, board).clean);
   return (
@@ -22,6 +28,7 @@ export function CleanSwitch({ board, onPress }: { board: BoardName; onPress(): v
       label="Clean page"
       icon="auto-fix"
       lit={clean}
+      disabled={disabled}
       aria-checked={clean}
       onPress={() => {
         onPress();
