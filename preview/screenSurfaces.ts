@@ -27,7 +27,10 @@ export function matchTabletSurfaces(kit: CanvasKit): void {
       const flush = surface.flush.bind(surface);
       surface.flush = () => {
         flush();
+        // Without a fence, Chromium's driver still keeps the drawing back.
+        const fence = gl.fenceSync(gl.SYNC_GPU_COMMANDS_COMPLETE, 0);
         gl.flush();
+        gl.deleteSync(fence);
       };
     }
     return surface;

@@ -165,6 +165,8 @@ export function drawLook(
     const mipmaps = scale < FINE_SCALE ? MipmapMode.Linear : MipmapMode.None;
     disposing(Skia.Paint(), paint => {
       paint.setAntiAlias(false);
+      // A frame is opaque, so what lies under it need not be read.
+      paint.setBlendMode(BlendMode.Src);
       recolour(paint);
       canvas.drawImageOptions(frame, 0, 0, FilterMode.Linear, mipmaps, paint);
     });
