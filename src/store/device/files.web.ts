@@ -28,8 +28,8 @@ export const files: Files = {
   },
 
   async move(from, to) {
-    const { folder, name } = await locate(to);
-    await (await fileAt(from)).move(folder, name);
+    const [file, { folder, name }] = await Promise.all([fileAt(from), locate(to)]);
+    await file.move(folder, name);
   },
 
   async remove(path) {

@@ -23,13 +23,9 @@ const jobs = {
 
 export type EncoderJobs = typeof jobs;
 
-// A tablet's Skia is compiled ahead. Here it is slow until it has run, so a small picture goes first.
+// A tablet's Skia is compiled ahead. Here it is slow until it has run, so a white picture goes first.
 jobs.flatten(
-  {
-    width: 480,
-    height: 270,
-    data: Uint8Array.from({ length: 480 * 270 * 4 }, (_, i) => (i % 4 === 3 ? 255 : i % 251)),
-  },
+  { width: 1920, height: 1080, data: new Uint8Array(1920 * 1080 * 4).fill(255) },
   { marks: [], look: PLAIN, quality: 90, keepFrame: false },
 );
 
