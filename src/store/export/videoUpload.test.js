@@ -1,6 +1,6 @@
 import * as fs from '../../../testing/doubles/fs';
 import { savePhoto } from '../../../testing/tablet';
-import { signedIn } from '../../../testing/uploading';
+import { OTHER, signedIn } from '../../../testing/uploading';
 import { uploadMadeFile } from '../uploads/jobs';
 import { MAX_DROPBOX_BYTES } from '../uploads/model/adapters';
 
@@ -31,4 +31,50 @@ test('a video too large for Dropbox fails with the cause, and nothing is sent', 
   const app = await uploadVideo('dropbox', MAX_DROPBOX_BYTES + 1);
   await app.endsAs(expect.stringContaining('up to 157 MB, and this is 158 MB'));
   expect(app.cloud.calls).toEqual([]);
+});
+
+describe('a video that is made again, and so has other bytes', () => {
+  let app;
+
+  async function start(provider) {
+    app = await signedIn(provider);
+    await savePhoto(app, 1);
+  }
+
+  async function upload(provider, text) {
+    const path = `documents/${text}.mp4`;
+    await app.device.files.write(path, Buffer.from(text));
+    const file = { id: 'video', path, name: 'Cress.mp4', type: 'video/mp4', size: text.length };
+    await app.dispatch(
+      uploadMadeFile({ ...file, photoId: app.photos()[0].id }, provider, 'DocCam'),
+    );
+    await app.endsAs('done');
+    return app.remote.files.map(({ name, bytes }) => `${name}: ${bytes}`);
+  }
+
+  test.each([
+    ['drive', 'first'],
+    ['dropbox', 'third'],
+  ])('is one file in %s, and one more in a second account', async (provider, kept) => {
+    await start(provider);
+    await upload(provider, 'first');
+    app = await app.restart();
+    await upload(provider, 'second');
+    expect(await upload(provider, 'third')).toEqual([`Cress.mp4: ${kept}`]);
+    await app.handOver(OTHER);
+    expect(await upload(provider, 'fourth')).toEqual([`Cress.mp4: ${kept}`, 'Cress.mp4: fourth']);
+  });
+
+  test('arrives again if it was deleted in Dropbox, and spares a file that was changed there', async () => {
+    await start('dropbox');
+    await upload('dropbox', 'first');
+    app.remote.files.pop();
+    expect(await upload('dropbox', 'second')).toEqual(['Cress.mp4: second']);
+    app.remote.files[0].bytes = Buffer.from('trimmed');
+    await upload('dropbox', 'third');
+    expect(await upload('dropbox', 'fourth')).toEqual([
+      'Cress.mp4: trimmed',
+      'Cress (video).mp4: fourth',
+    ]);
+  });
 });

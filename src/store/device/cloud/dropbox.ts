@@ -17,7 +17,7 @@ const SCOPES = ['files.content.write', 'account_info.read'];
 const NAMES_TO_TRY = 3;
 
 const Account = v.object({ email: v.string() });
-const DropboxFile = v.object({ id: v.string(), name: v.string() });
+const DropboxFile = v.object({ id: v.string(), name: v.string(), rev: v.string() });
 
 /** A header is ASCII. */
 const headerJson = (value: object) =>
@@ -74,12 +74,14 @@ export function createDropbox(
   /** Null if another file has the name. */
   async function add(own: Credentials, name: string, upload: Upload) {
     const path = `/${upload.folder}/${name}`;
+    // A video that is made again has other bytes, which `add` would take for another file's.
+    const mode = upload.remoteRev ? { '.tag': 'update', update: upload.remoteRev } : 'add';
     const request = {
       method: 'POST',
       url: `${host.content}/2/files/upload`,
       headers: {
         'Content-Type': 'application/octet-stream',
-        'Dropbox-API-Arg': headerJson({ path, mode: 'add', autorename: false }),
+        'Dropbox-API-Arg': headerJson({ path, mode, autorename: false }),
       },
       body: { file: upload.file },
       onProgress: upload.onProgress,
@@ -118,7 +120,7 @@ export function createDropbox(
         throw error;
       });
       if (file) {
-        return { remoteId: file.id, remoteName: file.name };
+        return { remoteId: file.id, remoteName: file.name, remoteRev: upload.made && file.rev };
       }
       name = name.replace(/\.\w+$/, ` (${upload.contentId.slice(-8)})$&`);
     }

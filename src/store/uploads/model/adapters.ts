@@ -28,7 +28,7 @@ export const MAX_DROPBOX_BYTES = 150 * 2 ** 20;
 
 export const signedOut = () => new CloudError('signed-out', RECONNECT);
 
-export interface Upload extends RemoteFile, Pick<UploadJob, 'folder'> {
+export interface Upload extends RemoteFile, Pick<UploadJob, 'folder' | 'made' | 'remoteRev'> {
   /** Of the photo or the made file. */
   contentId: string;
   /** Its name is one that the provider takes. */
@@ -42,7 +42,9 @@ export interface Upload extends RemoteFile, Pick<UploadJob, 'folder'> {
 }
 
 /** Resolves with the file as the provider has it. Repeating an upload never makes a second file. */
-export type Uploader = (upload: Upload) => Promise<Required<RemoteFile>>;
+export type Uploader = (
+  upload: Upload,
+) => Promise<Required<RemoteFile> & Pick<UploadJob, 'remoteRev'>>;
 
 export interface CloudClient {
   name: string;

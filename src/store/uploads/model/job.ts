@@ -30,6 +30,8 @@ export const JobSchema = v.object({
   error: v.optional(v.string()),
   remoteId: v.optional(v.string()),
   remoteName: v.optional(v.string()),
+  /** Dropbox's revision of a made file that has arrived. A repeat may replace only that one. */
+  remoteRev: v.optional(v.string()),
 });
 
 export type UploadJob = v.InferOutput<typeof JobSchema>;
