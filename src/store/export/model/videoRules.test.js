@@ -31,6 +31,12 @@ test('up to 10,000 shots at 1080p aim at 100 MB or less', () => {
   expect(aims.map(bytes => Math.round(bytes / 1e6))).toEqual([40, 100, 100]);
 });
 
+test('a short time lapse gets more for each shot, within 40 MB and level 4', () => {
+  const each = (count, fps) => planVideo(sizes(count, 1920, 1080), fps).bytesPerShot;
+  expect([1, 250, 500, 1000].map(n => each(n, 10))).toEqual([160_000, 160_000, 80_000, 40_000]);
+  expect(each(60, 30) * 8 * 30).toBeLessThanOrEqual(20e6);
+});
+
 test('the suggested speed, and lengths in words', () => {
   expect([1, 49, 50, 240, 28_801].map(suggestedSpeed)).toEqual([2, 2, 5, 10, 30]);
   expect([1 / 30, 0.5, 9.96, 59.7, 960.03, 5761].map(lengthWords)).toEqual([

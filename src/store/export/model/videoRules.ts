@@ -9,7 +9,13 @@ const MIN_SIDE = 64;
 const MIN_SUGGESTED_SECONDS = 10;
 
 /** For a 1080p shot. A long time lapse gets less, down to the least that keeps handwriting readable. */
-const SHOT_BYTES = { min: 10_000, max: 40_000 };
+const SHOT_BYTES = { min: 10_000, usual: 40_000 };
+
+/** A short one is watched slowly, and can afford what a new page of pencil at every shot takes. */
+const SHORT = { shotBytes: 160_000, bytes: 40e6 };
+
+/** What H.264's level 4 allows. */
+export const MAX_BYTES_A_SECOND = 20e6 / 8;
 
 /** Well within the 150 MiB that Dropbox takes in one call, since an encoder only aims at a size. */
 const AIMED_BYTES = 100e6;
@@ -55,7 +61,8 @@ export function planVideo(shots: Size[], fps: number): VideoPlan {
   const frame = frameFor(usualSize(shots));
   // A small picture has more detail in each pixel, so its share falls more slowly than its area.
   const share = Math.sqrt(pixelsIn(frame) / (FULL_HD.long * FULL_HD.short));
-  const range = { min: SHOT_BYTES.min * share, max: SHOT_BYTES.max * share };
+  const ample = Math.min(SHORT.shotBytes, SHORT.bytes / shots.length, MAX_BYTES_A_SECOND / fps);
+  const range = { min: SHOT_BYTES.min * share, max: Math.max(SHOT_BYTES.usual, ample) * share };
   return {
     ...frame,
     count: shots.length,

@@ -7,19 +7,21 @@ import {
   type StreamTargetChunk,
 } from 'mediabunny';
 import type { WritePiece } from '../../../export/model/adapters';
-import type { VideoPlan } from '../../../export/model/videoRules';
+import { MAX_BYTES_A_SECOND, type VideoPlan } from '../../../export/model/videoRules';
 import { COLOR_SPACE } from './i420';
 import { fitterFor, type Picture } from './pictures.page';
 
 /** Constrained Baseline, which every phone plays, then Main and High. Level 4 holds 1080p at 30 fps. */
 const CODECS = ['avc1.42e028', 'avc1.4d0028', 'avc1.640028'];
 
+const MAX_FPS = 30;
+
 /**
- * The encoder is always told this rate, and its packets are timed afresh. Told of a slow one, it
- * would take the bitrate to be low, and blur the picture.
+ * The encoder is told the fastest rate that level 4 allows, and its packets are timed afresh. Told
+ * of a slow one, it would take the bitrate to be low, and blur the picture.
  */
-const ENCODER_FPS = 30;
-const MICROSECONDS_EACH = 1e6 / ENCODER_FPS;
+const encoderFps = ({ bytesPerShot }: VideoPlan) =>
+  Math.min(MAX_FPS, Math.floor(MAX_BYTES_A_SECOND / bytesPerShot));
 
 const SHOTS_BETWEEN_KEYS = 60;
 const MAX_QUEUED_FRAMES = 2;
@@ -32,14 +34,14 @@ export interface Film {
   finish(): Promise<void>;
 }
 
-async function supportedConfig({ width, height, bytesPerShot }: VideoPlan) {
+async function supportedConfig({ width, height, bytesPerShot }: VideoPlan, framerate: number) {
   for (const codec of CODECS) {
     const config: VideoEncoderConfig = {
       codec,
       width,
       height,
-      framerate: ENCODER_FPS,
-      bitrate: bytesPerShot * 8 * ENCODER_FPS,
+      framerate,
+      bitrate: bytesPerShot * 8 * framerate,
       // The other mode may drop frames.
       latencyMode: 'quality',
     };
@@ -58,7 +60,8 @@ export async function startFilm(
   onError: (error: unknown) => void,
 ): Promise<Film | null> {
   const { count, fps, width, height } = plan;
-  const config = await supportedConfig(plan);
+  const microsecondsEach = 1e6 / encoderFps(plan);
+  const config = await supportedConfig(plan, encoderFps(plan));
   if (!config) {
     return null;
   }
@@ -73,7 +76,7 @@ export async function startFilm(
   });
   const track = new EncodedVideoPacketSource('avc');
   output.addVideoTrack(track, { maximumPacketCount: count });
-  // No date, so that the same shots make the same file.
+  // No date: it would be that of the making, and not of the shots.
   output.setMetadataTags({ creationTime: null });
   await output.start();
 
@@ -82,7 +85,7 @@ export async function startFilm(
   const encoder = new VideoEncoder({
     output(chunk, about) {
       encoded++;
-      const timestamp = Math.round(chunk.timestamp / MICROSECONDS_EACH) / fps;
+      const timestamp = Math.round(chunk.timestamp / microsecondsEach) / fps;
       const packet = EncodedPacket.fromEncodedChunk(chunk).clone({ timestamp, duration: 1 / fps });
       const decoderConfig = about?.decoderConfig && {
         ...about.decoderConfig,
@@ -102,8 +105,8 @@ export async function startFilm(
         codedWidth: width,
         codedHeight: height,
         colorSpace: COLOR_SPACE,
-        timestamp: Math.round(added * MICROSECONDS_EACH),
-        duration: Math.round(MICROSECONDS_EACH),
+        timestamp: Math.round(added * microsecondsEach),
+        duration: Math.round(microsecondsEach),
       });
       try {
         encoder.encode(frame, { keyFrame: added++ % SHOTS_BETWEEN_KEYS === 0 });
