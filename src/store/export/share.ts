@@ -36,7 +36,7 @@ async function refusalOf(files: OutgoingFile[], disk: Files): Promise<Problem | 
   return undefined;
 }
 
-export const shareFiles =
+const shareFiles =
   (files: OutgoingFile[]): AppThunk<Promise<void>> =>
   async (dispatch, _getState, { files: disk, sharing }) => {
     const subject = 'share';
@@ -59,4 +59,6 @@ export const sharePhotos = (photos: Photo[]) => shareFiles(photos.map(fileOf));
 export const shareMadeFile =
   (file: MadeFile): AppThunk<Promise<void>> =>
   (dispatch, _getState, { sharing }) =>
-    sharing.share(withSafeNames([file])).finally(() => dispatch(discardFile(file)));
+    sharing
+      .share(withSafeNames([file]), { givenUp: true })
+      .finally(() => dispatch(discardFile(file)));

@@ -1,6 +1,8 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import * as fs from '../../../testing/doubles/fs';
 import { shareSheet } from '../../../testing/doubles/share';
 import { launch, savePhoto } from '../../../testing/tablet';
-import { sharePhotos } from './share';
+import { shareMadeFile, sharePhotos } from './share';
 
 let app, photo, sheets;
 
@@ -9,6 +11,8 @@ beforeEach(async () => {
   photo = await savePhoto(app, 1);
   sheets = shareSheet.opened.length;
 });
+
+afterEach(() => jest.restoreAllMocks());
 
 const told = () => JSON.stringify(app.getState().notices);
 
@@ -32,4 +36,20 @@ test('copies that would fill the disk are refused, but a few can leave a disk th
   await app.dispatch(sharePhotos([photo, photo]));
   expect(shareSheet.opened.at(-1).urls).toHaveLength(2);
   expect(app.notices()).toEqual([]);
+});
+
+test('a made file is shared from a disk with no room for a copy', async () => {
+  const file = { path: 'documents/made.mp4', name: 'Cress.mp4', type: 'video/mp4', size: 4 };
+  await app.device.files.write(file.path, Buffer.from('film'));
+  jest.spyOn(fs, 'copyFile').mockRejectedValue(new Error('No space left on device'));
+  await app.dispatch(shareMadeFile(file));
+  expect(readFileSync(new URL(shareSheet.opened.at(-1).urls[0]), 'utf8')).toBe('film');
+  expect(await app.device.files.list('documents')).toEqual([]);
+});
+
+test('if one copy fails, the others are not left on the disk', async () => {
+  jest.spyOn(fs, 'copyFile').mockRejectedValueOnce(new Error('No space left on device'));
+  await app.dispatch(sharePhotos(Array(20).fill(photo)));
+  expect(app.notices()).toEqual(['Sharing failed']);
+  expect(readdirSync(`${fs.CachesDirectoryPath}/shared`)).toEqual([]);
 });

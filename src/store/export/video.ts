@@ -12,9 +12,6 @@ import { megabytes } from './model/pdfRules';
 import { expectedBytes, planVideo, videoRefusal } from './model/videoRules';
 import { writeMadeFile } from './writeMadeFile';
 
-/** Share hands over a copy. */
-const COPIES = 2;
-
 const BYTES_BETWEEN_CHECKS = 8e6;
 
 const FILLED_UP = 'Storage filled up. Delete some photos and try again.';
@@ -72,7 +69,7 @@ export const makeVideo =
       throw new Error(refusal);
     }
     const plan = planVideo(shots, fps);
-    const room = COPIES * expectedBytes(plan);
+    const room = expectedBytes(plan);
     if (await isStorageFull(files, room)) {
       throw new Error(
         `Storage is too full: this video needs about ${megabytes(room)} MB. Delete some photos and try again.`,

@@ -4,9 +4,9 @@ import type { VideoPlan } from './videoRules';
 export interface Sharing {
   /**
    * Resolves when the sheet closes, also if it was cancelled; the files may then be removed. The names
-   * must be safe and distinct.
+   * must be safe and distinct. Files that are `givenUp` may be moved, which takes no room.
    */
-  share(files: OutgoingFile[]): Promise<void>;
+  share(files: OutgoingFile[], options?: { givenUp: boolean }): Promise<void>;
   /** Removes whatever earlier shares left behind. */
   sweep(): Promise<void>;
 }
