@@ -168,3 +168,13 @@ test('Cancel, Close, a damaged shot and no encoder leave no file, and the sheet 
   await keepsNothing(app);
   expect(downloads).toEqual([]);
 });
+
+test('a web view whose encoder has no dequeue event is told to update', async ({
+  teacher,
+  page,
+}) => {
+  await openSheet({ teacher, page }, numbered(1));
+  await page.addInitScript('delete VideoEncoder.prototype.ondequeue');
+  await teacher.confirm('Share');
+  await expect(page.getByRole('alert')).toContainText('Update iPadOS, or Android System WebView');
+});

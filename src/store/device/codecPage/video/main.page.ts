@@ -70,4 +70,5 @@ async function hear(message: string): Promise<void> {
 
 // Android sends to the document and iOS to the window. Capturing hears both.
 addEventListener('message', ({ data }) => void hear(String(data)).catch(fail), true);
-say('VideoEncoder' in window ? 'ready' : 'unsupported');
+// Android's web views from 94 to 105 have an encoder that never says when it has room.
+say('VideoEncoder' in window && 'ondequeue' in VideoEncoder.prototype ? 'ready' : 'unsupported');
