@@ -103,8 +103,12 @@ async function showFirst(session: Session, asked: ConnectTarget): Promise<Showin
   const attempt = (target: ConnectTarget) =>
     show(session, firstFeed(session, target), CONNECT_DEADLINE_MS);
   const target = asked.kind === 'wired' ? withQuality(asked, session.getState().cameraList) : asked;
-  const showing = await attempt(target);
-  const failed = showing.firstPictureMs === undefined && NO_PICTURE.includes(showing.failure);
+  // No camera gives a picture to an app in the background, so that is not held against Sharp.
+  let hasLeft = false;
+  const unlisten = session.extra.system.onLeave(() => (hasLeft = true));
+  const showing = await attempt(target).finally(unlisten);
+  const failed =
+    !hasLeft && showing.firstPictureMs === undefined && NO_PICTURE.includes(showing.failure);
   if (!failed || session.signal.aborted || target.kind !== 'wired' || !isSharp(target)) {
     return showing;
   }

@@ -1,7 +1,7 @@
 import { usb } from '../../../testing/doubles/visionCamera';
 import { settled } from '../../../testing/inFlight';
 import { numberedJpeg } from '../../../testing/pixels';
-import { launch, newDevice } from '../../../testing/tablet';
+import { launch, newDevice, setAppState } from '../../../testing/tablet';
 import { eventually } from '../../../testing/time';
 import { cameraLeft, connectRequested, freezeToggled, qualityChosen } from './connectionSlice';
 
@@ -56,11 +56,15 @@ describe('a remembered Sharp that sends no picture', () => {
     await settled();
     app.dispatch(connectRequested({ kind: 'wired', id: 'usb', name: 'Doc cam' }));
     await runsAt(3264);
-    await app.clock.advance(9000);
-    await runsAt(1600);
   });
 
+  async function fallsBack() {
+    await app.clock.advance(9000);
+    await runsAt(1600);
+  }
+
   test('gives way to Smooth, which is told and remembered', async () => {
+    await fallsBack();
     usb.send(numberedJpeg(3));
     await app.shows(3);
     expect(app.notices()).toEqual(['Sharp did not work']);
@@ -69,7 +73,15 @@ describe('a remembered Sharp that sends no picture', () => {
     expect((await live(1600, relaunched())).notices()).toEqual([]);
   });
 
+  test('stays if the teacher was in another app meanwhile', async () => {
+    ['background', 'active'].forEach(setAppState);
+    await app.clock.advance(9000);
+    expect([app.connection().problem?.cause, app.notices()]).toEqual(['wired-failed', []]);
+    await live(3264, relaunched());
+  });
+
   test('stays if Smooth sends none either', async () => {
+    await fallsBack();
     await app.clock.advance(9000);
     expect([app.connection().problem.cause, app.notices()]).toEqual(['wired-failed', []]);
     await live(3264, relaunched());
