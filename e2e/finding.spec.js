@@ -72,7 +72,9 @@ test('Search finds days, titles and albums, and swipes stay among what it found'
   await expect(teacher.get('heading', 'Yesterday')).toBeVisible();
   await page.mouse.move(600, 500);
   await page.mouse.wheel(0, 3000);
-  await teacher.fill({ Search: daysAgo(3).format('D MMM').toUpperCase() });
+  await expect(teacher.get('heading', 'Yesterday')).toBeHidden();
+  await teacher.get('textbox', 'Search').click();
+  await page.keyboard.type(daysAgo(3).format('D MMM').toUpperCase(), { delay: 150 });
   await expect(
     page.getByRole('heading', { name: daysAgo(3).format('dddd D MMMM') }),
   ).toBeInViewport();
@@ -85,6 +87,11 @@ test('Search finds days, titles and albums, and swipes stay among what it found'
   await teacher.press('Next');
   await expect(teacher.get('heading', 'Volcanoes 20')).toBeVisible();
   await expect(page.getByText('2 of 3')).toBeVisible();
+  await teacher.press('Annotate');
+  await expect(teacher.get('button', 'Corners')).toBeEnabled();
+  await teacher.drag([0.2, 0.3], [0.6, 0.3]);
+  await teacher.press('Save copy');
+  await expect(page.getByText('1 of 4')).toBeVisible();
   await teacher.press('Gallery');
 
   await teacher.fill({ Search: 'spelling lesson' });
@@ -111,10 +118,19 @@ test("Select all and a day's heading select what is shown, with the shots of a t
   await teacher.press('Select all', 'Select none');
   await count(0);
 
+  await teacher.press('Select all');
   await teacher.fill({ Search: 'time lapse' });
-  await expect(page.getByRole('checkbox')).toHaveCount(1);
+  await page.getByRole('button', { name: /40 shots$/ }).click();
+  await teacher.press('Select');
+  await page.getByRole('checkbox').first().check();
+  await teacher.press('To album', 'Spelling lesson');
+  await expect(page.getByText('13 pages')).toBeVisible();
+  await teacher.press('Back', 'Select');
+  await count(0);
   await teacher.press('Select all', 'Delete');
-  await expect(page.getByRole('dialog')).toContainText(/Delete 40 photos.*1 time lapse/);
+  await expect(page.getByRole('dialog')).toContainText(
+    /Delete 40 photos.*1 time lapse.*also takes 1 photo from other albums/,
+  );
   await teacher.confirm('Delete');
   await expect.poll(() => teacher.stored('photos')).toHaveLength(260);
   await teacher.press('Clear search');

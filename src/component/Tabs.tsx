@@ -13,7 +13,7 @@ interface Props<Key> {
 export function Tabs<Key extends string>({ tabs, selected, onSelect }: Props<Key>) {
   const styles = useStyles();
   const { compact } = useRoom();
-  // Three words fill the room that a phone has, so they go without pictograms and share it by their length.
+  // Three words fill the room that a phone has, so they go without pictograms.
   const crowded = compact && tabs.length > 2;
   return (
     <View role="tablist" style={styles.tabs}>
@@ -30,7 +30,7 @@ export function Tabs<Key extends string>({ tabs, selected, onSelect }: Props<Key
             style={[
               styles.tab,
               compact && styles.tight,
-              crowded && styles.crowded,
+              tabs.length > 2 && styles.byLength,
               chosen && styles.chosen,
             ]}
           >
@@ -63,7 +63,7 @@ const useStyles = themed(colors =>
       borderRadius: radius.pill,
     },
     tight: { minHeight: size.target, gap: space.small },
-    crowded: { flexBasis: 'auto', paddingHorizontal: space.hair },
+    byLength: { flexBasis: 'auto', paddingHorizontal: space.hair },
     chosen: { backgroundColor: colors.action },
   }),
 );

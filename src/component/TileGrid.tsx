@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GridLayout, type Section } from '../store/lib/GridLayout';
 import { size, space, useRoom } from '../theme';
 import { TILE_SHAPES, tileHeight, type TileShape } from './Tile';
@@ -48,14 +48,20 @@ export function TileGrid<Item extends { id: string }>({
   );
   const margin = renderHeading ? 0 : GAP;
   const height = margin + layout.height;
-  const { offset, scrolling } = useKeptPlace(layout, Math.max(0, height - room.height), subject);
+  const { offset, scrolling } = useKeptPlace(
+    layout,
+    { content: height, view: room.height },
+    subject,
+  );
   const spare = room.height / 2 + rowHeight;
 
   return (
     <ScrollView
       {...scrolling}
       scrollEventThrottle={16}
-      keyboardDismissMode="on-drag"
+      automaticallyAdjustKeyboardInsets
+      // Not `keyboardDismissMode`, which in a browser takes the grid's own scrolling for a drag.
+      onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
       onLayout={onLayout}
       contentContainerStyle={{ height }}

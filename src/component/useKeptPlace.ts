@@ -9,9 +9,10 @@ import { clamp } from '../store/lib/numbers';
  */
 export function useKeptPlace<Item extends { id: string }>(
   layout: GridLayout<Item>,
-  lastOffset: number,
+  heights: { content: number; view: number },
   subject: unknown,
 ) {
+  const lastOffset = Math.max(0, heights.content - heights.view);
   const view = useRef<ComponentRef<typeof ScrollView>>(null);
   const exact = useRef({ subject, place: null as Place | null, scrolledTo: 0 });
   // This follows only from row to row, which is all that drawing needs.
@@ -27,17 +28,25 @@ export function useKeptPlace<Item extends { id: string }>(
       view.current?.scrollTo({ y: offsetOf(exact.current), animated: false });
     }
   };
-  useLayoutEffect(restore);
+  useLayoutEffect(() => {
+    restore();
+    // Android scrolls before it resizes, and so may stop short.
+    const again = requestAnimationFrame(restore);
+    return () => cancelAnimationFrame(again);
+  });
 
   const onScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
+    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
     // A browser lays a covered screen out at no size, and then says that it is at the top.
-    if (nativeEvent.layoutMeasurement.height === 0) {
+    if (layoutMeasurement.height === 0) {
       return;
     }
-    const scrolledTo = clamp(nativeEvent.contentOffset.y, 0, lastOffset);
+    const scrolledTo = clamp(contentOffset.y, 0, lastOffset);
     exact.current.scrolledTo = scrolledTo;
+    const heightOf = (content: number) => Math.max(content, layoutMeasurement.height);
+    const isResized = Math.abs(heightOf(contentSize.height) - heightOf(heights.content)) < 2;
     // What `restore` did is not the teacher's doing, so a turn and a turn back come to the same tile.
-    if (!isAtPlace() || exact.current.subject !== subject) {
+    if (isResized && (!isAtPlace() || exact.current.subject !== subject)) {
       const place = scrolledTo > 0 ? layout.placeAt(scrolledTo) : null;
       exact.current = { subject, place, scrolledTo };
       setRough(now =>
@@ -46,7 +55,6 @@ export function useKeptPlace<Item extends { id: string }>(
     }
   };
 
-  // A tablet may not scroll to the place until its content has grown.
   return {
     offset: offsetOf(rough),
     scrolling: { ref: view, onScroll, onContentSizeChange: restore },

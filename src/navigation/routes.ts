@@ -15,7 +15,12 @@ export type Routes = {
    * saved outside the album.
    */
   PhotoViewer: { photoId: string; albumId?: string; foundIds?: string[]; copyId?: string };
-  PhotoCopy: { photoId: string; albumId?: string; toDo: 'annotate' | 'clean' | 'corners' };
+  PhotoCopy: {
+    photoId: string;
+    albumId?: string;
+    foundIds?: string[];
+    toDo: 'annotate' | 'clean' | 'corners';
+  };
   Compare: { photoIds: string[] };
   Settings: undefined;
   // A route whose name ends in Sheet leaves the screen beneath it showing.

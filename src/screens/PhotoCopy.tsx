@@ -19,7 +19,7 @@ import { UnreadablePhoto } from './shared/UnreadablePhoto';
 import { useCopySaving } from './shared/useCopySaving';
 
 export function PhotoCopy({ navigation, route }: ScreenProps<'PhotoCopy'>) {
-  const { photoId, albumId, toDo } = route.params;
+  const { photoId, albumId, foundIds, toDo } = route.params;
   const dispatch = useAppDispatch();
   const photo = useAppSelector(state => selectPhoto(state, photoId));
   const set = useAppSelector(state => selectSets(state).find(({ id }) => id === albumId));
@@ -45,7 +45,9 @@ export function PhotoCopy({ navigation, route }: ScreenProps<'PhotoCopy'>) {
       const isOutside = albumId && !set;
       navigation.popTo(
         'PhotoViewer',
-        isOutside ? { photoId, albumId, copyId: id } : { photoId: id, albumId },
+        isOutside
+          ? { photoId, albumId, copyId: id }
+          : { photoId: id, albumId, foundIds: foundIds && [id, ...foundIds] },
       );
     }
   });

@@ -4,7 +4,7 @@ import { selectAlbumPhotos, selectCountInOtherAlbums } from '../../store/library
 import { isTimeLapse, type Album } from '../../store/library/model/album';
 import { albumDeleteRequested } from '../../store/timelapse/timeLapseSlice';
 import { useUnsentWarning } from '../shared/useUnsentWarning';
-import { counted, STOPS_FIRST } from '../shared/words';
+import { alsoTakes, counted, STOPS_FIRST } from '../shared/words';
 
 export function DeleteAlbumDialog({ album, onClose }: { album: Album; onClose(): void }) {
   const dispatch = useAppDispatch();
@@ -21,10 +21,7 @@ export function DeleteAlbumDialog({ album, onClose }: { album: Album; onClose():
     isTimeLapse(album) && album.state === 'running' && STOPS_FIRST,
     any && `Its ${counted(photos.length, 'photo')} can stay under All, or be deleted for good.`,
   ];
-  const costs = [
-    elsewhere > 0 && `Deleting also takes ${counted(elsewhere, 'photo')} from other albums.`,
-    warning,
-  ];
+  const costs = [alsoTakes(elsewhere), warning];
 
   return (
     <Dialog

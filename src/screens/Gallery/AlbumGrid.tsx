@@ -32,10 +32,10 @@ function AlbumTile({ album, shape, onOpen }: TileProps) {
 interface Props extends Pick<TileProps, 'onOpen'> {
   /** At least one, and all of one kind. */
   albums: Album[];
-  search: string;
+  subject: string;
 }
 
-export function AlbumGrid({ albums, search, onOpen }: Props) {
+export function AlbumGrid({ albums, subject, onOpen }: Props) {
   const shape = useAppSelector(state =>
     isSet(albums[0]!) ? shapeFor(albums, ({ id }) => selectAlbumPhotos(state, id)[0]) : 'wide',
   );
@@ -45,7 +45,7 @@ export function AlbumGrid({ albums, search, onOpen }: Props) {
       sections={sections}
       captions={2}
       shape={shape}
-      subject={search}
+      subject={subject}
       renderTile={album => <AlbumTile album={album} shape={shape} onOpen={onOpen} />}
     />
   );

@@ -40,6 +40,7 @@ export function Gallery({ navigation }: ScreenProps<'Gallery'>) {
   const [typed, setTyped] = useState('');
   // The letter is shown before its results are.
   const search = useDeferredValue(typed.trim());
+  const subject = `${tab} ${search}`;
   const today = useToday();
   const { days, albums } = useFound(tab, today, search);
   const uploads = useUploadsButton();
@@ -48,12 +49,11 @@ export function Gallery({ navigation }: ScreenProps<'Gallery'>) {
 
   return (
     <PhotoBrowser
-      // A selection does not outlast its grid.
-      key={tab}
       title="Gallery"
       sections={days}
       headingOf={day => dayHeading(day, today)}
-      search={search}
+      subject={subject}
+      searched={search !== ''}
       status={uploads}
       otherwise={
         status === 'opening' ? (
@@ -63,12 +63,15 @@ export function Gallery({ navigation }: ScreenProps<'Gallery'>) {
             <Button label="Retry" icon="refresh" onPress={() => dispatch(openLibrary())} />
           </EmptyState>
         ) : albums.length > 0 ? (
-          <AlbumGrid albums={albums} search={search} onOpen={openAlbum} />
+          <AlbumGrid albums={albums} subject={subject} onOpen={openAlbum} />
         ) : search ? (
-          <EmptyState
-            icon="magnify"
-            message="Nothing found. Try a title, an album or a day, such as Tuesday or 5 January."
-          />
+          // At the top, where the keyboard does not reach.
+          <View>
+            <EmptyState
+              icon="magnify"
+              message="Nothing found. Try a title, an album or a day, such as Tuesday or 5 January."
+            />
+          </View>
         ) : (
           <EmptyState {...EMPTY[tab]} />
         )

@@ -67,7 +67,7 @@ interface ViewerProps extends Props {
 }
 
 function Viewer({ navigation, route, photos, index, photo }: ViewerProps) {
-  const { albumId, copyId } = route.params;
+  const { albumId, foundIds, copyId } = route.params;
   const copy = useAppSelector(state => (copyId ? selectPhoto(state, copyId) : undefined));
   const dispatch = useAppDispatch();
   const { fonts } = useViewServices();
@@ -78,7 +78,7 @@ function Viewer({ navigation, route, photos, index, photo }: ViewerProps) {
   const closeDialog = () => setDialog(null);
 
   const copyTo = (toDo: Routes['PhotoCopy']['toDo']) => () =>
-    navigation.navigate('PhotoCopy', { photoId: photo.id, albumId, toDo });
+    navigation.navigate('PhotoCopy', { photoId: photo.id, albumId, foundIds, toDo });
 
   const turn = (step: number) => {
     const next = photos[index + step];

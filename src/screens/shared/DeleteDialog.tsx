@@ -1,11 +1,12 @@
 import { useMemo } from 'react';
 import { Dialog } from '../../component/Dialog';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectCountInOtherAlbums } from '../../store/library/librarySlice';
 import { deletePhotos } from '../../store/library/manage';
 import { isReel, photosIn, type Entry } from '../../store/library/model/entries';
 import { albumDeleteRequested } from '../../store/timelapse/timeLapseSlice';
 import { useUnsentWarning } from './useUnsentWarning';
-import { counted, STOPS_FIRST } from './words';
+import { alsoTakes, counted, STOPS_FIRST } from './words';
 
 interface Props {
   entries: Entry[];
@@ -17,6 +18,9 @@ export function DeleteDialog({ entries, onClose }: Props) {
   const dispatch = useAppDispatch();
   const photos = useMemo(() => photosIn(entries), [entries]);
   const reels = entries.filter(isReel);
+  const elsewhere = useAppSelector(state =>
+    reels.reduce((sum, { id }) => sum + selectCountInOtherAlbums(state, id), 0),
+  );
   const { known, warning } = useUnsentWarning(photos);
   const onPress = () => {
     const albumIds = new Set(reels.map(({ id }) => id));
@@ -33,7 +37,7 @@ export function DeleteDialog({ entries, onClose }: Props) {
     <Dialog
       title={photos.length === 1 ? 'Delete this photo?' : `Delete ${photos.length} photos?`}
       message={sentences.filter(Boolean).join(' ')}
-      warning={warning}
+      warning={[alsoTakes(elsewhere), warning].filter(Boolean).join(' ')}
       confirm={{ label: 'Delete', tone: 'danger', disabled: !known, onPress }}
       onCancel={() => onClose(false)}
     />

@@ -28,8 +28,10 @@ interface Props {
   album?: Album;
   /** If the sections are days, gives each its heading. */
   headingOf?(id: string): string;
-  /** What was typed, if they are the results of a search. */
-  search?: string;
+  /** What is being looked at. When it changes, selecting ends and the grid starts from the top. */
+  subject?: string;
+  /** Whether they are the results of a search, among which swipes then stay. */
+  searched?: boolean;
   status?: ReactNode;
   /** After the title. It and the toolbar give way to the selection's own. */
   action?: ReactNode;
@@ -41,13 +43,21 @@ interface Props {
 }
 
 /** A screen of photos that can be opened, or selected to send, compare, put in an album or delete. */
-export function PhotoBrowser({ title, sections, album, headingOf, search, ...slots }: Props) {
+export function PhotoBrowser({
+  title,
+  sections,
+  album,
+  headingOf,
+  subject,
+  searched,
+  ...slots
+}: Props) {
   const albumId = album?.id;
   const { narrow } = useRoom();
   const navigation = useNavigation();
   // Until then a time lapse's tile does not hold all its shots.
   const isOpen = useAppSelector(selectIsOpen);
-  const { ticks, selected, ...selection } = useSelection(sections);
+  const { ticks, selected, ...selection } = useSelection(sections, subject);
   const [dialog, setDialog] = useState<'add' | 'delete' | null>(null);
   /** A selection that Compare could not take. It is explained until it changes. */
   const [refused, setRefused] = useState<Ticks | null>(null);
@@ -61,7 +71,7 @@ export function PhotoBrowser({ title, sections, album, headingOf, search, ...slo
   const disabled = photos.length === 0;
   const numbered = album !== undefined && isSet(album);
 
-  const found = search ? sections : undefined;
+  const found = searched ? sections : undefined;
   const open = useCallback(
     (entry: Entry) =>
       isReel(entry)
@@ -163,7 +173,7 @@ export function PhotoBrowser({ title, sections, album, headingOf, search, ...slo
           <PhotoGrid
             sections={sections}
             headingOf={headingOf}
-            search={search}
+            subject={subject}
             numbered={numbered}
             ticks={ticks}
             onOpen={open}

@@ -11,25 +11,31 @@ interface Props extends TileEvents {
   sections: Section<Entry>[];
   /** If the sections are days, gives each its heading. */
   headingOf?(id: string): string;
-  search?: string;
+  subject?: string;
   numbered: boolean;
   ticks: Ticks | null;
 }
 
-export function PhotoGrid({ sections, headingOf, search, numbered, ticks, ...events }: Props) {
-  // Chosen once, so that the tiles hold still when photos come, go or move.
-  const [shape] = useState(() =>
-    shapeFor(
+export function PhotoGrid({ sections, headingOf, subject, numbered, ticks, ...events }: Props) {
+  // Chosen once for a subject, so that the tiles hold still when photos come, go or move.
+  const choose = () => ({
+    subject,
+    shape: shapeFor(
       sections.flatMap(({ items }) => items),
       coverOf,
     ),
-  );
+  });
+  const [chosen, setChosen] = useState(choose);
+  if (chosen.subject !== subject) {
+    setChosen(choose);
+  }
+  const { shape } = chosen;
   return (
     <TileGrid
       sections={sections}
       captions={1}
       shape={shape}
-      subject={search}
+      subject={subject}
       renderHeading={
         headingOf &&
         (({ id, items }) => (

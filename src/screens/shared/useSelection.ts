@@ -7,10 +7,18 @@ type Items = readonly { id: string }[];
 
 export const hasAll = (ticks: Ticks, items: Items) => items.every(({ id }) => ticks.has(id));
 
-/** Which tiles are selected. A tick on one that is not shown, as during a search, does not count. */
-export function useSelection<Item extends { id: string }>(sections: Section<Item>[]) {
+/** Which tiles are selected. A new `subject` ends the selection, so that no tick is ever out of sight. */
+export function useSelection<Item extends { id: string }>(
+  sections: Section<Item>[],
+  subject: unknown,
+) {
   /** Null while not selecting. */
   const [ticks, setTicks] = useState<Ticks | null>(null);
+  const [lastSubject, setLastSubject] = useState(subject);
+  if (subject !== lastSubject) {
+    setLastSubject(subject);
+    setTicks(null);
+  }
   const selected = useMemo(
     () => (ticks ? sections.flatMap(({ items }) => items.filter(({ id }) => ticks.has(id))) : []),
     [sections, ticks],

@@ -55,3 +55,6 @@ export const STOP_CONDITIONS = [
 export const rangeWords = ({ min, max }: Range, unit: string) => `${min} to ${max} ${unit}`;
 
 export const STOPS_FIRST = 'The running time lapse stops first.';
+
+export const alsoTakes = (count: number) =>
+  count > 0 && `Deleting also takes ${counted(count, 'photo')} from other albums.`;

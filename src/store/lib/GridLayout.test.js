@@ -61,5 +61,5 @@ test('when its tile has gone, a place stays by the tile that follows', () => {
   const gridOf = ids => new GridLayout([{ id: '', items: [...ids].map(id => ({ id })) }], sizes);
   const place = gridOf('abcdefgh').placeAt(210);
   expect(place.id).toBe('e');
-  expect([gridOf('abcdgh').offsetOf(place), gridOf('a').offsetOf(place)]).toEqual([210, 10]);
+  expect(['abcdgh', 'fgh', 'abc'].map(ids => gridOf(ids).offsetOf(place))).toEqual([210, 10, 110]);
 });

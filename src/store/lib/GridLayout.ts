@@ -20,12 +20,15 @@ export interface GridMeasures {
 /** A spot in a grid, told by a tile, so that it can be found again when the grid has changed. */
 export interface Place {
   id: string;
-  /** Where the tile was. If it has gone, the one that is there now stands in for it. */
+  /** Where the tile was, and among which others. If it has gone, the next that is left stands in. */
+  among: Section<{ id: string }>[];
   section: number;
   index: number;
   /** How far the spot is below the tile's top, in rows. */
   below: number;
 }
+
+type Spot = [section: number, index: number];
 
 /** A tile, or without an `index` its section's heading. */
 export interface Cell<Item> {
@@ -38,6 +41,7 @@ export interface Cell<Item> {
 export class GridLayout<Item extends { id: string }> {
   readonly height: number = 0;
   private readonly tops: number[] = [];
+  private readonly found = new WeakMap<Place, Spot>();
 
   constructor(
     private readonly sections: Section<Item>[],
@@ -75,12 +79,13 @@ export class GridLayout<Item extends { id: string }> {
     const row = Math.floor((offset - this.topOf(section, 0)) / rowHeight);
     const index = clamp(row, 0, Math.ceil(items.length / columns) - 1) * columns;
     const below = (offset - this.topOf(section, index)) / rowHeight;
-    return { id: items[index]!.id, section, index, below };
+    return { id: items[index]!.id, among: this.sections, section, index, below };
   }
 
   offsetOf(place: Place): number {
-    const [section, index] = this.find(place);
-    return this.topOf(section, index) + place.below * this.measures.rowHeight;
+    const spot = this.found.get(place) ?? this.find(place);
+    this.found.set(place, spot);
+    return this.topOf(...spot) + place.below * this.measures.rowHeight;
   }
 
   private topOf(section: number, index: number): number {
@@ -88,18 +93,19 @@ export class GridLayout<Item extends { id: string }> {
     return this.tops[section]! + headingHeight + Math.floor(index / columns) * rowHeight;
   }
 
-  private find({ id, section, index }: Place): [section: number, index: number] {
+  private find({ id, among, section, index }: Place): Spot {
     const { sections } = this;
     if (sections[section]?.items[index]?.id === id) {
       return [section, index];
     }
-    for (const [at, { items }] of sections.entries()) {
-      const found = items.findIndex(item => item.id === id);
-      if (found >= 0) {
-        return [at, found];
-      }
-    }
-    const nearest = Math.min(section, sections.length - 1);
-    return [nearest, Math.min(index, sections[nearest]!.items.length - 1)];
+    const sectionOf = new Map<string, number>();
+    sections.forEach(({ items }, at) => items.forEach(item => sectionOf.set(item.id, at)));
+    const next = among
+      .slice(section)
+      .flatMap(({ items }, n) => (n === 0 ? items.slice(index) : items))
+      .find(item => sectionOf.has(item.id));
+    const at = next ? sectionOf.get(next.id)! : sections.length - 1;
+    const { items } = sections[at]!;
+    return [at, next ? items.findIndex(item => item.id === next.id) : items.length - 1];
   }
 }

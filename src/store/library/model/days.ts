@@ -38,6 +38,8 @@ export const dayHeading = (day: string, today: string) =>
   NEAR_DAYS[daysBetween(day, today)] ??
   inFull(day, day.slice(0, 4) === today.slice(0, 4) ? 'dddd D MMMM' : 'dddd D MMMM YYYY');
 
+export const CALENDAR_WORDS = [...moment.months(), ...moment.weekdays()];
+
 /** All that a teacher may call the day: "last" is there for "last Tuesday". */
 export function dayWords(day: string, today: string): string {
   const ago = daysBetween(day, today);
