@@ -1,3 +1,4 @@
+import { allEnded } from '../lib/async';
 import { messageOf } from '../lib/errors';
 import { idFor } from '../lib/ids';
 import { isWholeJpeg } from '../lib/JpegScanner';
@@ -10,6 +11,9 @@ import type { Making } from './model/making';
 import { bytesIn, megabytes, pdfRefusal } from './model/pdfRules';
 import { writeMadeFile } from './writeMadeFile';
 
+/** So many are read while as many are written. */
+const PAGES_AT_ONCE = 4;
+
 async function readPage(files: Files, photo: Photo, number: number): Promise<Uint8Array> {
   const page = `Page ${number}, "${photo.title}",`;
   const jpeg = await files.read(fileOf(photo).path).catch(error => {
@@ -21,10 +25,16 @@ async function readPage(files: Files, photo: Photo, number: number): Promise<Uin
   return jpeg;
 }
 
+const readPages = (files: Files, photos: Photo[], first: number) =>
+  allEnded(
+    photos
+      .slice(first, first + PAGES_AT_ONCE)
+      .map((photo, n) => readPage(files, photo, first + n + 1)),
+  );
+
 /**
  * Resolves with the file, which the caller is to discard or hand on, or with null if it was cancelled.
- * Rejects with the cause. One page is in memory at a time, and the thread is free while each is read
- * and written.
+ * Rejects with the cause. Only a few pages are in memory at a time.
  */
 export const makePdf =
   (photos: Photo[], making: Making): AppThunk<Promise<MadeFile | null>> =>
@@ -47,9 +57,19 @@ export const makePdf =
     const pdf = new (await import('./model/PdfPieces')).PdfPieces();
     const path = await dispatch(
       writeMadeFile('pdf', signal, async append => {
-        for (let page = 1; page <= photos.length && !signal.aborted; page++) {
-          await append(await pdf.page(await readPage(files, photos[page - 1]!, page)));
-          onProgress(page / photos.length);
+        let written = 0;
+        const write = async (jpegs: Uint8Array[]) => {
+          for (const jpeg of jpegs) {
+            await append(await pdf.page(jpeg));
+            onProgress(++written / photos.length);
+          }
+        };
+        let jpegs = await readPages(files, photos, 0);
+        while (jpegs.length > 0 && !signal.aborted) {
+          [jpegs] = await allEnded([
+            readPages(files, photos, written + jpegs.length),
+            write(jpegs),
+          ]);
         }
         await append(pdf.end(name));
       }),
