@@ -5,13 +5,14 @@ import { TextField } from './TextField';
 
 interface Props {
   text: string;
+  onFocus(): void;
   onChange(text: string): void;
 }
 
 /** Far above any real search, so that a pasted page of text costs nothing. */
 const MAX_LENGTH = 200;
 
-export function SearchField({ text, onChange }: Props) {
+export function SearchField({ text, onFocus, onChange }: Props) {
   return (
     <View style={styles.row}>
       <TextField
@@ -22,6 +23,7 @@ export function SearchField({ text, onChange }: Props) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        onFocus={onFocus}
         onChangeText={onChange}
       />
       {text !== '' && (

@@ -6,6 +6,7 @@ import { SearchField } from '../../component/SearchField';
 import { Tabs } from '../../component/Tabs';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectSearch } from '../../store/library/gallery';
 import { useToday } from '../../store/library/hooks';
 import { openLibrary } from '../../store/library/manage';
 import { dayHeading } from '../../store/library/model/days';
@@ -45,6 +46,8 @@ export function Gallery({ navigation }: ScreenProps<'Gallery'>) {
   const { days, albums } = useFound(tab, today, search);
   const uploads = useUploadsButton();
   const { landscape } = useRoom();
+  // While the keyboard comes up, so that the first letter does not wait for it.
+  const prepareSearch = () => dispatch((_dispatch, getState) => selectSearch(getState(), today));
   const openAlbum = (albumId: string) => navigation.navigate('Album', { albumId });
 
   return (
@@ -83,7 +86,7 @@ export function Gallery({ navigation }: ScreenProps<'Gallery'>) {
           <Tabs tabs={TABS} selected={tab} onSelect={setTab} />
         </View>
         <View style={landscape && styles.search}>
-          <SearchField text={typed} onChange={setTyped} />
+          <SearchField text={typed} onFocus={prepareSearch} onChange={setTyped} />
         </View>
       </View>
     </PhotoBrowser>

@@ -35,7 +35,8 @@ const selectDays = createSelector(selectEntries, byDay);
 
 const selectToday = (_state: RootState, today: string) => today;
 
-const selectSearch = createSelector(
+/** Takes a while in a large library, and is then kept until that changes. */
+export const selectSearch = createSelector(
   [selectPhotos, selectReels, selectKnownAlbums, selectToday],
   (photos, reels, albums, today) => {
     const setTitles = new Map<string, string>();
