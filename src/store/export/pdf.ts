@@ -59,8 +59,8 @@ export const makePdf =
       writeMadeFile('pdf', signal, async append => {
         let written = 0;
         const write = async (jpegs: Uint8Array[]) => {
-          for (const jpeg of jpegs) {
-            await append(await pdf.page(jpeg));
+          for (let n = 0; n < jpegs.length && !signal.aborted; n++) {
+            await append(await pdf.page(jpegs[n]!));
             onProgress(++written / photos.length);
           }
         };
