@@ -1,5 +1,5 @@
 import { BLUE, PAPER, RED } from '../testing/pixels';
-import { findCutOff } from './support/cutOff';
+import { expectToFit } from './support/fits';
 import { expect, test } from './support/fixtures';
 
 const hasLine = picture => picture.count(BLUE, [0.4, 0.73, 0.6, 0.77]) > 100;
@@ -61,15 +61,11 @@ test('it fits a phone, and explains a wrong count, a damaged file and a missing 
   teacher,
   page,
 }) => {
-  const fitsPhones = async () => {
-    for (const [width, height] of [
+  const fitsPhones = () =>
+    expectToFit(page, 'compare', [
       [640, 360],
       [360, 640],
-    ]) {
-      await page.setViewportSize({ width, height });
-      await expect.poll(() => page.evaluate(findCutOff)).toEqual([]);
-    }
-  };
+    ]);
   await select(teacher, 0);
   await teacher.press('Compare');
   await expect(page.getByRole('alert')).toContainText('Compare takes two to four photos');

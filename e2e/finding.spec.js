@@ -1,11 +1,11 @@
 import moment from 'moment';
 import { expect, test as base } from './support/fixtures';
-import { fillSchoolDays } from './support/schoolDays';
+import { storeSchoolDays } from './support/stock';
 
 const test = base.extend({
   /** In Gallery, with a hundred photos on each of three days, a set on the second and a time lapse on the third. */
-  teacher: async ({ teacher, page, preview }, provide) => {
-    await fillSchoolDays(page, preview, 300);
+  teacher: async ({ teacher, page }, provide) => {
+    await storeSchoolDays(page, 300);
     await teacher.press('Open Gallery');
     await expect(teacher.get('button', 'Select')).toBeEnabled();
     await provide(teacher);

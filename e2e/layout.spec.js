@@ -1,7 +1,7 @@
 import { serveRaw } from '../testing/rawServer';
-import { findCutOff } from './support/cutOff';
+import { expectToFit } from './support/fits';
 import { expect, test as base } from './support/desk';
-import { fillSchoolDays } from './support/schoolDays';
+import { storeSchoolDays } from './support/stock';
 
 const DROPBOX = 'Dropbox (stand-in)';
 
@@ -14,26 +14,7 @@ const WINDOWS = [
 ];
 
 const test = base.extend({
-  /** Looks at the screen as it is now in each window. With SHOTS set, pictures go to that folder. */
-  look: ({ page }, provide) =>
-    provide(async state => {
-      for (const [width, height] of WINDOWS) {
-        await page.setViewportSize({ width, height });
-        await page.waitForFunction(wanted => innerWidth === wanted, width);
-        await page.evaluate(() => new Promise(requestAnimationFrame));
-        await expect
-          .configure({ soft: true })
-          .poll(() => page.evaluate(findCutOff), {
-            message: `${state}, ${width} × ${height}`,
-            timeout: 5000,
-          })
-          .toEqual([]);
-        if (process.env.SHOTS) {
-          await page.waitForTimeout(300);
-          await page.screenshot({ path: `${process.env.SHOTS}/${state}-${width}.png` });
-        }
-      }
-    }),
+  look: ({ page }, provide) => provide(state => expectToFit(page, state, WINDOWS)),
 });
 
 test.describe.configure({ timeout: 300_000 });
@@ -243,8 +224,8 @@ test("nothing is cut off in a camera's dialogs", async ({ teacher, camera, page,
   await look('editing a camera');
 });
 
-test('nothing is cut off in a full Gallery', async ({ teacher, preview, page, look }) => {
-  await fillSchoolDays(page, preview, 300);
+test('nothing is cut off in a full Gallery', async ({ teacher, page, look }) => {
+  await storeSchoolDays(page, 300);
   await teacher.press('Open Gallery');
   await look('days');
   await teacher.fill({ Search: 'time' });

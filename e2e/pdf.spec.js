@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { pdfInfo, pdfPages } from '../testing/pdf';
-import { findCutOff } from './support/cutOff';
+import { expectToFit } from './support/fits';
 import { expect, test } from './support/fixtures';
 
 const DRIVE = 'Google Drive (stand-in)';
@@ -68,19 +68,7 @@ test('Cancel, Close and a failure leave no file, and the sheet fits small window
 }) => {
   const downloads = [];
   page.on('download', download => downloads.push(download));
-  async function fits(state) {
-    for (const [width, height] of [
-      [360, 640],
-      [844, 390],
-      [1280, 800],
-    ]) {
-      await page.setViewportSize({ width, height });
-      await expect.poll(() => page.evaluate(findCutOff)).toEqual([]);
-      if (process.env.SHOTS) {
-        await page.screenshot({ path: `${process.env.SHOTS}/pdf-${state}-${width}.png` });
-      }
-    }
-  }
+  const fits = state => expectToFit(page, `pdf-${state}`);
 
   await fits('ready');
   await teacher.failWrites('hold');

@@ -3,9 +3,9 @@ import { readFileSync } from 'node:fs';
 import { BLUE, GREEN, jpegOf, RED } from '../testing/pixels';
 import { program } from '../testing/programs';
 import { boxesOf, readVideo } from '../testing/video';
-import { findCutOff } from './support/cutOff';
+import { expectToFit } from './support/fits';
 import { expect, test } from './support/fixtures';
-import { storeTimeLapse } from './support/storedTimeLapse';
+import { storeTimeLapse } from './support/stock';
 
 const DRIVE = 'Google Drive (stand-in)';
 const [BLACK, WHITE] = [0, 255].map(level => [level, level, level]);
@@ -119,19 +119,7 @@ test('Cancel, Close, a damaged shot and no encoder leave no file, and the sheet 
   const app = { teacher, page };
   const downloads = [];
   page.on('download', download => downloads.push(download));
-  async function fits(state) {
-    for (const [width, height] of [
-      [360, 640],
-      [844, 390],
-      [1280, 800],
-    ]) {
-      await page.setViewportSize({ width, height });
-      await expect.poll(() => page.evaluate(findCutOff)).toEqual([]);
-      if (process.env.SHOTS) {
-        await page.screenshot({ path: `${process.env.SHOTS}/video-${state}-${width}.png` });
-      }
-    }
-  }
+  const fits = state => expectToFit(page, `video-${state}`);
   const shots = numbered(12);
   // It begins and ends as a JPEG does, but says that it has no pixels.
   const { jpeg } = shots[9];

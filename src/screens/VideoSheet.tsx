@@ -2,7 +2,6 @@ import { useMemo, useState } from 'react';
 import { Choices } from '../component/Choices';
 import { Label } from '../component/Label';
 import type { ScreenProps } from '../navigation/routes';
-import { megabytes } from '../store/export/model/pdfRules';
 import {
   expectedBytes,
   lengthWords,
@@ -13,6 +12,7 @@ import {
 } from '../store/export/model/videoRules';
 import { makeVideo } from '../store/export/video';
 import { useAppSelector } from '../store/hooks';
+import { megabytes } from '../store/lib/numbers';
 import { selectAlbumPhotos, selectTimeLapse } from '../store/library/librarySlice';
 import type { Photo } from '../store/library/model/photo';
 import { MAX_DROPBOX_BYTES } from '../store/uploads/model/adapters';

@@ -4,7 +4,7 @@ import { selectAlbumPhotos, selectCountInOtherAlbums } from '../../store/library
 import { isTimeLapse, type Album } from '../../store/library/model/album';
 import { albumDeleteRequested } from '../../store/timelapse/timeLapseSlice';
 import { useUnsentWarning } from '../shared/useUnsentWarning';
-import { alsoTakes, counted, STOPS_FIRST } from '../shared/words';
+import { alsoTakes, counted, sentences, STOPS_FIRST } from '../shared/words';
 
 export function DeleteAlbumDialog({ album, onClose }: { album: Album; onClose(): void }) {
   const dispatch = useAppDispatch();
@@ -17,17 +17,16 @@ export function DeleteAlbumDialog({ album, onClose }: { album: Album; onClose():
     onClose();
     dispatch(albumDeleteRequested({ id: album.id, withPhotos }));
   };
-  const question = [
+  const question = sentences(
     isTimeLapse(album) && album.state === 'running' && STOPS_FIRST,
     any && `Its ${counted(photos.length, 'photo')} can stay under All, or be deleted for good.`,
-  ];
-  const costs = [alsoTakes(elsewhere), warning];
+  );
 
   return (
     <Dialog
       title="Delete this album?"
-      message={question.filter(Boolean).join(' ')}
-      warning={costs.filter(Boolean).join(' ')}
+      message={question}
+      warning={sentences(alsoTakes(elsewhere), warning)}
       other={any ? { label: 'Keep photos', onPress: remove(false) } : undefined}
       confirm={{
         label: any ? 'Delete photos' : 'Delete',

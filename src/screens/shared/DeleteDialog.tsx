@@ -6,7 +6,7 @@ import { deletePhotos } from '../../store/library/manage';
 import { isReel, photosIn, type Entry } from '../../store/library/model/entries';
 import { albumDeleteRequested } from '../../store/timelapse/timeLapseSlice';
 import { useUnsentWarning } from './useUnsentWarning';
-import { alsoTakes, counted, STOPS_FIRST } from './words';
+import { alsoTakes, counted, sentences, STOPS_FIRST } from './words';
 
 interface Props {
   entries: Entry[];
@@ -28,16 +28,16 @@ export function DeleteDialog({ entries, onClose }: Props) {
     void dispatch(deletePhotos(photos.filter(photo => !albumIds.has(photo.albumId ?? ''))));
     onClose(true);
   };
-  const sentences = [
+  const message = sentences(
     reels.length > 0 && `That includes all the shots of ${counted(reels.length, 'time lapse')}.`,
     reels.some(({ album }) => album.state === 'running') && STOPS_FIRST,
     'This cannot be undone.',
-  ];
+  );
   return (
     <Dialog
       title={photos.length === 1 ? 'Delete this photo?' : `Delete ${photos.length} photos?`}
-      message={sentences.filter(Boolean).join(' ')}
-      warning={[alsoTakes(elsewhere), warning].filter(Boolean).join(' ')}
+      message={message}
+      warning={sentences(alsoTakes(elsewhere), warning)}
       confirm={{ label: 'Delete', tone: 'danger', disabled: !known, onPress }}
       onCancel={() => onClose(false)}
     />

@@ -9,6 +9,10 @@ import {
 
 export const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
+/** Those that apply, as one text. */
+export const sentences = (...parts: (string | false | undefined)[]) =>
+  parts.filter(Boolean).join(' ');
+
 export function sizeWords(bytes: number): string {
   if (bytes < 1e6) {
     return `${Math.ceil(bytes / 1e3)} KB`;

@@ -2,13 +2,14 @@ import { allEnded } from '../lib/async';
 import { messageOf } from '../lib/errors';
 import { idFor } from '../lib/ids';
 import { isWholeJpeg } from '../lib/JpegScanner';
+import { megabytes } from '../lib/numbers';
 import { isStorageFull } from '../library/freeSpace';
 import type { Files } from '../library/model/adapters';
 import type { MadeFile } from '../library/model/madeFile';
 import { fileOf, type Photo } from '../library/model/photo';
 import type { AppThunk } from '../types';
 import type { Making } from './model/making';
-import { bytesIn, megabytes, pdfRefusal } from './model/pdfRules';
+import { bytesIn, pdfRefusal } from './model/pdfRules';
 import { writeMadeFile } from './writeMadeFile';
 
 /** So many are read while as many are written. */

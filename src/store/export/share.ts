@@ -1,5 +1,6 @@
 import { messageOf } from '../lib/errors';
 import { MIN_FREE_BYTES } from '../library/freeSpace';
+import { megabytes } from '../lib/numbers';
 import { discardFile } from '../library/madeFiles';
 import type { Files, OutgoingFile } from '../library/model/adapters';
 import type { MadeFile } from '../library/model/madeFile';
@@ -30,7 +31,7 @@ async function refusalOf(files: OutgoingFile[], disk: Files): Promise<Problem | 
   if (needed > (await disk.freeBytes())) {
     return {
       title: 'Not enough room to share',
-      detail: `Share makes copies, and needs ${Math.ceil(needed / 1e6)} MB free for these. Select fewer, or use Upload, which makes none.`,
+      detail: `Share makes copies, and needs ${megabytes(needed)} MB free for these. Select fewer, or use Upload, which makes none.`,
     };
   }
   return undefined;

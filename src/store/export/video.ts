@@ -1,6 +1,7 @@
 import { messageOf } from '../lib/errors';
 import { idFor } from '../lib/ids';
 import { isWholeJpeg } from '../lib/JpegScanner';
+import { megabytes } from '../lib/numbers';
 import { isStorageFull, StorageFullError } from '../library/freeSpace';
 import type { Append, Files } from '../library/model/adapters';
 import type { MadeFile } from '../library/model/madeFile';
@@ -8,7 +9,6 @@ import type { Photo } from '../library/model/photo';
 import type { AppThunk } from '../types';
 import { DamagedShotError, type WritePiece } from './model/adapters';
 import type { Making } from './model/making';
-import { megabytes } from './model/pdfRules';
 import { expectedBytes, planVideo, videoRefusal } from './model/videoRules';
 import { writeMadeFile } from './writeMadeFile';
 

@@ -36,3 +36,5 @@ export function parseWholeNumber(typed: string, range: Range): Parsed<number> {
     ? { value }
     : { error: `Enter a whole number from ${range.min} to ${range.max}.` };
 }
+
+export const megabytes = (bytes: number) => Math.ceil(bytes / 1e6);

@@ -1,5 +1,6 @@
 import type { AxiosResponse } from 'axios';
 import * as v from 'valibot';
+import { megabytes } from '../../lib/numbers';
 import type { Device } from '../../types';
 import {
   CloudError,
@@ -100,7 +101,7 @@ export function createDropbox(
    */
   async function store(own: Credentials, upload: Upload) {
     if (upload.file.size > MAX_DROPBOX_BYTES) {
-      const [most, size] = [Math.floor(MAX_DROPBOX_BYTES / 1e6), Math.ceil(upload.file.size / 1e6)];
+      const [most, size] = [Math.floor(MAX_DROPBOX_BYTES / 1e6), megabytes(upload.file.size)];
       throw new CloudError(
         'refused',
         `DocCam sends ${host.name} files of up to ${most} MB, and this is ${size} MB. Use Share or Google Drive.`,

@@ -1,5 +1,6 @@
 import moment from 'moment';
 import type { Size } from '../../lib/geometry';
+import { megabytes } from '../../lib/numbers';
 import type { OutgoingFile } from '../../library/model/adapters';
 
 export const MAX_PDF_PAGES = 500;
@@ -11,8 +12,6 @@ export const MAX_PDF_MEGABYTES = 150;
 const A4 = { short: 595.28, long: 841.89 };
 
 export const bytesIn = (pages: OutgoingFile[]) => pages.reduce((sum, { size }) => sum + size, 0);
-
-export const megabytes = (bytes: number) => Math.ceil(bytes / 1e6);
 
 /** Why these pages cannot be one PDF, if so. */
 export function pdfRefusal(pages: OutgoingFile[]): string | undefined {
