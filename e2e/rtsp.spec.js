@@ -1,6 +1,7 @@
 // GStreamer's RTSP server, and the codec page that tablets run too.
 import { Pixels } from '../testing/pixels';
 import { RTSP_LOGIN, serveRtsp } from '../testing/rtspServer';
+import { beforeCodec } from './support/beforeCodec';
 import { expect, test as base } from './support/fixtures';
 
 const test = base.extend({
@@ -126,17 +127,6 @@ test('a codec page that is removed, or stops answering, is replaced', async ({
     await expect(codecPages(page)).toHaveCount(1);
   }
 });
-
-/** Runs `script` in each codec page, ahead of the page's own. */
-const beforeCodec = (page, script) =>
-  page.evaluate(first => {
-    const { set } = Object.getOwnPropertyDescriptor(HTMLIFrameElement.prototype, 'srcdoc');
-    Object.defineProperty(HTMLIFrameElement.prototype, 'srcdoc', {
-      set(html) {
-        set.call(this, html.replace('<script>', `<script>${first};`));
-      },
-    });
-  }, script);
 
 test('H.264 is shown by a web view that has no workers', async ({ teacher, page, serve }) => {
   await beforeCodec(page, 'delete window.Worker');

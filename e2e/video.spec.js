@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { BLUE, GREEN, jpegOf, RED } from '../testing/pixels';
 import { program } from '../testing/programs';
 import { boxesOf, readVideo } from '../testing/video';
+import { beforeCodec } from './support/beforeCodec';
 import { expectToFit } from './support/fits';
 import { expect, test } from './support/fixtures';
 import { storeTimeLapse } from './support/stock';
@@ -104,7 +105,8 @@ test('one large upright shot is a 1080p video, also in an older web view', async
   const app = { teacher, page };
   const sheet = await openSheet(app, [shot(1, 1201, 1601)]);
   await expect(sheet).toContainText('1 shot, 0.5 s long');
-  await page.addInitScript(
+  await beforeCodec(
+    page,
     'delete window.ImageDecoder; delete Uint8Array.fromBase64; delete Uint8Array.prototype.toBase64',
   );
   const video = readVideo((await share(app)).path);
@@ -134,7 +136,8 @@ test('Cancel, Close, a damaged shot and no encoder leave no file, and the sheet 
   await keepsNothing(app);
 
   // From here on the encoder takes frames, and never gets to them.
-  await page.addInitScript(
+  await beforeCodec(
+    page,
     `Object.defineProperty(VideoEncoder.prototype, 'encodeQueueSize', { get: () => 9 })`,
   );
   await teacher.confirm('Share');
@@ -149,7 +152,7 @@ test('Cancel, Close, a damaged shot and no encoder leave no file, and the sheet 
   await expect(sheet).toBeHidden();
   await keepsNothing(app);
 
-  await page.addInitScript('VideoEncoder.isConfigSupported = async () => ({ supported: false })');
+  await beforeCodec(page, 'VideoEncoder.isConfigSupported = async () => ({ supported: false })');
   await teacher.press('Video');
   await teacher.confirm('Share');
   await expect(page.getByRole('alert')).toContainText('This tablet cannot make H.264 video');
@@ -162,7 +165,7 @@ test('a web view whose encoder has no dequeue event is told to update', async ({
   page,
 }) => {
   await openSheet({ teacher, page }, numbered(1));
-  await page.addInitScript('delete VideoEncoder.prototype.ondequeue');
+  await beforeCodec(page, 'delete VideoEncoder.prototype.ondequeue');
   await teacher.confirm('Share');
   await expect(page.getByRole('alert')).toContainText('Update iPadOS, or Android System WebView');
 });
