@@ -101,6 +101,7 @@ test('Search finds days, titles and albums, and swipes stay among what it found'
   await teacher.get('tab', 'Time lapses').click();
   await expect(page.getByText(/^Nothing found/)).toBeVisible();
   await teacher.press('Clear search');
+  await expect(teacher.get('textbox', 'Search')).toBeFocused();
   await expect(page.getByRole('button', { name: /40 shots$/ })).toBeVisible();
 });
 

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useRef, type ComponentRef } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { space, useRoom } from '../theme';
 import { Button } from './Button';
 import { TextField } from './TextField';
@@ -13,9 +14,15 @@ interface Props {
 const MAX_LENGTH = 200;
 
 export function SearchField({ text, onFocus, onChange }: Props) {
+  const field = useRef<ComponentRef<typeof TextInput>>(null);
+  const clear = () => {
+    onChange('');
+    field.current?.focus();
+  };
   return (
     <View style={styles.row}>
       <TextField
+        ref={field}
         name="Search"
         placeholder={useRoom().compact ? 'Search' : 'Search titles and days'}
         value={text}
@@ -27,13 +34,7 @@ export function SearchField({ text, onFocus, onChange }: Props) {
         onChangeText={onChange}
       />
       {text !== '' && (
-        <Button
-          iconOnly
-          label="Clear search"
-          tone="plain"
-          icon="close"
-          onPress={() => onChange('')}
-        />
+        <Button iconOnly label="Clear search" tone="plain" icon="close" onPress={clear} />
       )}
     </View>
   );

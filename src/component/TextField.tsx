@@ -1,3 +1,4 @@
+import type { ComponentRef, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { radius, size, space, themed, type, useColors } from '../theme';
 import { Label } from './Label';
@@ -6,6 +7,7 @@ import { useAnnouncement } from './useAnnouncement';
 interface Props extends Omit<TextInputProps, 'style'> {
   name: string;
   invalid?: boolean;
+  ref?: Ref<ComponentRef<typeof TextInput>>;
 }
 
 /** Fills the row that it is put in. */
