@@ -1,6 +1,7 @@
 // The codec page by itself, on what FFmpeg encodes.
 import { execFileSync } from 'node:child_process';
-import { CODEC_PAGE } from '../src/store/device/codecPage/page';
+import { decoderScript } from '../scripts/page-scripts';
+import { pageWith } from '../src/store/device/codecPage/page';
 import { Pixels, RED } from '../testing/pixels';
 import { program } from '../testing/programs';
 import { expect, test } from './support/fixtures';
@@ -22,7 +23,7 @@ test('the page follows changes of size and codec, outlives damage, and has no ne
     const heard = (window.heard = []);
     window.onmessage = ({ data }) => heard.push(data);
     document.body.append(Object.assign(document.createElement('iframe'), { srcdoc: html }));
-  }, CODEC_PAGE);
+  }, pageWith(decoderScript()));
   const heard = () => page.evaluate(() => window.heard);
   const send = message => page.evaluate(text => window.frames[0].postMessage(text, '*'), message);
   const newest = async () => {
@@ -50,6 +51,8 @@ test('the page follows changes of size and codec, outlives damage, and has no ne
   await send(`key ${CODECS.baseline} AAAAAWXerb7v`);
   await expectDecoded('640x480', 'baseline');
   expect(await heard()).not.toContain('unsupported');
+  // A worker that fails is ended, and the page would draw the same pictures without it.
+  expect(page.workers()).toHaveLength(2);
 
   await send(keyFrame('640x360', 'high').replace(CODECS.high, 'avc1.ff00ff'));
   await expect.poll(heard).toContain('unsupported');

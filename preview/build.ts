@@ -1,7 +1,7 @@
 import { transformAsync } from '@babel/core';
 import path from 'node:path';
 import type { Plugin } from 'vite';
-import { VIDEO_MODULE, videoModuleSource } from '../scripts/video-script';
+import { pageModules } from '../scripts/page-scripts';
 
 const PROJECT = path.resolve(__dirname, '..');
 
@@ -42,11 +42,11 @@ const workerSkia: Plugin = {
     id === '@shopify/react-native-skia' ? path.join(__dirname, 'workerSkia.ts') : null,
 };
 
-const videoScript: Plugin = {
-  name: 'video-script',
-  resolveId: id => (id === VIDEO_MODULE ? `\0${id}` : null),
-  load: id => (id === `\0${VIDEO_MODULE}` ? videoModuleSource() : null),
-};
+const pageScripts = (modules = pageModules()): Plugin => ({
+  name: 'page-scripts',
+  resolveId: id => (modules.has(id) ? `\0${id}` : null),
+  load: id => (id.startsWith('\0') ? modules.get(id.slice(1)) : null),
+});
 
 /** Bundles the page in the folder `root` for a browser, as a release build. */
 export async function buildPage(root: string, outDir: string): Promise<void> {
@@ -56,7 +56,7 @@ export async function buildPage(root: string, outDir: string): Promise<void> {
     root,
     configFile: false,
     logLevel: 'error',
-    plugins: [worklets, videoScript],
+    plugins: [worklets, pageScripts()],
     worker: { format: 'es', plugins: () => [workerSkia] },
     define: { global: 'globalThis', __DEV__: 'false', 'process.env': '{}' },
     resolve: {

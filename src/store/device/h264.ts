@@ -1,6 +1,7 @@
+import { SCRIPT } from 'virtual:decoder-script';
 import { clock } from './clock';
+import { pageDecoder } from './codecPage/decoder/pageDecoder';
 import { openCodecPage } from './codecPage/host';
-import { CODEC_PAGE } from './codecPage/page';
-import { pageDecoder } from './codecPage/pageDecoder';
+import { pageWith } from './codecPage/page';
 
-export const h264 = pageDecoder(events => openCodecPage(CODEC_PAGE, events), clock);
+export const h264 = pageDecoder(events => openCodecPage(pageWith(SCRIPT), events), clock);

@@ -6,7 +6,7 @@ import { pageEncoder } from './codecPage/video/pageEncoder';
 
 /** Not at launch, which the script's size would slow. */
 async function loadPage(): Promise<OpenPage> {
-  const html = pageWith((await import('virtual:video-script')).VIDEO_SCRIPT);
+  const html = pageWith((await import('virtual:video-script')).SCRIPT);
   return events => openCodecPage(html, events);
 }
 

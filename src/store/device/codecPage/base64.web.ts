@@ -1,6 +1,6 @@
 import type * as Native from './base64';
 
-// The loops are for browsers from before 2025. A tablet's may be one: the video page uses these too.
+// The loops are for browsers from before 2025. A tablet's may be one: the codec page uses these too.
 
 /** A call takes only so many arguments. */
 const BYTES_AT_ONCE = 8192;

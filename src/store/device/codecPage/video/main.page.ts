@@ -1,18 +1,13 @@
-// The codec page's script for making a video. It is bundled by scripts/video-script.js, and uses no
-// timers or animation frames, which an unseen page may not be given.
+// The codec page's script for making a video.
 import type { VideoPlan } from '../../../export/model/videoRules';
 import { createQueue } from '../../../lib/async';
 import { messageOf } from '../../../lib/errors';
+import { listen, say } from '../app.page';
 import { fromBase64, toBase64 } from '../base64.web';
 import { startFilm, type Film } from './film.page';
 import { firstWord } from './messages';
 import { decoderFor } from './pictures.page';
 
-const { ReactNativeWebView: app } = window as {
-  ReactNativeWebView?: { postMessage(text: string): void };
-};
-
-const say = (text: string) => (app ? app.postMessage(text) : parent.postMessage(text, '*'));
 const fail = (error: unknown) => say(`failed ${messageOf(error)}`);
 
 const inTurn = createQueue();
@@ -68,7 +63,6 @@ async function hear(message: string): Promise<void> {
   }
 }
 
-// Android sends to the document and iOS to the window. Capturing hears both.
-addEventListener('message', ({ data }) => void hear(String(data)).catch(fail), true);
+listen(message => void hear(message).catch(fail));
 // Android's web views from 94 to 105 have an encoder that never says when it has room.
 say('VideoEncoder' in window && 'ondequeue' in VideoEncoder.prototype ? 'ready' : 'unsupported');

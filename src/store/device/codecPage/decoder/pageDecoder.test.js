@@ -1,8 +1,8 @@
 import { act, render } from '@testing-library/react-native';
 import fc from 'fast-check';
-import { webViews } from '../../../../testing/doubles/webView';
-import { h264 } from '../h264';
-import { CodecPages } from './host';
+import { webViews } from '../../../../../testing/doubles/webView';
+import { h264 } from '../../h264';
+import { CodecPages } from '../host';
 import { MAX_SENT, MAX_WAITING, pageDecoder } from './pageDecoder';
 
 const unit = (n, isKey) => ({ data: Uint8Array.of(n / 256, n), isKey, codec: 'avc1.42c01e' });

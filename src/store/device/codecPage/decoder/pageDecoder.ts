@@ -1,7 +1,7 @@
-import type { AccessUnit, DecoderEvents, H264Decoder } from '../../camera/model/video';
-import type { Clock } from '../../lib/clock';
-import { fromBase64, toBase64 } from './base64';
-import type { OpenPage, PagePort } from './port';
+import type { AccessUnit, DecoderEvents, H264Decoder } from '../../../camera/model/video';
+import type { Clock } from '../../../lib/clock';
+import { fromBase64, toBase64 } from '../base64';
+import type { OpenPage, PagePort } from '../port';
 
 /** Units that the page has been sent, and its decoder has not yet taken. */
 export const MAX_SENT = 6;
@@ -113,7 +113,7 @@ class PageDecoder {
   }
 }
 
-/** Decodes in the codec page, whose messages are listed in `page.ts`. */
+/** Decodes in the codec page, whose messages are listed in `main.page.ts`. */
 export const pageDecoder =
   (open: OpenPage, clock: Clock): H264Decoder =>
   (events, signal) => {

@@ -1,0 +1,2 @@
+export function decoderScript(): string;
+export function pageModules(): Map<string, string>;

@@ -1,2 +1,0 @@
-export const VIDEO_MODULE: string;
-export function videoModuleSource(): string;

@@ -1,0 +1,2 @@
+/** Jest runs no page. */
+export const SCRIPT = '';

@@ -1,2 +1,0 @@
-/** Jest runs no page. */
-export const VIDEO_SCRIPT = '';
