@@ -1,7 +1,7 @@
 import type { CanvasKit } from 'canvaskit-wasm';
 import type { Point, Size } from '../src/store/lib/geometry';
 import { project } from '../src/store/lib/matrix';
-import { pageToFrame, type Corners } from '../src/store/page/model/corners';
+import { paperToFrame, type Corners } from '../src/store/paper/model/corners';
 import { cornersSeen } from './scenes/camera';
 import { photograph, type Setting } from './scenes/photograph';
 import { seeded } from './scenes/random';
@@ -58,7 +58,7 @@ export function deskFilm(kit: CanvasKit, options: Options = {}) {
     const lying = corners(n, part);
     return frame(JSON.stringify([n, part, fingers, pen]), {
       sheets: [{ sheet: worksheet(name, n), corners: lying }],
-      hand: fingers && { at: project(pageToFrame(lying), fingers), skin: SKINS[1], pen },
+      hand: fingers && { at: project(paperToFrame(lying), fingers), skin: SKINS[1], pen },
     });
   }
 
@@ -71,7 +71,7 @@ export function deskFilm(kit: CanvasKit, options: Options = {}) {
     word: WORD,
     corners,
     /** Where a point, 0–1 on sheet `n` as it lies still, is in the frame, 0–1. */
-    inFrame: (n: number, point: Point) => project(pageToFrame(corners(n)), point),
+    inFrame: (n: number, point: Point) => project(paperToFrame(corners(n)), point),
     empty: () => frame('empty', {}),
     still: (n: number) => withSheet(n, 1),
     /** At `part` 1 the sheet is in its place, and the hand still holds it. */

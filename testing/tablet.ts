@@ -11,7 +11,7 @@ import {
   connectRequested,
   type ConnectTarget,
 } from '../src/store/camera/connectionSlice';
-import { saveBoard } from '../src/store/capture/capture';
+import { saveBoard } from '../src/store/board/capture';
 import { createStore } from '../src/store/createStore';
 import { createDevice } from '../src/store/device';
 import { createCloud } from '../src/store/device/cloud';

@@ -1,5 +1,5 @@
 import type { Point, Size } from '../../src/store/lib/geometry';
-import { WHOLE_FRAME, type Corners } from '../../src/store/page/model/corners';
+import { WHOLE_FRAME, type Corners } from '../../src/store/paper/model/corners';
 
 export interface View {
   /** Degrees from looking straight down. */

@@ -1,5 +1,5 @@
 import { project } from '../../src/store/lib/matrix';
-import { pageToFrame, type Corners } from '../../src/store/page/model/corners';
+import { paperToFrame, type Corners } from '../../src/store/paper/model/corners';
 import type { Setting } from './photograph';
 import { seeded } from './random';
 import { SKINS } from './things';
@@ -7,7 +7,7 @@ import { SKINS } from './things';
 /** The same page, with a hand and a pen somewhere on it. */
 export function writtenOn(setting: Setting, seed: number): Setting {
   const { between, pick } = seeded(seed);
-  const page = pageToFrame(setting.sheets.at(-1)!.corners);
+  const page = paperToFrame(setting.sheets.at(-1)!.corners);
   const at = project(page, { x: between(0.1, 0.95), y: between(0.1, 0.95) });
   const hand = { at, turn: between(-70, 30), skin: pick(SKINS), pen: true };
   return { ...setting, hand, noise: { ...setting.noise, seed } };

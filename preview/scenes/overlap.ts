@@ -1,5 +1,5 @@
-import { WHOLE_FRAME, type Corners } from '../../src/store/page/model/corners';
-import { areaOf, clipped, sidesOf } from '../../src/store/page/model/finder/polygons';
+import { WHOLE_FRAME, type Corners } from '../../src/store/paper/model/corners';
+import { areaOf, clipped, sidesOf } from '../../src/store/paper/model/finder/polygons';
 
 /** Intersection over union of what is in the frame of two pages. A page that was not found scores 0. */
 export function overlap(truth: Corners, found: Corners | null): number {

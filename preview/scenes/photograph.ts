@@ -1,6 +1,6 @@
 import type { CanvasKit } from 'canvaskit-wasm';
 import type { Point, Size } from '../../src/store/lib/geometry';
-import type { Corners } from '../../src/store/page/model/corners';
+import type { Corners } from '../../src/store/paper/model/corners';
 import { drawToBytes } from '../canvasKit';
 import { brushOn, type Brush } from './brush';
 import { drawDesk, type Desk } from './desk';

@@ -1,7 +1,7 @@
 import type { CanvasKit } from 'canvaskit-wasm';
 import type { Size } from '../../src/store/lib/geometry';
 import { project } from '../../src/store/lib/matrix';
-import { pageToFrame, type Corners } from '../../src/store/page/model/corners';
+import { paperToFrame, type Corners } from '../../src/store/paper/model/corners';
 import { cornersSeen, type View } from './camera';
 import type { Desk } from './desk';
 import { photograph, type Setting } from './photograph';
@@ -96,7 +96,7 @@ export function someSetting(seed: number, kind: Kind, frame?: Size): Setting {
   const sheet = someSheet(random, kind);
   const view = someView(random, kind, sheet.size!, size);
   const corners = cornersSeen(sheet.size!, size, view);
-  const onPage = (x: number, y: number) => project(pageToFrame(corners), { x, y });
+  const onPage = (x: number, y: number) => project(paperToFrame(corners), { x, y });
   const beneath = Array.from({ length: kind === 'pile' ? 3 : 0 }, () => ({
     sheet,
     corners: cornersSeen(sheet.size!, size, { ...view, turn: view.turn! + between(-2.5, 2.5) }),

@@ -1,6 +1,6 @@
 import type { Point, Size } from '../../src/store/lib/geometry';
 import { inOrder, scaling } from '../../src/store/lib/matrix';
-import { pageToFrame, type Corners } from '../../src/store/page/model/corners';
+import { paperToFrame, type Corners } from '../../src/store/paper/model/corners';
 import type { Brush } from './brush';
 import { seeded, type Random } from './random';
 
@@ -130,7 +130,7 @@ export function laySheet(brush: Brush, sheet: Sheet, corners: Corners) {
   const { width, height } = sheet.size ?? A4;
   const toPixels = scaling(brush.size.width, brush.size.height);
   brush.canvas.save();
-  brush.canvas.concat(inOrder(scaling(1 / width, 1 / height), pageToFrame(corners), toPixels));
+  brush.canvas.concat(inOrder(scaling(1 / width, 1 / height), paperToFrame(corners), toPixels));
   drawSheet(brush, sheet);
   brush.canvas.restore();
 }

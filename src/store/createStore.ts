@@ -5,26 +5,25 @@ import { listenToCamera } from './camera/listeners';
 import { USUAL_PLACES } from './camera/model/places';
 import { orientationSlice } from './camera/orientationSlice';
 import { WirelessStreams } from './camera/WirelessStreams';
-import { copySlice } from './capture/copySlice';
-import { listenToCapture } from './capture/listeners';
-import { listenToLooks } from './capture/lookListeners';
-import { listenToPages } from './capture/pages';
-import { SaveQueue } from './capture/SaveQueue';
-import { listenToScan } from './capture/scan';
-import { Scanner } from './capture/Scanner';
-import { scanSlice } from './capture/scanSlice';
-import { shownPageSlice } from './capture/shownPageSlice';
+import { copySlice } from './board/copySlice';
+import { listenToCapture } from './board/listeners';
+import { listenToLooks } from './board/lookListeners';
+import { listenToPages } from './teaching/pages';
+import { SaveQueue } from './board/SaveQueue';
+import { listenToScan } from './scan/scan';
+import { Scanner } from './scan/Scanner';
+import { scanSlice } from './scan/scanSlice';
+import { shownPageSlice } from './board/shownPageSlice';
 import { createQueue } from './lib/async';
 import type { Slots } from './lib/Slot';
 import { StoredFormat } from './library/format/StoredFormat';
-import { listenToLessons } from './library/lessons';
+import { listenToLessons } from './teaching/lessons';
 import { lessonSlice } from './library/lessonSlice';
 import { Library } from './library/Library';
 import { librarySlice } from './library/librarySlice';
 import { marksSlice } from './marks/marksSlice';
 import { noticesSlice } from './notices/noticesSlice';
-import { coloursSlice } from './page/coloursSlice';
-import { pageSlice } from './page/pageSlice';
+import { pageSlice } from './paper/pageSlice';
 import { settingsSlice } from './settings/settingsSlice';
 import { listenToTimeLapse } from './timelapse/listeners';
 import { timeLapseSlice } from './timelapse/timeLapseSlice';
@@ -34,7 +33,6 @@ import { uploadsSlice } from './uploads/uploadsSlice';
 
 export const reducer = combineSlices(
   cameraListSlice,
-  coloursSlice,
   connectionSlice,
   copySlice,
   lessonSlice,

@@ -1,6 +1,6 @@
 import { recallCameras } from './camera/remembered';
 import { logError } from './lib/log';
-import { recallLesson } from './library/lessons';
+import { recallLesson } from './teaching/lessons';
 import { openLibrary } from './library/manage';
 import { recallSettings } from './settings/settingsSlice';
 import type { AppThunk } from './types';

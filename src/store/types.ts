@@ -7,9 +7,9 @@ import type {
 import type { Discovery, Network, WiredCameras } from './camera/model/adapters';
 import type { H264Decoder } from './camera/model/video';
 import type { WirelessStreams } from './camera/WirelessStreams';
-import type { Composer, Flattener, Glimpser } from './capture/model/adapters';
-import type { SaveQueue } from './capture/SaveQueue';
-import { Scanner } from './capture/Scanner';
+import type { Composer, Flattener } from './board/model/adapters';
+import type { SaveQueue } from './board/SaveQueue';
+import { Scanner } from './scan/Scanner';
 import type { reducer } from './createStore';
 import type { Sharing, VideoMaker } from './export/model/adapters';
 import { createQueue } from './lib/async';
@@ -23,7 +23,8 @@ import type { StoredFormat } from './library/format/StoredFormat';
 import type { Library } from './library/Library';
 import type { Files } from './library/model/adapters';
 import type { MarkFonts } from './marks/model/textLayout';
-import type { Surveyor } from './page/model/adapters';
+import type { Surveyor } from './paper/model/adapters';
+import type { SheetReader } from './scan/model/adapters';
 import type { Cloud } from './uploads/model/adapters';
 
 /** The adapters that the features declare, which `device/` provides. */
@@ -37,7 +38,7 @@ export interface Device {
   files: Files;
   flatten: Flattener;
   fonts: MarkFonts;
-  glimpse: Glimpser;
+  readSheet: SheetReader;
   h264: H264Decoder;
   keychain: Keychain;
   network: Network;
@@ -76,4 +77,4 @@ export interface Task {
 }
 
 /** The adapters that work on a frame's pixels. */
-export type PictureWork = Pick<Device, 'compose' | 'flatten' | 'glimpse' | 'survey'>;
+export type PictureWork = Pick<Device, 'compose' | 'flatten' | 'readSheet' | 'survey'>;

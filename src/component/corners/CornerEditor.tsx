@@ -11,8 +11,8 @@ import {
   type Orientation,
 } from '../../store/lib/orientation';
 import { place, WHOLE_PICTURE } from '../../store/marks/model/stage/viewport';
-import { WHOLE_FRAME, type Corners } from '../../store/page/model/corners';
-import { handlesFor, withCornerAt } from '../../store/page/model/placing';
+import { WHOLE_FRAME, type Corners } from '../../store/paper/model/corners';
+import { handlesFor, withCornerAt } from '../../store/paper/model/placing';
 import { size, themed, useColors } from '../../theme';
 import { PictureCanvas } from '../stage/StageCanvases';
 import { useFollowing } from '../stage/useFollowing';

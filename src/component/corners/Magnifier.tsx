@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import type { Point, Rect, Size } from '../../store/lib/geometry';
 import { clamp } from '../../store/lib/numbers';
-import type { Look } from '../../store/page/model/look';
+import type { Look } from '../../store/paper/model/look';
 import { radius, size, themed } from '../../theme';
 import { Icon } from '../Icon';
 import { PictureCanvas } from '../stage/StageCanvases';

@@ -11,9 +11,9 @@ import { memo, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 import type { Rect, Size } from '../../store/lib/geometry';
-import { marksMatrix } from '../../store/page/model/colours';
-import type { Light } from '../../store/page/model/light';
-import type { Look } from '../../store/page/model/look';
+import { marksMatrix } from '../../store/paper/model/colours';
+import type { Light } from '../../store/paper/model/light';
+import type { Look } from '../../store/paper/model/look';
 import { ColoursContext } from './ColoursContext';
 import { useDrawnPicture } from './useDrawnPicture';
 

@@ -6,9 +6,9 @@ import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import type { Rect } from '../../store/lib/geometry';
 import { sizeOf } from '../../store/lib/images';
 import { blankPicture, recordPicture } from '../../store/lib/recording';
-import { drawLook } from '../../store/page/model/drawLook';
-import type { Light } from '../../store/page/model/light';
-import { pictureSize, type Look } from '../../store/page/model/look';
+import { drawLook } from '../../store/paper/model/drawLook';
+import type { Light } from '../../store/paper/model/light';
+import { pictureSize, type Look } from '../../store/paper/model/look';
 import { ColoursContext } from './ColoursContext';
 
 /** On the JavaScript thread, where Skia may be reading it to set a canvas up. */

@@ -7,10 +7,10 @@ import { Icon } from '../../component/Icon';
 import { Label } from '../../component/Label';
 import { PageStrip } from '../../component/PageStrip';
 import { Touchable } from '../../component/Touchable';
-import { nextPage } from '../../store/capture/nextPage';
-import { bringUp, goLive } from '../../store/capture/pages';
+import { nextPage } from '../../store/teaching/nextPage';
+import { bringUp, goLive } from '../../store/teaching/pages';
 import { useAppDispatch, useAppSelector, useViewServices } from '../../store/hooks';
-import { beginLesson, endLesson } from '../../store/library/lessons';
+import { beginLesson, endLesson } from '../../store/teaching/lessons';
 import {
   pagePinned,
   selectLesson,

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { cameraLeft, freezeToggled } from '../../store/camera/connectionSlice';
-import { isPageUnsaved } from '../../store/capture/capture';
-import { nextPage } from '../../store/capture/nextPage';
-import { captureShown, dropShownPage, goLive } from '../../store/capture/pages';
-import { finishScan, startScan } from '../../store/capture/scan';
+import { isPageUnsaved } from '../../store/board/capture';
+import { nextPage } from '../../store/teaching/nextPage';
+import { captureShown, dropShownPage, goLive } from '../../store/teaching/pages';
+import { finishScan, startScan } from '../../store/scan/scan';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import type { BoardName } from '../../store/lib/boards';
 import { boardDiscarded } from '../../store/marks/marksSlice';

@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useAndroidBack } from '../../component/useAndroidBack';
-import { scanPaused } from '../../store/capture/scanSlice';
+import { scanPaused } from '../../store/scan/scanSlice';
 import { useAppDispatch } from '../../store/hooks';
 import type { BoardName } from '../../store/lib/boards';
 import { typingEnded } from '../../store/marks/marksSlice';
-import { cleanSwitched } from '../../store/page/pageSlice';
+import { cleanSwitched } from '../../store/paper/pageSlice';
 
 /** At most one is open. */
 type Panel = 'view' | 'more' | 'corners' | 'pages';

@@ -6,13 +6,15 @@ import { noticeDismissed } from '../../store/notices/noticesSlice';
 /** What has gone wrong, until it is put right or dismissed. */
 export function Notices() {
   const dispatch = useAppDispatch();
-  return useAppSelector(state => state.notices).map(({ title, detail, subjects: { length } }) => (
-    <Notice
-      key={title}
-      title={title}
-      detail={length > 1 ? `${detail} (${length} times in all)` : detail}
-    >
-      <Button label="OK" tone="plain" onPress={() => dispatch(noticeDismissed(title))} />
-    </Notice>
-  ));
+  return useAppSelector(state => state.notices).map(
+    ({ code, title, detail, subjects: { length } }) => (
+      <Notice
+        key={code}
+        title={title}
+        detail={length > 1 ? `${detail} (${length} times in all)` : detail}
+      >
+        <Button label="OK" tone="plain" onPress={() => dispatch(noticeDismissed(code))} />
+      </Notice>
+    ),
+  );
 }

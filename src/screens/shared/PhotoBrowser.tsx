@@ -6,7 +6,7 @@ import { Notice, NoticeLayer } from '../../component/Notice';
 import { BackButton, Screen, ScreenTitle } from '../../component/Screen';
 import { ToolButton } from '../../component/ToolButton';
 import { useAndroidBack } from '../../component/useAndroidBack';
-import { COMPARED } from '../../store/capture/model/comparison';
+import { COMPARED } from '../../store/board/model/comparison';
 import { useAppSelector } from '../../store/hooks';
 import type { Section } from '../../store/lib/GridLayout';
 import { selectIsOpen } from '../../store/library/librarySlice';

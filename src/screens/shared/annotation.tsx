@@ -4,7 +4,7 @@ import { Button } from '../../component/Button';
 import { MarkTools } from '../../component/marks/MarkTools';
 import { Stage, type StageProps } from '../../component/stage/Stage';
 import { TextField } from '../../component/TextField';
-import { selectLook } from '../../store/capture/looks';
+import { selectLook } from '../../store/board/looks';
 import { useAppDispatch, useAppSelector, useViewServices } from '../../store/hooks';
 import type { BoardName } from '../../store/lib/boards';
 import {
@@ -20,7 +20,7 @@ import {
   undone,
 } from '../../store/marks/marksSlice';
 import { MAX_TEXT_LENGTH, type MarkEdit } from '../../store/marks/model/mark';
-import { selectPage } from '../../store/page/pageSlice';
+import { selectPage } from '../../store/paper/pageSlice';
 import { space, useRoom } from '../../theme';
 import { NoPage } from './cleaning';
 

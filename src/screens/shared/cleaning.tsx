@@ -6,10 +6,10 @@ import { Button } from '../../component/Button';
 import { CornerEditor } from '../../component/corners/CornerEditor';
 import { ColoursContext } from '../../component/stage/ColoursContext';
 import { ToolButton } from '../../component/ToolButton';
-import { selectLook } from '../../store/capture/looks';
+import { selectLook } from '../../store/board/looks';
 import { useAppDispatch, useAppSelector, useViewServices } from '../../store/hooks';
 import type { BoardName } from '../../store/lib/boards';
-import { cleanSwitched, cornersPlaced, selectPage } from '../../store/page/pageSlice';
+import { cleanSwitched, cornersPlaced, selectPage } from '../../store/paper/pageSlice';
 import { space, useRoom } from '../../theme';
 
 interface SwitchProps {
@@ -79,7 +79,7 @@ export function CornersStage({ board, name, onDone, children }: CornersProps) {
         <Button label="Done" tone="key" icon="check-bold" iconOnly={compact} onPress={onDone} />
       </Bar>
       {/* In high contrast, the paper's edge may not show against a pale desk. */}
-      <ColoursContext value="Natural">
+      <ColoursContext value="natural">
         <CornerEditor
           {...look}
           name={name}

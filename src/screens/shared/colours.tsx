@@ -3,33 +3,35 @@ import type { IconName } from '../../component/Icon';
 import { MenuChoices, MenuItem } from '../../component/Menu';
 import { ColoursContext } from '../../component/stage/ColoursContext';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { coloursChosen, selectColours } from '../../store/page/coloursSlice';
-import { COLOURS, type Colours } from '../../store/page/model/colours';
+import { logError } from '../../store/lib/log';
+import { COLOURS, type Colours } from '../../store/paper/model/colours';
+import { changeSettings, selectSettings } from '../../store/settings/settingsSlice';
 
-const ICONS: Record<Colours, IconName> = {
-  Natural: 'palette',
-  'Black on white': 'alpha-a-box',
-  'White on black': 'alpha-a-box-outline',
-  'Yellow on black': 'alpha-a-circle-outline',
+const ITEMS: Record<Colours, { label: string; icon: IconName }> = {
+  natural: { label: 'Natural', icon: 'palette' },
+  'black-on-white': { label: 'Black on white', icon: 'alpha-a-box' },
+  'white-on-black': { label: 'White on black', icon: 'alpha-a-box-outline' },
+  'yellow-on-black': { label: 'Yellow on black', icon: 'alpha-a-circle-outline' },
 };
 
+const useColours = () => useAppSelector(state => selectSettings(state).colours);
+
 export function ColoursProvider({ children }: { children: ReactNode }) {
-  return <ColoursContext value={useAppSelector(selectColours)}>{children}</ColoursContext>;
+  return <ColoursContext value={useColours()}>{children}</ColoursContext>;
 }
 
 export function ColoursItems() {
   const dispatch = useAppDispatch();
-  const chosen = useAppSelector(selectColours);
+  const chosen = useColours();
   return (
     <MenuChoices name="Colours">
       {COLOURS.map(colours => (
         <MenuItem
           key={colours}
           role="radio"
-          label={colours}
-          icon={ICONS[colours]}
+          {...ITEMS[colours]}
           checked={colours === chosen}
-          onPress={() => dispatch(coloursChosen(colours))}
+          onPress={() => void dispatch(changeSettings({ colours })).catch(logError)}
         />
       ))}
     </MenuChoices>

@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Dialog } from '../../component/Dialog';
-import { closeCopy, selectCopyUnsaved } from '../../store/capture/copy';
+import { closeCopy, selectCopyUnsaved } from '../../store/board/copy';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import type { Photo } from '../../store/library/model/photo';
 import { typingEnded } from '../../store/marks/marksSlice';

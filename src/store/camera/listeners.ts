@@ -65,6 +65,7 @@ export function listenToCamera(startListening: StartListening): void {
       ) {
         dispatch(
           problemArose({
+            code: 'sharp-failed',
             subject: camera.id,
             title: 'Sharp did not work',
             detail: `${camera.name} sent no picture with Sharp, so it was switched to Smooth. Both are in View.`,

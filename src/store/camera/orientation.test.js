@@ -3,13 +3,13 @@ import { mjpegPart } from '../../../preview/mjpegServer';
 import { BLUE, GREEN, jpegOf, PAPER, RED } from '../../../testing/pixels';
 import { fonts, launch, pixelsOf, wirelessCamera } from '../../../testing/tablet';
 import { eventually } from '../../../testing/time';
-import { capture, saveBoard } from '../capture/capture';
+import { capture, saveBoard } from '../board/capture';
 import { AS_SENT, turned, turnPoint } from '../lib/orientation';
 import { edited, selectMarks, undone } from '../marks/marksSlice';
 import { kindOf } from '../marks/model/kinds';
 import { INK_COLORS } from '../marks/model/mark';
 import { textBox } from '../marks/model/textLayout';
-import { lookChange } from '../page/model/look';
+import { lookChange } from '../paper/model/look';
 import { cameraLeft } from './connectionSlice';
 import { pictureTurned, selectOrientation } from './orientationSlice';
 

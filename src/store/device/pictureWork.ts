@@ -1,10 +1,10 @@
 import { runOnRuntimeAsync } from 'react-native-worklets';
-import { compose } from '../capture/model/compose';
-import { flatten } from '../capture/model/flatten';
-import { glimpse } from '../capture/model/glimpse';
-import { recordMarks } from '../capture/model/recordMarks';
+import { compose } from '../board/model/compose';
+import { flatten } from '../board/model/flatten';
+import { readSheet } from '../scan/model/readSheet';
+import { recordMarks } from '../board/model/recordMarks';
 import { disposingAfter } from '../lib/images';
-import { survey } from '../page/model/survey';
+import { survey } from '../paper/model/survey';
 import type { Device, PictureWork } from '../types';
 import { encoder, surveyor } from './runtimes';
 
@@ -17,6 +17,6 @@ export const createPictureWork = (fonts: Device['fonts']): PictureWork => ({
       runOnRuntimeAsync(encoder, flatten, frame, { look, quality, keepFrame }, marks),
     );
   },
-  glimpse: (frame, page) => runOnRuntimeAsync(surveyor(), glimpse, frame, page),
+  readSheet: (frame, page) => runOnRuntimeAsync(surveyor(), readSheet, frame, page),
   survey: (frame, request) => runOnRuntimeAsync(surveyor(), survey, frame, request),
 });

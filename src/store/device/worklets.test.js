@@ -1,11 +1,11 @@
 import { runOnRuntimeAsync } from 'react-native-worklets';
 import { BLUE, jpegOf, PAPER, RED } from '../../../testing/pixels';
 import { newDevice, pixelsOf } from '../../../testing/tablet';
-import { arrange } from '../capture/model/comparison';
+import { arrange } from '../board/model/comparison';
 import { disposingAfter, imageFromJpeg, render, sizeOf } from '../lib/images';
 import { AS_SENT } from '../lib/orientation';
-import { drawLook } from '../page/model/drawLook';
-import { pictureSize, PLAIN } from '../page/model/look';
+import { drawLook } from '../paper/model/drawLook';
+import { pictureSize, PLAIN } from '../paper/model/look';
 
 const CORNERS = [
   { x: 0.2, y: 0.1 },
@@ -20,12 +20,12 @@ const frame = imageFromJpeg(
 
 const run = (work, ...args) => runOnRuntimeAsync({ name: 'test' }, work, ...args);
 
-test('a page is surveyed and glimpsed on another runtime', async () => {
-  const { glimpse, survey } = newDevice();
+test('a page is surveyed and read on another runtime', async () => {
+  const { readSheet, survey } = newDevice();
   const page = await survey(frame, { corners: CORNERS, placed: true });
   expect(page.corners).toEqual(CORNERS);
   await expect(survey(frame, { corners: null, placed: false })).resolves.toBeDefined();
-  await expect(glimpse(frame, page)).resolves.toBeTruthy();
+  await expect(readSheet(frame, page)).resolves.toBeTruthy();
 });
 
 test.each([1, 0.3])('drawLook needs nothing that the UI runtime lacks, at %f×', async scale => {
@@ -42,9 +42,9 @@ test.each([1, 0.3])('drawLook needs nothing that the UI runtime lacks, at %f×',
 });
 
 test.each([
-  ['Black on white', [255, 255, 255], [0, 0, 0]],
-  ['White on black', [0, 0, 0], [255, 255, 255]],
-  ['Yellow on black', [0, 0, 0], [255, 255, 0]],
+  ['black-on-white', [255, 255, 255], [0, 0, 0]],
+  ['white-on-black', [0, 0, 0], [255, 255, 255]],
+  ['yellow-on-black', [0, 0, 0], [255, 255, 0]],
 ])('%s is drawn on the UI runtime', async (colours, paper, dark) => {
   const drawn = await run(() => {
     'worklet';

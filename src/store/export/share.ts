@@ -40,17 +40,17 @@ async function refusalOf(files: OutgoingFile[], disk: Files): Promise<Problem | 
 const shareFiles =
   (files: OutgoingFile[]): AppThunk<Promise<void>> =>
   async (dispatch, _getState, { files: disk, sharing }) => {
-    const subject = 'share';
+    const [code, subject] = ['not-shared', 'share'];
     try {
       const refusal = await refusalOf(files, disk);
       if (refusal) {
-        dispatch(problemArose({ ...refusal, subject }));
+        dispatch(problemArose({ ...refusal, code, subject }));
         return;
       }
       await sharing.share(withSafeNames(files));
       dispatch(problemEnded(subject));
     } catch (error) {
-      dispatch(problemArose({ title: 'Sharing failed', detail: messageOf(error), subject }));
+      dispatch(problemArose({ code, title: 'Sharing failed', detail: messageOf(error), subject }));
     }
   };
 

@@ -1,4 +1,4 @@
-import { noticeReworded, type Problem } from '../notices/noticesSlice';
+import { noticeReworded } from '../notices/noticesSlice';
 import type { Files } from './model/adapters';
 
 export const MIN_FREE_BYTES = 50 * 1024 * 1024;
@@ -11,9 +11,10 @@ export const isStorageFull = async (files: Files, bytesToCome = 0) =>
 
 export class StorageFullError extends Error {}
 
-export const NOT_SAVED = 'The picture was not saved';
+export const NOT_SAVED = { code: 'not-saved', title: 'The picture was not saved' };
 
-export const STORAGE_FULL: Problem = {
+export const STORAGE_FULL = {
+  code: 'storage-full',
   title: 'Storage full',
   detail: 'Less than 50 MB is free, so nothing was saved. Delete some photos and try again.',
 };
@@ -21,6 +22,6 @@ export const STORAGE_FULL: Problem = {
 /** Storage is no longer full, but the pictures that were refused are still not there. */
 export const storageFreed = () =>
   noticeReworded({
-    title: STORAGE_FULL.title,
-    as: { title: NOT_SAVED, detail: 'Storage was full at the time. There is room again now.' },
+    code: STORAGE_FULL.code,
+    as: { ...NOT_SAVED, detail: 'Storage was full at the time. There is room again now.' },
   });

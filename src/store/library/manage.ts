@@ -25,7 +25,9 @@ export const openLibrary =
       dispatch(libraryOpened(contents));
       for (const { id, title } of contents.damaged) {
         const detail = `The file of "${title}" is cut short, so it is no longer in Gallery.`;
-        dispatch(problemArose({ title: 'A photo is damaged', detail, subject: id }));
+        dispatch(
+          problemArose({ code: 'damaged', title: 'A photo is damaged', detail, subject: id }),
+        );
       }
     } catch (error) {
       dispatch(libraryFailed(messageOf(error)));
@@ -64,9 +66,16 @@ export const deletePhotos =
       await dispatch(takeOutOfAllSets(photos.map(({ id }) => id)));
       dispatch(problemEnded(subject));
     } catch (error) {
-      dispatch(problemArose({ title: 'Delete did not finish', detail: messageOf(error), subject }));
+      dispatch(
+        problemArose({
+          code: 'not-deleted',
+          title: 'Delete did not finish',
+          detail: messageOf(error),
+          subject,
+        }),
+      );
     }
-    const wasFull = selectHasNotice(getState(), STORAGE_FULL.title);
+    const wasFull = selectHasNotice(getState(), STORAGE_FULL.code);
     if (wasFull && !(await isStorageFull(files).catch(() => true))) {
       dispatch(storageFreed());
     }

@@ -42,7 +42,12 @@ const arrange =
       dispatch(problemEnded(subject));
     } catch (error) {
       dispatch(
-        problemArose({ title: 'The album was not changed', detail: messageOf(error), subject }),
+        problemArose({
+          code: 'album-not-changed',
+          title: 'The album was not changed',
+          detail: messageOf(error),
+          subject,
+        }),
       );
     }
   };

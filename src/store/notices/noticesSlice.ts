@@ -5,17 +5,21 @@ export interface Problem {
   detail: string;
 }
 
-/** Problems with one title share a notice, which shows the latest one's detail. */
-export interface Notice extends Problem {
+/** Problems with one code share a notice, which shows the latest one's words. */
+export interface CodedProblem extends Problem {
+  code: string;
+}
+
+export interface Notice extends CodedProblem {
   /** What each of them is about. The notice goes when all of these have been put right. */
   subjects: string[];
 }
 
 function raise(notices: Notice[], notice: Notice): void {
-  const same = notices.find(({ title }) => title === notice.title);
+  const same = notices.find(({ code }) => code === notice.code);
   if (same) {
-    same.detail = notice.detail;
-    same.subjects = [...new Set([...same.subjects, ...notice.subjects])];
+    const subjects = [...new Set([...same.subjects, ...notice.subjects])];
+    Object.assign(same, notice, { subjects });
   } else {
     notices.push(notice);
   }
@@ -26,7 +30,7 @@ export const noticesSlice = createSlice({
   name: 'notices',
   initialState: [] as Notice[],
   reducers: {
-    problemArose(state, { payload }: PayloadAction<Problem & { subject: string }>) {
+    problemArose(state, { payload }: PayloadAction<CodedProblem & { subject: string }>) {
       const { subject, ...problem } = payload;
       raise(state, { ...problem, subjects: [subject] });
     },
@@ -38,17 +42,17 @@ export const noticesSlice = createSlice({
       }
     },
     /** Its cause is over, but what that cost still has to be told. */
-    noticeReworded(state, { payload }: PayloadAction<{ title: string; as: Problem }>) {
-      const at = state.findIndex(({ title }) => title === payload.title);
+    noticeReworded(state, { payload }: PayloadAction<{ code: string; as: CodedProblem }>) {
+      const at = state.findIndex(({ code }) => code === payload.code);
       if (at >= 0) {
         raise(state, { ...state.splice(at, 1)[0]!, ...payload.as });
       }
     },
     noticeDismissed: (state, { payload }: PayloadAction<string>) =>
-      state.filter(({ title }) => title !== payload),
+      state.filter(({ code }) => code !== payload),
   },
   selectors: {
-    selectHasNotice: (state, title: string) => state.some(notice => notice.title === title),
+    selectHasNotice: (state, code: string) => state.some(notice => notice.code === code),
   },
 });
 

@@ -6,7 +6,12 @@ import { changeSettings } from './settingsSlice';
 test('settings last, and the quality is that of the next capture', async () => {
   const app = await launch();
   const usual = await savePhoto(app, 85);
-  const chosen = { jpegQuality: 60, defaultIntervalSec: 3600, defaultStop: 'duration' };
+  const chosen = {
+    jpegQuality: 60,
+    defaultIntervalSec: 3600,
+    defaultStop: 'duration',
+    colours: 'yellow-on-black',
+  };
   await app.dispatch(changeSettings(chosen));
   const next = await launch(app);
   expect(next.getState().settings).toEqual(chosen);
@@ -28,6 +33,7 @@ test.each(['{"jpeg', 'null', '{"jpegQuality":7,"defaultIntervalSec":"5","default
       jpegQuality: 90,
       defaultIntervalSec: 10,
       defaultStop: 'count',
+      colours: 'natural',
     });
   },
 );

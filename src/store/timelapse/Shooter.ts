@@ -1,13 +1,13 @@
 import { selectConnection } from '../camera/connectionSlice';
-import { storePicture } from '../capture/capture';
-import { foundAgain, selectLook } from '../capture/looks';
+import { storePicture } from '../board/capture';
+import { foundAgain, selectLook } from '../board/looks';
 import { createQueue } from '../lib/async';
 import { logError } from '../lib/log';
 import { StorageFullError } from '../library/freeSpace';
 import { UnlistedPhotoError } from '../library/Library';
 import { albumChanged, selectAlbum } from '../library/librarySlice';
 import { labelShot, type Album, type Ending, type TimeLapse } from '../library/model/album';
-import { selectIsFinding } from '../page/pageSlice';
+import { selectIsFinding } from '../paper/pageSlice';
 import type { Task } from '../types';
 import { runInterrupted } from './timeLapseSlice';
 

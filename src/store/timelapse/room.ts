@@ -1,5 +1,5 @@
-import { selectLook } from '../capture/looks';
-import { storedEdits } from '../capture/model/edits';
+import { selectLook } from '../board/looks';
+import { storedEdits } from '../board/model/edits';
 import { logError } from '../lib/log';
 import { usableBytes } from '../library/freeSpace';
 import { selectSettings } from '../settings/settingsSlice';

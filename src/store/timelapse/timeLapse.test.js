@@ -13,7 +13,7 @@ import {
   qualityChosen,
 } from '../camera/connectionSlice';
 import { pictureTurned } from '../camera/orientationSlice';
-import { capture } from '../capture/capture';
+import { capture } from '../board/capture';
 import { sharePhotos } from '../export/share';
 import { selectAlbums, selectAlbumPhotos } from '../library/librarySlice';
 import { deletePhotos, renameAlbum } from '../library/manage';

@@ -145,6 +145,13 @@ export const cancelJobs =
     const latest = stillUnfinished(getState(), jobs);
     await dispatch(changeJobs(latest, { state: 'cancelled', error: undefined })).catch(error => {
       const detail = `The uploads may go on when DocCam next starts. ${messageOf(error)}`;
-      dispatch(problemArose({ title: 'Cancel was not saved', detail, subject: subjectOf(latest) }));
+      dispatch(
+        problemArose({
+          code: 'not-cancelled',
+          title: 'Cancel was not saved',
+          detail,
+          subject: subjectOf(latest),
+        }),
+      );
     });
   };

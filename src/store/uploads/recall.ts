@@ -34,7 +34,12 @@ export const recallUploads =
       dispatch(recallFailed());
       const detail = `They will go on when the app next starts. ${messageOf(error)}`;
       dispatch(
-        problemArose({ title: 'Waiting uploads could not be read', detail, subject: 'jobs' }),
+        problemArose({
+          code: 'jobs-unread',
+          title: 'Waiting uploads could not be read',
+          detail,
+          subject: 'jobs',
+        }),
       );
     }
   };

@@ -1,10 +1,10 @@
-import type { Arrangement } from '../../capture/model/comparison';
-import { compose } from '../../capture/model/compose';
-import { flatten, type Finish } from '../../capture/model/flatten';
-import { recordMarks } from '../../capture/model/recordMarks';
+import type { Arrangement } from '../../board/model/comparison';
+import { compose } from '../../board/model/compose';
+import { flatten, type Finish } from '../../board/model/flatten';
+import { recordMarks } from '../../board/model/recordMarks';
 import { disposing, jpegOf } from '../../lib/images';
 import { imageOf, rasterOf, type Raster } from '../../lib/pixels';
-import { PLAIN } from '../../page/model/look';
+import { PLAIN } from '../../paper/model/look';
 import { fonts } from '../fonts.web';
 import { serve } from './serve.web';
 

@@ -1,7 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
-import { glimpse } from '../../capture/model/glimpse';
+import { readSheet } from '../../scan/model/readSheet';
 import { imageOf, type Raster } from '../../lib/pixels';
-import { survey } from '../../page/model/survey';
+import { survey } from '../../paper/model/survey';
 import { serve } from './serve.web';
 
 let frame: SkImage | null = null;
@@ -17,7 +17,7 @@ const onFrame =
     return job(frame!, detail);
   };
 
-const jobs = { glimpse: onFrame(glimpse), survey: onFrame(survey) };
+const jobs = { readSheet: onFrame(readSheet), survey: onFrame(survey) };
 
 export type SurveyorJobs = typeof jobs;
 

@@ -12,10 +12,10 @@ import {
 } from '../../../../testing/tablet';
 import { eventually } from '../../../../testing/time';
 import { pictureTurned } from '../../camera/orientationSlice';
-import { capture } from '../../capture/capture';
-import { storedEdits } from '../../capture/model/edits';
-import { readSource } from '../../capture/sources';
-import { recallCleaning } from '../../page/remembered';
+import { capture } from '../../board/capture';
+import { storedEdits } from '../../board/model/edits';
+import { readSource } from '../../board/sources';
+import { recallCleaning } from '../../paper/remembered';
 import { changeSettings } from '../../settings/settingsSlice';
 import { startTimeLapse } from '../../timelapse/run';
 import { connectAccount } from '../../uploads/accounts';

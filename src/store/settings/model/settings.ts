@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { wholeNumberIn } from '../../lib/numbers';
+import { COLOURS } from '../../paper/model/colours';
 
 export const JPEG_QUALITY = { min: 60, max: 100 };
 
@@ -10,6 +11,7 @@ export const SettingsSchema = v.object({
   jpegQuality: v.fallback(wholeNumberIn(JPEG_QUALITY), 90),
   defaultIntervalSec: v.fallback(wholeNumberIn(INTERVAL_SECONDS), 10),
   defaultStop: v.fallback(v.picklist(['count', 'duration']), 'count'),
+  colours: v.fallback(v.picklist(COLOURS), 'natural'),
 });
 
 export type Settings = v.InferOutput<typeof SettingsSchema>;

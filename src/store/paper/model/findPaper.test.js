@@ -1,0 +1,95 @@
+import { cornersSeen } from '../../../../preview/scenes/camera';
+import { nudged, writtenOn } from '../../../../preview/scenes/changes';
+import { overlap } from '../../../../preview/scenes/overlap';
+import { drawSetting } from '../../../../preview/scenes/photograph';
+import { brushOn } from '../../../../preview/scenes/brush';
+import { KINDS, someSetting } from '../../../../preview/scenes/scene';
+import { A4 } from '../../../../preview/scenes/sheet';
+import { distance } from '../../lib/geometry';
+import { disposing, render } from '../../lib/images';
+import { WHOLE_FRAME } from './corners';
+import { findPaper } from './findPaper';
+
+const FRAME = { width: 960, height: 720 };
+const LINES = Array(30).fill('Explain why the water rises when the sun warms the lake.');
+
+function find(setting, shown = null) {
+  const draw = canvas => drawSetting(brushOn(global.CanvasKit, canvas.ref, setting.size), setting);
+  return disposing(render(setting.size, draw), frame => findPaper(frame, shown));
+}
+
+const laid = (view, sheet = {}) => ({
+  sheet: { title: 'Exit ticket', lines: LINES, ...sheet },
+  corners: cornersSeen(A4, FRAME, view),
+});
+const onDesk = (...sheets) => ({ size: FRAME, desk: { colour: '#8a5a32' }, sheets });
+
+test.each(KINDS.filter(kind => kind !== 'no page'))('finds the page: %s', kind => {
+  const setting = someSetting(KINDS.indexOf(kind), kind, FRAME);
+  expect(overlap(setting.sheets.at(-1).corners, find(setting))).toBeGreaterThan(0.95);
+});
+
+test.each([1, 2, 3])('finds no page on empty desk %i', seed => {
+  expect(find(someSetting(seed, 'no page', FRAME))).toBeNull();
+});
+
+test.each([
+  ['a row of tiles', 1044, { width: 640, height: 360 }],
+  ['small tiles, whose joints look like print', 1124, { width: 420, height: 560 }],
+])('finds no page in %s', (_, seed, size) => {
+  expect(find(someSetting(seed, 'no page', size))).toBeNull();
+});
+
+test.each([
+  [1, 1],
+  [40, 32],
+  [900, 33],
+])('finds no page in a frame of %i × %i', (width, height) => {
+  expect(find({ ...onDesk(), size: { width, height } }, WHOLE_FRAME)).toBeNull();
+});
+
+test('finds a blank sheet', () => {
+  const blank = { ...laid({ turn: 8 }), sheet: {} };
+  expect(overlap(blank.corners, find(onDesk(blank)))).toBeGreaterThan(0.98);
+});
+
+test.each(['table', 'box', 'picture'])(
+  'a page that fills the frame is not cut down to its %s',
+  figure => {
+    expect(find(onDesk(laid({ fill: 1.95, centre: { x: 0.5, y: 0.2 } }, { figure })))).toEqual(
+      WHOLE_FRAME,
+    );
+  },
+);
+
+test('the first corner is the top left, and stays with the paper as it is turned', () => {
+  const [before, turned] = [35, 55].map(turn => laid({ turn, fill: 0.6 }));
+  const shown = find(onDesk(before));
+  expect(distance(shown[0], before.corners[0])).toBeLessThan(0.005);
+  expect(distance(find(onDesk(turned), shown)[0], turned.corners[0])).toBeLessThan(0.005);
+  expect(distance(find(onDesk(turned))[0], turned.corners[3])).toBeLessThan(0.005);
+});
+
+describe('a page that is shown', () => {
+  const page = laid({ turn: 4, fill: 0.7 });
+  const setting = onDesk(page);
+  const shown = page.corners;
+
+  test.each([1, 2, 3, 4])('keeps its very corners under hand %i', seed => {
+    expect(find(writtenOn(setting, seed), shown)).toBe(shown);
+  });
+
+  test.each([0.005, 0.02, 0.1])('is followed when it moves by %f of the frame', share => {
+    const moved = nudged(setting, share, 1);
+    expect(distance(find(moved, shown)[0], moved.sheets[0].corners[0])).toBeLessThan(0.003);
+  });
+
+  test('gives way to a bigger sheet that is laid over it', () => {
+    const bigger = laid({ turn: 4, fill: 0.85 }, { figure: 'box' });
+    expect(overlap(bigger.corners, find(onDesk(page, bigger), shown))).toBeGreaterThan(0.98);
+  });
+
+  test('is gone when it is taken away', () => {
+    expect(find(onDesk(), shown)).toBeNull();
+  });
+});

@@ -1,0 +1,74 @@
+'worklet';
+import { FilterMode, MipmapMode, type SkImage } from '@shopify/react-native-skia';
+import { inOrder, inverse, scaling } from '../../lib/matrix';
+import { drawRaster, type Raster } from '../../lib/pixels';
+import { barePaper } from './barePaper';
+import { paperToFrame, type Corners } from './corners';
+import { dodgeOf } from './dodge';
+import { paperMap } from './paperMap';
+import { PATCH, patchesOf } from './patches';
+
+/** How a page is lit. Plain data, since it crosses threads. */
+export interface Light {
+  /** The colour that bare paper has at each spot of the straightened page. */
+  paper: Raster;
+  /** The camera's noise: its standard deviation, in levels of 255. */
+  noise: number;
+  /** What whitens the page, worked out from those once and not for each frame. */
+  dodge: Raster;
+}
+
+/** Patches along each side of the page, whatever its shape, so that any two lights compare. */
+const GRID = 52;
+
+export function measureLight(frame: SkImage, corners: Corners): Light {
+  const side = GRID * PATCH;
+  const copy = drawRaster({ width: side, height: side }, canvas => {
+    canvas.clear(Float32Array.of(0, 0, 0, 0));
+    canvas.concat(
+      inOrder(
+        scaling(1 / frame.width(), 1 / frame.height()),
+        inverse(paperToFrame(corners)),
+        scaling(side, side),
+      ),
+    );
+    // Single pixels, not averages: those would mix the print into the paper, and hide the noise.
+    canvas.drawImageOptions(frame, 0, 0, FilterMode.Nearest, MipmapMode.None);
+  });
+  const patches = patchesOf(copy);
+  const paper = paperMap(patches, barePaper(patches));
+  return { paper, noise: patches.noise, dodge: dodgeOf(copy, paper, patches.noise) };
+}
+
+/** A change of the paper's colour by less than this share does not show, over the page or at a spot. */
+const UNSEEN = { overall: 0.015, spot: 0.05 };
+/** The share of spots that may differ all the same, as those on a shadow's edge do. */
+const STRAYS = 0.01;
+
+/** Whether a page would look the same in either, but for the camera's noise. */
+export function isSameLight(a: Light, b: Light): boolean {
+  const [one, other] = [a.paper.data, b.paper.data];
+  if (one.length !== other.length) {
+    return false;
+  }
+  const slack = 1 + Math.max(a.noise, b.noise);
+  let strays = 0;
+  for (let channel = 0; channel < 3; channel++) {
+    let total = 0;
+    let drift = 0;
+    for (let at = channel; at < one.length; at += 4) {
+      const level = one[at]!;
+      const change = other[at]! - level;
+      const limit = level * UNSEEN.spot + slack;
+      total += level;
+      drift += change;
+      if (change > limit || change < -limit) {
+        strays++;
+      }
+    }
+    if (Math.abs(drift) > total * UNSEEN.overall) {
+      return false;
+    }
+  }
+  return strays <= one.length * 0.75 * STRAYS;
+}

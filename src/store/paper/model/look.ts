@@ -1,0 +1,47 @@
+'worklet';
+import type { PictureChange, Size } from '../../lib/geometry';
+import { inOrder, inverse, project, scaling, type Matrix } from '../../lib/matrix';
+import { AS_SENT, orientedSize, orientingMatrix, type Orientation } from '../../lib/orientation';
+import { paperToFrame, type Corners } from './corners';
+import { paperSize } from './proportions';
+
+/** How a frame is made into a picture: cut to the page, straightened and whitened, and then turned. */
+export interface Look {
+  /** Null for the whole frame, in its own colours. */
+  corners: Corners | null;
+  orientation: Orientation;
+}
+
+export const PLAIN: Look = { corners: null, orientation: AS_SENT };
+
+const unturnedSize = (frame: Size, { corners }: Look) =>
+  corners ? paperSize(corners, frame) : frame;
+
+export const pictureSize = (frame: Size, look: Look): Size =>
+  orientedSize(unturnedSize(frame, look), look.orientation);
+
+/** From the frame's pixels to the picture's. */
+export function lookMatrix(frame: Size, look: Look): Matrix {
+  const page = unturnedSize(frame, look);
+  const turning = orientingMatrix(page, look.orientation);
+  return look.corners
+    ? inOrder(
+        scaling(1 / frame.width, 1 / frame.height),
+        inverse(paperToFrame(look.corners)),
+        scaling(page.width, page.height),
+        turning,
+      )
+    : turning;
+}
+
+/** What becomes of one frame's picture when its look changes. */
+export function lookChange(frame: Size, from: Look, to: Look): PictureChange {
+  const [before, after] = [pictureSize(frame, from), pictureSize(frame, to)];
+  const matrix = inOrder(
+    scaling(before.width, before.height),
+    inverse(lookMatrix(frame, from)),
+    lookMatrix(frame, to),
+    scaling(1 / after.width, 1 / after.height),
+  );
+  return { before, after, move: point => project(matrix, point) };
+}
