@@ -1,7 +1,7 @@
 'worklet';
 import { quantile, type Patches } from './patches';
 
-/** Darker than this share of the best-lit paper is print, even at the page's rim. */
+/** Darker than this share of the best-lit paper is print, even at the rim. */
 const DEEPEST_SHADOW = 0.25;
 /** Light may fade to this share from one patch to the next, for as far as it likes. */
 const FADE = 0.975;
@@ -29,7 +29,7 @@ function marginOf({ width, height }: Patches): number[] {
 }
 
 /** The brightness of well-lit paper, and a test of whether a patch has paper's tint. */
-function paperOf({ colours }: Patches) {
+function paperTraits({ colours }: Patches) {
   const seen: number[] = [];
   // One patch in seven is plenty for a median.
   for (let at = 0; at < colours.length; at += 21) {
@@ -80,13 +80,13 @@ function edgesOf({ width, height, colours, noise }: Patches): Uint8Array {
 }
 
 /**
- * Which patches are bare paper: 1 for those. A shadow comes in over the page's edge, while print
+ * 1 for each bare patch, by region growing. A shadow comes in over the paper's edge, while print
  * lies inside a margin. So paper is whatever can be reached from the margin without a sudden drop in
  * any channel: a shadow is left uphill, however hard its edge, and a picture is never entered.
  */
 export function barePaper(patches: Patches): Uint8Array {
   const { width, height, colours, noise } = patches;
-  const { bright, hasTint } = paperOf(patches);
+  const { bright, hasTint } = paperTraits(patches);
   const bare = new Uint8Array(width * height);
   const inside = new Uint8Array(width * height);
   for (let y = 1; y < height - 1; y++) {
@@ -98,7 +98,7 @@ export function barePaper(patches: Patches): Uint8Array {
   const edges = edgesOf(patches);
   const expected = colours.slice();
   const steps = [-1, 1, -width, width];
-  const spread = (first: number) => {
+  const grow = (first: number) => {
     for (let next = first; next < queue.length; next++) {
       const from = queue[next]!;
       for (let step = 0; step < 4; step++) {
@@ -127,7 +127,7 @@ export function barePaper(patches: Patches): Uint8Array {
       }
     }
   };
-  spread(0);
+  grow(0);
   // A printed border, or corners placed on the desk, may fence the best-lit paper off.
   const reached = queue.length;
   for (let patch = 0; patch < bare.length; patch++) {
@@ -137,6 +137,6 @@ export function barePaper(patches: Patches): Uint8Array {
       queue.push(patch);
     }
   }
-  spread(reached);
+  grow(reached);
   return bare;
 }

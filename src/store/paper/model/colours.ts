@@ -2,7 +2,7 @@
 import { FilterMode, MipmapMode, type SkImage } from '@shopify/react-native-skia';
 import { drawRaster } from '../../lib/pixels';
 
-/** How the screen shows a page, for a reader with low vision. No photo is ever made with them. */
+/** How the screen shows a picture, for a reader with low vision. No photo is ever made with them. */
 export const COLOURS = ['natural', 'black-on-white', 'white-on-black', 'yellow-on-black'] as const;
 
 export type Colours = (typeof COLOURS)[number];
@@ -51,9 +51,9 @@ export function paperLevel(frame: SkImage): number {
 export function pictureMatrix(colours: Contrasting, level: number): number[] {
   const { print, paper } = SCHEMES[colours];
   const gain = 1 / (level * (RAMP.paper - RAMP.print));
-  const rows = print.map(ink => {
-    const slope = (paper - ink) * gain;
-    return [...WEIGHTS.map(weight => weight * slope), 0, ink - slope * level * RAMP.print];
+  const rows = print.map(value => {
+    const slope = (paper - value) * gain;
+    return [...WEIGHTS.map(weight => weight * slope), 0, value - slope * level * RAMP.print];
   });
   return [...rows.flat(), ...KEEP_ALPHA];
 }

@@ -3,7 +3,7 @@ import type { Point } from '../../lib/geometry';
 import type { Matrix } from '../../lib/matrix';
 
 /**
- * Where a page lies: its top left, top right, bottom right and bottom left corner, 0–1 on the frame
+ * Where the paper lies: its top left, top right, bottom right and bottom left corner, 0–1 on the frame
  * as the camera sends it. A corner that is out of sight lies outside that range.
  */
 export type Corners = [Point, Point, Point, Point];
@@ -15,7 +15,7 @@ export const WHOLE_FRAME: Corners = [
   { x: 0, y: 1 },
 ];
 
-/** From 0–1 on the page to 0–1 on the frame. */
+/** The homography from 0–1 on the paper to 0–1 on the frame. */
 export function paperToFrame([a, b, c, d]: Corners): Matrix {
   const [sumX, sumY] = [a.x - b.x + c.x - d.x, a.y - b.y + c.y - d.y];
   const cross = (b.x - c.x) * (d.y - c.y) - (d.x - c.x) * (b.y - c.y);

@@ -49,8 +49,8 @@ function slivers(copy: Raster, paper: Raster): number[] {
 }
 
 /**
- * What to lay over the page in Skia's colour dodge, which divides by one minus this. `copy` is the
- * square picture that `paper` was measured on.
+ * Flat-field correction, as a layer for Skia's colour dodge, which divides by one minus this.
+ * `copy` is the square picture that `paper` was measured on.
  */
 export function dodgeOf(copy: Raster, paper: Raster, noise: number): Raster {
   const levels = Uint8ClampedArray.from(

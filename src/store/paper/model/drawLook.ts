@@ -19,7 +19,7 @@ import { paperLevel, pictureMatrix, type Colours } from './colours';
 import { paperToFrame, type Corners } from './corners';
 import type { Light } from './light';
 import { lookMatrix, pictureSize, type Look } from './look';
-import { smoothed } from './smoothing';
+import { supersampled } from './supersampling';
 
 /** From this scale up, one sample for each pixel misses no line. */
 const FINE_SCALE = 0.6;
@@ -27,8 +27,8 @@ const FINE_SCALE = 0.6;
 const TAP_SPACING = 1.6;
 /** The share of the paper's colour that becomes black. Print is about this dark to a camera. */
 const BLACK = 0.25;
-/** The share of a cleaned page's shorter side that is left white all round, where desk may show. */
-const RIM = 0.012;
+/** The share of a cleaned picture's shorter side that is left white all round, where desk may show. */
+const RIM_SHARE = 0.012;
 
 function imageShader(image: SkImage, matrix: Matrix): SkShader {
   const { Clamp } = TileMode;
@@ -37,8 +37,8 @@ function imageShader(image: SkImage, matrix: Matrix): SkShader {
   );
 }
 
-function rasterShader(raster: Raster, fromPage: Matrix): SkShader {
-  const matrix = inOrder(scaling(1 / raster.width, 1 / raster.height), fromPage);
+function rasterShader(raster: Raster, fromPaper: Matrix): SkShader {
+  const matrix = inOrder(scaling(1 / raster.width, 1 / raster.height), fromPaper);
   return disposing(imageOf(raster), image => imageShader(image, matrix));
 }
 
@@ -57,10 +57,10 @@ function greatestStride(toFrame: Matrix, { width, height }: Size): number {
 }
 
 function straightShader(frame: SkImage, toPicture: Matrix, picture: Size, scale: number): SkShader {
-  const plain = imageShader(frame, toPicture);
+  const shader = imageShader(frame, toPicture);
   const taps =
     scale >= FINE_SCALE ? 1 : greatestStride(inverse(toPicture), picture) / scale / TAP_SPACING;
-  return taps > 1 ? disposing(plain, () => smoothed(plain, scale, taps)) : plain;
+  return taps > 1 ? disposing(shader, () => supersampled(shader, scale, taps)) : shader;
 }
 
 function filter(paint: SkPaint, matrix: number[]): void {
@@ -68,10 +68,10 @@ function filter(paint: SkPaint, matrix: number[]): void {
 }
 
 /** Skia's own blend and colour matrix take half the time of a runtime shader on the CPU. */
-function whiten(paint: SkPaint, straight: SkShader, light: Light, fromPage: Matrix): void {
+function whiten(paint: SkPaint, straight: SkShader, light: Light, fromPaper: Matrix): void {
   // But for rounding this has no perspective, and Skia samples more quickly without one.
-  const flat = [...fromPage.slice(0, 6).map(value => value / fromPage[8]!), 0, 0, 1];
-  disposing(rasterShader(light.dodge, flat), dodge =>
+  const affine = [...fromPaper.slice(0, 6).map(value => value / fromPaper[8]!), 0, 0, 1];
+  disposing(rasterShader(light.dodge, affine), dodge =>
     disposing(Skia.Shader.MakeBlend(BlendMode.ColorDodge, straight, dodge), shader =>
       paint.setShader(shader),
     ),
@@ -89,7 +89,7 @@ function deepenPrint(paint: SkPaint): void {
   filter(paint, tone.flat());
 }
 
-/** Only the strips themselves, since filling the whole page first is slow without a graphics card. */
+/** Only the strips themselves, since filling the whole picture first is slow without a graphics card. */
 function drawRim(canvas: SkCanvas, { width, height }: Size, rim: number, paint: SkPaint): void {
   canvas.drawRect({ x: 0, y: 0, width, height: rim }, paint);
   canvas.drawRect({ x: 0, y: height - rim, width, height: rim }, paint);
@@ -126,7 +126,7 @@ export function drawLook(
   canvas.save();
   if (corners) {
     const picture = pictureSize(size, look);
-    const rim = light ? Math.min(picture.width, picture.height) * RIM : 0;
+    const rim = light ? Math.min(picture.width, picture.height) * RIM_SHARE : 0;
     const inner = {
       x: rim,
       y: rim,
@@ -143,17 +143,17 @@ export function drawLook(
         canvas.clipRect({ x: 0, y: 0, ...size }, ClipOp.Intersect, false);
         canvas.concat(inverse(toPicture));
       } else if (light) {
-        // It reaches under the page, so that rounding leaves no gap between the two.
+        // It reaches under the paper, so that rounding leaves no gap between the two.
         drawRim(canvas, picture, 2 * rim, paint);
       }
       disposing(straightShader(frame, toPicture, picture, scale), straight => {
         if (light) {
-          const fromPage = inOrder(
+          const fromPaper = inOrder(
             paperToFrame(corners),
             scaling(size.width, size.height),
             toPicture,
           );
-          whiten(paint, straight, light, fromPage);
+          whiten(paint, straight, light, fromPaper);
         } else {
           paint.setShader(straight);
         }

@@ -24,19 +24,19 @@ const laid = (view, sheet = {}) => ({
 });
 const onDesk = (...sheets) => ({ size: FRAME, desk: { colour: '#8a5a32' }, sheets });
 
-test.each(KINDS.filter(kind => kind !== 'no page'))('finds the page: %s', kind => {
+test.each(KINDS.filter(kind => kind !== 'no page'))('finds the paper: %s', kind => {
   const setting = someSetting(KINDS.indexOf(kind), kind, FRAME);
   expect(overlap(setting.sheets.at(-1).corners, find(setting))).toBeGreaterThan(0.95);
 });
 
-test.each([1, 2, 3])('finds no page on empty desk %i', seed => {
+test.each([1, 2, 3])('finds no paper on empty desk %i', seed => {
   expect(find(someSetting(seed, 'no page', FRAME))).toBeNull();
 });
 
 test.each([
   ['a row of tiles', 1044, { width: 640, height: 360 }],
-  ['small tiles, whose joints look like print', 1124, { width: 420, height: 560 }],
-])('finds no page in %s', (_, seed, size) => {
+  ['small tiles, whose joints pass for print', 1124, { width: 420, height: 560 }],
+])('finds no paper in %s', (_, seed, size) => {
   expect(find(someSetting(seed, 'no page', size))).toBeNull();
 });
 
@@ -44,7 +44,7 @@ test.each([
   [1, 1],
   [40, 32],
   [900, 33],
-])('finds no page in a frame of %i × %i', (width, height) => {
+])('finds no paper in a frame of %i × %i', (width, height) => {
   expect(find({ ...onDesk(), size: { width, height } }, WHOLE_FRAME)).toBeNull();
 });
 
@@ -54,7 +54,7 @@ test('finds a blank sheet', () => {
 });
 
 test.each(['table', 'box', 'picture'])(
-  'a page that fills the frame is not cut down to its %s',
+  'the paper that fills the frame is not cut down to its %s',
   figure => {
     expect(find(onDesk(laid({ fill: 1.95, centre: { x: 0.5, y: 0.2 } }, { figure })))).toEqual(
       WHOLE_FRAME,
@@ -70,10 +70,10 @@ test('the first corner is the top left, and stays with the paper as it is turned
   expect(distance(find(onDesk(turned))[0], turned.corners[3])).toBeLessThan(0.005);
 });
 
-describe('a page that is shown', () => {
-  const page = laid({ turn: 4, fill: 0.7 });
-  const setting = onDesk(page);
-  const shown = page.corners;
+describe('paper that is shown', () => {
+  const paper = laid({ turn: 4, fill: 0.7 });
+  const setting = onDesk(paper);
+  const shown = paper.corners;
 
   test.each([1, 2, 3, 4])('keeps its very corners under hand %i', seed => {
     expect(find(writtenOn(setting, seed), shown)).toBe(shown);
@@ -86,7 +86,7 @@ describe('a page that is shown', () => {
 
   test('gives way to a bigger sheet that is laid over it', () => {
     const bigger = laid({ turn: 4, fill: 0.85 }, { figure: 'box' });
-    expect(overlap(bigger.corners, find(onDesk(page, bigger), shown))).toBeGreaterThan(0.98);
+    expect(overlap(bigger.corners, find(onDesk(paper, bigger), shown))).toBeGreaterThan(0.98);
   });
 
   test('is gone when it is taken away', () => {

@@ -3,14 +3,14 @@ import type { SkImage } from '@shopify/react-native-skia';
 import { distance, scalePoint, type Point } from '../../lib/geometry';
 import { sizeOf } from '../../lib/images';
 import type { Corners } from './corners';
-import { cheapestTurn, encloses, sidesOf } from './finder/polygons';
+import { cheapestOrder, encloses, sidesOf } from './finder/polygons';
 import { searchFrame } from './finder/search';
-import { checkSides, liesStill, stands } from './finder/stillness';
+import { checkSides, liesStill, stillFits } from './finder/stillness';
 
-/** A frame with a shorter side than this, in pixels, shows no page. */
+/** A frame with a shorter side than this, in pixels, shows no paper. */
 const SMALLEST_FRAME = 32;
 
-/** Begins with the top left corner: that of the page as it was shown, if this is near it, or else the frame's. */
+/** Begins with the top left corner: that of the paper as it was shown, if this is near it, or else the frame's. */
 function topLeftFirst(found: Point[], before: Point[] | null): Point[] {
   const centre = {
     x: found.reduce((sum, { x }) => sum + x, 0) / 4,
@@ -19,20 +19,20 @@ function topLeftFirst(found: Point[], before: Point[] | null): Point[] {
   if (before && encloses(sidesOf(before), centre)) {
     const travel = (turned: Point[]) =>
       turned.reduce((sum, corner, i) => sum + distance(corner, before[i]!), 0);
-    const nearest = cheapestTurn(found, travel);
+    const nearest = cheapestOrder(found, travel);
     if (travel(nearest) < distance(before[0]!, before[2]!)) {
       return nearest;
     }
   }
-  return cheapestTurn(found, turned => {
+  return cheapestOrder(found, turned => {
     const [top, right, bottom, left] = sidesOf(turned);
     return bottom!.dx - top!.dx + left!.dy - right!.dy;
   });
 }
 
 /**
- * The page in a frame, or null if there is none. `shown` is where it is taken to lie: for as long as
- * the frame bears that out, even with a hand on the page, those very corners are returned.
+ * The paper in a frame, or null if there is none. `shown` is where it is taken to lie: for as long as
+ * the frame bears that out, even with a hand on the paper, those very corners are returned.
  */
 export function findPaper(frame: SkImage, shown: Corners | null): Corners | null {
   const size = sizeOf(frame);
@@ -40,12 +40,12 @@ export function findPaper(frame: SkImage, shown: Corners | null): Corners | null
     return null;
   }
   const before = shown && shown.map(corner => scalePoint(corner, size));
-  const verdicts = before ? checkSides(frame, before) : [];
-  if (liesStill(verdicts)) {
+  const states = before ? checkSides(frame, before) : [];
+  if (liesStill(states)) {
     return shown;
   }
   const found = searchFrame(frame);
-  if (before && stands(before, verdicts, found, size)) {
+  if (before && stillFits(before, states, found, size)) {
     return shown;
   }
   const inFrame = ({ x, y }: Point) => ({ x: x / size.width, y: y / size.height });

@@ -8,17 +8,17 @@ import { dodgeOf } from './dodge';
 import { paperMap } from './paperMap';
 import { PATCH, patchesOf } from './patches';
 
-/** How a page is lit. Plain data, since it crosses threads. */
+/** How the paper is lit. Plain data, since it crosses threads. */
 export interface Light {
-  /** The colour that bare paper has at each spot of the straightened page. */
+  /** The colour of the bare paper at each spot, once straightened. */
   paper: Raster;
   /** The camera's noise: its standard deviation, in levels of 255. */
   noise: number;
-  /** What whitens the page, worked out from those once and not for each frame. */
+  /** What whitens the paper, worked out from those once and not for each frame. */
   dodge: Raster;
 }
 
-/** Patches along each side of the page, whatever its shape, so that any two lights compare. */
+/** Patches along each side of the paper, whatever its shape, so that any two lights compare. */
 const GRID = 52;
 
 export function measureLight(frame: SkImage, corners: Corners): Light {
@@ -40,12 +40,12 @@ export function measureLight(frame: SkImage, corners: Corners): Light {
   return { paper, noise: patches.noise, dodge: dodgeOf(copy, paper, patches.noise) };
 }
 
-/** A change of the paper's colour by less than this share does not show, over the page or at a spot. */
+/** A change of the paper's colour by less than this share does not show, overall or at a spot. */
 const UNSEEN = { overall: 0.015, spot: 0.05 };
 /** The share of spots that may differ all the same, as those on a shadow's edge do. */
 const STRAYS = 0.01;
 
-/** Whether a page would look the same in either, but for the camera's noise. */
+/** Whether the paper would come out the same in either, but for the camera's noise. */
 export function isSameLight(a: Light, b: Light): boolean {
   const [one, other] = [a.paper.data, b.paper.data];
   if (one.length !== other.length) {

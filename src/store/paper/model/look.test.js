@@ -27,7 +27,7 @@ test('corners placed by hand always give a picture of a sane size', () => {
   );
 });
 
-test('a point of the page comes back to its place when Clean page goes off and on', () => {
+test('a point of the paper comes back to its place when Clean page goes off and on', () => {
   fc.assert(
     fc.property(looks, point(0, 1), (look, spot) => {
       const onFrame = lookChange(FRAME, look, PLAIN).move(spot);
@@ -39,7 +39,7 @@ test('a point of the page comes back to its place when Clean page goes off and o
   );
 });
 
-test("the page's corners become the picture's", () => {
+test("the paper's corners become the picture's", () => {
   fc.assert(
     fc.property(dragged, corners => {
       const { move } = lookChange(FRAME, PLAIN, { corners, orientation: AS_SENT });

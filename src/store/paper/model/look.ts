@@ -5,7 +5,7 @@ import { AS_SENT, orientedSize, orientingMatrix, type Orientation } from '../../
 import { paperToFrame, type Corners } from './corners';
 import { paperSize } from './proportions';
 
-/** How a frame is made into a picture: cut to the page, straightened and whitened, and then turned. */
+/** How a frame is made into a picture: cut to the paper, straightened and whitened, and then turned. */
 export interface Look {
   /** Null for the whole frame, in its own colours. */
   corners: Corners | null;
@@ -22,13 +22,13 @@ export const pictureSize = (frame: Size, look: Look): Size =>
 
 /** From the frame's pixels to the picture's. */
 export function lookMatrix(frame: Size, look: Look): Matrix {
-  const page = unturnedSize(frame, look);
-  const turning = orientingMatrix(page, look.orientation);
+  const paper = unturnedSize(frame, look);
+  const turning = orientingMatrix(paper, look.orientation);
   return look.corners
     ? inOrder(
         scaling(1 / frame.width, 1 / frame.height),
         inverse(paperToFrame(look.corners)),
-        scaling(page.width, page.height),
+        scaling(paper.width, paper.height),
         turning,
       )
     : turning;

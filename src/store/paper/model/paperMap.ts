@@ -2,14 +2,14 @@
 import type { Raster } from '../../lib/pixels';
 import type { Patches } from './patches';
 
-const LEAN = 0.7;
+const DARKENING = 0.7;
 
 /**
  * A patch on a shadow's edge has the colour of its brighter side, which would leave a grey line
  * along the darker one. So each bare patch moves most of the way to its darkest bare neighbour.
  */
-function leanedToShadows({ width, colours }: Patches, bare: Uint8Array): Float32Array {
-  const leaned = new Float32Array(colours.length);
+function darkened({ width, colours }: Patches, bare: Uint8Array): Float32Array {
+  const result = new Float32Array(colours.length);
   const steps = [-1, 1, -width, width];
   for (let patch = 0; patch < bare.length; patch++) {
     if (bare[patch]) {
@@ -21,17 +21,17 @@ function leanedToShadows({ width, colours }: Patches, bare: Uint8Array): Float32
           darkest = other * 3;
         }
       }
-      leaned[at] = colours[at]! * (1 - LEAN) + colours[darkest]! * LEAN;
-      leaned[at + 1] = colours[at + 1]! * (1 - LEAN) + colours[darkest + 1]! * LEAN;
-      leaned[at + 2] = colours[at + 2]! * (1 - LEAN) + colours[darkest + 2]! * LEAN;
+      result[at] = colours[at]! * (1 - DARKENING) + colours[darkest]! * DARKENING;
+      result[at + 1] = colours[at + 1]! * (1 - DARKENING) + colours[darkest + 1]! * DARKENING;
+      result[at + 2] = colours[at + 2]! * (1 - DARKENING) + colours[darkest + 2]! * DARKENING;
     }
   }
-  return leaned;
+  return result;
 }
 
 /**
- * Gives each unknown patch the colours of the nearest known ones in its row and column, the nearer
- * counting for more, which carries a gradient straight across. Returns what is known after that.
+ * Fills each unknown patch from the nearest known ones in its row and column, by inverse distance
+ * weighting, which carries a gradient straight across. Returns what is known after that.
  */
 function fillIn({ width, height }: Patches, colours: Float32Array, known: Uint8Array): Uint8Array {
   const weights = new Float32Array(known.length);
@@ -77,7 +77,7 @@ export function paperMap(patches: Patches, bare: Uint8Array): Raster {
   const { width, height } = patches;
   const data = new Uint8Array(width * height * 4).fill(255);
   if (bare.includes(1)) {
-    const colours = leanedToShadows(patches, bare);
+    const colours = darkened(patches, bare);
     // The second round reaches the patches with no bare one in their row or column.
     fillIn(patches, colours, fillIn(patches, colours, bare));
     for (let patch = 0; patch < bare.length; patch++) {

@@ -2,10 +2,10 @@
 import type { Size } from '../../lib/geometry';
 import type { Raster } from '../../lib/pixels';
 
-/** The side of a patch, in the pixels of the page's small copy. */
+/** The side of a patch, in the pixels of the paper's small copy. */
 export const PATCH = 4;
 
-/** A page as a coarse grid, with its writing left out. */
+/** The paper as a coarse grid, with its writing left out. */
 export interface Patches extends Size {
   /** Red, green and blue of what lies behind each patch's writing; zeros where it is out of sight. */
   colours: Float32Array;

@@ -6,8 +6,8 @@ import type { Corners } from './corners';
 /** Of the frame's area, for the triangle that a corner makes with its two neighbours. */
 const MIN_CORNER_AREA = 0.002;
 
-/** Clockwise, with no corner folded in or flattened. Only then is there a page to straighten. */
-const isPageShaped = (corners: Corners) =>
+/** Clockwise, with no corner folded in or flattened. Only then is there paper to straighten. */
+const isConvex = (corners: Corners) =>
   corners.every((at, i) => {
     const [next, last] = [corners[(i + 1) % 4]!, corners[(i + 3) % 4]!];
     const cross = (next.x - at.x) * (last.y - at.y) - (next.y - at.y) * (last.x - at.x);
@@ -25,16 +25,16 @@ const FIRST_GUESS: Corners = [
   { x: 0.15, y: 0.85 },
 ];
 
-/** Where the handles stand for a page, or for none. They stay on the frame, within reach. */
-export function handlesFor(page: Corners | null): Corners {
-  const handles = page?.map(inFrame) as Corners | undefined;
-  return handles && isPageShaped(handles) ? handles : FIRST_GUESS;
+/** Where the handles stand for the paper, or for none. They stay on the frame, within reach. */
+export function handlesFor(paper: Corners | null): Corners {
+  const handles = paper?.map(inFrame) as Corners | undefined;
+  return handles && isConvex(handles) ? handles : FIRST_GUESS;
 }
 
-/** The corners as they are if the move would leave no page. */
+/** The corners as they are if the move would fold or flatten one. */
 export function withCornerAt(corners: Corners, index: number, point: Point): Corners {
   const moved = corners.map((corner, i) => (i === index ? inFrame(point) : corner)) as Corners;
-  return isPageShaped(moved) ? moved : corners;
+  return isConvex(moved) ? moved : corners;
 }
 
 export const sameCorners = (a: Corners | null, b: Corners | null) =>

@@ -4,13 +4,13 @@ import { paperToFrame, type Corners } from './corners';
 
 /** The focal length of a usual camera, as a share of the frame's diagonal, and its spread as a logarithm. */
 const [USUAL_FOCAL, FOCAL_SPREAD] = [0.72, 0.4];
-/** How far from square a page's corners may seem, as a cosine, only because they were not placed exactly. */
+/** How far from square the paper's corners may seem, as a cosine, only because they were not placed exactly. */
 const SKEW = 0.006;
 /** How far perspective is believed to have changed the proportions. */
 const MOST_CORRECTION = 2.5;
 
 /**
- * Width over height. The page's two axes are at right angles in space, which tells the focal length.
+ * Width over height. The paper's two axes are at right angles in space, which tells the focal length.
  * It tells little when two sides are nearly parallel in the frame, and the usual length then prevails.
  */
 function trueAspect(corners: Corners, frame: Size): number {
@@ -33,7 +33,7 @@ function trueAspect(corners: Corners, frame: Size): number {
   return aspect;
 }
 
-/** The straightened page's size in whole pixels: its true proportions, at the frame's own detail. */
+/** The straightened paper's size in whole pixels: its true proportions, at the frame's own detail. */
 export function paperSize(corners: Corners, frame: Size): Size {
   const longest = Math.hypot(frame.width, frame.height) * 2;
   const side = (i: number) => {

@@ -10,13 +10,13 @@ export interface LitPaper {
 }
 
 export interface SurveyRequest {
-  /** Where the page is taken to lie. */
+  /** Where the paper is taken to lie. */
   corners: Corners | null;
   /** The teacher has placed them, so only the light is measured. */
   placed: boolean;
 }
 
-/** Null if no page is in sight. */
+/** Null if no paper is in sight. */
 export function survey(frame: SkImage, request: SurveyRequest): LitPaper | null {
   const corners = request.placed ? request.corners : findPaper(frame, request.corners);
   return corners && { corners, light: measureLight(frame, corners) };

@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 import { NOT_TRACKING, tracked } from './tracking';
 
-const pageAt = x => [
+const paperAt = x => [
   { x, y: 0.1 },
   { x: x + 0.4, y: 0.1 },
   { x: x + 0.4, y: 0.9 },
   { x, y: 0.9 },
 ];
-const sighting = fc.option(fc.constantFrom(0.1, 0.102, 0.11, 0.3, 0.5).map(pageAt), { freq: 3 });
+const sighting = fc.option(fc.constantFrom(0.1, 0.102, 0.11, 0.3, 0.5).map(paperAt), { freq: 3 });
 const history = fc.array(fc.tuple(sighting, fc.integer({ min: -500, max: 600 })));
 
 /** Where any run of sightings leads, even with a clock that is set back. */
@@ -24,13 +24,13 @@ const anyState = history.map(steps =>
 const after = ({ tracking, time }, sightings) =>
   sightings.reduce((state, seen, i) => tracked(state, seen, time + 200 * (i + 1)), tracking);
 
-const showing = page => ({ tracking: tracked(NOT_TRACKING, page, 0), time: 0 });
+const showing = paper => ({ tracking: tracked(NOT_TRACKING, paper, 0), time: 0 });
 
-test('a page is shown at once where there was none', () => {
-  expect(showing(pageAt(0.1)).tracking).toEqual({ shown: pageAt(0.1), doubt: null });
+test('paper is shown at once where there was none', () => {
+  expect(showing(paperAt(0.1)).tracking).toEqual({ shown: paperAt(0.1), doubt: null });
 });
 
-test('the same result again and again settles: a page within 600 ms, and none within 1.2 s', () => {
+test('the same result again and again settles: the paper within 600 ms, and none within 1.2 s', () => {
   fc.assert(
     fc.property(anyState, sighting, (state, seen) => {
       expect(after(state, Array(seen ? 3 : 6).fill(seen))).toEqual({ shown: seen, doubt: null });
@@ -38,7 +38,7 @@ test('the same result again and again settles: a page within 600 ms, and none wi
   );
 });
 
-test('a copy of the page that is shown keeps its identity, and ends any doubt', () => {
+test('a copy of the paper that is shown keeps its identity, and ends any doubt', () => {
   fc.assert(
     fc.property(anyState, state => {
       const next = after(state, [JSON.parse(JSON.stringify(state.tracking.shown))]);
@@ -48,19 +48,19 @@ test('a copy of the page that is shown keeps its identity, and ends any doubt', 
   );
 });
 
-test('a page that slides is not followed until it lies still', () => {
-  const page = pageAt(0.1);
-  const way = [0.15, 0.2, 0.25, 0.3, 0.35, 0.4, 0.45].map(pageAt);
-  expect(after(showing(page), way).shown).toBe(page);
-  expect(after(showing(page), [...way, pageAt(0.451)]).shown).toEqual(pageAt(0.451));
+test('paper that slides is not followed until it lies still', () => {
+  const paper = paperAt(0.1);
+  const way = [0.15, 0.2, 0.25, 0.3, 0.35, 0.4, 0.45].map(paperAt);
+  expect(after(showing(paper), way).shown).toBe(paper);
+  expect(after(showing(paper), [...way, paperAt(0.451)]).shown).toEqual(paperAt(0.451));
 });
 
-test('a page outlasts any gaps of less than a second', () => {
-  const page = pageAt(0.1);
+test('the paper outlasts any gaps of less than a second', () => {
+  const paper = paperAt(0.1);
   fc.assert(
     fc.property(fc.array(fc.integer({ min: 0, max: 5 })), gaps => {
-      const sightings = gaps.flatMap(gap => [page, ...Array(gap).fill(null)]);
-      expect(after(showing(page), sightings).shown).toBe(page);
+      const sightings = gaps.flatMap(gap => [paper, ...Array(gap).fill(null)]);
+      expect(after(showing(paper), sightings).shown).toBe(paper);
     }),
   );
 });

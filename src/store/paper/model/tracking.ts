@@ -1,18 +1,18 @@
 import { distance } from '../../lib/geometry';
 import type { Corners } from './corners';
 
-/** The pause between two looks for the page. */
+/** The pause between two surveys. */
 export const SURVEY_PAUSE_MS = 150;
 
-/** How long a page must lie in a new place to be followed there: until the next look, in effect. */
+/** How long the paper must lie in a new place to be followed there: until the next survey, in effect. */
 const SETTLE_MS = 120;
-/** How long a page may go unseen before it is given up. */
+/** How long the paper may go unseen before it is given up. */
 const GRACE_MS = 1000;
-/** Two sightings whose corners are this near, as a share of the frame, are of a page that lies still. */
-const TREMBLE = 0.006;
+/** Two sightings whose corners are this near, as a share of the frame, are of paper that lies still. */
+const JITTER = 0.006;
 
 export interface Tracking {
-  /** The page that the screen shows. It keeps its identity for as long as it does not move. */
+  /** The paper that the screen shows. It keeps its identity for as long as it does not move. */
   shown: Corners | null;
   /** Something else has been seen, and is not believed yet. */
   doubt: { corners: Corners | null; since: number } | null;
@@ -34,7 +34,7 @@ export function tracked(tracking: Tracking, seen: Corners | null, time: number):
     return { shown: seen, doubt: null };
   }
   // A clock that is set back starts the wait again, which would otherwise last as long.
-  if (!doubt || !agree(seen, doubt.corners, TREMBLE) || time < doubt.since) {
+  if (!doubt || !agree(seen, doubt.corners, JITTER) || time < doubt.since) {
     return { shown, doubt: { corners: seen, since: time } };
   }
   return time - doubt.since >= (seen ? SETTLE_MS : GRACE_MS)

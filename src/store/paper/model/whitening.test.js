@@ -35,11 +35,11 @@ const LIGHTS = {
   'a hard shadow': (x, y) => grey(1 - 0.45 * ramp(x + y / 20, 0.88, 0.91)),
 };
 
-function lit(page, light, noise = 0, seed = 1) {
+function lit(paper, light, noise = 0, seed = 1) {
   const { between } = seeded(seed);
   return frameOf((x, y) => {
     const [shares, grain] = [light(x, y), noise * (between(-1, 1) + between(-1, 1))];
-    return page(x, y).map((level, i) => level * shares[i] + grain);
+    return paper(x, y).map((level, i) => level * shares[i] + grain);
   });
 }
 
@@ -81,9 +81,9 @@ describe.each(Object.entries(LIGHTS))('under %s', (_name, light) => {
       ],
       [[0.1, 0.36, 0.8, 0.48], grey(180)],
     ]);
-    const page = (x, y) =>
+    const paper = (x, y) =>
       within(x, y, [0.1, 0.55, 0.8, 0.9]) ? [90 + 100 * x, 140, 250 - 100 * y] : parts(x, y);
-    const { at } = cleaned(lit(page, light));
+    const { at } = cleaned(lit(paper, light));
     for (const x of [0.2, 0.45, 0.7]) {
       expect(Math.max(...at(x, 0.103))).toBeLessThan(20);
       expect(Math.max(...at(x, 0.153))).toBeLessThan(222);
@@ -99,13 +99,13 @@ describe.each(Object.entries(LIGHTS))('under %s', (_name, light) => {
 const dim = LIGHTS['a dim yellow lamp'];
 
 test('coloured paper turns white, and its print stays dark', () => {
-  const page = (x, y) => (within(x, y, [0.1, 0.5, 0.9, 0.506]) ? grey(40) : [245, 170, 200]);
-  const { at, notWhite } = cleaned(frameOf(page));
+  const paper = (x, y) => (within(x, y, [0.1, 0.5, 0.9, 0.506]) ? grey(40) : [245, 170, 200]);
+  const { at, notWhite } = cleaned(frameOf(paper));
   expect(notWhite).toBeLessThan(0.01);
   expect(at(0.5, 0.503)).toEqual(grey(0));
 });
 
-test('a dim, noisy page is not speckled', () => {
+test('dim, noisy paper is not speckled', () => {
   expect(cleaned(lit(blank, dim, 7)).notWhite).toBeLessThan(0.01);
 });
 
@@ -142,8 +142,8 @@ test('a hand keeps its colour, and changes nothing around it', () => {
 });
 
 test('a sliver of desk at the rim is white', () => {
-  const page = (x, y) => (x < 0.03 * Math.sin(Math.PI * y) || y > 0.99 ? [90, 60, 40] : PAPER);
-  expect(cleaned(frameOf(page)).notWhite).toBe(0);
+  const paper = (x, y) => (x < 0.03 * Math.sin(Math.PI * y) || y > 0.99 ? [90, 60, 40] : PAPER);
+  expect(cleaned(frameOf(paper)).notWhite).toBe(0);
 });
 
 test('what lies outside the frame is white, and the rest is cleaned as ever', () => {

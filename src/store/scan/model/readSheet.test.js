@@ -9,22 +9,22 @@ import { disposing, imageFromJpeg } from '../../lib/images';
 import { project } from '../../lib/matrix';
 import { paperToFrame } from '../../paper/model/corners';
 import { readSheet } from './readSheet';
-import { NO_SLIP } from './slip';
+import { NO_WARP } from './warp';
 import { recognise } from './sameSheet';
-import { hasMoved } from './scene';
+import { hasMoved } from './motion';
 
 const size = { width: 1024, height: 768 };
 const [WOOD, WHITE, BLACK] = ['#8a5a32', '#e6e5e1', '#2b2b2e'];
 const lying = view => cornersSeen(A4, size, { tilt: 8, turn: 5, fill: 0.78, ...view });
 const HERE = lying();
-const onPage = (x, y) => project(paperToFrame(HERE), { x, y });
+const onSheet = (x, y) => project(paperToFrame(HERE), { x, y });
 let shots = 0;
 let kit;
 beforeAll(async () => {
   kit = await loadCanvasKit();
 });
 
-/** `found` is where the page is said to be, which is a pixel or two out unless it is given. */
+/** `found` is where the sheet is said to be, which is a pixel or two out unless it is given. */
 function see({
   sheet = worksheet('Ana'),
   corners = HERE,
@@ -53,14 +53,16 @@ function see({
   return disposing(imageFromJpeg(jpeg), frame => readSheet(frame, { corners: found ?? jittered }));
 }
 
-const shadow = (soft, turn = 20) => ({ shadow: { at: onPage(0.5, 0.5), turn, depth: 0.45, soft } });
+const shadow = (soft, turn = 20) => ({
+  shadow: { at: onSheet(0.5, 0.5), turn, depth: 0.45, soft },
+});
 const drawnOn = more => ({ title: 'Fractions', name: 'Ana', more });
 
 describe('a hand', () => {
   const GRIPS = {
-    'rests on the page': { at: onPage(0.5, 0.4) },
-    'holds an edge': { at: onPage(0.88, 0.5), turn: -90 },
-    'holds a corner': { at: onPage(0.88, 0.92), turn: -45 },
+    'rests on the sheet': { at: onSheet(0.5, 0.4) },
+    'holds an edge': { at: onSheet(0.88, 0.5), turn: -90 },
+    'holds a corner': { at: onSheet(0.88, 0.92), turn: -45 },
   };
   describe.each(Object.keys(GRIPS))('that %s', grip => {
     test.each([
@@ -76,7 +78,7 @@ describe('a hand', () => {
   });
 
   test("is seen even in the desk's own colour", () => {
-    const hand = { at: onPage(0.5, 0.4), skin: WOOD, sleeve: WOOD };
+    const hand = { at: onSheet(0.5, 0.4), skin: WOOD, sleeve: WOOD };
     expect(see({ hand }).hand?.sure).toBe(true);
   });
 
@@ -92,7 +94,7 @@ describe('a hand', () => {
     ['a hard shadow', { lighting: shadow(12) }],
     ['a soft shadow on a white desk', { desk: WHITE, lighting: shadow(80) }],
     ['a hard shadow on a white desk', { desk: WHITE, lighting: shadow(12) }],
-    ['a hand beside the page', { hand: { at: onPage(1.4, 0.5) } }],
+    ['a hand beside the sheet', { hand: { at: onSheet(1.4, 0.5) } }],
   ])('is not %s', (_, setting) => {
     expect(see(setting).hand).toBeNull();
   });
@@ -114,11 +116,11 @@ describe('a hand', () => {
 
 describe.each([
   ['a worksheet in pencil', worksheet],
-  ['a page of small print', name => ({ name, print: 3.6, lines: sentences(seeded(1), 40, 85) })],
+  ['a sheet of small print', name => ({ name, print: 3.6, lines: sentences(seeded(1), 40, 85) })],
 ])('%s', (_, copy) => {
   let first;
   beforeAll(() => (first = see({ sheet: copy('Ana') })));
-  const isSame = setting => !!recognise(first, see({ sheet: copy('Ana'), ...setting }), NO_SLIP);
+  const isSame = setting => !!recognise(first, see({ sheet: copy('Ana'), ...setting }), NO_WARP);
 
   test.each([
     ['in another frame', {}],
@@ -140,8 +142,8 @@ describe.each([
 });
 
 test('a slide of two millimetres is a movement, and noise, jitter and exposure are not', () => {
-  const { scene } = see();
-  const moved = setting => hasMoved(scene, see(setting).scene, HERE);
+  const { miniature } = see();
+  const moved = setting => hasMoved(miniature, see(setting).miniature, HERE);
   expect(moved({ corners: lying({ centre: { x: 0.504, y: 0.5 } }) })).toBe(true);
   expect(moved()).toBe(false);
   expect(moved({ lighting: { colour: '#a49672', falloff: 0.3 } })).toBe(false);
@@ -175,12 +177,12 @@ describe('in a class set', () => {
   test.each([-7, 0, 4])('"Sara" is not "Sam" when laid at %d degrees', turn => {
     const sam = see({ ...sharp, sheet: worksheet('Sam') });
     const sara = see({ ...sharp, sheet: worksheet('Sara'), corners: lying({ turn }) });
-    expect(recognise(sam, sara, NO_SLIP)).toBeNull();
+    expect(recognise(sam, sara, NO_WARP)).toBeNull();
   });
 
   test("a sheet's edge that shows inside the corners of a pile is not writing", () => {
     const edged = x =>
       drawnOn(brush => brush.line(x, 0, x + 4, 297, { colour: '#999999', line: 0.5 }));
-    expect(recognise(see({ sheet: edged(7) }), see({ sheet: edged(12) }), NO_SLIP)).not.toBeNull();
+    expect(recognise(see({ sheet: edged(7) }), see({ sheet: edged(12) }), NO_WARP)).not.toBeNull();
   });
 });

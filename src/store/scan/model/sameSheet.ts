@@ -1,55 +1,55 @@
 import type { Point } from '../../lib/geometry';
 import type { SheetReading } from './readSheet';
 import { alignments } from './align';
-import { comparison, depthAt, isTelling, lackedAround, NOISE, type Comparison } from './closeLook';
-import { INK_SIDE } from './ink';
-import { slipAt, type Slip } from './slip';
+import { pairOf, depthAt, isComparable, missingNear, NOISE, type SheetPair } from './sheetPair';
+import { MAP_SIDE } from './strokes';
+import { shiftOf, type Warp } from './warp';
 
-/** Strokes that only one page has are counted in squares of this side, two by two. */
+/** Strokes that only one sheet has are counted in squares of this side, two by two. */
 const SQUARE = 16;
-const SQUARES = INK_SIDE / SQUARE;
-/** This many pixels of them close together get a close look, and this many need none. */
+const SQUARES = MAP_SIDE / SQUARE;
+/** This many pixels of them close together get a recheck, and this many need none. */
 const [SUSPECT, OBVIOUS] = [2, 16];
-const CLOSE_LOOKS = 4;
-/** This many pixels of ink that are still lacking after it are writing. Noise is scattered. */
+const RECHECKS = 4;
+/** This many pixels still missing after it are writing. Noise is scattered. */
 const WRITING = 5;
 /** With this share of its depth at the nearest pixel, a stroke is still there. */
-const PLAIN = 0.65;
+const CLEAR_SHARE = 0.65;
 
-/** The pixels of strokes in each square, and where those lie that the other page lacks. */
+/** The pixels of strokes in each square, and where those lie that the other sheet lacks. */
 interface Tally {
   all: Uint16Array;
   missing: Map<number, Point[]>;
 }
 
 /** Notes the strokes of `from` that `to` lacks. */
-function noteMissing(pages: Comparison, { missing, all }: Tally) {
-  const { from, to, shift, faded } = pages;
-  const { strokes, darkness, depth } = from.ink;
-  const other = to.ink.depth;
+function noteMissing(pair: SheetPair, { missing, all }: Tally) {
+  const { from, to, shift, minShare } = pair;
+  const { centres, darkness, depth } = from.strokes;
+  const other = to.strokes.depth;
   const offsets = new Array<number | undefined>(SQUARES * SQUARES);
-  for (let i = 0; i < strokes.length; i++) {
-    const pixel = strokes[i]!;
-    const x = pixel % INK_SIDE;
-    const y = (pixel - x) / INK_SIDE;
+  for (let i = 0; i < centres.length; i++) {
+    const pixel = centres[i]!;
+    const x = pixel % MAP_SIDE;
+    const y = (pixel - x) / MAP_SIDE;
     const square = ((y - (y % SQUARE)) * SQUARES + x - (x % SQUARE)) / SQUARE;
     all[square]!++;
     let offset = offsets[square];
     if (offset === undefined) {
       const moved = shift(x, y);
-      offset = offsets[square] = Math.round(moved.y) * INK_SIDE + Math.round(moved.x);
+      offset = offsets[square] = Math.round(moved.y) * MAP_SIDE + Math.round(moved.x);
     }
     // Most strokes are plainly there at the nearest pixel.
-    if (other[pixel + offset]! >= PLAIN * depth[pixel]!) {
+    if (other[pixel + offset]! >= CLEAR_SHARE * depth[pixel]!) {
       continue;
     }
     // The edge of a shadow adds to a stroke's depth, but not to its darkness.
-    const least = faded * Math.min(depth[pixel]!, 1.6 * darkness[i]!) - NOISE;
+    const least = minShare * Math.min(depth[pixel]!, 1.6 * darkness[i]!) - NOISE;
     const moved = shift(x, y);
-    if (depthAt(other, x + moved.x, y + moved.y) < least && isTelling(pages, pixel, offset)) {
-      const lacked = missing.get(square) ?? [];
-      missing.set(square, lacked);
-      if (lacked.push({ x, y }) >= 1.5 * OBVIOUS) {
+    if (depthAt(other, x + moved.x, y + moved.y) < least && isComparable(pair, pixel, offset)) {
+      const pixels = missing.get(square) ?? [];
+      missing.set(square, pixels);
+      if (pixels.push({ x, y }) >= 1.5 * OBVIOUS) {
         return;
       }
     }
@@ -76,10 +76,10 @@ function takeWorstSpot({ missing, all }: Tally) {
   return { count: worst.count, x: middle('x'), y: middle('y') };
 }
 
-/** Whether there is writing, in any one spot, that one page has and the other lacks. */
-function differs(known: SheetReading, seen: SheetReading, slip: Slip): boolean {
-  const there = comparison(known, seen, slipAt(slip));
-  const back = comparison(seen, known, (x, y) => {
+/** Whether there is writing, in any one spot, that one sheet has and the other lacks. */
+function differs(known: SheetReading, seen: SheetReading, warp: Warp): boolean {
+  const there = pairOf(known, seen, shiftOf(warp));
+  const back = pairOf(seen, known, (x, y) => {
     const guess = there.shift(x, y);
     const better = there.shift(x - guess.x, y - guess.y);
     return { x: -better.x, y: -better.y };
@@ -87,30 +87,27 @@ function differs(known: SheetReading, seen: SheetReading, slip: Slip): boolean {
   const tally: Tally = { all: new Uint16Array(SQUARES * SQUARES), missing: new Map() };
   noteMissing(there, tally);
   noteMissing(back, tally);
-  for (let looks = 0; ; looks++) {
+  for (let checks = 0; ; checks++) {
     const spot = takeWorstSpot(tally);
-    if (spot.count < SUSPECT || looks === CLOSE_LOOKS) {
+    if (spot.count < SUSPECT || checks === RECHECKS) {
       return spot.count >= WRITING;
     }
-    if (spot.count >= OBVIOUS || lackedAround(there, spot) + lackedAround(back, spot) >= WRITING) {
+    if (spot.count >= OBVIOUS || missingNear(there, spot) + missingNear(back, spot) >= WRITING) {
       return true;
     }
   }
 }
 
-/**
- * How far the known sheet has slipped, or null if this is another sheet.
- * `likely` is tried first, which spares the search while the sheet lies still.
- */
-export function recognise(known: SheetReading, seen: SheetReading, likely: Slip): Slip | null {
+/** The warp between the two, or null for another sheet. Trying `likely` first spares most searches. */
+export function recognise(known: SheetReading, seen: SheetReading, likely: Warp): Warp | null {
   if (!differs(known, seen, likely)) {
     return likely;
   }
-  for (const slip of alignments(known.ink, seen.ink)) {
-    // A slip of half the page would leave too little to compare.
-    const isNudge = slip.every(weight => Math.abs(weight) < INK_SIDE / 8);
-    if (isNudge && !differs(known, seen, slip)) {
-      return slip;
+  for (const warp of alignments(known.strokes, seen.strokes)) {
+    // A shift of half the sheet would leave too little to compare.
+    const isNudge = warp.every(weight => Math.abs(weight) < MAP_SIDE / 8);
+    if (isNudge && !differs(known, seen, warp)) {
+      return warp;
     }
   }
   return null;

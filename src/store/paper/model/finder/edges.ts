@@ -5,7 +5,7 @@ import type { Tones } from './tones';
 /** The least change, over two pixels, that counts as an edge. */
 const FAINTEST = 3;
 
-/** The pixels at which the colour changes most steeply. */
+/** Where the colour changes most steeply, by non-maximum suppression. Angles are by Sobel. */
 export interface Edges {
   pixels: number[];
   /** The cosine and sine of twice an edge's angle, which are the same whichever side is paler; else 0. */

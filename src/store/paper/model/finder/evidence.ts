@@ -4,39 +4,39 @@ import { project } from '../../../lib/matrix';
 import { paperToFrame, type Corners } from '../corners';
 import type { Edges } from './edges';
 import type { Outline } from './outlines';
-import { areaOf, clipped, encloses, outlineOf, pointOn, sidesOf } from './polygons';
-import { alike, hueGap, mean, toneAt, typical, type Tone, type Tones } from './tones';
+import { areaOf, clipped, encloses, rectangleOf, pointOn, sidesOf } from './polygons';
+import { alike, hueGap, mean, toneAt, typicalTone, type Tone, type Tones } from './tones';
 import type { Writing } from './writing';
 
-/** What has been seen in a frame. */
-export interface Sight {
+/** What has been found in a frame. */
+export interface Features {
   tones: Tones;
   edges: Edges;
   writing: Writing[];
 }
 
-export interface Judged extends Outline {
+export interface Candidate extends Outline {
   /** The share of the frame that it covers. */
-  share: number;
+  area: number;
   /** The colour of its margins. */
   paper: Tone;
   /** The share of its margins that has that colour. */
-  even: number;
-  /** The shares of its rim at which the outside looks like more of the same paper, and is paler. */
-  blends: number;
-  darker: number;
+  evenness: number;
+  /** The shares of its rim at which the outside passes for more of the same paper, and is paler. */
+  faintRim: number;
+  darkRim: number;
   /** The share of its inside at which there are edges, as print too small to make out leaves. */
   detail: number;
   /** Places with writing: inside it, inside it on its own paper, and outside it on such paper. */
-  holds: number;
-  own: number;
-  cuts: number;
+  inside: number;
+  onPaper: number;
+  cutOff: number;
   /** Places with writing on what surrounds it, if that is no darker than it is. */
-  amid: number;
+  around: number;
 }
 
 function rimOf(outline: Outline, tones: Tones) {
-  const visible = clipped(outlineOf(tones), outline.sides);
+  const visible = clipped(rectangleOf(tones), outline.sides);
   const margins: Tone[] = [];
   const pairs: { inner: Tone; outer: Tone }[] = [];
   sidesOf(visible).forEach((side, i) => {
@@ -52,10 +52,10 @@ function rimOf(outline: Outline, tones: Tones) {
       }
     }
   });
-  return { margins, pairs, share: areaOf(visible) / (tones.width * tones.height) };
+  return { margins, pairs, area: areaOf(visible) / (tones.width * tones.height) };
 }
 
-function detailIn({ corners }: Outline, { tones, edges }: Sight): number {
+function detailIn({ corners }: Outline, { tones, edges }: Features): number {
   const toFrame = paperToFrame(corners as Corners);
   const samples = 150;
   let count = 0;
@@ -69,33 +69,33 @@ function detailIn({ corners }: Outline, { tones, edges }: Sight): number {
   return count / samples;
 }
 
-export function judged(outline: Outline, sight: Sight): Judged {
-  const { margins, pairs, share } = rimOf(outline, sight.tones);
-  const paper = typical(margins);
-  const surround = typical(pairs.map(pair => pair.outer));
-  const counts = { holds: 0, own: 0, cuts: 0, amid: 0 };
-  for (const place of sight.writing) {
+export function candidateOf(outline: Outline, features: Features): Candidate {
+  const { margins, pairs, area } = rimOf(outline, features.tones);
+  const paper = typicalTone(margins);
+  const surround = typicalTone(pairs.map(pair => pair.outer));
+  const counts = { inside: 0, onPaper: 0, cutOff: 0, around: 0 };
+  for (const place of features.writing) {
     const same = Number(alike(place.paper, paper));
     if (encloses(outline.sides, place, 1)) {
-      counts.holds++;
-      counts.own += same;
+      counts.inside++;
+      counts.onPaper += same;
     } else {
-      counts.cuts += same;
-      counts.amid += Number(surround.light > paper.light - 3 && alike(place.paper, surround));
+      counts.cutOff += same;
+      counts.around += Number(surround.light > paper.light - 3 && alike(place.paper, surround));
     }
   }
   return {
     ...outline,
     ...counts,
-    share,
+    area,
     paper,
-    even: mean(margins.map(tone => Number(alike(tone, paper)))),
-    blends: mean(
+    evenness: mean(margins.map(tone => Number(alike(tone, paper)))),
+    faintRim: mean(
       pairs.map(({ inner, outer }) =>
         Number(outer.light > inner.light - 4 && hueGap(inner, outer) < 8),
       ),
     ),
-    darker: mean(pairs.map(({ inner, outer }) => Number(outer.light > inner.light + 4))),
-    detail: outline.supports.length === 4 ? detailIn(outline, sight) : 0,
+    darkRim: mean(pairs.map(({ inner, outer }) => Number(outer.light > inner.light + 4))),
+    detail: outline.supports.length === 4 ? detailIn(outline, features) : 0,
   };
 }

@@ -1,7 +1,7 @@
 'worklet';
 /* eslint-disable no-bitwise */
 import type { Edges } from './edges';
-import { addPoint, depth, fitted, pointOn, type Line, type Moments } from './polygons';
+import { addPoint, rightOf, fitLine, pointOn, type Line, type Moments } from './polygons';
 import type { Tones } from './tones';
 
 const MOST_LINES = 30;
@@ -34,7 +34,7 @@ export function stepAcross({ light, blue, green }: Tones, i: number, near: numbe
 }
 
 /** The step in a plane's index that goes this far to a line's right. */
-export const stride = ({ dx, dy }: Line, right: number, width: number) =>
+export const indexStep = ({ dx, dy }: Line, right: number, width: number) =>
   Math.round(dx * right) * width - Math.round(dy * right);
 
 function runThrough(tones: Tones, members: number[]): Run & { scatter: number } {
@@ -44,9 +44,9 @@ function runThrough(tones: Tones, members: number[]): Run & { scatter: number } 
   for (let n = 0; n < count; n++) {
     addPoint(moments, (members[n]! % width) + 0.5, ((members[n]! / width) | 0) + 0.5);
   }
-  const line = fitted(moments);
-  const near = stride(line, 2, width);
-  const far = stride(line, 4, width);
+  const line = fitLine(moments);
+  const near = indexStep(line, 2, width);
+  const far = indexStep(line, 4, width);
   let step = 0;
   for (let n = 0; n < 6; n++) {
     step += stepAcross(tones, members[(((n + 0.5) * count) / 6) | 0]!, near, far) / 6;
@@ -56,8 +56,8 @@ function runThrough(tones: Tones, members: number[]): Run & { scatter: number } 
   return { moments, line, worth, scatter: line.scatter };
 }
 
-/** Halves a run until its pieces are straight, since a page's edge can lead on into the grain of a desk. */
-function straightened(tones: Tones, members: number[]): Run[] {
+/** Halves a run until its pieces are straight, since the paper's edge can lead on into the grain of a desk. */
+function splitAtBends(tones: Tones, members: number[]): Run[] {
   const { width } = tones;
   const runs: Run[] = [];
   const pieces = [members];
@@ -76,7 +76,7 @@ function straightened(tones: Tones, members: number[]): Run[] {
   return runs;
 }
 
-/** Joins neighbouring edge pixels that point the same way. */
+/** Region growing: joins neighbouring edge pixels that point the same way. */
 function runsOf(tones: Tones, { pixels, cos, sin }: Edges): Run[] {
   const { width } = tones;
   const free = new Uint8Array(cos.length);
@@ -109,13 +109,13 @@ function runsOf(tones: Tones, { pixels, cos, sin }: Edges): Run[] {
       }
     }
     if (count >= SHORTEST_RUN) {
-      runs.push(...straightened(tones, Array.from(members.subarray(0, count))));
+      runs.push(...splitAtBends(tones, Array.from(members.subarray(0, count))));
     }
   }
   return runs;
 }
 
-function mostWorth(runs: Run[], count: number) {
+function bestRuns(runs: Run[], count: number) {
   return runs.sort((a, b) => b.worth - a.worth).slice(0, count);
 }
 
@@ -124,15 +124,17 @@ function absorb(run: Run, other: Run): boolean {
   const { line, moments } = other;
   if (
     Math.abs(run.line.dx * line.dy - run.line.dy * line.dx) > 0.14 ||
-    Math.abs(depth(run.line, line)) > 7
+    Math.abs(rightOf(run.line, line)) > 7
   ) {
     return false;
   }
   const sum = run.moments.map((value, i) => value + moments[i]!) as Moments;
-  const joint = fitted(sum);
+  const joint = fitLine(sum);
   const strays = (piece: Run) =>
-    Math.abs(depth(joint, piece.line)) +
-    Math.abs(depth(joint, pointOn(piece.line, piece.moments[0] / 2)) - depth(joint, piece.line));
+    Math.abs(rightOf(joint, piece.line)) +
+    Math.abs(
+      rightOf(joint, pointOn(piece.line, piece.moments[0] / 2)) - rightOf(joint, piece.line),
+    );
   if (strays(other) > 1.3 || strays(run) > 1.1) {
     return false;
   }
@@ -142,13 +144,13 @@ function absorb(run: Run, other: Run): boolean {
   return true;
 }
 
-/** The straight lines most likely to be a page's sides: long ones, between different colours. */
+/** The straight lines most likely to be the paper's sides: long ones, between different colours. */
 export function linesOf(tones: Tones, edges: Edges): Line[] {
   const joined: Run[] = [];
-  for (const run of mostWorth(runsOf(tones, edges), MOST_RUNS)) {
+  for (const run of bestRuns(runsOf(tones, edges), MOST_RUNS)) {
     if (!joined.some(longer => absorb(longer, run))) {
       joined.push(run);
     }
   }
-  return mostWorth(joined, MOST_LINES).map(run => run.line);
+  return bestRuns(joined, MOST_LINES).map(run => run.line);
 }

@@ -1,23 +1,23 @@
 'worklet';
-import { meeting } from './polygons';
+import { meetsAt } from './polygons';
 import { support, visibleLength, type Side } from './sides';
 
 const SHORTEST_SIDE = 16;
 /** The sine of the sharpest corner, and the cosine of the widest angle between opposite sides. */
 const [SHARPEST, WIDEST] = [0.62, 0.72];
-/** A side earns what its samples are worth, less this for each. */
-const TOLL = 0.38;
+/** A side scores what its samples are worth, less this for each. */
+const SAMPLE_COST = 0.38;
 /** A border of the frame proves nothing, so an outline counts for less with each. */
 const BORDER_TRUST = 0.75;
 const LEAST_SUPPORT = 0.24;
-/** How far past a corner an edge is followed. A page's edge ends there; a tile's or a desk's goes on. */
+/** How far past a corner an edge is followed. The paper's edge ends there; a tile's or a desk's goes on. */
 export const OVERRUN = 14;
 
-export const beyond = (side: Side, start: number, end: number) =>
+export const overrunOf = (side: Side, start: number, end: number) =>
   support(side, start - OVERRUN - 2, start - 2) + support(side, end + 2, end + OVERRUN + 2);
 
-/** What a side earns between two corners, or NaN if it cannot be one. */
-function earned(side: Side, start: number, end: number): number {
+/** A side's score between two corners, or NaN if it cannot be one. */
+function sideScore(side: Side, start: number, end: number): number {
   if (end - start < SHORTEST_SIDE) {
     return NaN;
   }
@@ -29,7 +29,7 @@ function earned(side: Side, start: number, end: number): number {
   if (length < 10 || worth < LEAST_SUPPORT * length) {
     return NaN;
   }
-  return worth - TOLL * length - 0.4 * beyond(side, start, end);
+  return worth - SAMPLE_COST * length - 0.4 * overrunOf(side, start, end);
 }
 
 /** For each side, those that may follow it clockwise, and how far along each side it meets each other. */
@@ -40,8 +40,8 @@ export function junctions(sides: Side[]) {
     for (let j = 0; j < sides.length; j++) {
       const b = sides[j]!;
       if (a.dx * b.dy - a.dy * b.dx > SHARPEST) {
-        const end = (meets[i]![j] = meeting(a, b));
-        const start = (meets[j]![i] = meeting(b, a));
+        const end = (meets[i]![j] = meetsAt(a, b));
+        const start = (meets[j]![i] = meetsAt(b, a));
         // A hand may hide a corner, but each edge has to come somewhere near it.
         const last = Math.min(end, a.to);
         const first = Math.max(start, b.from);
@@ -66,15 +66,15 @@ export interface Loop {
   clarity: number;
 }
 
-/** Every four sides that close, each once: with its lowest index first. */
+/** Every four sides that close (a 4-cycle), each once: with its lowest index first. */
 export function loopsOf(sides: Side[], { meets, next }: ReturnType<typeof junctions>): Loop[] {
   const count = sides.length;
   const loops: Loop[] = [];
   const trust = sides.map(side => (side.totals ? 1 : BORDER_TRUST));
-  const known = new Float32Array(count * count * count);
-  const earning = (before: number, i: number, after: number) =>
-    (known[(before * count + i) * count + after] ||=
-      earned(sides[i]!, meets[i]![before]!, meets[i]![after]!) || -Infinity);
+  const cache = new Float32Array(count * count * count);
+  const scoreOf = (before: number, i: number, after: number) =>
+    (cache[(before * count + i) * count + after] ||=
+      sideScore(sides[i]!, meets[i]![before]!, meets[i]![after]!) || -Infinity);
   const span = (before: number, i: number, after: number) => meets[i]![after]! - meets[i]![before]!;
   const faces = (i: number, j: number) =>
     sides[i]!.dx * sides[j]!.dx + sides[i]!.dy * sides[j]!.dy < -WIDEST;
@@ -83,17 +83,17 @@ export function loopsOf(sides: Side[], { meets, next }: ReturnType<typeof juncti
     const out: number[][] = [];
     for (const b of next[a]!) {
       for (const c of b > a ? next[b]! : []) {
-        if (c > a && faces(a, c) && earning(a, b, c) > -Infinity) {
+        if (c > a && faces(a, c) && scoreOf(a, b, c) > -Infinity) {
           (out[c] ??= []).push(b);
         }
       }
     }
     out.forEach((ways, c) => {
       for (const d of next[c]!) {
-        if (d > a && next[d]!.includes(a) && earning(c, d, a) > -Infinity) {
+        if (d > a && next[d]!.includes(a) && scoreOf(c, d, a) > -Infinity) {
           for (let n = 0; n < ways.length; n++) {
             const b = ways[n]!;
-            const score = earning(d, a, b) + earning(b, c, d) + earning(a, b, c) + earning(c, d, a);
+            const score = scoreOf(d, a, b) + scoreOf(b, c, d) + scoreOf(a, b, c) + scoreOf(c, d, a);
             if (score > 0 && faces(b, d)) {
               const trusted = trust[a]! * trust[b]! * trust[c]! * trust[d]!;
               const length = span(d, a, b) + span(a, b, c) + span(b, c, d) + span(c, d, a);

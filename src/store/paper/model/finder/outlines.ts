@@ -1,6 +1,6 @@
 'worklet';
 import type { Point } from '../../../lib/geometry';
-import { beyond, junctions, loopsOf, OVERRUN, type Loop } from './loops';
+import { overrunOf, junctions, loopsOf, OVERRUN, type Loop } from './loops';
 import { cornersOf } from './polygons';
 import { support, visibleLength, type Side } from './sides';
 
@@ -21,13 +21,13 @@ export interface Outline {
   rank: number;
 }
 
-function reaching(side: Side, start: number, end: number): number {
+function closureOf(side: Side, start: number, end: number): number {
   const [first, last] = [Math.max(start, side.from) + 1, Math.min(end, side.to) - 1];
   const reach = (from: number) => 0.75 + 0.25 * Math.min(support(side, from, from + 10) / 4, 1);
   return reach(first) * reach(last - 10);
 }
 
-function measured({ indices, score, rank }: Loop, all: Side[], meets: Float32Array[]): Outline {
+function outlineOf({ indices, score, rank }: Loop, all: Side[], meets: Float32Array[]): Outline {
   const sides = indices.map(i => all[i]!);
   const supports: number[] = [];
   let [closure, sum, overrun] = [1, 0, 0];
@@ -37,8 +37,8 @@ function measured({ indices, score, rank }: Loop, all: Side[], meets: Float32Arr
     if (side.totals) {
       supports.push(support(side, start, end) / visibleLength(side, start, end));
       sum += supports[supports.length - 1]!;
-      closure *= reaching(side, start, end);
-      overrun += beyond(side, start, end) / (8 * OVERRUN);
+      closure *= closureOf(side, start, end);
+      overrun += overrunOf(side, start, end) / (8 * OVERRUN);
     }
   });
   const corners = cornersOf(sides);
@@ -61,9 +61,9 @@ function best<T>(items: T[], count: number, measure: (item: T) => number): T[] {
 export function outlinesOf(all: Side[]): Outline[] {
   const graph = junctions(all);
   const loops = loopsOf(all, graph);
-  const outlines = (some: Loop[]) => some.map(loop => measured(loop, all, graph.meets));
+  const outlines = (some: Loop[]) => some.map(loop => outlineOf(loop, all, graph.meets));
   const longest = outlines(best(loops, MOST_LOOPS, loop => loop.rank));
-  // By length alone, a small page on a grained desk would be lost among far larger shapes.
+  // By length alone, small paper on a grained desk would be lost among far larger shapes.
   const clearest = outlines(
     best(
       loops.filter(loop => loop.clarity > 0),

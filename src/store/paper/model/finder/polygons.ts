@@ -1,7 +1,7 @@
 'worklet';
 import { distance, type Point, type Size } from '../../../lib/geometry';
 
-/** Through a point, along a unit vector. As a page's side, it has the page on its right. */
+/** Through a point, along a unit vector. As a side, it has the paper on its right. */
 export interface Line extends Point {
   dx: number;
   dy: number;
@@ -12,8 +12,8 @@ export function lineThrough(a: Point, b: Point): Line {
   return { x: a.x, y: a.y, dx: (b.x - a.x) / length, dy: (b.y - a.y) / length };
 }
 
-/** How far a point lies to the line's right. */
-export const depth = (line: Line, { x, y }: Point) =>
+/** A point's signed distance to the line's right. */
+export const rightOf = (line: Line, { x, y }: Point) =>
   (y - line.y) * line.dx - (x - line.x) * line.dy;
 
 export const pointOn = ({ x, y, dx, dy }: Line, along: number, right = 0): Point => ({
@@ -22,16 +22,16 @@ export const pointOn = ({ x, y, dx, dy }: Line, along: number, right = 0): Point
 });
 
 /** How far along `a` it is met by `b`. */
-export const meeting = (a: Line, b: Line) => depth(b, a) / (a.dx * b.dy - a.dy * b.dx);
+export const meetsAt = (a: Line, b: Line) => rightOf(b, a) / (a.dx * b.dy - a.dy * b.dx);
 
 /** Side `i` runs from corner `i` to the next. */
 export const sidesOf = (corners: Point[]) =>
   corners.map((corner, i) => lineThrough(corner, corners[(i + 1) % corners.length]!));
 
 export const cornersOf = (sides: Line[]) =>
-  sides.map((side, i) => pointOn(side, meeting(side, sides[(i + 3) % 4]!)));
+  sides.map((side, i) => pointOn(side, meetsAt(side, sides[(i + 3) % 4]!)));
 
-export const outlineOf = ({ width, height }: Size): Point[] => [
+export const rectangleOf = ({ width, height }: Size): Point[] => [
   { x: 0, y: 0 },
   { x: width, y: 0 },
   { x: width, y: height },
@@ -40,27 +40,27 @@ export const outlineOf = ({ width, height }: Size): Point[] => [
 
 export function encloses(sides: Line[], point: Point, margin = 0): boolean {
   for (let i = 0; i < sides.length; i++) {
-    if (depth(sides[i]!, point) < -margin) {
+    if (rightOf(sides[i]!, point) < -margin) {
       return false;
     }
   }
   return true;
 }
 
-/** Positive if the corners run clockwise. */
+/** The shoelace formula: positive if the corners run clockwise. */
 export const areaOf = (corners: Point[]) =>
   corners.reduce((sum, a, i) => {
     const b = corners[(i + 1) % corners.length]!;
     return sum + (a.x * b.y - b.x * a.y) / 2;
   }, 0);
 
-/** The part of a convex polygon that lies to the right of every line. */
+/** The part of a convex polygon that lies to the right of every line (Sutherland–Hodgman). */
 export const clipped = (polygon: Point[], lines: Line[]) =>
   lines.reduce(
     (points, line) =>
       points.flatMap((a, i) => {
         const b = points[(i + 1) % points.length]!;
-        const [from, to] = [depth(line, a), depth(line, b)];
+        const [from, to] = [rightOf(line, a), rightOf(line, b)];
         const share = from / (from - to);
         const cut =
           from * to < 0 ? [{ x: a.x + (b.x - a.x) * share, y: a.y + (b.y - a.y) * share }] : [];
@@ -72,8 +72,8 @@ export const clipped = (polygon: Point[], lines: Line[]) =>
 /** The count of some points, and their sums of x, y, x², xy and y². */
 export type Moments = [number, number, number, number, number, number];
 
-/** The line that lies nearest to the points, through their centre, and their mean square distance from it. */
-export function fitted(m: Moments): Line & { scatter: number } {
+/** Total least squares: a line through the points' centre, and their mean square distance from it. */
+export function fitLine(m: Moments): Line & { scatter: number } {
   const x = m[1] / m[0];
   const y = m[2] / m[0];
   const xx = m[3] / m[0] - x * x;
@@ -96,7 +96,7 @@ export function addPoint(m: Moments, x: number, y: number) {
 export const reversed = ({ x, y, dx, dy }: Line): Line => ({ x, y, dx: -dx, dy: -dy });
 
 /** The same corners, beginning with whichever costs least. */
-export function cheapestTurn(corners: Point[], cost: (turned: Point[]) => number): Point[] {
+export function cheapestOrder(corners: Point[], cost: (turned: Point[]) => number): Point[] {
   return corners
     .map((_, first) => [...corners.slice(first), ...corners.slice(0, first)])
     .reduce((best, turned) => (cost(turned) < cost(best) ? turned : best));

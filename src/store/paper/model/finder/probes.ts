@@ -6,8 +6,8 @@ import { sizeOf } from '../../../lib/images';
 import { readRaster } from '../../../lib/pixels';
 import {
   addPoint,
-  depth,
-  fitted,
+  rightOf,
+  fitLine,
   lineThrough,
   pointOn,
   reversed,
@@ -17,17 +17,17 @@ import {
 import { LOG } from './tones';
 
 const PROBES_A_SIDE = 18;
-/** A probe looks this many grains to each side of where the edge is expected. */
+/** A probe reads this many units to each side of where the edge is expected. */
 const REACH = 12;
 /** The least change across an edge, summed over three colours and three rows. */
 const FAINTEST = 30;
 
 /** The length that the full picture is measured in: about a thousandth of its diagonal, in pixels. */
-export const grainOf = ({ width, height }: Size) => Math.max(Math.hypot(width, height) / 1000, 1);
+export const unitOf = ({ width, height }: Size) => Math.max(Math.hypot(width, height) / 1000, 1);
 
 /** Where a probe met an edge. */
 export interface Crossing extends Point {
-  /** Whether the page's side of it is the paler one. */
+  /** Whether the inner side of it is the paler one. */
   paler: boolean;
 }
 
@@ -38,11 +38,11 @@ export interface Probed {
   crossings: Crossing[];
 }
 
-/** The three colours, one after the other, at each grain across the line, from its left to its right. */
+/** The three colours, one after the other, at each unit across the line, from its left to its right. */
 function profileAt(frame: SkImage, size: Size, { dx, dy }: Line, centre: Point): number[] {
-  const grain = grainOf(size);
-  const halfWidth = Math.ceil(grain * (Math.abs(dy) * REACH + Math.abs(dx) * 2)) + 1;
-  const halfHeight = Math.ceil(grain * (Math.abs(dx) * REACH + Math.abs(dy) * 2)) + 1;
+  const unit = unitOf(size);
+  const halfWidth = Math.ceil(unit * (Math.abs(dy) * REACH + Math.abs(dx) * 2)) + 1;
+  const halfHeight = Math.ceil(unit * (Math.abs(dx) * REACH + Math.abs(dy) * 2)) + 1;
   const x = Math.max(Math.floor(centre.x) - halfWidth, 0);
   const y = Math.max(Math.floor(centre.y) - halfHeight, 0);
   const width = Math.min(2 * halfWidth + 1, size.width - x);
@@ -55,8 +55,8 @@ function profileAt(frame: SkImage, size: Size, { dx, dy }: Line, centre: Point):
     let g = 0;
     let b = 0;
     for (let along = -2; along <= 2; along += 2) {
-      const column = (centre.x - x + grain * (dx * along - dy * across)) | 0;
-      const row = (centre.y - y + grain * (dy * along + dx * across)) | 0;
+      const column = (centre.x - x + unit * (dx * along - dy * across)) | 0;
+      const row = (centre.y - y + unit * (dy * along + dx * across)) | 0;
       const i =
         4 *
         ((row < 0 ? 0 : row < height ? row : height - 1) * width +
@@ -71,7 +71,7 @@ function profileAt(frame: SkImage, size: Size, { dx, dy }: Line, centre: Point):
 }
 
 /**
- * Where in a profile the page most likely ends, in grains from its middle. Being near and towards paler
+ * Where in a profile the paper most likely ends, in units from its middle. Being near and towards paler
  * count for more than strength, since print inside the edge and a shadow outside it can both be stronger.
  */
 function likeliestEdge(profile: number[]): number | null {
@@ -106,23 +106,23 @@ function likeliestEdge(profile: number[]): number | null {
   return found;
 }
 
-/** Looks for the edge at places between two corners, which are in the full picture's pixels. */
+/** Seeks the edge at places between two corners, which are in the full picture's pixels. */
 export function probe(frame: SkImage, from: Point, to: Point): Probed {
   const size = sizeOf(frame);
-  const grain = grainOf(size);
+  const unit = unitOf(size);
   const line = lineThrough(from, to);
   const crossings: Crossing[] = [];
   let tried = 0;
   for (let n = 0; n < PROBES_A_SIDE; n++) {
     const along = (distance(from, to) * (n + 0.7)) / (PROBES_A_SIDE + 0.4);
     const centre = pointOn(line, along);
-    if (Math.min(centre.x, centre.y, size.width - centre.x, size.height - centre.y) > 2 * grain) {
+    if (Math.min(centre.x, centre.y, size.width - centre.x, size.height - centre.y) > 2 * unit) {
       tried++;
       const profile = profileAt(frame, size, line, centre);
       const right = likeliestEdge(profile);
       if (right !== null) {
         const paler = [0, 1, 2].some(k => profile[6 * REACH + k]! > profile[k]! + 12);
-        crossings.push({ ...pointOn(line, along, right * grain), paler });
+        crossings.push({ ...pointOn(line, along, right * unit), paler });
       }
     }
   }
@@ -130,10 +130,10 @@ export function probe(frame: SkImage, from: Point, to: Point): Probed {
 }
 
 export function crossingsOn(line: Line, crossings: Crossing[], slack: number): Crossing[] {
-  return crossings.filter(crossing => Math.abs(depth(line, crossing)) <= slack);
+  return crossings.filter(crossing => Math.abs(rightOf(line, crossing)) <= slack);
 }
 
-/** The line that most of the crossings lie on, whatever a hand or a pen did to the rest; null if too few do. */
+/** The line that most crossings lie on, by RANSAC with fixed pairs; null if too few do. */
 export function edgeThrough({ line, tried, crossings }: Probed, slack: number): Line | null {
   let most: Crossing[] = [];
   const apart = Math.ceil(crossings.length / 3);
@@ -148,6 +148,6 @@ export function edgeThrough({ line, tried, crossings }: Probed, slack: number): 
   }
   const moments: Moments = [0, 0, 0, 0, 0, 0];
   most.forEach(({ x, y }) => addPoint(moments, x, y));
-  const edge = fitted(moments);
+  const edge = fitLine(moments);
   return edge.dx * line.dx + edge.dy * line.dy > 0 ? edge : reversed(edge);
 }

@@ -3,29 +3,29 @@ import type { SkImage } from '@shopify/react-native-skia';
 import { scalePoint, type Point, type Size } from '../../../lib/geometry';
 import { sizeOf } from '../../../lib/images';
 import { edgesOf } from './edges';
-import { choosePage } from './judge';
+import { choosePaper } from './judge';
 import { linesOf } from './lines';
 import { outlinesOf } from './outlines';
 import {
   clipped,
   cornersOf,
-  depth,
+  rightOf,
   lineThrough,
-  outlineOf,
+  rectangleOf,
   pointOn,
   reversed,
   sidesOf,
   type Line,
 } from './polygons';
-import { edgeThrough, grainOf, probe } from './probes';
+import { edgeThrough, unitOf, probe } from './probes';
 import { possibleSides } from './sides';
 import { tonesOf } from './tones';
 import { writingIn } from './writing';
 
 /** Puts in the sides that are out of sight, square to the others and just clear of all that is visible. */
-function completed(seen: (Line | null)[], size: Size): Line[] {
+function allSides(seen: (Line | null)[], size: Size): Line[] {
   const visible = clipped(
-    outlineOf(size),
+    rectangleOf(size),
     seen.filter(side => side !== null),
   );
   return seen.map((side, i) => {
@@ -38,27 +38,27 @@ function completed(seen: (Line | null)[], size: Size): Line[] {
       y: (before?.dx ?? 0) - (after?.dx ?? 0),
     };
     const line = opposite ? reversed(opposite) : lineThrough({ x: 0, y: 0 }, square);
-    const furthest = Math.min(...visible.map(point => depth(line, point)));
+    const furthest = Math.min(...visible.map(point => rightOf(line, point)));
     return { ...line, ...pointOn(line, 0, furthest) };
   });
 }
 
-/** The page's corners, clockwise and in pixels, from this frame alone. */
+/** The paper's corners, clockwise and in pixels, from this frame alone. */
 export function searchFrame(frame: SkImage): Point[] | null {
   const size = sizeOf(frame);
   const tones = tonesOf(frame);
   const edges = edgesOf(tones);
   const outlines = outlinesOf(possibleSides(linesOf(tones, edges), tones, edges));
-  const page = choosePage(outlines, { tones, edges, writing: writingIn(frame, tones) });
-  if (page === null || page === 'all') {
-    return page && outlineOf(size);
+  const chosen = choosePaper(outlines, { tones, edges, writing: writingIn(frame, tones) });
+  if (chosen === null || chosen === 'all') {
+    return chosen && rectangleOf(size);
   }
   const scale = { width: size.width / tones.width, height: size.height / tones.height };
-  const rough = page.corners.map(corner => scalePoint(corner, scale));
+  const rough = chosen.corners.map(corner => scalePoint(corner, scale));
   const seen = sidesOf(rough).map((line, i) =>
-    page.sides[i]!.totals
-      ? (edgeThrough(probe(frame, rough[i]!, rough[(i + 1) % 4]!), 2 * grainOf(size)) ?? line)
+    chosen.sides[i]!.totals
+      ? (edgeThrough(probe(frame, rough[i]!, rough[(i + 1) % 4]!), 2 * unitOf(size)) ?? line)
       : null,
   );
-  return cornersOf(completed(seen, size));
+  return cornersOf(allSides(seen, size));
 }

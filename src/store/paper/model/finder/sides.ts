@@ -1,8 +1,8 @@
 'worklet';
 /* eslint-disable no-bitwise */
 import type { Edges } from './edges';
-import { stepAcross, stride } from './lines';
-import { outlineOf, reversed, sidesOf, type Line } from './polygons';
+import { stepAcross, indexStep } from './lines';
+import { rectangleOf, reversed, sidesOf, type Line } from './polygons';
 import type { Tones } from './tones';
 
 /** Pixels between a line's samples. */
@@ -12,11 +12,11 @@ const WORTH = { line: 0.36, darker: 0.64, paler: 1 };
 const CLEAR_STEP = 8;
 const STRONG_STEP = 32;
 
-/** A line as a page's side might be, with the page on its right. */
+/** A line that may be a side of the paper, which lies on its right. */
 export interface Side extends Line {
-  /** Running totals of what the samples are worth. Null for a border of the frame. */
+  /** Prefix sums of what the samples are worth. Null for a border of the frame. */
   totals: Float32Array | null;
-  /** The stretch of the line that is in the frame. */
+  /** The span of the line that is in the frame. */
   from: number;
   to: number;
 }
@@ -35,7 +35,7 @@ export function visibleLength({ from, to }: Side, start: number, end: number): n
   return length > 0 ? length : 0;
 }
 
-function stretchInside({ x, y, dx, dy }: Line, { width, height }: Tones) {
+function spanInFrame({ x, y, dx, dy }: Line, { width, height }: Tones) {
   const across = [(1 - x) / dx, (width - 1 - x) / dx];
   const down = [(1 - y) / dy, (height - 1 - y) / dy];
   const from = Math.max(Math.min(...across), Math.min(...down));
@@ -48,11 +48,11 @@ function stretchInside({ x, y, dx, dy }: Line, { width, height }: Tones) {
 function bothWays(line: Line, tones: Tones, { cos, sin }: Edges): Side[] {
   const { x, y, dx, dy } = line;
   const { width } = tones;
-  const { from, count } = stretchInside(line, tones);
+  const { from, count } = spanInFrame(line, tones);
   if (!(count > 0)) {
     return [];
   }
-  const [near, far] = [stride(line, 2, width), stride(line, 5, width)];
+  const [near, far] = [indexStep(line, 2, width), indexStep(line, 5, width)];
   const [lineCos, lineSin] = [dx * dx - dy * dy, 2 * dx * dy];
   const beside = Math.abs(dx) > Math.abs(dy) ? width : 1;
   const tries = [0, beside, -beside, 2 * beside, -2 * beside];
@@ -91,9 +91,9 @@ function bothWays(line: Line, tones: Tones, { cos, sin }: Edges): Side[] {
   ];
 }
 
-/** Each line in both directions, and the frame's borders, past which a page may run. */
+/** Each line in both directions, and the frame's borders, past which the paper may run. */
 export function possibleSides(lines: Line[], tones: Tones, edges: Edges): Side[] {
-  const borders = sidesOf(outlineOf(tones)).map(({ x, y, dx, dy }) => {
+  const borders = sidesOf(rectangleOf(tones)).map(({ x, y, dx, dy }) => {
     return { x, y, dx, dy, totals: null, from: 0, to: dx ? tones.width : tones.height };
   });
   return [...lines.flatMap(line => bothWays(line, tones, edges)), ...borders];

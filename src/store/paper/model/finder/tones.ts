@@ -70,7 +70,7 @@ export const mean = (values: number[]) =>
 export const quantile = (values: number[], share: number) =>
   values.sort((a, b) => a - b)[Math.floor(values.length * share)] ?? 0;
 
-export const typical = (tones: Tone[]): Tone => ({
+export const typicalTone = (tones: Tone[]): Tone => ({
   light: quantile(
     tones.map(tone => tone.light),
     0.6,

@@ -12,7 +12,7 @@ const [CONTRAST, REACH] = [20, 4];
 /** This many strokes, each within `GAP` samples of the last, are writing, and not a rule or a crumb. */
 const [STROKES, GAP] = [4, 13];
 
-/** On anything darker than this, noise looks like strokes. */
+/** On anything darker than this, noise passes for strokes. */
 const DARKEST = 36;
 
 /** A place where something is written, and the colour of what it is written on. */
@@ -20,7 +20,7 @@ export interface Writing extends Point {
   paper: Tone;
 }
 
-/** Looks along rows of the full picture, since print is a grey blur on the small copy, whose size is given. */
+/** Reads rows of the full picture, since print is a grey blur on the small copy, whose size is given. */
 export function writingIn(frame: SkImage, small: Size): Writing[] {
   const { width, height } = sizeOf(frame);
   const pitch = Math.max(1, Math.round(Math.sqrt(width * height * 1.3) / SAMPLES_A_ROW));
@@ -32,7 +32,7 @@ export function writingIn(frame: SkImage, small: Size): Writing[] {
     // Uneven spacing, so that the rows cannot all fall between the lines of print.
     const y = Math.floor(((row + ((row * 0.618) % 1)) * height) / rows);
     const { data } = readRaster(frame, { x: 0, y, width, height: 1 });
-    // Every fourth row looks for large writing.
+    // Every fourth row is read for large writing.
     const step = 4 * pitch * (row % 4 ? 1 : 2);
     const reach = REACH * step;
     let strokes = 0;

@@ -1,8 +1,8 @@
-import { INK_SIDE, type Ink } from './ink';
+import { MAP_SIDE, type StrokeMap } from './strokes';
 
 /** The sheets of an untidy pile stick out by less than this many pixels. */
-const NEAR_RIM = INK_SIDE / 8;
-/** An edge runs straight for a quarter of the page, as no handwriting does. */
+const NEAR_RIM = MAP_SIDE / 8;
+/** An edge runs straight for a quarter of the sheet, as no handwriting does. */
 const [STEP, STEPS] = [4, 26];
 const SLOPES = [0, 1, -1, 2, -2, 3, -3, 4, -4, 5, -5].map(slope => slope / 50);
 
@@ -21,11 +21,11 @@ function runsOn(depth: Uint8Array, pixel: number, along: number, across: number)
 }
 
 /** Whether a pixel is on the edge of one sheet of a pile, which shifts against the print on top. */
-export function isPaperEdge({ depth }: Ink, pixel: number): boolean {
-  const x = pixel % INK_SIDE;
-  const isNearRim = (place: number) => Math.min(place, INK_SIDE - place) < NEAR_RIM;
+export function isPileEdge({ depth }: StrokeMap, pixel: number): boolean {
+  const x = pixel % MAP_SIDE;
+  const isNearRim = (place: number) => Math.min(place, MAP_SIDE - place) < NEAR_RIM;
   return (
-    (isNearRim(x) && runsOn(depth, pixel, INK_SIDE, 1)) ||
-    (isNearRim((pixel - x) / INK_SIDE) && runsOn(depth, pixel, 1, INK_SIDE))
+    (isNearRim(x) && runsOn(depth, pixel, MAP_SIDE, 1)) ||
+    (isNearRim((pixel - x) / MAP_SIDE) && runsOn(depth, pixel, 1, MAP_SIDE))
   );
 }

@@ -8,29 +8,29 @@ const [WIDTH, HEIGHT] = [128, 96];
 const [CHANGE, CELLS] = [0.12, 4];
 
 /** The whole frame, very small. It does not depend on the corners, so their jitter is no movement. */
-export type Scene = Uint8Array;
+export type Miniature = Uint8Array;
 
-export function readScene(frame: SkImage): Scene {
+export function readMiniature(frame: SkImage): Miniature {
   return drawRaster({ width: WIDTH, height: HEIGHT }, canvas => {
     canvas.scale(WIDTH / frame.width(), HEIGHT / frame.height());
     canvas.drawImageOptions(frame, 0, 0, FilterMode.Linear, MipmapMode.Linear);
   }).data;
 }
 
-function span(places: number[], cells: number): [number, number] {
+function cellRange(places: number[], cells: number): [number, number] {
   return [
     Math.max(0, Math.floor(Math.min(...places) * cells) - 1),
     Math.min(cells, Math.ceil(Math.max(...places) * cells) + 1),
   ];
 }
 
-/** Whether anything has moved on the page or right beside it. A change of exposure is allowed for. */
-export function hasMoved(before: Scene, after: Scene, corners: Corners): boolean {
-  const [left, right] = span(
+/** Whether anything has moved on or beside the sheet, by frame differencing at equal exposure. */
+export function hasMoved(before: Miniature, after: Miniature, corners: Corners): boolean {
+  const [left, right] = cellRange(
     corners.map(({ x }) => x),
     WIDTH,
   );
-  const [top, bottom] = span(
+  const [top, bottom] = cellRange(
     corners.map(({ y }) => y),
     HEIGHT,
   );

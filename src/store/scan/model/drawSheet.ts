@@ -3,8 +3,8 @@ import { FilterMode, MipmapMode, type SkCanvas, type SkImage } from '@shopify/re
 import { inOrder, inverse, scaling } from '../../lib/matrix';
 import { paperToFrame, type Corners } from '../../paper/model/corners';
 
-/** Draws the frame so that the page fills a square of `side` at the origin. */
-export function drawPage(canvas: SkCanvas, frame: SkImage, corners: Corners, side: number): void {
+/** Draws the frame so that the sheet fills a square of `side` at the origin. */
+export function drawSheet(canvas: SkCanvas, frame: SkImage, corners: Corners, side: number): void {
   canvas.concat(
     inOrder(
       scaling(1 / frame.width(), 1 / frame.height()),

@@ -25,7 +25,7 @@ const EFFECTS = [2, 3, 4, 6].map(taps => ({
  * Keeps thin lines whole in a picture that is drawn at `scale`, by taking about `wanted` samples
  * each way for a pixel. Mipmaps would not do: Skia's CPU uses none under a perspective.
  */
-export function smoothed(picture: SkShader, scale: number, wanted: number): SkShader {
+export function supersampled(picture: SkShader, scale: number, wanted: number): SkShader {
   const { effect } = EFFECTS.find(({ taps }) => taps >= wanted) ?? EFFECTS[EFFECTS.length - 1]!;
   return effect.makeShaderWithChildren([1 / scale], [picture]);
 }
