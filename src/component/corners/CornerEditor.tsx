@@ -20,22 +20,20 @@ import { usePictureSize } from '../stage/usePictureSize';
 import { useMeasured } from '../useMeasured';
 import { CornerHandle } from './CornerHandle';
 import { Magnifier } from './Magnifier';
+import { useMarksOnFrame, type MarkedLook } from './useMarksOnFrame';
 
 /** Round the picture, so that a handle at its very edge can be grasped. */
 const MARGIN = size.field / 2;
 
-interface Props {
+interface Props extends MarkedLook {
   name: string;
   picture: SharedValue<SkImage | null>;
-  orientation: Orientation;
-  /** Null if there is no page yet. */
-  corners: Corners | null;
   onPlace(corners: Corners): void;
   /** Floats over the picture. */
   children?: ReactNode;
 }
 
-/** The whole frame, with a handle on each corner of the page. */
+/** The whole frame, with a handle on each corner of the paper. */
 export function CornerEditor({ children, ...props }: Props) {
   const [stage, onLayout] = useMeasured();
   const frame = usePictureSize(props.picture);
@@ -56,6 +54,7 @@ function SizedEditor(props: Props & { stage: Size; frame: Size }) {
   const { name, picture, orientation, stage, frame, onPlace } = props;
   const colors = useColors();
   const look = useMemo(() => ({ corners: null, orientation }), [orientation]);
+  const shown = { picture, look, paintOver: useMarksOnFrame(frame, props) };
   const [drag, setDrag] = useState<{ index: number; from: Corners; corners: Corners } | null>(null);
   const corners = drag?.corners ?? handlesFor(props.corners);
 
@@ -88,7 +87,7 @@ function SizedEditor(props: Props & { stage: Size; frame: Size }) {
   return (
     <>
       <View accessible role="img" aria-label={name} style={StyleSheet.absoluteFill}>
-        <PictureCanvas picture={picture} look={look} place={shared} />
+        <PictureCanvas {...shown} place={shared} />
         <Svg aria-hidden {...stage} style={StyleSheet.absoluteFill}>
           <Path
             d={`M0 0H${stage.width}V${stage.height}H0Z${outline}`}
@@ -109,7 +108,7 @@ function SizedEditor(props: Props & { stage: Size; frame: Size }) {
           onDrop={to => drop(index, to)}
         />
       ))}
-      {drag && <Magnifier {...{ picture, look, area, stage }} at={handles[drag.index]!} />}
+      {drag && <Magnifier {...shown} {...{ area, stage }} at={handles[drag.index]!} />}
     </>
   );
 }

@@ -1,20 +1,16 @@
-import type { SkImage } from '@shopify/react-native-skia';
 import { StyleSheet, View } from 'react-native';
-import type { SharedValue } from 'react-native-reanimated';
 import type { Point, Rect, Size } from '../../store/lib/geometry';
 import { clamp } from '../../store/lib/numbers';
-import type { Look } from '../../store/paper/model/look';
 import { radius, size, themed } from '../../theme';
 import { Icon } from '../Icon';
 import { PictureCanvas } from '../stage/StageCanvases';
+import type { PictureProps } from '../stage/useDrawnPicture';
 import { useFollowing } from '../stage/useFollowing';
 
 const ZOOM = 3;
 const RADIUS = size.magnifier / 2;
 
-interface Props {
-  picture: SharedValue<SkImage | null>;
-  look: Look;
+interface Props extends Omit<PictureProps, 'place'> {
   /** Where the picture lies on the stage. */
   area: Rect;
   stage: Size;
@@ -23,7 +19,7 @@ interface Props {
 }
 
 /** Shows what the finger hides: above it or, where there is no room, beside it. */
-export function Magnifier({ picture, look, area, stage, at }: Props) {
+export function Magnifier({ area, stage, at, ...picture }: Props) {
   const styles = useStyles();
   const place = useFollowing({
     x: RADIUS - (at.x - area.x) * ZOOM,
@@ -38,7 +34,7 @@ export function Magnifier({ picture, look, area, stage, at }: Props) {
   const left = clamp(x, RADIUS, stage.width - RADIUS) - RADIUS;
   return (
     <View aria-hidden testID="magnifier" style={[styles.glass, { left, top: y - RADIUS }]}>
-      <PictureCanvas {...{ picture, look, place }} />
+      <PictureCanvas {...picture} place={place} />
       <View style={styles.rim} />
       <Icon name="plus" color="strip" size="large" />
     </View>

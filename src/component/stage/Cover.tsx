@@ -1,7 +1,7 @@
 import { Platform, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import type { Size } from '../../store/lib/geometry';
-import type { ShadePlace } from '../../store/marks/model/stage/Shade';
+import type { CoverPlace } from '../../store/marks/model/stage/Cover';
 import { radius, size, space, themed, useRoom } from '../../theme';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
@@ -16,24 +16,24 @@ const SMALL_HANDLE: Size = { width: size.toolWidth, height: size.field };
 
 export const useHandleSize = () => (useRoom().compact ? SMALL_HANDLE : HANDLE);
 
-function useLoweredTo(place: SharedValue<ShadePlace>, part: keyof ShadePlace) {
+function useLoweredTo(place: SharedValue<CoverPlace>, part: keyof CoverPlace) {
   return useAnimatedStyle(() => ({ transform: [{ translateY: place.value[part] }] }));
 }
 
 interface Props {
-  place: SharedValue<ShadePlace>;
+  place: SharedValue<CoverPlace>;
   /** The share of the picture that shows. */
-  revealed: number;
+  line: number;
   onNudge(steps: number): void;
 }
 
-/** The shade and its handle. Their touches are the stage's, so two fingers zoom there too. */
-export function Cover({ place, revealed, onNudge }: Props) {
+/** The cover and its handle. Their touches are the stage's, so two fingers zoom there too. */
+export function CoverView({ place, line, onNudge }: Props) {
   const styles = useStyles();
-  const percent = Math.round(revealed * 100);
+  const percent = Math.round(line * 100);
   return (
     <>
-      <Animated.View style={[styles.shade, useLoweredTo(place, 'edge')]} />
+      <Animated.View style={[styles.cover, useLoweredTo(place, 'edge')]} />
       <Animated.View style={[styles.row, useLoweredTo(place, 'handle')]}>
         <View
           accessible
@@ -71,7 +71,7 @@ export function RemoveCover({ place, onPress }: Pick<Props, 'place'> & { onPress
 
 const useStyles = themed(colors =>
   StyleSheet.create({
-    shade: {
+    cover: {
       ...StyleSheet.absoluteFill,
       borderTopWidth: size.ring,
       borderColor: colors.signal,

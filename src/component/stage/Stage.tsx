@@ -1,41 +1,45 @@
 import type { SkImage } from '@shopify/react-native-skia';
-import { useMemo, type ReactNode } from 'react';
+import { useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 import type { Size } from '../../store/lib/geometry';
 import type { Mark } from '../../store/marks/model/mark';
+import { Presentation } from '../../store/marks/model/stage/Presentation';
 import type { Scene } from '../../store/marks/model/stage/StageController';
+import type { ZoomLimit } from '../../store/marks/model/stage/viewport';
+import type { MarkFonts } from '../../store/marks/model/textLayout';
 import type { Light } from '../../store/paper/model/light';
 import { pictureSize, PLAIN, type Look } from '../../store/paper/model/look';
 import { themed } from '../../theme';
 import { NoticeGutter } from '../Notice';
 import { useMeasured } from '../useMeasured';
-import { Cover, RemoveCover, useHandleSize } from './Cover';
+import { CoverView, RemoveCover, useHandleSize } from './Cover';
 import { MarksCanvas, PictureCanvas } from './StageCanvases';
 import { usePictureSize } from './usePictureSize';
-import { useStage } from './useStage';
+import { useTouches } from './useTouches';
 import { ZoomButtons, zoomGutter } from './ZoomButtons';
 
 const NO_MARKS: Mark[] = [];
 
 export interface StageProps extends Omit<
   Scene,
-  'layout' | 'marks' | 'orientation' | 'coverHandle'
+  'layout' | 'marks' | 'orientation' | 'cover' | 'onZoom'
 > {
   name: string;
   picture: SharedValue<SkImage | null>;
   look?: Look;
   light?: Light | null;
-  /** The zoom starts over when this changes. */
-  pictureKey?: string;
+  fonts: MarkFonts;
+  /** Without one, the stage has its own. */
+  presentation?: Presentation;
   marks?: Mark[];
   /** Under another screen: nothing is drawn, and the zoom is kept. */
   hidden?: boolean;
   /** Leaves Zoom in and Zoom out away. */
   noButtons?: boolean;
-  /** The cover is on while this is given. */
-  onUncover?(): void;
+  /** The cover is on while this is given. Its line is 0–1 down the picture. */
+  cover?: { line: number; onMove(line: number): void; onRemove(): void };
   /** Floats over the picture. */
   children?: ReactNode;
 }
@@ -58,46 +62,31 @@ export function Stage({ children, ...props }: StageProps) {
 }
 
 function SizedStage(props: StageProps & { stageSize: Size; frameSize: Size }) {
-  const { name, picture, pictureKey, hidden, stageSize, frameSize, look = PLAIN, light } = props;
-  const { orientation } = look;
-  const { marks = NO_MARKS, fonts, ink, typing, onEdit, onMarking, onSwipe } = props;
-  const { pointing, onUncover } = props;
-  const handleSize = useHandleSize();
-  const coverHandle = onUncover && handleSize;
+  const { name, picture, hidden, stageSize, frameSize, look = PLAIN, light } = props;
+  const { marks = NO_MARKS, fonts, ink, pointing, cover } = props;
+  const presentation = useMemo(
+    () => props.presentation ?? new Presentation(fonts),
+    [props.presentation, fonts],
+  );
+  const { controller, overlay, trail, place } = presentation;
+  const [zoomLimit, setZoomLimit] = useState<ZoomLimit>('whole');
+  const handle = useHandleSize();
   const size = useMemo(() => pictureSize(frameSize, look), [frameSize, look]);
-  const scene = useMemo(
-    () => ({
-      layout: { stage: stageSize, picture: size },
-      orientation,
-      marks,
-      fonts,
-      ink,
-      pointing,
-      coverHandle,
-      typing,
-      onEdit,
-      onMarking,
-      onSwipe,
-    }),
-    [
-      stageSize,
-      size,
-      orientation,
-      marks,
-      fonts,
-      ink,
-      pointing,
-      coverHandle,
-      typing,
-      onEdit,
-      onMarking,
-      onSwipe,
-    ],
+  const gesture = useTouches(controller.fingers);
+
+  useLayoutEffect(
+    () =>
+      controller.update({
+        ...props,
+        layout: { stage: stageSize, picture: size },
+        orientation: look.orientation,
+        marks,
+        cover: cover && { ...cover, handle },
+        onZoom: setZoomLimit,
+      }),
+    [controller, props, stageSize, size, look, marks, cover, handle],
   );
-  const { gesture, controller, overlay, trail, place, shadePlace, revealed, zoomLimit } = useStage(
-    scene,
-    pictureKey,
-  );
+  useLayoutEffect(() => () => presentation.leave(), [presentation]);
 
   const onPicture = { pictureSize: size, place };
 
@@ -117,16 +106,16 @@ function SizedStage(props: StageProps & { stageSize: Size; frameSize: Size }) {
               </>
             )}
           </View>
-          {onUncover && (
-            <Cover
-              place={shadePlace}
-              revealed={revealed}
-              onNudge={steps => controller.shade.nudge(steps)}
+          {cover && (
+            <CoverView
+              place={presentation.cover.shared}
+              line={cover.line}
+              onNudge={steps => presentation.cover.nudge(steps)}
             />
           )}
         </View>
       </GestureDetector>
-      {onUncover && <RemoveCover place={shadePlace} onPress={onUncover} />}
+      {cover && <RemoveCover place={presentation.cover.shared} onPress={() => cover.onRemove()} />}
       {!props.noButtons && zoomGutter(stageSize) > 0 && (
         <ZoomButtons
           stageSize={stageSize}

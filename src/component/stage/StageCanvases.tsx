@@ -4,31 +4,17 @@ import {
   Group,
   Paint,
   Picture,
-  type SkImage,
   type SkPicture,
 } from '@shopify/react-native-skia';
 import { memo, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
-import type { Rect, Size } from '../../store/lib/geometry';
+import type { Size } from '../../store/lib/geometry';
 import { marksMatrix } from '../../store/paper/model/colours';
-import type { Light } from '../../store/paper/model/light';
-import type { Look } from '../../store/paper/model/look';
 import { ColoursContext } from './ColoursContext';
-import { useDrawnPicture } from './useDrawnPicture';
+import { useDrawnPicture, type PictureProps } from './useDrawnPicture';
 
 // The canvases are memoised, because Skia records their children anew whenever those are new elements.
-
-interface Placed {
-  /** Where the picture lies on the canvas. */
-  place: SharedValue<Rect>;
-}
-
-interface PictureProps extends Placed {
-  picture: SharedValue<SkImage | null>;
-  look: Look;
-  light?: Light | null;
-}
 
 const Recorded = memo(function Frames({ drawn }: { drawn: SharedValue<SkPicture> }) {
   return (
@@ -38,11 +24,11 @@ const Recorded = memo(function Frames({ drawn }: { drawn: SharedValue<SkPicture>
   );
 });
 
-export function PictureCanvas({ picture, look, light = null, place }: PictureProps) {
-  return <Recorded drawn={useDrawnPicture(picture, look, light, place)} />;
+export function PictureCanvas(props: PictureProps) {
+  return <Recorded drawn={useDrawnPicture(props)} />;
 }
 
-interface MarksProps extends Placed {
+interface MarksProps extends Pick<PictureProps, 'place'> {
   marks: SharedValue<SkPicture>;
   pictureSize: Size;
 }

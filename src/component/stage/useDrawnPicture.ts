@@ -1,4 +1,4 @@
-import { type SkImage, type SkPicture } from '@shopify/react-native-skia';
+import type { SkCanvas, SkImage, SkPicture } from '@shopify/react-native-skia';
 import { useContext, useEffect, useLayoutEffect } from 'react';
 import { PixelRatio } from 'react-native';
 import { startMapper, stopMapper, useSharedValue, type SharedValue } from 'react-native-reanimated';
@@ -14,19 +14,26 @@ import { ColoursContext } from './ColoursContext';
 /** On the JavaScript thread, where Skia may be reading it to set a canvas up. */
 const disposeOf = (picture: SkPicture) => picture.dispose();
 
+export interface PictureProps {
+  picture: SharedValue<SkImage | null>;
+  look: Look;
+  light?: Light | null;
+  /** Where the picture lies on the canvas. */
+  place: SharedValue<Rect>;
+  /** Paints, 0–1 on the picture, what no frame may be seen without. */
+  paintOver?(canvas: SkCanvas): void;
+}
+
 /** Records each frame as the screen is to show it, on the UI runtime and without React. */
-export function useDrawnPicture(
-  frame: SharedValue<SkImage | null>,
-  look: Look,
-  light: Light | null,
-  place: SharedValue<Rect>,
-): SharedValue<SkPicture> {
+export function useDrawnPicture(props: PictureProps): SharedValue<SkPicture> {
+  const { picture: frame, look, light = null, place, paintOver } = props;
   const colours = useContext(ColoursContext);
   const drawn = useSharedValue(blankPicture());
   const owned = useSharedValue<SkPicture | null>(null);
 
   useLayoutEffect(() => {
     const density = PixelRatio.get();
+    const over = paintOver && recordPicture(paintOver);
     const record = () => {
       'worklet';
       const previous = owned.value;
@@ -43,6 +50,10 @@ export function useDrawnPicture(
           );
           canvas.scale(scale, scale);
           drawLook(canvas, image, look, light, scale * density, colours);
+          if (over) {
+            canvas.scale(size.width, size.height);
+            canvas.drawPicture(over);
+          }
         }
       });
       if (previous) {
@@ -50,8 +61,17 @@ export function useDrawnPicture(
       }
     };
     const mapper = startMapper(record, [frame, place], [drawn as SharedValue<unknown>]);
-    return () => stopMapper(mapper);
-  }, [colours, drawn, frame, light, look, owned, place]);
+    return () => {
+      stopMapper(mapper);
+      if (over) {
+        // By way of the UI runtime, which may draw it until the mapper has stopped.
+        scheduleOnUI(() => {
+          'worklet';
+          scheduleOnRN(disposeOf, over);
+        });
+      }
+    };
+  }, [colours, drawn, frame, light, look, owned, paintOver, place]);
 
   useEffect(
     () => () =>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo } from 'react';
 import { PointerType, usePanGesture } from 'react-native-gesture-handler';
 import type { Fingers } from '../../store/marks/model/stage/Fingers';
 import { TouchReader } from '../../store/marks/model/stage/TouchReader';
@@ -11,7 +11,7 @@ interface PanEvent {
 
 /** Only the raw touches are used: the recognisers let a pinch's first finger through as ink. */
 export function useTouches(fingers: Fingers) {
-  const [reader] = useState(() => new TouchReader(fingers, currentPointer));
+  const reader = useMemo(() => new TouchReader(fingers, currentPointer), [fingers]);
   const tell = ({ pointerType, stylusData }: PanEvent) =>
     reader.told({
       isStylus: pointerType === PointerType.STYLUS || Boolean(stylusData),

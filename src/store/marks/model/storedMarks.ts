@@ -3,7 +3,7 @@ import { PointSchema, type Point } from '../../lib/geometry';
 import { clamp } from '../../lib/numbers';
 import { INK_WIDTHS, type InkPoint, type Mark } from './mark';
 
-/** A page of handwriting has tens of thousands of points, so they are stored as a row of whole numbers. */
+/** A picture full of handwriting has tens of thousands of points, so they are stored as whole numbers. */
 const UNITS = 10_000;
 const PRESSURE_UNITS = 100;
 /** At this pressure a stylus draws the set width. */

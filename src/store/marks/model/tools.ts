@@ -23,7 +23,7 @@ const FINGER_REACH = 12;
 const MIN_PEN_STEP = 1;
 
 /** The picture under the finger. `size` is its size on the screen, so reach follows the zoom. */
-export interface Sheet extends Ground {
+interface Target extends Ground {
   marks: Mark[];
 }
 
@@ -33,51 +33,51 @@ export interface Sheet extends Ground {
  */
 export type ToolStroke = (point: InkPoint) => MarkEdit | null;
 
-const isOn = ({ size }: Sheet, point: Point) => contains({ ...size, x: 0, y: 0 }, point);
+const isOn = ({ size }: Target, point: Point) => contains({ ...size, x: 0, y: 0 }, point);
 
-const onPicture = ({ size }: Sheet, point: Point): Point => ({
+const onPicture = ({ size }: Target, point: Point): Point => ({
   x: clamp(point.x / size.width, 0, 1),
   y: clamp(point.y / size.height, 0, 1),
 });
 
-const newMark = (ink: Ink, sheet: Sheet, points: number) => ({
+const newMark = (ink: Ink, target: Target, points: number) => ({
   id: randomId(),
   color: ink.color,
-  size: points / sheet.size.width,
+  size: points / target.size.width,
 });
 
-function freehand(tool: 'pen' | 'highlighter', base: MarkBase, sheet: Sheet): ToolStroke {
+function freehand(tool: 'pen' | 'highlighter', base: MarkBase, target: Target): ToolStroke {
   let points: InkPoint[] = [];
   let last: Point | null = null;
   let edit: MarkEdit | null = null;
   return point => {
-    if (last ? distance(last, point) >= MIN_PEN_STEP : isOn(sheet, point)) {
+    if (last ? distance(last, point) >= MIN_PEN_STEP : isOn(target, point)) {
       last = point;
       const pressure = tool === 'pen' ? point.pressure : undefined;
-      points = points.concat(asStored(onPicture(sheet, point), pressure));
+      points = points.concat(asStored(onPicture(target, point), pressure));
       edit = { kind: 'put', mark: { ...base, tool, points } };
     }
     return edit;
   };
 }
 
-const pen = (ink: Ink, sheet: Sheet) => freehand('pen', newMark(ink, sheet, ink.width), sheet);
+const pen = (ink: Ink, target: Target) => freehand('pen', newMark(ink, target, ink.width), target);
 
-const highlighter = (ink: Ink, sheet: Sheet) =>
-  freehand('highlighter', newMark(ink, sheet, HIGHLIGHTER_WIDTHS[ink.width]), sheet);
+const highlighter = (ink: Ink, target: Target) =>
+  freehand('highlighter', newMark(ink, target, HIGHLIGHTER_WIDTHS[ink.width]), target);
 
-function arrow(ink: Ink, sheet: Sheet, start: Point): ToolStroke {
-  const base = newMark(ink, sheet, ink.width);
+function arrow(ink: Ink, target: Target, start: Point): ToolStroke {
+  const base = newMark(ink, target, ink.width);
   return point => {
-    const points = [onPicture(sheet, start), onPicture(sheet, point)];
-    const drawn = distance(start, point) > TAP_SLOP && (isOn(sheet, start) || isOn(sheet, point));
+    const points = [onPicture(target, start), onPicture(target, point)];
+    const drawn = distance(start, point) > TAP_SLOP && (isOn(target, start) || isOn(target, point));
     return drawn ? { kind: 'put', mark: { ...base, tool: 'arrow', points } } : null;
   };
 }
 
-function eraser(_ink: Ink, sheet: Sheet, start: Point): ToolStroke {
+function eraser(_ink: Ink, target: Target, start: Point): ToolStroke {
   const left = new Map(
-    sheet.marks.map(mark => [mark.id, kindOf(mark).hitTest(mark, sheet, FINGER_REACH)]),
+    target.marks.map(mark => [mark.id, kindOf(mark).hitTest(mark, target, FINGER_REACH)]),
   );
   let ids: string[] = [];
   let last = start;
@@ -94,35 +94,35 @@ function eraser(_ink: Ink, sheet: Sheet, start: Point): ToolStroke {
 }
 
 /** A tap reopens the text; a drag moves it. */
-function grabText(mark: TextMark, sheet: Sheet, start: Point): ToolStroke {
-  const box = textBox(mark, sheet.size, sheet.fonts);
+function grabText(mark: TextMark, target: Target, start: Point): ToolStroke {
+  const box = textBox(mark, target.size, target.fonts);
   let dragging = false;
   return point => {
     dragging ||= distance(start, point) > TAP_SLOP;
-    const at = onPicture(sheet, { x: box.x + point.x - start.x, y: box.y + point.y - start.y });
+    const at = onPicture(target, { x: box.x + point.x - start.x, y: box.y + point.y - start.y });
     return dragging ? { kind: 'put', mark: { ...mark, at } } : { kind: 'type', mark };
   };
 }
 
-function text(ink: Ink, sheet: Sheet, start: Point): ToolStroke {
-  const touched = sheet.marks
+function text(ink: Ink, target: Target, start: Point): ToolStroke {
+  const touched = target.marks
     .filter(mark => mark.tool === 'text')
-    .filter(mark => contains(textBox(mark, sheet.size, sheet.fonts), start, FINGER_REACH))
+    .filter(mark => contains(textBox(mark, target.size, target.fonts), start, FINGER_REACH))
     .at(-1);
   if (touched) {
-    return grabText(touched, sheet, start);
+    return grabText(touched, target, start);
   }
   const fontSize = TEXT_SIZES[ink.width];
-  const base = newMark(ink, sheet, fontSize);
+  const base = newMark(ink, target, fontSize);
   return point => {
-    const at = onPicture(sheet, { x: point.x, y: point.y - fontSize / 2 });
-    return isOn(sheet, point)
+    const at = onPicture(target, { x: point.x, y: point.y - fontSize / 2 });
+    return isOn(target, point)
       ? { kind: 'type', mark: { ...base, tool: 'text', at, text: '', width: ink.width } }
       : null;
   };
 }
 
-const TOOLS: Record<Tool, (ink: Ink, sheet: Sheet, start: Point) => ToolStroke> = {
+const TOOLS: Record<Tool, (ink: Ink, target: Target, start: Point) => ToolStroke> = {
   pen,
   highlighter,
   arrow,
@@ -130,5 +130,5 @@ const TOOLS: Record<Tool, (ink: Ink, sheet: Sheet, start: Point) => ToolStroke> 
   eraser,
 };
 
-export const startStroke = (ink: Ink, sheet: Sheet, start: Point): ToolStroke =>
-  TOOLS[ink.tool](ink, sheet, start);
+export const startStroke = (ink: Ink, target: Target, start: Point): ToolStroke =>
+  TOOLS[ink.tool](ink, target, start);

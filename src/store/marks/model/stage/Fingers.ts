@@ -95,13 +95,13 @@ export class Fingers {
 
   /** The system has taken the touches away, as it does on finding a palm. What a stylus wrote stays. */
   interrupt(): void {
-    this.points.clear();
-    this.end(this.current?.byStylus && this.current.drag.isStroke ? 'finish' : 'abandon');
+    this.stop(this.current?.byStylus && this.current.drag.isStroke ? 'finish' : 'abandon');
   }
 
-  cancel(): void {
+  /** Ends the drag, and turns away the touches that are down. */
+  stop(how: 'finish' | 'abandon'): void {
     this.points.clear();
-    this.end('abandon');
+    this.end(how);
   }
 
   private get isStylusInUse(): boolean {

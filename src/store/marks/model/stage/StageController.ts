@@ -1,10 +1,13 @@
-import { distance, type Point, type Rect, type Size } from '../../../lib/geometry';
+import type { SharedValue } from 'react-native-reanimated';
+import { distance, type Point, type Rect } from '../../../lib/geometry';
 import { reorientPoint, type Orientation } from '../../../lib/orientation';
 import type { Ink, Mark, MarkEdit, TextMark } from '../mark';
+import type { MarkOverlay } from '../MarkOverlay';
 import type { MarkFonts } from '../textLayout';
 import { startStroke, TAP_SLOP } from '../tools';
+import type { Cover, CoverState } from './Cover';
 import { Fingers, type Drag } from './Fingers';
-import { Shade, type ShadeOutput } from './Shade';
+import type { Trail } from './Trail';
 import {
   carry,
   doubleTapped,
@@ -26,15 +29,15 @@ const DOUBLE_TAP = { ms: 350, reach: 40 };
 
 export interface Scene {
   layout: Layout;
+  /** The zoom starts over when this changes. */
+  pictureKey?: string;
   orientation?: Orientation;
   marks: Mark[];
-  fonts: MarkFonts;
   /** With ink one finger marks the picture; without, it pans or swipes. */
   ink?: Ink;
   /** One finger leaves the pointer's trail, in place of ink. */
   pointing?: boolean;
-  /** The size of the cover's handle, while the cover is on. */
-  coverHandle?: Size;
+  cover?: CoverState;
   /** Text being typed. A caret shows its place until it has a letter. */
   typing?: TextMark | null;
   onEdit?(edit: MarkEdit): void;
@@ -42,15 +45,17 @@ export interface Scene {
   onMarking?(marking: boolean): void;
   /** 1 for the next picture, -1 for the one before. */
   onSwipe?(step: 1 | -1): void;
+  onZoom?(limit: ZoomLimit): void;
 }
 
-export interface StageOutput {
-  place(picture: Rect, layout: Layout, limit: ZoomLimit): void;
-  /** Starts a trail. Its points are 0–1 on the picture. */
-  point(start: Point): Drag;
-  shade: ShadeOutput;
-  paint(marks: Mark[], pending: MarkEdit | null, layout: Layout): void;
+interface StageOutput {
+  place: SharedValue<Rect>;
+  cover: Cover;
+  trail: Trail;
+  overlay: MarkOverlay;
 }
+
+const UNIT = { width: 1, height: 1 };
 
 /**
  * Turns touches on a picture into zoom, pan, swipes, marks, the pointer's trail and the cover's
@@ -60,48 +65,63 @@ export class StageController {
   readonly fingers = new Fingers({
     startDrag: point => this.startDrag(point),
     now: () => this.now(),
-    pinch: (from, to) => this.look(pinch(this.view, this.scene.layout, from, to)),
+    pinch: (from, to) => this.setView(pinch(this.view, this.scene.layout, from, to)),
   });
 
-  readonly shade: Shade;
+  private scene: Scene = { layout: { stage: UNIT, picture: UNIT }, marks: [] };
   private view = WHOLE_PICTURE;
+  private placed = '';
+  private isMarking = false;
   private pending: MarkEdit | null = null;
   private lastTap: { point: Point; time: number } | null = null;
 
   constructor(
-    private scene: Scene,
     private readonly output: StageOutput,
+    private readonly fonts: MarkFonts,
     private readonly now: () => number,
-  ) {
-    this.shade = new Shade(output.shade);
-  }
+  ) {}
 
   update(scene: Scene): void {
-    const { layout, orientation } = this.scene;
-    if (orientation && scene.orientation && scene.orientation !== orientation) {
+    const { layout, orientation, pictureKey } = this.scene;
+    if (scene.pictureKey !== pictureKey) {
+      // What a finger began on one picture must not end on another.
+      this.finishStroke();
+      this.output.cover.update(undefined);
+      this.view = WHOLE_PICTURE;
+    } else if (orientation && scene.orientation && scene.orientation !== orientation) {
       const focus = reorientPoint(middleOf(this.view, layout), orientation, scene.orientation);
       this.view = { ...this.view, focus };
     }
     this.scene = scene;
-    this.look(limited(this.view, scene.layout));
-    this.shade.switch(scene.coverHandle ?? null);
+    this.setView(limited(this.view, scene.layout));
+    this.output.cover.update(scene.cover);
+    this.output.overlay.setMovingShown(Boolean(scene.ink));
     this.preview(this.pending);
   }
 
-  showWholePicture(): void {
-    this.look(WHOLE_PICTURE);
+  finishStroke(): void {
+    if (this.isMarking) {
+      this.fingers.stop('finish');
+    }
   }
 
   zoom(step: 1 | -1): void {
-    this.look(stepped(this.view, this.scene.layout, step));
+    this.setView(stepped(this.view, this.scene.layout, step));
   }
 
-  private look(view: Viewport, slide = 0): void {
+  private setView(view: Viewport, slide = 0): void {
     this.view = view;
     const { layout } = this.scene;
     const rect = place(view, layout);
-    this.output.place({ ...rect, x: rect.x + slide }, layout, limitOf(view, layout));
-    this.shade.follow(rect, layout.stage);
+    const placed = [rect.x + slide, rect.y, rect.width, rect.height].join();
+    // Setting the place, even to where it was, has every canvas drawn again.
+    if (placed !== this.placed) {
+      this.placed = placed;
+      this.output.place.set({ ...rect, x: rect.x + slide });
+    }
+    this.output.cover.follow(rect, layout.stage);
+    this.output.trail.fit(layout.picture, rect.width);
+    this.scene.onZoom?.(limitOf(view, layout));
   }
 
   private preview(edit: MarkEdit | null): void {
@@ -109,12 +129,12 @@ export class StageController {
     const { marks, layout, typing } = this.scene;
     const caret: MarkEdit | null =
       typing?.text === '' ? { kind: 'put', mark: { ...typing, text: '|' } } : null;
-    this.output.paint(marks, edit ?? caret, layout);
+    this.output.overlay.show(marks, edit ?? caret, layout.picture);
   }
 
   private startDrag(point: Point): Drag {
     const { ink, pointing } = this.scene;
-    const onCover = this.shade.grab(point, () => {
+    const onCover = this.output.cover.grab(point, () => {
       if (!ink && !pointing) {
         this.tap(point);
       }
@@ -129,22 +149,22 @@ export class StageController {
   }
 
   private startMarking(ink: Ink, start: Point): Drag {
-    const { marks, fonts, layout } = this.scene;
+    const { marks, layout } = this.scene;
     const { x, y, ...size } = place(this.view, layout);
     const local = (point: Point) => ({ ...point, x: point.x - x, y: point.y - y });
-    const stroke = startStroke(ink, { size, marks, fonts }, local(start));
+    const stroke = startStroke(ink, { size, marks, fonts: this.fonts }, local(start));
     const move = (point: Point) => this.preview(stroke(local(point)));
     move(start);
-    this.scene.onMarking?.(true);
+    this.setMarking(true);
     return {
       isStroke: true,
       move,
       abandon: () => {
-        this.scene.onMarking?.(false);
+        this.setMarking(false);
         this.preview(null);
       },
       finish: () => {
-        this.scene.onMarking?.(false);
+        this.setMarking(false);
         // The preview stays until the edited marks come back, so the ink does not blink.
         const edit = this.pending;
         this.pending = null;
@@ -155,12 +175,17 @@ export class StageController {
     };
   }
 
+  private setMarking(isMarking: boolean): void {
+    this.isMarking = isMarking;
+    this.scene.onMarking?.(isMarking);
+  }
+
   private startPointing(start: Point): Drag {
     const onPicture = (point: Point) => {
       const { x, y, width, height } = place(this.view, this.scene.layout);
       return { x: (point.x - x) / width, y: (point.y - y) / height };
     };
-    const trail = this.output.point(onPicture(start));
+    const trail = this.output.trail.start(onPicture(start));
     return { ...trail, move: point => trail.move(onPicture(point)) };
   }
 
@@ -174,12 +199,12 @@ export class StageController {
       move: point => {
         moved ||= distance(start, point) > TAP_SLOP;
         const view = carry(this.view, this.scene.layout, last, point);
-        this.look(view, swiping ? point.x - start.x : 0);
+        this.setView(view, swiping ? point.x - start.x : 0);
         last = point;
       },
-      abandon: () => this.look(this.view),
+      abandon: () => this.setView(this.view),
       finish: () => {
-        this.look(this.view);
+        this.setView(this.view);
         const [across, down] = [Math.abs(last.x - start.x), Math.abs(last.y - start.y)];
         if (!moved) {
           this.tap(start);
@@ -198,7 +223,7 @@ export class StageController {
       first && time - first.time < DOUBLE_TAP.ms && distance(first.point, point) < DOUBLE_TAP.reach;
     this.lastTap = isSecond ? null : { point, time };
     if (isSecond) {
-      this.look(doubleTapped(this.view, this.scene.layout, point));
+      this.setView(doubleTapped(this.view, this.scene.layout, point));
     }
   }
 }

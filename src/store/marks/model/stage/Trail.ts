@@ -16,7 +16,7 @@ import type { Drag } from './Fingers';
 const FADE_MS = 2000;
 /** The trail fades in this many steps, so a long one takes no more paths than a short one. */
 const STEPS = 24;
-/** No ink has this colour, and the white core shows on a dark page. Widths are in points. */
+/** No ink has this colour, and the white core shows on dark paper. Widths are in points. */
 const BEAMS = [
   { color: '#FF1FA5', width: 14 },
   { color: '#FFFFFF', width: 3 },

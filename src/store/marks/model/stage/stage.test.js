@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { fonts } from '../../../../../testing/tablet';
 import { AS_SENT, orientedSize, turned, turnPoint } from '../../../lib/orientation';
-import { StageController } from './StageController';
+import { Presentation } from './Presentation';
 
 const picture = { width: 1600, height: 900 };
 const LANDSCAPE = { stage: { width: 800, height: 650 }, picture };
@@ -9,25 +9,22 @@ const ink = tool => ({ tool, color: '#000', width: 4 });
 
 /** At 1× in landscape, the picture is 800 × 450 with its corner at (0, 100). */
 function stage(extra) {
-  const seen = { edits: [], swipes: [] };
-  const scene = {
-    layout: LANDSCAPE,
-    marks: [],
-    fonts,
-    onEdit: edit => seen.edits.push(edit),
-    ...extra,
-  };
-  const output = {
-    shade: {},
-    place: rect => (seen.rect = rect),
-    paint: (_, edit) => (seen.pending = edit),
-  };
-  const controller = new StageController(scene, output, () => 0);
-  controller.update(scene);
+  const presentation = new Presentation(fonts);
+  const { controller, place } = presentation;
   const { fingers } = controller;
+  const seen = {
+    edits: [],
+    get rect() {
+      return place.value;
+    },
+  };
+  const scene = { layout: LANDSCAPE, marks: [], onEdit: edit => seen.edits.push(edit), ...extra };
+  controller.update(scene);
   const finger = ([x, y], id = 0) => ({ id, x, y });
   return Object.assign(seen, {
+    presentation,
     fingers,
+    change: change => controller.update({ ...scene, ...change }),
     turn: (layout, orientation) => controller.update({ ...scene, layout, orientation }),
     drag(...points) {
       fingers.down([finger(points[0])]);
@@ -133,6 +130,44 @@ test('with Text, a tap starts or reopens text and a drag moves it', () => {
   ]);
 });
 
+test.each([
+  ['it is finished from outside', s => s.presentation.finishStroke()],
+  ['its stage goes', s => s.presentation.leave()],
+  ['another picture comes', s => s.change({ pictureKey: 'next', onEdit: undefined })],
+])('a stroke is kept at once when %s, and the rest of its touch is ignored', (_, end) => {
+  const marking = [];
+  const s = stage({ ink: ink('pen'), onMarking: now => marking.push(now) });
+  s.fingers.down([{ id: 0, x: 200, y: 325 }]);
+  s.fingers.move([{ id: 0, x: 400, y: 325 }]);
+  end(s);
+  const told = () => [marking, s.edits.map(({ mark }) => mark.points.map(({ x }) => x))];
+  expect(told()).toEqual([[true, false], [[0.25, 0.5]]]);
+  s.fingers.move([{ id: 0, x: 600, y: 325 }]);
+  s.fingers.up([{ id: 0, x: 600, y: 325 }]);
+  end(s);
+  expect(told()).toEqual([[true, false], [[0.25, 0.5]]]);
+});
+
+test('with no mark being made, finishing the stroke leaves a pan alone', () => {
+  new Presentation(fonts).finishStroke();
+  const s = stage();
+  s.zoomTwice();
+  s.fingers.down([{ id: 0, x: 200, y: 325 }]);
+  s.presentation.finishStroke();
+  s.fingers.move([{ id: 0, x: 300, y: 325 }]);
+  expect([s.rect.x, s.edits]).toEqual([-300, []]);
+});
+
+test('the zoom outlasts the stage, but not the picture', () => {
+  const s = stage();
+  s.zoomTwice();
+  s.presentation.leave();
+  s.change({});
+  expect(s.rect.width).toBe(1600);
+  s.change({ pictureKey: 'next' });
+  expect(s.rect.width).toBe(800);
+});
+
 test('the same part of the picture stays in the middle when the tablet turns', () => {
   const s = stage();
   s.zoomTwice();
@@ -142,7 +177,7 @@ test('the same part of the picture stays in the middle when the tablet turns', (
   expect((300 - s.rect.x) / s.rect.width).toBeCloseTo(0.375);
 });
 
-test('a swipe turns the page only when the whole picture is shown', () => {
+test('a swipe turns to the next picture only when the whole picture is shown', () => {
   const swipes = [];
   const s = stage({ onSwipe: step => swipes.push(step) });
   s.drag([500, 300], [300, 300]);
@@ -153,7 +188,7 @@ test('a swipe turns the page only when the whole picture is shown', () => {
   expect(swipes).toEqual([1, -1]);
 });
 
-test('the same part of the page stays in the middle through Rotate and Mirror', () => {
+test('the same part of the picture stays in the middle through Rotate and Mirror', () => {
   fc.assert(
     fc.property(fc.array(fc.constantFrom('rotate', 'mirror')), turns => {
       const square = { width: 500, height: 500 };
@@ -184,7 +219,7 @@ test('the same part of the page stays in the middle through Rotate and Mirror', 
   );
 });
 
-test('a swipe still turns the page after a pinch too slight to see', () => {
+test('a swipe still turns to the next picture after a pinch too slight to see', () => {
   const swipes = [];
   const s = stage({ onSwipe: step => swipes.push(step) });
   s.pinch(

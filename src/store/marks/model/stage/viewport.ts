@@ -49,7 +49,7 @@ const fullWidth = (layout: Layout) => layout.stage.width / place(WHOLE_PICTURE, 
 
 const maxZoom = (layout: Layout) => Math.max(MAX_ZOOM, fullWidth(layout));
 
-/** A zoom that fitted a tall page may be too much once the page or the tablet has turned. */
+/** A zoom that fitted a tall picture may be too much once it or the tablet has turned. */
 export const limited = (view: Viewport, layout: Layout): Viewport => ({
   ...view,
   zoom: Math.min(view.zoom, maxZoom(layout)),

@@ -1,3 +1,4 @@
+import { makeMutable } from 'react-native-reanimated';
 import { contains, distance, type Point, type Rect, type Size } from '../../../lib/geometry';
 import { clamp } from '../../../lib/numbers';
 import { TAP_SLOP } from '../tools';
@@ -7,43 +8,42 @@ import type { Drag } from './Fingers';
 const STEP = 0.04;
 
 /** How far down the stage the cover's edge and its handle are. */
-export interface ShadePlace {
+export interface CoverPlace {
   edge: number;
   handle: number;
 }
 
-export interface ShadeOutput {
-  place(place: ShadePlace): void;
-  /** It has come to rest with this share of the picture revealed. */
-  rest(line: number): void;
+export interface CoverState {
+  /** 0–1 down the picture. At 0 all of it is hidden. */
+  line: number;
+  handle: Size;
+  /** It has come to rest on another line. */
+  onMove(line: number): void;
 }
 
-/** The cover. It hides all below a line of the picture, and stays on that line. */
-export class Shade {
-  /** 0–1 down the picture. */
+/** Where it waits while it is off, since its first frame may be drawn before it is placed. */
+const SHUT: CoverPlace = { edge: 0, handle: 0 };
+
+/** Hides all below a line of the picture. The line is its owner's, except while a finger moves it. */
+export class Cover {
+  readonly shared = makeMutable(SHUT);
+  private state?: CoverState;
   private line = 0;
+  private isHeld = false;
   private picture: Rect = { x: 0, y: 0, width: 1, height: 1 };
   private stage: Size = { width: 0, height: 0 };
-  /** Null while the cover is off. */
-  private handle: Size | null = null;
 
-  constructor(private readonly output: ShadeOutput) {}
-
-  /** Puts it on with a handle of this size, or takes it off. It comes on over the whole picture. */
-  switch(handle: Size | null): void {
-    this.handle = handle;
-    if (!handle && this.line > 0) {
-      this.restAt(0);
-      // Its next first frame may be drawn before it is placed, and must give nothing away.
-      this.output.place({ edge: 0, handle: 0 });
-    }
-    this.show();
+  /** A new line, or none, takes the cover from a finger that holds it. */
+  update(state: CoverState | undefined): void {
+    this.isHeld &&= state?.line === this.state?.line;
+    this.state = state;
+    this.moveTo(this.isHeld ? this.line : (state?.line ?? 0));
   }
 
   follow(picture: Rect, stage: Size): void {
     this.picture = picture;
     this.stage = stage;
-    this.show();
+    this.moveTo(this.line);
   }
 
   nudge(steps: number): void {
@@ -53,7 +53,7 @@ export class Shade {
   /** Null if the touch is not on the cover. */
   grab(start: Point, onTap: () => void): Drag | null {
     const { edge, handle } = this.place();
-    const { handle: size, line: before } = this;
+    const size = this.state?.handle;
     const isOn =
       size &&
       (start.y >= edge ||
@@ -62,40 +62,45 @@ export class Shade {
       return null;
     }
     let moved = false;
+    this.isHeld = true;
     return {
       isStroke: true,
       move: point => {
         moved ||= distance(start, point) > TAP_SLOP;
-        if (moved) {
+        if (moved && this.isHeld) {
           const y = clamp(edge + point.y - start.y, 0, this.stage.height);
           this.moveTo((y - this.picture.y) / this.picture.height);
         }
       },
-      abandon: () => this.moveTo(before),
-      finish: () => (moved ? this.restAt(this.line) : onTap()),
+      abandon: () => {
+        this.isHeld = false;
+        this.update(this.state);
+      },
+      finish: () => {
+        if (!moved) {
+          onTap();
+        } else if (this.isHeld) {
+          this.restAt(this.line);
+        }
+        this.isHeld = false;
+      },
     };
   }
 
   private moveTo(line: number): void {
     this.line = clamp(line, 0, 1);
-    this.show();
+    this.shared.set(this.state ? this.place() : SHUT);
   }
 
   private restAt(line: number): void {
     this.moveTo(line);
-    this.output.rest(this.line);
+    this.state?.onMove(this.line);
   }
 
   /** The handle stays on the stage when the edge has left it, so the cover can be drawn back. */
-  private place(): ShadePlace {
+  private place(): CoverPlace {
     const { picture, stage } = this;
     const edge = clamp(picture.y + this.line * picture.height, 0, stage.height);
-    return { edge, handle: Math.min(edge, stage.height - (this.handle?.height ?? 0)) };
-  }
-
-  private show(): void {
-    if (this.handle) {
-      this.output.place(this.place());
-    }
+    return { edge, handle: Math.min(edge, stage.height - (this.state?.handle.height ?? 0)) };
   }
 }
