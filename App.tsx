@@ -10,11 +10,13 @@ import { CodecPages } from './src/store/device/codecPage/host';
 import { ViewServicesContext } from './src/store/hooks';
 import { launch } from './src/store/launch';
 import { createSlots } from './src/store/lib/Slot';
+import { Presentation } from './src/store/marks/model/stage/Presentation';
 
 const device = createDevice();
 const slots = createSlots();
-const store = createStore(device, slots);
-const viewServices = { ...device, slots };
+const presentation = new Presentation(device.fonts);
+const store = createStore(device, { slots, presentation });
+const viewServices = { ...device, slots, presentation };
 
 void store.dispatch(launch());
 

@@ -19,7 +19,9 @@ export async function open() {
   await render(
     <GestureHandlerRootView>
       <Provider store={app}>
-        <ViewServicesContext value={{ ...app.device, slots: app.slots }}>
+        <ViewServicesContext
+          value={{ ...app.device, slots: app.slots, presentation: app.presentation }}
+        >
           <RootNavigator />
         </ViewServicesContext>
       </Provider>

@@ -11,7 +11,8 @@ import {
   connectRequested,
   type ConnectTarget,
 } from '../src/store/camera/connectionSlice';
-import { saveBoard } from '../src/store/board/capture';
+import { UNEDITED } from '../src/store/board/model/edits';
+import { newTarget, saveFrame } from '../src/store/board/save';
 import { createStore } from '../src/store/createStore';
 import { createDevice } from '../src/store/device';
 import { createCloud } from '../src/store/device/cloud';
@@ -22,6 +23,7 @@ import { disposing, imageFromJpeg } from '../src/store/lib/images';
 import type { Records } from '../src/store/lib/records';
 import { createSlots, type Held } from '../src/store/lib/Slot';
 import { selectPhotos } from '../src/store/library/librarySlice';
+import { Presentation } from '../src/store/marks/model/stage/Presentation';
 import type { Device, RootState } from '../src/store/types';
 import { tabletDisk } from './doubles/fs';
 import { secrets } from './doubles/keychain';
@@ -164,7 +166,8 @@ export async function launch({
 }: LaunchOptions = {}) {
   const slots = createSlots();
   const frames = slots.live;
-  const store = createStore(device, slots, places);
+  const presentation = new Presentation(fonts);
+  const store = createStore(device, { slots, presentation }, places);
   cleanups.push(() => store.dispatch(cameraLeft()));
   const launching = store.dispatch(launchApp());
   const app = {
@@ -172,6 +175,7 @@ export async function launch({
     device,
     frames,
     slots,
+    presentation,
     clock: device.clock,
     connection: () => store.getState().connection,
     photos: () => selectPhotos(store.getState()),
@@ -210,7 +214,7 @@ export function savePhoto(app: App, n: number) {
     release: () => value.dispose(),
     again: () => frame,
   };
-  return app.dispatch(saveBoard(frame, 'live'));
+  return app.dispatch(saveFrame(frame, UNEDITED, { target: app.dispatch(newTarget({})) }));
 }
 
 export const allRecords = async ({ records }: Pick<Device, 'records'>) =>

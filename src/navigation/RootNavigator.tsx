@@ -2,13 +2,13 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
 import { Album } from '../screens/Album';
-import { PhotoCopy } from '../screens/PhotoCopy';
 import { CameraConnect } from '../screens/CameraConnect';
 import { Compare } from '../screens/Compare';
 import { Gallery } from '../screens/Gallery';
 import { Guarded } from '../screens/Guarded';
 import { LiveView } from '../screens/LiveView';
 import { PdfSheet } from '../screens/PdfSheet';
+import { PhotoEditor } from '../screens/PhotoEditor';
 import { PhotoViewer } from '../screens/PhotoViewer';
 import { Player } from '../screens/Player';
 import { Settings } from '../screens/Settings';
@@ -45,7 +45,7 @@ export function RootNavigator() {
         <Stack.Screen name="Album" component={Album} />
         <Stack.Screen name="Player" component={Player} />
         <Stack.Screen name="PhotoViewer" component={PhotoViewer} />
-        <Stack.Screen name="PhotoCopy" component={PhotoCopy} />
+        <Stack.Screen name="PhotoEditor" component={PhotoEditor} />
         <Stack.Screen name="Compare" component={Compare} />
         <Stack.Screen name="Settings" component={Settings} />
         <Stack.Group screenOptions={{ presentation: 'transparentModal' }}>

@@ -15,11 +15,13 @@ export type Routes = {
    * saved outside the album.
    */
   PhotoViewer: { photoId: string; albumId?: string; foundIds?: string[]; copyId?: string };
-  PhotoCopy: {
+  PhotoEditor: {
     photoId: string;
     albumId?: string;
     foundIds?: string[];
     toDo: 'annotate' | 'clean' | 'corners';
+    /** Otherwise a copy is saved. */
+    inPlace: boolean;
   };
   Compare: { photoIds: string[] };
   Settings: undefined;

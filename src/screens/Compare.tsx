@@ -6,29 +6,30 @@ import { BackButton, Screen, ScreenTitle } from '../component/Screen';
 import { ToolButton } from '../component/ToolButton';
 import { useMeasured } from '../component/useMeasured';
 import type { ScreenProps } from '../navigation/routes';
-import { openComparison, saveComparison } from '../store/board/compare';
-import { useCopy } from '../store/board/useCopy';
+import { comparisonTarget, openComparison } from '../store/board/compare';
+import { useOpening } from '../store/board/useOpening';
 import { MarkedStage, TextEntry, useIsTyping } from './shared/annotation';
+import { ColoursProvider } from './shared/colours';
 import { Notices } from './shared/Notices';
 import { SavedCard } from './shared/SavedCard';
-import { useCopySaving } from './shared/useCopySaving';
+import { useGalleryBoard } from './shared/useGalleryBoard';
 
 export function Compare({ navigation, route }: ScreenProps<'Compare'>) {
   const { photoIds } = route.params;
-  const typing = useIsTyping('copy');
+  const typing = useIsTyping('gallery');
   const [annotating, setAnnotating] = useState(false);
   const [room, onLayout] = useMeasured();
-  const { opened, error } = useCopy(
+  const { opened, error } = useOpening(
     photoIds.join(),
     room && (signal => openComparison(photoIds, room, signal)),
   );
-  const { unsaved, saving, saved, save, question } = useCopySaving('comparison');
+  const { dirty, saving, saved, saveAs, question } = useGalleryBoard('gallery', 'comparison');
 
   return (
     <Screen
       header={
         typing ? (
-          <TextEntry board="copy" />
+          <TextEntry board="gallery" />
         ) : (
           <>
             <BackButton onPress={navigation.goBack} />
@@ -50,19 +51,21 @@ export function Compare({ navigation, route }: ScreenProps<'Compare'>) {
             main
             label="Save"
             icon="content-save"
-            disabled={!opened || saving || (saved !== null && !unsaved)}
-            onPress={() => save(saveComparison())}
+            disabled={!opened || saving || (saved !== null && !dirty)}
+            onPress={() => saveAs(comparisonTarget())}
           />
         </>
       }
     >
       {opened ? (
-        <MarkedStage board="copy" name="Compared photos" annotating={annotating}>
-          {saved && <SavedCard key={saved.id} photo={saved} />}
-          <NoticeLayer>
-            <Notices />
-          </NoticeLayer>
-        </MarkedStage>
+        <ColoursProvider>
+          <MarkedStage board="gallery" name="Compared photos" annotating={annotating}>
+            {saved && <SavedCard key={saved.id} photo={saved} />}
+            <NoticeLayer>
+              <Notices />
+            </NoticeLayer>
+          </MarkedStage>
+        </ColoursProvider>
       ) : (
         <View style={styles.room} onLayout={onLayout}>
           {error === null ? (

@@ -1,30 +1,27 @@
 import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { boardSlice } from './board/boardSlice';
+import { listenToBoards } from './board/listeners';
+import { saveOpenPages } from './board/save';
+import { SaveQueue } from './board/SaveQueue';
 import { cameraListSlice } from './camera/cameraListSlice';
 import { connectionSlice } from './camera/connectionSlice';
 import { listenToCamera } from './camera/listeners';
 import { USUAL_PLACES } from './camera/model/places';
 import { orientationSlice } from './camera/orientationSlice';
 import { WirelessStreams } from './camera/WirelessStreams';
-import { copySlice } from './board/copySlice';
-import { listenToCapture } from './board/listeners';
-import { listenToLooks } from './board/lookListeners';
-import { listenToPages } from './teaching/pages';
-import { SaveQueue } from './board/SaveQueue';
+import { createQueue } from './lib/async';
+import { StoredFormat } from './library/format/StoredFormat';
+import { Library } from './library/Library';
+import { librarySlice } from './library/librarySlice';
+import { inkSlice } from './marks/inkSlice';
+import { noticesSlice } from './notices/noticesSlice';
 import { listenToScan } from './scan/scan';
 import { Scanner } from './scan/Scanner';
 import { scanSlice } from './scan/scanSlice';
-import { shownPageSlice } from './board/shownPageSlice';
-import { createQueue } from './lib/async';
-import type { Slots } from './lib/Slot';
-import { StoredFormat } from './library/format/StoredFormat';
-import { listenToLessons } from './teaching/lessons';
-import { lessonSlice } from './library/lessonSlice';
-import { Library } from './library/Library';
-import { librarySlice } from './library/librarySlice';
-import { marksSlice } from './marks/marksSlice';
-import { noticesSlice } from './notices/noticesSlice';
-import { pageSlice } from './paper/pageSlice';
 import { settingsSlice } from './settings/settingsSlice';
+import { listenToLessons } from './teaching/lessons';
+import { listenToTeaching } from './teaching/listeners';
+import { teachingSlice } from './teaching/teachingSlice';
 import { listenToTimeLapse } from './timelapse/listeners';
 import { timeLapseSlice } from './timelapse/timeLapseSlice';
 import type { AppDispatch, Device, RootState, Services } from './types';
@@ -32,43 +29,44 @@ import { listenToUploads } from './uploads/listeners';
 import { uploadsSlice } from './uploads/uploadsSlice';
 
 export const reducer = combineSlices(
+  boardSlice,
   cameraListSlice,
   connectionSlice,
-  copySlice,
-  lessonSlice,
+  inkSlice,
   librarySlice,
-  marksSlice,
   noticesSlice,
   orientationSlice,
-  pageSlice,
   scanSlice,
   settingsSlice,
-  shownPageSlice,
+  teachingSlice,
   timeLapseSlice,
   uploadsSlice,
 );
 
-export function createStore(device: Device, slots: Slots, places = USUAL_PLACES) {
+/** What the store shares with the stages, past Redux. */
+export type Screen = Pick<Services, 'slots' | 'presentation'>;
+
+export function createStore(device: Device, screen: Screen, places = USUAL_PLACES) {
   const format = new StoredFormat(device);
   const guarded = { ...device, format, records: format.records };
   const saves = new SaveQueue();
   const services: Services = {
     ...guarded,
-    frames: slots.live,
-    slots,
+    ...screen,
+    frames: screen.slots.live,
     library: new Library(guarded, () => saves.idle()),
     pageTurns: createQueue(),
+    saveOpenPages,
     saves,
     scanner: new Scanner(),
     streams: new WirelessStreams(device, places),
   };
   const listeners = createListenerMiddleware<RootState, AppDispatch, Services>({ extra: services });
   listenToCamera(listeners.startListening);
-  listenToCapture(listeners.startListening);
+  listenToBoards(listeners.startListening);
   listenToLessons(listeners.startListening);
-  listenToPages(listeners.startListening);
-  listenToLooks(listeners.startListening);
   listenToScan(listeners.startListening);
+  listenToTeaching(listeners.startListening);
   listenToTimeLapse(listeners.startListening);
   listenToUploads(listeners.startListening);
   return configureStore({

@@ -8,7 +8,7 @@ export const useAppSelector = useSelector.withTypes<RootState>();
 /** What screens need that cannot be Redux state. */
 export type ViewServices = Pick<
   Services,
-  'clock' | 'cloud' | 'codec' | 'files' | 'fonts' | 'slots' | 'system'
+  'clock' | 'cloud' | 'codec' | 'files' | 'fonts' | 'presentation' | 'slots' | 'system'
 >;
 
 export const ViewServicesContext = createContext<ViewServices | null>(null);

@@ -9,10 +9,10 @@ import type { H264Decoder } from './camera/model/video';
 import type { WirelessStreams } from './camera/WirelessStreams';
 import type { Composer, Flattener } from './board/model/adapters';
 import type { SaveQueue } from './board/SaveQueue';
-import { Scanner } from './scan/Scanner';
+import type { Scanner } from './scan/Scanner';
 import type { reducer } from './createStore';
 import type { Sharing, VideoMaker } from './export/model/adapters';
-import { createQueue } from './lib/async';
+import type { createQueue } from './lib/async';
 import type { Clock } from './lib/clock';
 import type { Codec } from './lib/codec';
 import type { Keychain } from './lib/keychain';
@@ -22,6 +22,7 @@ import type { System } from './lib/system';
 import type { StoredFormat } from './library/format/StoredFormat';
 import type { Library } from './library/Library';
 import type { Files } from './library/model/adapters';
+import type { Presentation } from './marks/model/stage/Presentation';
 import type { MarkFonts } from './marks/model/textLayout';
 import type { Surveyor } from './paper/model/adapters';
 import type { SheetReader } from './scan/model/adapters';
@@ -58,6 +59,10 @@ export interface Services extends Device {
   library: Library;
   /** Changes of the page that Live View shows, one at a time. */
   pageTurns: ReturnType<typeof createQueue>;
+  /** What Live View's stage shows besides the picture and its marks. */
+  presentation: Presentation;
+  /** For the features that may not import the boards: see `board/save.ts`. */
+  saveOpenPages(ids?: string[]): AppThunk<Promise<string[]>>;
   saves: SaveQueue;
   scanner: Scanner;
   streams: WirelessStreams;

@@ -25,7 +25,7 @@ interface Props extends InkProps {
   onRedo?(): void;
   onClear?(): void;
   /** Only Live View has pages to turn. */
-  onNextPage?(): Promise<void>;
+  onNextPage?(): Promise<unknown>;
 }
 
 /** Whether two rows are too few to hold the colours and widths as well. */

@@ -1,7 +1,7 @@
 import { Dialog } from '../../component/Dialog';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectAlbumPhotos, selectCountInOtherAlbums } from '../../store/library/librarySlice';
-import { isTimeLapse, type Album } from '../../store/library/model/album';
+import { selectAlbumPhotos, selectAlbums } from '../../store/library/librarySlice';
+import { countInOtherAlbums, isTimeLapse, type Album } from '../../store/library/model/album';
 import { albumDeleteRequested } from '../../store/timelapse/timeLapseSlice';
 import { useUnsentWarning } from '../shared/useUnsentWarning';
 import { alsoTakes, counted, sentences, STOPS_FIRST } from '../shared/words';
@@ -9,7 +9,7 @@ import { alsoTakes, counted, sentences, STOPS_FIRST } from '../shared/words';
 export function DeleteAlbumDialog({ album, onClose }: { album: Album; onClose(): void }) {
   const dispatch = useAppDispatch();
   const photos = useAppSelector(state => selectAlbumPhotos(state, album.id));
-  const elsewhere = useAppSelector(state => selectCountInOtherAlbums(state, album.id));
+  const elsewhere = countInOtherAlbums(photos, useAppSelector(selectAlbums), [album.id]);
   const { known, warning } = useUnsentWarning(photos);
   const any = photos.length > 0;
 

@@ -5,7 +5,7 @@ import { useAppSelector } from '../../store/hooks';
 import { asSections } from '../../store/lib/GridLayout';
 import { selectAlbumPhotos } from '../../store/library/librarySlice';
 import { isSet, type Album } from '../../store/library/model/album';
-import { albumCaption } from '../../store/library/model/titles';
+import { timeLapseCaption } from '../../store/library/model/titles';
 import { shapeFor, Thumbnail } from '../shared/Thumbnail';
 import { albumSummary } from '../shared/words';
 
@@ -21,7 +21,7 @@ function AlbumTile({ album, shape, onOpen }: TileProps) {
   return (
     <Tile
       name={`${album.title}, ${summary.text}`}
-      captions={[{ text: albumCaption(album) }, summary]}
+      captions={[{ text: isSet(album) ? album.title : timeLapseCaption(album) }, summary]}
       onPress={() => onOpen(album.id)}
     >
       <Thumbnail photo={photos[0]} shape={shape} />

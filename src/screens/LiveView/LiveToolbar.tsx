@@ -1,98 +1,125 @@
+import { useNavigation } from '@react-navigation/native';
 import { Menu, MenuItem } from '../../component/Menu';
 import { ToolButton } from '../../component/ToolButton';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { finishScan, startScan } from '../../store/scan/scan';
+import { capture } from '../../store/teaching/capture';
+import { requestLeave, toggleFreeze } from '../../store/teaching/leaving';
+import { goLive } from '../../store/teaching/pages';
+import { closePanel, present, toggleAnnotating, togglePanel } from '../../store/teaching/panels';
+import { selectTeaching } from '../../store/teaching/teachingSlice';
 import { useRoom } from '../../theme';
-import { useLivePage } from './useLivePage';
-
-export type Destination = 'Gallery' | 'Settings' | 'TimeLapseSheet';
-
-interface Props {
-  page: ReturnType<typeof useLivePage>;
-  annotating: boolean;
-  moreOpen: boolean;
-  onAnnotate(): void;
-  onMore(): void;
-  onOpen(route: Destination): void;
-}
 
 /** The three that never fold away, and that Present keeps. */
-export function MainButtons(
-  props: Pick<Props, 'page' | 'annotating' | 'onAnnotate'> & { small?: boolean },
-) {
-  const { page, annotating, onAnnotate, small } = props;
+export function MainButtons({ small }: { small?: boolean }) {
+  const dispatch = useAppDispatch();
+  const frozen = useAppSelector(state => state.connection.frozen);
+  const { showing, annotating, panel } = useAppSelector(selectTeaching);
+  const hasTools = annotating && panel !== 'corners';
   return (
     <>
-      {page.board === 'page' ? (
-        <ToolButton lit small={small} label="Live" icon="video" onPress={page.goLive} />
+      {showing === 'page' ? (
+        <ToolButton
+          lit
+          small={small}
+          label="Live"
+          icon="video"
+          onPress={() => dispatch(requestLeave('going-live'))}
+        />
       ) : (
         <ToolButton
           small={small}
-          label={page.frozen ? 'Unfreeze' : 'Freeze'}
-          icon={page.frozen ? 'play' : 'snowflake'}
-          lit={page.frozen}
-          onPress={page.toggleFreeze}
+          label={frozen ? 'Unfreeze' : 'Freeze'}
+          icon={frozen ? 'play' : 'snowflake'}
+          lit={frozen}
+          onPress={() => dispatch(toggleFreeze())}
         />
       )}
       <ToolButton
         small={small}
         label="Annotate"
         icon="draw"
-        lit={annotating}
-        aria-expanded={annotating}
-        onPress={onAnnotate}
+        lit={hasTools}
+        aria-expanded={hasTools}
+        onPress={() => dispatch(toggleAnnotating())}
       />
-      <ToolButton main repeats small={small} label="Capture" icon="camera" onPress={page.capture} />
+      <ToolButton
+        main
+        repeats
+        small={small}
+        label="Capture"
+        icon="camera"
+        onPress={() => dispatch(capture())}
+      />
     </>
   );
 }
 
+/** Ends the scan, and opens its album. */
+export function useFinishScan() {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  return async () => {
+    const albumId = await dispatch(finishScan());
+    if (albumId && navigation.isFocused()) {
+      navigation.navigate('Album', { albumId });
+    }
+  };
+}
+
 /** A small window has room for six buttons, so there Time Lapse and Settings fold into More. */
-export function LiveToolbar({ page, annotating, moreOpen, onAnnotate, onMore, onOpen }: Props) {
+export function LiveToolbar() {
+  const dispatch = useAppDispatch();
+  const { navigate } = useNavigation();
   const { compact } = useRoom();
-  const scanning = page.scanId !== undefined;
+  const { scan, panel } = useAppSelector(selectTeaching);
+  const shooting = useAppSelector(state => state.timeLapse.running);
+  const finish = useFinishScan();
+  const start = async () => (await dispatch(goLive())) && dispatch(startScan());
   return (
     <>
-      <MainButtons {...{ page, annotating, onAnnotate }} />
+      <MainButtons />
       <ToolButton
         label="Scan"
         icon="scanner"
-        lit={scanning}
-        aria-expanded={scanning}
-        onPress={page.toggleScan}
+        lit={scan !== null}
+        aria-expanded={scan !== null}
+        onPress={scan ? finish : start}
       />
       {!compact && (
         <ToolButton
           label="Time Lapse"
           icon="timelapse"
-          lit={page.shooting}
-          onPress={() => onOpen('TimeLapseSheet')}
+          lit={shooting}
+          onPress={() => navigate('TimeLapseSheet')}
         />
       )}
-      <ToolButton label="Gallery" icon="image-multiple" onPress={() => onOpen('Gallery')} />
+      <ToolButton label="Gallery" icon="image-multiple" onPress={() => navigate('Gallery')} />
       {compact ? (
         <ToolButton
           label="More"
           icon="dots-horizontal"
-          lit={moreOpen}
-          aria-expanded={moreOpen}
-          onPress={onMore}
+          lit={panel === 'more'}
+          aria-expanded={panel === 'more'}
+          onPress={() => dispatch(togglePanel('more'))}
         />
       ) : (
-        <ToolButton label="Settings" icon="cog" onPress={() => onOpen('Settings')} />
+        <ToolButton label="Settings" icon="cog" onPress={() => navigate('Settings')} />
       )}
     </>
   );
 }
 
-type MoreProps = Pick<Props, 'onOpen'> & { onPresent(): void; onClose(): void };
-
 /** A narrow window's header has no room for Present either. */
-export function MoreMenu({ onOpen, onPresent, onClose }: MoreProps) {
+export function MoreMenu() {
+  const dispatch = useAppDispatch();
+  const { navigate } = useNavigation();
   const { narrow } = useRoom();
   return (
-    <Menu low name="More" onClose={onClose}>
-      {narrow && <MenuItem label="Present" icon="fullscreen" onPress={onPresent} />}
-      <MenuItem label="Time Lapse" icon="timelapse" onPress={() => onOpen('TimeLapseSheet')} />
-      <MenuItem label="Settings" icon="cog" onPress={() => onOpen('Settings')} />
+    <Menu low name="More" onClose={() => dispatch(closePanel())}>
+      {narrow && <MenuItem label="Present" icon="fullscreen" onPress={() => dispatch(present())} />}
+      <MenuItem label="Time Lapse" icon="timelapse" onPress={() => navigate('TimeLapseSheet')} />
+      <MenuItem label="Settings" icon="cog" onPress={() => navigate('Settings')} />
     </Menu>
   );
 }

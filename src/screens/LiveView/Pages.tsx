@@ -7,19 +7,22 @@ import { Icon } from '../../component/Icon';
 import { Label } from '../../component/Label';
 import { PageStrip } from '../../component/PageStrip';
 import { Touchable } from '../../component/Touchable';
-import { nextPage } from '../../store/teaching/nextPage';
-import { bringUp, goLive } from '../../store/teaching/pages';
+import { selectPhotoId } from '../../store/board/selectors';
 import { useAppDispatch, useAppSelector, useViewServices } from '../../store/hooks';
-import { beginLesson, endLesson } from '../../store/teaching/lessons';
-import {
-  pagePinned,
-  selectLesson,
-  selectLessonPages,
-  selectPinnedPage,
-} from '../../store/library/lessonSlice';
 import { selectAlbum } from '../../store/library/librarySlice';
 import type { Photo } from '../../store/library/model/photo';
 import { lessonTitle } from '../../store/library/model/titles';
+import { endLesson } from '../../store/teaching/leaving';
+import { beginLesson } from '../../store/teaching/lessons';
+import { bringUp } from '../../store/teaching/pages';
+import { closePanel, togglePanel } from '../../store/teaching/panels';
+import {
+  pagePinned,
+  selectLesson,
+  selectPages,
+  selectPinnedPage,
+  selectTeaching,
+} from '../../store/teaching/teachingSlice';
 import { radius, size, space, STRIP_TEXT_SCALE, themed, useRoom } from '../../theme';
 import { RenameDialog } from '../shared/RenameDialog';
 import { Thumbnail } from '../shared/Thumbnail';
@@ -28,12 +31,12 @@ import { counted } from '../shared/words';
 /** For a capture that is saved while it is on the screen. */
 export function SavedBadge() {
   const styles = useStyles();
-  const id = useAppSelector(state => state.lesson.lastSavedId);
-  const [earlier] = useState(id);
+  const last = useAppSelector(state => selectTeaching(state).lastCapture);
+  const [earlier] = useState(last);
   return (
-    id !== null &&
-    id !== earlier && (
-      <Briefly key={id}>
+    last !== null &&
+    last !== earlier && (
+      <Briefly key={last.count}>
         <View style={styles.saved}>
           <Badge icon="check-bold" label="Saved" />
         </View>
@@ -53,18 +56,15 @@ export function SavedCorner() {
 
 const thumbnailOf = (page: Photo) => <Thumbnail photo={page} />;
 
-function LessonStrip({ pages, onClose }: { pages: Photo[]; onClose(): void }) {
+function LessonStrip({ pages }: { pages: Photo[] }) {
   const dispatch = useAppDispatch();
   const { clock } = useViewServices();
   const lesson = useAppSelector(
-    state => selectAlbum(state, state.lesson.set?.id) ?? selectLesson(state),
+    state => selectAlbum(state, selectLesson(state)?.id) ?? selectLesson(state),
   );
-  const shownId = useAppSelector(state => state.shownPage?.photoId);
+  const shownId = useAppSelector(state => selectPhotoId(state, 'page'));
   const pinned = useAppSelector(selectPinnedPage);
   const [naming, setNaming] = useState(false);
-  const begin = async () => setNaming(await dispatch(goLive()));
-  // What is on the screen belongs to the lesson that is ending.
-  const end = async () => (await dispatch(nextPage())) !== 'failed' && dispatch(endLesson());
   return (
     <>
       <PageStrip
@@ -73,7 +73,7 @@ function LessonStrip({ pages, onClose }: { pages: Photo[]; onClose(): void }) {
           <Button
             tone="key"
             label={lesson ? 'End lesson' : 'New lesson'}
-            onPress={lesson ? end : begin}
+            onPress={() => (lesson ? dispatch(endLesson()) : setNaming(true))}
           />
         }
         pages={pages}
@@ -81,11 +81,11 @@ function LessonStrip({ pages, onClose }: { pages: Photo[]; onClose(): void }) {
         pinnedId={pinned?.id}
         renderThumbnail={thumbnailOf}
         onShow={page => {
-          onClose();
-          return dispatch(bringUp(page));
+          dispatch(closePanel());
+          return dispatch(bringUp(page.id));
         }}
         onPin={page => {
-          onClose();
+          dispatch(closePanel());
           dispatch(pagePinned(page?.id ?? null));
         }}
       />
@@ -102,26 +102,19 @@ function LessonStrip({ pages, onClose }: { pages: Photo[]; onClose(): void }) {
 }
 
 /** In the stage's corner: the last capture and a count, which open the strip of this lesson's pages. */
-export function Pages({
-  open,
-  onToggle,
-  onClose,
-}: {
-  open: boolean;
-  onToggle(): void;
-  onClose(): void;
-}) {
+export function Pages({ open }: { open: boolean }) {
+  const dispatch = useAppDispatch();
   const styles = useStyles();
   const { narrow } = useRoom();
-  const pages = useAppSelector(selectLessonPages);
-  const lastId = useAppSelector(state => state.lesson.lastSavedId);
+  const pages = useAppSelector(selectPages);
+  const lastId = useAppSelector(state => selectTeaching(state).lastCapture?.id);
   const last = pages.find(({ id }) => id === lastId) ?? pages.at(-1);
   const ink = open ? 'onSignal' : 'onStrip';
   return (
     <View style={[styles.corner, !narrow && styles.across]}>
       {open && (
         <View style={narrow ? styles.above : styles.beside}>
-          <LessonStrip pages={pages} onClose={onClose} />
+          <LessonStrip pages={pages} />
         </View>
       )}
       {/* Saved comes on the side where the strip is not, so that the strip holds still. */}
@@ -131,7 +124,7 @@ export function Pages({
           name="Pages"
           aria-expanded={open}
           accessibilityHint={counted(pages.length, 'page')}
-          onPress={onToggle}
+          onPress={() => dispatch(togglePanel('pages'))}
           style={[styles.button, open && styles.lit]}
         >
           {last ? <Thumbnail photo={last} /> : <Icon name="book-open-page-variant" color={ink} />}

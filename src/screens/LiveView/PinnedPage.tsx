@@ -1,24 +1,29 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../component/Button';
 import { NoticeLayer } from '../../component/Notice';
-import { Stage, type StageProps } from '../../component/stage/Stage';
-import { useAppDispatch, useViewServices } from '../../store/hooks';
-import { usePhotoPicture } from '../../store/library/hooks';
-import { pagePinned } from '../../store/library/lessonSlice';
+import type { StageProps } from '../../component/stage/Stage';
+import { closeBoard, openPhoto } from '../../store/board/open';
+import { useOpening } from '../../store/board/useOpening';
+import { useAppDispatch } from '../../store/hooks';
 import type { Photo } from '../../store/library/model/photo';
+import { pagePinned } from '../../store/teaching/teachingSlice';
 import { space } from '../../theme';
+import { BoardStage } from '../shared/annotation';
 import { UnreadablePhoto } from '../shared/UnreadablePhoto';
 
-/** Beside the live picture, with a zoom of its own. */
+/** Beside the live picture, with a zoom of its own. It is on a board, so that Colours spares its marks. */
 export function PinnedPage({
   photo,
   ...stage
 }: { photo: Photo } & Pick<StageProps, 'hidden' | 'noButtons'>) {
   const dispatch = useAppDispatch();
-  const { fonts } = useViewServices();
-  const { slot, error } = usePhotoPicture(photo.fileUri);
+  const { error } = useOpening(photo.fileUri, signal =>
+    openPhoto('pinned', photo.id, false, signal),
+  );
+  useEffect(() => () => dispatch(closeBoard('pinned')), [dispatch, photo.id]);
   return (
-    <Stage name="Pinned page" picture={slot.shared} pictureKey={photo.id} fonts={fonts} {...stage}>
+    <BoardStage board="pinned" name="Pinned page" {...stage}>
       <NoticeLayer>
         <UnreadablePhoto error={error} />
       </NoticeLayer>
@@ -32,7 +37,7 @@ export function PinnedPage({
           />
         </View>
       )}
-    </Stage>
+    </BoardStage>
   );
 }
 

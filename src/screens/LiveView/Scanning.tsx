@@ -1,15 +1,20 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Bar } from '../../component/Bar';
 import { Button } from '../../component/Button';
 import { Flash } from '../../component/Flash';
 import { useAnnouncement } from '../../component/useAnnouncement';
-import type { Waiting } from '../../store/scan/model/SheetSpotter';
-import { retake, selectLastTake } from '../../store/scan/scan';
+import { selectPaper } from '../../store/board/selectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectAlbumPhotos } from '../../store/library/librarySlice';
+import type { Waiting } from '../../store/scan/model/SheetSpotter';
+import { retake, selectLastTake } from '../../store/scan/scan';
+import { selectDropped } from '../../store/scan/scanSlice';
 import type { RootState } from '../../store/types';
-import { useRoom } from '../../theme';
+import { size, useRoom } from '../../theme';
+import { Thumbnail } from '../shared/Thumbnail';
 import { counted } from '../shared/words';
+import { useFinishScan } from './LiveToolbar';
 
 const ADVICE: Record<Waiting, string> = {
   'no-page': 'Lay a sheet down',
@@ -23,8 +28,9 @@ const DROPPED = {
   failed: 'Not saved. Touch the sheet to try again',
 };
 
-function adviceFor({ connection: { frozen, status }, page, scan }: RootState): string {
-  if (!page.live.clean) {
+function adviceFor(state: RootState): string {
+  const [{ frozen, status }, { waiting }] = [state.connection, state.scan];
+  if (!selectPaper(state, 'live').clean) {
     return 'Turn Clean page on to go on';
   }
   if (frozen) {
@@ -33,28 +39,31 @@ function adviceFor({ connection: { frozen, status }, page, scan }: RootState): s
   if (status !== 'connected') {
     return 'Waiting for the camera';
   }
-  return scan.dropped && scan.waiting === 'taken' ? DROPPED[scan.dropped] : ADVICE[scan.waiting];
+  const dropped = selectDropped(state);
+  return dropped && waiting === 'taken' ? DROPPED[dropped] : ADVICE[waiting];
 }
 
 const usePageCount = (setId: string) =>
   useAppSelector(state => selectAlbumPhotos(state, setId).length);
 
-export function ScanBar({ setId, onDone }: { setId: string; onDone(): Promise<void> }) {
+export function ScanBar({ setId }: { setId: string }) {
   const dispatch = useAppDispatch();
   const { compact } = useRoom();
   const count = usePageCount(setId);
   const advice = useAppSelector(adviceFor);
-  const canRetake = useAppSelector(state => selectLastTake(state) !== undefined);
+  const lastTake = useAppSelector(selectLastTake);
+  const onDone = useFinishScan();
   const headline = counted(count, 'page');
   useAnnouncement(headline);
   return (
     <Bar lit name="Scan" icon="scanner" headline={headline} detail={advice}>
+      <View style={styles.take}>{lastTake && <Thumbnail photo={lastTake} shape="page" />}</View>
       <Button
         label="Retake"
         tone="strip"
         icon={compact ? undefined : 'undo'}
-        disabled={!canRetake}
-        onPress={() => dispatch(retake())}
+        disabled={!lastTake}
+        onPress={() => lastTake && dispatch(retake(lastTake.id))}
       />
       <Button
         label="Done"
@@ -75,3 +84,6 @@ export function ScanFlash({ setId }: { setId: string }) {
   }
   return last.rose && <Flash key={count} count={count} />;
 }
+
+/** The take that Retake would drop keeps its room, so that nothing moves. */
+const styles = StyleSheet.create({ take: { width: size.badge } });

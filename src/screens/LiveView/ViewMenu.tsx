@@ -1,20 +1,15 @@
 import type { IconName } from '../../component/Icon';
 import { Menu, MenuChoices, MenuItem } from '../../component/Menu';
+import { boardTurned } from '../../store/board/boardSlice';
+import { selectLook } from '../../store/board/selectors';
 import { qualityChosen } from '../../store/camera/connectionSlice';
 import { QUALITIES, type Quality } from '../../store/camera/model/cameras';
 import { pictureTurned } from '../../store/camera/orientationSlice';
-import { selectLook } from '../../store/board/looks';
-import { shownPageTurned } from '../../store/board/shownPageSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import type { BoardName } from '../../store/lib/boards';
 import type { Turn } from '../../store/lib/orientation';
+import { closePanel, placeCorners } from '../../store/teaching/panels';
 import { ColoursItems } from '../shared/colours';
-
-interface Props {
-  board: BoardName;
-  onCorners(): void;
-  onClose(): void;
-}
 
 const QUALITY_ITEMS: Record<Quality, { label: string; icon: IconName }> = {
   smooth: { label: 'Smooth', icon: 'motion-outline' },
@@ -42,14 +37,16 @@ function QualityItems() {
   );
 }
 
-export function ViewMenu({ board, onCorners, onClose }: Props) {
+export function ViewMenu({ board }: { board: BoardName }) {
   const dispatch = useAppDispatch();
   const cameraId = useAppSelector(state => state.connection.camera?.id ?? '');
   const { mirrored } = useAppSelector(state => selectLook(state, board).orientation);
   const turn = (how: Turn) => () =>
-    dispatch(board === 'page' ? shownPageTurned(how) : pictureTurned({ cameraId, turn: how }));
+    dispatch(
+      board === 'live' ? pictureTurned({ cameraId, turn: how }) : boardTurned({ board, turn: how }),
+    );
   return (
-    <Menu name="View" onClose={onClose}>
+    <Menu name="View" onClose={() => dispatch(closePanel())}>
       <MenuItem repeats label="Rotate" icon="rotate-right" onPress={turn('rotate')} />
       <MenuItem
         role="switch"
@@ -58,7 +55,7 @@ export function ViewMenu({ board, onCorners, onClose }: Props) {
         checked={mirrored}
         onPress={turn('mirror')}
       />
-      <MenuItem label="Corners" icon="crop-free" onPress={onCorners} />
+      <MenuItem label="Corners" icon="crop-free" onPress={() => dispatch(placeCorners())} />
       {board === 'live' && <QualityItems />}
       <ColoursItems />
     </Menu>

@@ -1,16 +1,22 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { Notice, NoticeLayer } from '../../component/Notice';
 import { BackButton, Screen, ScreenTitle } from '../../component/Screen';
 import { ToolButton } from '../../component/ToolButton';
+import { useAndroidBack } from '../../component/useAndroidBack';
 import type { ScreenProps } from '../../navigation/routes';
-import { useAppSelector, useViewServices } from '../../store/hooks';
-import {
-  selectLatestId,
-  selectLessonPages,
-  selectPinnedPage,
-} from '../../store/library/lessonSlice';
+import { useAppDispatch, useAppSelector, useViewServices } from '../../store/hooks';
 import { selectTimeLapse } from '../../store/library/librarySlice';
-import type { RootState } from '../../store/types';
+import { nextPage } from '../../store/teaching/capture';
+import { requestLeave } from '../../store/teaching/leaving';
+import { closePanel, present, togglePanel } from '../../store/teaching/panels';
+import {
+  presentingChanged,
+  selectPageNumber,
+  selectPinnedPage,
+  selectTeaching,
+  viewChanged,
+} from '../../store/teaching/teachingSlice';
 import { useRoom } from '../../theme';
 import { MarkedStage, TextEntry, useIsTyping } from '../shared/annotation';
 import { CleanSwitch, CornersStage } from '../shared/cleaning';
@@ -19,45 +25,41 @@ import { Notices } from '../shared/Notices';
 import { problemWords } from '../shared/problemWords';
 import { TimeLapseBar } from '../shared/TimeLapseBar';
 import { useIsShowing } from '../shared/useIsShowing';
+import { LeaveQuestion } from './LeaveQuestion';
+import { LessonEnded } from './LessonEnded';
 import { LiveStatus } from './LiveStatus';
-import { LiveToolbar, MainButtons, MoreMenu, type Destination } from './LiveToolbar';
-import { PageQuestion } from './PageQuestion';
+import { LiveToolbar, MainButtons, MoreMenu } from './LiveToolbar';
 import { Pages, SavedCorner } from './Pages';
 import { PinnedPage } from './PinnedPage';
 import { Presenting } from './Presenting';
 import { ScanBar, ScanFlash } from './Scanning';
-import { useLivePage } from './useLivePage';
-import { usePanels } from './usePanels';
 import { ViewMenu } from './ViewMenu';
 
-/** Zero unless one of the lesson's pages is up. */
-function selectPageNumber(state: RootState): number {
-  const id = state.shownPage?.photoId;
-  // While it is saved, its new photo is in the lesson a moment before it is up.
-  const ids = id ? [id, selectLatestId(state, id)] : [];
-  return selectLessonPages(state).findIndex(page => ids.includes(page.id)) + 1;
-}
-
 export function LiveView({ navigation }: ScreenProps<'Camera'>) {
-  const { slots, system } = useViewServices();
+  const dispatch = useAppDispatch();
+  const { presentation, slots, system } = useViewServices();
   const { narrow } = useRoom();
   const cameraName = useAppSelector(state => state.connection.camera?.name ?? '');
   const pause = useAppSelector(state => state.connection.pause);
+  const teaching = useAppSelector(selectTeaching);
+  const { showing: board, panel, presenting, question, scan, ended } = teaching;
   const pinned = useAppSelector(selectPinnedPage);
   const pageNumber = useAppSelector(selectPageNumber);
   const interrupted = useAppSelector(
     state => selectTimeLapse(state, state.timeLapse.albumId)?.state === 'interrupted',
   );
-  const showing = useIsShowing();
-  const page = useLivePage();
-  const { board, scanId } = page;
+  const [showing, focused] = [useIsShowing(), useIsFocused()];
   const typing = useIsTyping(board);
-  const panels = usePanels(board, scanId, page.requestLeave);
-  const { open, presenting, annotating, close } = panels;
-  const pageName = board === 'page' && (pageNumber ? `Page ${pageNumber}` : 'Unsaved page');
+  const pageName = board === 'page' && (pageNumber ? `Page ${pageNumber}` : 'Page');
   const stage = { board, name: pageName || 'Camera picture' };
-  const buttons = { page, annotating, onAnnotate: panels.toggleAnnotating };
 
+  const close = () => dispatch(closePanel());
+  const leave = () => dispatch(requestLeave('leaving'));
+  const endPresenting = () => dispatch(presentingChanged(false));
+  const openAlbum = (albumId: string) => navigation.navigate('Album', { albumId });
+
+  useAndroidBack(focused, panel ? close : presenting ? endPresenting : leave);
+  useEffect(() => void dispatch(viewChanged(focused)), [dispatch, focused]);
   useEffect(() => (showing ? system.keepAwake() : undefined), [showing, system]);
 
   useEffect(() => {
@@ -65,16 +67,11 @@ export function LiveView({ navigation }: ScreenProps<'Camera'>) {
     return () => slots.live.setPaused('hidden', false);
   }, [board, slots, showing]);
 
-  const goTo = (route: Destination) => {
-    close();
-    navigation.navigate(route);
-  };
-
-  const quiet = { hidden: !showing, noButtons: presenting || open === 'pages' };
+  const quiet = { hidden: !showing, noButtons: presenting || panel === 'pages' };
 
   const news = (
     <>
-      {scanId && <ScanFlash setId={scanId} />}
+      {scan && <ScanFlash setId={scan.id} />}
       <NoticeLayer>
         {pause && <Notice {...problemWords({ cause: pause, subject: cameraName })} />}
         <Notices />
@@ -83,13 +80,11 @@ export function LiveView({ navigation }: ScreenProps<'Camera'>) {
   );
 
   const controls = presenting ? (
-    <Presenting onExit={panels.endPresenting}>
-      <MainButtons small {...buttons} />
+    <Presenting onExit={endPresenting}>
+      <MainButtons small />
     </Presenting>
   ) : (
-    !scanId && (
-      <Pages open={open === 'pages'} onToggle={() => panels.toggle('pages')} onClose={close} />
-    )
+    !scan && <Pages open={panel === 'pages'} />
   );
 
   return (
@@ -100,7 +95,7 @@ export function LiveView({ navigation }: ScreenProps<'Camera'>) {
           <TextEntry board={board} />
         ) : (
           <>
-            <BackButton label="Cameras" onPress={page.requestLeave} />
+            <BackButton label="Cameras" onPress={leave} />
             <ScreenTitle>{pageName || cameraName}</ScreenTitle>
           </>
         )
@@ -114,35 +109,28 @@ export function LiveView({ navigation }: ScreenProps<'Camera'>) {
               small
               label="View"
               icon="tune-variant"
-              lit={open === 'view'}
-              aria-expanded={open === 'view'}
-              onPress={() => panels.toggle('view')}
+              lit={panel === 'view'}
+              aria-expanded={panel === 'view'}
+              onPress={() => dispatch(togglePanel('view'))}
             />
             {!narrow && (
-              <ToolButton small label="Present" icon="fullscreen" onPress={panels.present} />
+              <ToolButton
+                small
+                label="Present"
+                icon="fullscreen"
+                onPress={() => dispatch(present())}
+              />
             )}
           </>
         )
       }
-      toolbar={
-        !presenting && (
-          <LiveToolbar
-            {...buttons}
-            moreOpen={open === 'more'}
-            onMore={() => panels.toggle('more')}
-            onOpen={goTo}
-          />
-        )
-      }
+      toolbar={!presenting && <LiveToolbar />}
     >
-      {(!presenting || interrupted) && (
-        <TimeLapseBar onOpen={albumId => navigation.navigate('Album', { albumId })} />
-      )}
-      {scanId && !presenting && open !== 'corners' && (
-        <ScanBar setId={scanId} onDone={page.toggleScan} />
-      )}
+      {(!presenting || interrupted) && <TimeLapseBar onOpen={openAlbum} />}
+      {ended && !presenting && <LessonEnded {...ended} onOpen={() => openAlbum(ended.albumId)} />}
+      {scan && !presenting && panel !== 'corners' && <ScanBar setId={scan.id} />}
       <ColoursProvider>
-        {open === 'corners' ? (
+        {panel === 'corners' ? (
           <CornersStage {...stage} onDone={close}>
             <SavedCorner />
             {news}
@@ -151,27 +139,19 @@ export function LiveView({ navigation }: ScreenProps<'Camera'>) {
           <MarkedStage
             {...stage}
             {...quiet}
-            annotating={annotating}
+            presentation={presentation}
+            annotating={teaching.annotating}
             beside={pinned && <PinnedPage {...quiet} photo={pinned} />}
             over={controls}
-            onNextPage={page.nextPage}
+            onNextPage={() => dispatch(nextPage())}
           >
             {news}
           </MarkedStage>
         )}
       </ColoursProvider>
-      {open === 'view' && (
-        <ViewMenu board={board} onCorners={panels.placeCorners} onClose={close} />
-      )}
-      {open === 'more' && <MoreMenu onOpen={goTo} onPresent={panels.present} onClose={close} />}
-      {page.question && (
-        <PageQuestion
-          {...page.question}
-          shooting={page.shooting}
-          onConfirm={() => page.goAhead(page.question!.before)}
-          onCancel={page.stay}
-        />
-      )}
+      {panel === 'view' && <ViewMenu board={board} />}
+      {panel === 'more' && <MoreMenu />}
+      {question && <LeaveQuestion {...question} />}
     </Screen>
   );
 }

@@ -12,6 +12,7 @@ import { usePhotoPicture } from '../../store/library/hooks';
 import {
   selectAlbum,
   selectAlbumPhotos,
+  selectIsPage,
   selectPhoto,
   selectPhotosNamed,
 } from '../../store/library/librarySlice';
@@ -73,12 +74,17 @@ function Viewer({ navigation, route, photos, index, photo }: ViewerProps) {
   const { fonts } = useViewServices();
   const showing = useIsShowing();
   const album = useAppSelector(state => selectAlbum(state, photo.albumId));
+  const isPage = useAppSelector(state => selectIsPage(state, photo.id));
   const { slot, error } = usePhotoPicture(photo.fileUri);
   const [dialog, setDialog] = useState<'rename' | 'delete' | null>(null);
   const closeDialog = () => setDialog(null);
 
-  const copyTo = (toDo: Routes['PhotoCopy']['toDo']) => () =>
-    navigation.navigate('PhotoCopy', { photoId: photo.id, albumId, foundIds, toDo });
+  const edit =
+    (toDo: Routes['PhotoEditor']['toDo'], inPlace = isPage) =>
+    () =>
+      navigation.navigate('PhotoEditor', { photoId: photo.id, albumId, foundIds, toDo, inPlace });
+  // With its original, a damaged picture can be made again.
+  const unreadable = error !== null && !photo.originalBytes;
 
   const turn = (step: number) => {
     const next = photos[index + step];
@@ -120,21 +126,21 @@ function Viewer({ navigation, route, photos, index, photo }: ViewerProps) {
             small
             label="Clean page"
             icon="auto-fix"
-            disabled={error !== null}
-            onPress={copyTo('clean')}
+            disabled={unreadable}
+            onPress={edit('clean')}
           />
           <ToolButton
             small
             label="Corners"
             icon="crop-free"
-            disabled={error !== null}
-            onPress={copyTo('corners')}
+            disabled={unreadable}
+            onPress={edit('corners')}
           />
         </>
       }
       toolbar={
         <>
-          {album && (
+          {album && !isPage && (
             <ToolButton
               label="Play"
               icon="play"
@@ -144,9 +150,17 @@ function Viewer({ navigation, route, photos, index, photo }: ViewerProps) {
           <ToolButton
             label="Annotate"
             icon="draw"
-            disabled={error !== null}
-            onPress={copyTo('annotate')}
+            disabled={unreadable}
+            onPress={edit('annotate')}
           />
+          {isPage && (
+            <ToolButton
+              label="Annotate a copy"
+              icon="content-copy"
+              disabled={unreadable}
+              onPress={edit('annotate', false)}
+            />
+          )}
           <ToolButton label="Rename" icon="form-textbox" onPress={() => setDialog('rename')} />
           <ToolButton
             main
@@ -184,7 +198,9 @@ function Viewer({ navigation, route, photos, index, photo }: ViewerProps) {
           onClose={closeDialog}
         />
       )}
-      {dialog === 'delete' && <DeleteDialog entries={[photo]} onClose={closeDialog} />}
+      {dialog === 'delete' && (
+        <DeleteDialog entries={[photo]} albumId={albumId} onClose={closeDialog} />
+      )}
     </Screen>
   );
 }

@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
 import { Dialog } from '../../component/Dialog';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectCountInOtherAlbums } from '../../store/library/librarySlice';
+import { selectAlbums } from '../../store/library/librarySlice';
 import { deletePhotos } from '../../store/library/manage';
+import { countInOtherAlbums } from '../../store/library/model/album';
 import { isReel, photosIn, type Entry } from '../../store/library/model/entries';
 import { albumDeleteRequested } from '../../store/timelapse/timeLapseSlice';
 import { useUnsentWarning } from './useUnsentWarning';
@@ -10,17 +11,18 @@ import { alsoTakes, counted, sentences, STOPS_FIRST } from './words';
 
 interface Props {
   entries: Entry[];
+  /** The album that they are being looked at in. */
+  albumId?: string;
   onClose(confirmed: boolean): void;
 }
 
 /** A time lapse's tile takes its album with it. */
-export function DeleteDialog({ entries, onClose }: Props) {
+export function DeleteDialog({ entries, albumId = '', onClose }: Props) {
   const dispatch = useAppDispatch();
   const photos = useMemo(() => photosIn(entries), [entries]);
   const reels = entries.filter(isReel);
-  const elsewhere = useAppSelector(state =>
-    reels.reduce((sum, { id }) => sum + selectCountInOtherAlbums(state, id), 0),
-  );
+  const ownIds = [albumId, ...reels.map(({ id }) => id)];
+  const elsewhere = countInOtherAlbums(photos, useAppSelector(selectAlbums), ownIds);
   const { known, warning } = useUnsentWarning(photos);
   const onPress = () => {
     const albumIds = new Set(reels.map(({ id }) => id));

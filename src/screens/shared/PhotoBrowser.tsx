@@ -209,6 +209,7 @@ export function PhotoBrowser({
       {dialog === 'delete' && (
         <DeleteDialog
           entries={selected}
+          albumId={albumId}
           onClose={confirmed => {
             setDialog(null);
             if (confirmed) {

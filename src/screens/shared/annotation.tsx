@@ -4,23 +4,26 @@ import { Button } from '../../component/Button';
 import { MarkTools } from '../../component/marks/MarkTools';
 import { Stage, type StageProps } from '../../component/stage/Stage';
 import { TextField } from '../../component/TextField';
-import { selectLook } from '../../store/board/looks';
-import { useAppDispatch, useAppSelector, useViewServices } from '../../store/hooks';
-import type { BoardName } from '../../store/lib/boards';
 import {
   cleared,
+  coverSet,
   edited,
-  inkChosen,
-  markingChanged,
   redone,
-  selectHistory,
-  selectMarks,
   textTyped,
   typingEnded,
   undone,
-} from '../../store/marks/marksSlice';
+} from '../../store/board/boardSlice';
+import {
+  selectBoard,
+  selectCover,
+  selectHistory,
+  selectLook,
+  selectMarks,
+} from '../../store/board/selectors';
+import { useAppDispatch, useAppSelector, useViewServices } from '../../store/hooks';
+import type { BoardName } from '../../store/lib/boards';
+import { inkChosen, markingChanged, selectInk } from '../../store/marks/inkSlice';
 import { MAX_TEXT_LENGTH, type MarkEdit } from '../../store/marks/model/mark';
-import { selectPage } from '../../store/paper/pageSlice';
 import { space, useRoom } from '../../theme';
 import { NoPage } from './cleaning';
 
@@ -28,64 +31,69 @@ interface OnBoard {
   board: BoardName;
 }
 
-type MarkedStageProps = OnBoard &
-  Pick<StageProps, 'name' | 'hidden' | 'noButtons' | 'children'> & {
-    annotating: boolean;
-    /** Shares the room above the tools with the picture. */
-    beside?: ReactNode;
-    /** Floats over the picture and what is beside it. */
-    over?: ReactNode;
-    /** Resolves with whether the page was turned. */
-    onNextPage?(): Promise<boolean>;
-  };
+type BoardStageProps = OnBoard &
+  Pick<
+    StageProps,
+    'name' | 'hidden' | 'noButtons' | 'presentation' | 'ink' | 'pointing' | 'children'
+  >;
 
-/** A board's picture with its marks and, while annotating, the tools under it. */
-export function MarkedStage(props: MarkedStageProps) {
-  const { board, annotating, beside, over, onNextPage, children, ...stage } = props;
-  const { landscape } = useRoom();
+/** A board's picture, with its marks and its Cover. */
+export function BoardStage({ board, children, ...stage }: BoardStageProps) {
   const dispatch = useAppDispatch();
   const { fonts, slots } = useViewServices();
+  const { sourceId, paper, typing } = useAppSelector(state => selectBoard(state, board));
   const look = useAppSelector(state => selectLook(state, board));
-  const { clean, light, found } = useAppSelector(state => selectPage(state, board));
-  const ink = useAppSelector(state => state.marks.ink);
   const marks = useAppSelector(state => selectMarks(state, board));
-  const typing = useAppSelector(state => state.marks[board].typing);
-  const canUndo = useAppSelector(state => selectHistory(state, board).past.length > 0);
-  const canRedo = useAppSelector(state => selectHistory(state, board).future.length > 0);
+  const line = useAppSelector(state => selectCover(state, board));
   const onEdit = useCallback(
     (edit: MarkEdit) => dispatch(edited({ board, edit })),
     [board, dispatch],
   );
   const onMarking = useCallback((now: boolean) => dispatch(markingChanged(now)), [dispatch]);
+  const setCover = (to?: number) => void dispatch(coverSet({ board, line: to }));
+  return (
+    <Stage
+      {...stage}
+      {...{ fonts, look, marks, typing, onEdit, onMarking }}
+      picture={slots[board].shared}
+      pictureKey={`${sourceId} ${look.corners ? 'paper' : 'frame'}`}
+      light={paper.light}
+      cover={
+        line === undefined ? undefined : { line, onMove: setCover, onRemove: () => setCover() }
+      }
+    >
+      {paper.clean && paper.found === null && <NoPage />}
+      {children}
+    </Stage>
+  );
+}
+
+interface MarkedStageProps extends Omit<BoardStageProps, 'ink' | 'pointing'> {
+  annotating: boolean;
+  /** Shares the room above the tools with the picture. */
+  beside?: ReactNode;
+  /** Floats over the picture and what is beside it. */
+  over?: ReactNode;
+  onNextPage?(): Promise<unknown>;
+}
+
+/** A board's stage and, while annotating, the tools under it. */
+export function MarkedStage({ annotating, beside, over, onNextPage, ...stage }: MarkedStageProps) {
+  const { board } = stage;
+  const { landscape } = useRoom();
+  const dispatch = useAppDispatch();
+  const ink = useAppSelector(state => selectInk(state).inHand);
+  const { past, present, future } = useAppSelector(state => selectHistory(state, board));
+  const covered = useAppSelector(state => selectCover(state, board) !== undefined);
   const [pointer, setPointer] = useState(false);
-  // The camera's picture stays covered while an earlier page is up.
-  const [covers, setCovers] = useState<Partial<Record<BoardName, boolean>>>({});
-  const covered = covers[board] === true;
-  const uncover = () => setCovers({ ...covers, [board]: false });
-  if (covers.page && board !== 'page') {
-    setCovers({ ...covers, page: false });
-  }
   return (
     <>
       <View style={[styles.stages, landscape && styles.across]}>
-        <Stage
+        <BoardStage
           {...stage}
-          picture={slots[board].shared}
-          pictureKey={`${stage.name} ${look.corners ? 'page' : 'frame'}`}
-          look={look}
-          light={light}
-          onMarking={onMarking}
-          fonts={fonts}
-          marks={marks}
           ink={annotating && !pointer ? ink : undefined}
           pointing={annotating && pointer}
-          onUncover={covered ? uncover : undefined}
-          typing={typing}
-          onEdit={onEdit}
-        >
-          {clean && found === null && <NoPage />}
-          {children}
-        </Stage>
+        />
         {beside}
         {over}
       </View>
@@ -102,14 +110,11 @@ export function MarkedStage(props: MarkedStageProps) {
             setPointer(true);
             dispatch(typingEnded({ board }));
           }}
-          onCover={() => setCovers({ ...covers, [board]: !covered })}
-          // The cover comes off last, so that the class gets no glimpse of what it hid.
-          onNextPage={
-            onNextPage && (() => onNextPage().then(turned => (turned ? setCovers({}) : undefined)))
-          }
-          onUndo={canUndo ? () => dispatch(undone({ board })) : undefined}
-          onRedo={canRedo ? () => dispatch(redone({ board })) : undefined}
-          onClear={marks.length > 0 ? () => dispatch(cleared({ board })) : undefined}
+          onCover={() => dispatch(coverSet({ board, line: covered ? undefined : 0 }))}
+          onNextPage={onNextPage}
+          onUndo={past.length > 0 ? () => dispatch(undone({ board })) : undefined}
+          onRedo={future.length > 0 ? () => dispatch(redone({ board })) : undefined}
+          onClear={present.length > 0 ? () => dispatch(cleared({ board })) : undefined}
         />
       )}
     </>
@@ -117,12 +122,12 @@ export function MarkedStage(props: MarkedStageProps) {
 }
 
 export const useIsTyping = (board: BoardName) =>
-  useAppSelector(state => state.marks[board].typing !== null);
+  useAppSelector(state => selectBoard(state, board).typing !== null);
 
 /** Takes the place of a header's title while text is typed: no keyboard reaches up there. */
 export function TextEntry({ board }: OnBoard) {
   const dispatch = useAppDispatch();
-  const typing = useAppSelector(state => state.marks[board].typing);
+  const typing = useAppSelector(state => selectBoard(state, board).typing);
   const finish = () => dispatch(typingEnded({ board }));
   return (
     typing && (

@@ -6,10 +6,10 @@ import { Button } from '../../component/Button';
 import { CornerEditor } from '../../component/corners/CornerEditor';
 import { ColoursContext } from '../../component/stage/ColoursContext';
 import { ToolButton } from '../../component/ToolButton';
-import { selectLook } from '../../store/board/looks';
+import { cleanSwitched, cornersPlaced } from '../../store/board/boardSlice';
+import { selectCover, selectLook, selectMarks, selectPaper } from '../../store/board/selectors';
 import { useAppDispatch, useAppSelector, useViewServices } from '../../store/hooks';
 import type { BoardName } from '../../store/lib/boards';
-import { cleanSwitched, cornersPlaced, selectPage } from '../../store/paper/pageSlice';
 import { space, useRoom } from '../../theme';
 
 interface SwitchProps {
@@ -20,7 +20,7 @@ interface SwitchProps {
 
 export function CleanSwitch({ board, disabled, onPress }: SwitchProps) {
   const dispatch = useAppDispatch();
-  const clean = useAppSelector(state => selectPage(state, board).clean);
+  const clean = useAppSelector(state => selectPaper(state, board).clean);
   return (
     <ToolButton
       small
@@ -56,10 +56,12 @@ interface CornersProps {
 /** Takes the stage's place while the teacher sets a board's corners. */
 export function CornersStage({ board, name, onDone, children }: CornersProps) {
   const dispatch = useAppDispatch();
-  const { slots } = useViewServices();
+  const { fonts, slots } = useViewServices();
   const { compact } = useRoom();
   const look = useAppSelector(state => selectLook(state, board));
-  const byHand = useAppSelector(state => selectPage(state, board).placed !== null);
+  const marks = useAppSelector(state => selectMarks(state, board));
+  const coverLine = useAppSelector(state => selectCover(state, board));
+  const byHand = useAppSelector(state => selectPaper(state, board).placed !== null);
   return (
     <>
       <Bar
@@ -82,7 +84,7 @@ export function CornersStage({ board, name, onDone, children }: CornersProps) {
       <ColoursContext value="natural">
         <CornerEditor
           {...look}
-          name={name}
+          {...{ name, marks, coverLine, fonts }}
           picture={slots[board].shared}
           onPlace={placed => dispatch(cornersPlaced({ board, placed }))}
         >

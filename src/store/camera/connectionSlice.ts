@@ -18,15 +18,15 @@ export interface CameraProblem {
 }
 
 export interface ConnectionState {
-  /** `lost`: the retries ran out, but a frozen or an earlier page keeps Live View open. */
+  /** `lost`: the retries ran out. The camera is kept until it is left, for what is still on the screen. */
   status: 'idle' | 'connecting' | 'connected' | 'reconnecting' | 'lost';
   target: ConnectTarget | null;
   camera: CameraSource | null;
   /** While it lasts the status is `reconnecting`, and no retries are spent. */
   pause: CameraPause | null;
   frozen: boolean;
-  /** Live View shows an earlier page in place of the camera's picture. */
-  aside: boolean;
+  /** Why it was lost. */
+  loss?: 'password';
   fps: number;
   problem: CameraProblem | null;
 }
@@ -37,7 +37,6 @@ const idle: ConnectionState = {
   camera: null,
   pause: null,
   frozen: false,
-  aside: false,
   fps: 0,
   problem: null,
 };
@@ -91,13 +90,11 @@ export const connectionSlice = createSlice({
         state.fps = 0;
       }
     },
-    retriesRanOut(state, { payload }: PayloadAction<'password' | undefined>): ConnectionState {
-      if (state.status !== 'reconnecting' || !state.camera) {
-        return state;
+    retriesRanOut(state, { payload }: PayloadAction<ConnectionState['loss']>) {
+      if (state.status === 'reconnecting') {
+        state.status = 'lost';
+        state.loss = payload;
       }
-      return state.frozen || state.aside
-        ? { ...state, status: 'lost' }
-        : failed(payload ?? 'lost', state.camera);
     },
     retryRequested(state) {
       if (state.status === 'lost') {
@@ -117,12 +114,9 @@ export const connectionSlice = createSlice({
         state.frozen = !state.frozen;
       }
     },
-    asideChanged(state, { payload }: PayloadAction<boolean>) {
-      state.aside = payload && state.camera !== null;
-    },
     /** The teacher cancelled, or left Live View. */
     cameraLeft: state =>
-      state.status === 'lost' && state.camera ? failed('lost', state.camera) : idle,
+      state.status === 'lost' && state.camera ? failed(state.loss ?? 'lost', state.camera) : idle,
     problemDismissed(state) {
       state.problem = null;
     },
@@ -132,7 +126,6 @@ export const connectionSlice = createSlice({
 export const { selectSlice: selectConnection } = connectionSlice;
 
 export const {
-  asideChanged,
   cameraLeft,
   connected,
   connectFailed,

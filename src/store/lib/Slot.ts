@@ -27,7 +27,7 @@ export interface Held<T> {
 }
 
 /** An offer that is made when it is first wanted, and disposed of when its last user lets go. */
-class Entry<T extends SkiaObject> {
+class Offered<T extends SkiaObject> {
   private users = 1;
   private making?: Promise<T | null>;
 
@@ -98,9 +98,9 @@ export class Slot<T extends SkiaObject, Blank = null> {
   readonly shared: SharedValue<T | Blank>;
   /** How many offers there have been. */
   offered = 0;
-  private shown: { entry: Entry<T>; value: T } | null = null;
-  private newest: Entry<T> | null = null;
-  private tried: Entry<T> | null = null;
+  private shown: { offered: Offered<T>; value: T } | null = null;
+  private newest: Offered<T> | null = null;
+  private tried: Offered<T> | null = null;
   private advancing: Promise<void> | null = null;
   private readonly pauses = new Set<string>();
 
@@ -109,7 +109,7 @@ export class Slot<T extends SkiaObject, Blank = null> {
   }
 
   get shownNumber(): number | undefined {
-    return this.shown?.entry.number;
+    return this.shown?.offered.number;
   }
 
   get isPaused(): boolean {
@@ -119,8 +119,21 @@ export class Slot<T extends SkiaObject, Blank = null> {
   /** Resolves when the slot is next at rest, so one who waits for it has no offer dropped. */
   offer(offer: Offer<T>): Promise<void> {
     this.newest?.release();
-    this.newest = new Entry(offer, ++this.offered);
+    this.newest = new Offered(offer, ++this.offered);
     return this.advance();
+  }
+
+  /** Shows something that is made already, at once, and returns its number. */
+  put(value: T, release: () => void): number {
+    this.newest?.release();
+    const offered = new Offered(
+      { make: () => value, drop: release, giveBack: release },
+      ++this.offered,
+    );
+    this.newest = this.tried = offered;
+    offered.holdAgain(value);
+    void this.show({ offered, value });
+    return offered.number;
   }
 
   /** While there is a reason to pause, what is shown stays and the newest offer waits, unmade. */
@@ -131,7 +144,7 @@ export class Slot<T extends SkiaObject, Blank = null> {
 
   /** Keeps what is shown now alive until it is released. */
   hold(): Held<T> | null {
-    return this.shown?.entry.holdAgain(this.shown.value) ?? null;
+    return this.shown?.offered.holdAgain(this.shown.value) ?? null;
   }
 
   /** As `hold`, for the newest offer, whether or not it is ever shown. */
@@ -166,10 +179,10 @@ export class Slot<T extends SkiaObject, Blank = null> {
 
   private async catchUp(): Promise<void> {
     while (this.isBehind) {
-      const entry = (this.tried = this.newest!);
-      const held = await entry.hold();
-      if (held && this.tried === entry && this.pauses.size === 0) {
-        await this.show({ entry, value: held.value });
+      const offered = (this.tried = this.newest!);
+      const held = await offered.hold();
+      if (held && this.tried === offered && this.pauses.size === 0) {
+        await this.show({ offered, value: held.value });
       } else if (held) {
         // Paused or cleared while it was being made. If it stays the newest, it is shown later.
         this.tried = null;
@@ -184,7 +197,7 @@ export class Slot<T extends SkiaObject, Blank = null> {
     this.shown = next;
     this.shared.value = next?.value ?? this.blank;
     await uiCaughtUp();
-    previous?.entry.release();
+    previous?.offered.release();
   }
 }
 

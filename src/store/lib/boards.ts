@@ -1,8 +1,8 @@
 /**
- * The pictures that can be cleaned and marked: the camera's, a page of the lesson that has been
- * brought up in Live View, and the copy of a photo in Gallery.
+ * Live View has three boards: the camera's, a page that is brought up, and the pinned page. The
+ * fourth is for a photo or a comparison that is opened from Gallery.
  */
-export const BOARDS = ['live', 'page', 'copy'] as const;
+export const BOARDS = ['live', 'page', 'pinned', 'gallery'] as const;
 
 export type BoardName = (typeof BOARDS)[number];
 

@@ -9,9 +9,9 @@ export type Records = Pick<
 /** SQLite, under AsyncStorage, takes at most 999 keys in a statement. */
 export const BATCH_SIZE = 500;
 
-export function batchesOf<T>(items: T[]): T[][] {
-  return Array.from({ length: Math.ceil(items.length / BATCH_SIZE) }, (_, i) =>
-    items.slice(i * BATCH_SIZE, (i + 1) * BATCH_SIZE),
+export function batchesOf<T>(items: T[], size = BATCH_SIZE): T[][] {
+  return Array.from({ length: Math.ceil(items.length / size) }, (_, i) =>
+    items.slice(i * size, (i + 1) * size),
   );
 }
 
@@ -50,8 +50,15 @@ export class Table<T extends { id: string }> {
     return found;
   }
 
+  findAll(records: Records, ids: string[]): Promise<T[]> {
+    return this.read(
+      records,
+      ids.map(id => this.prefix + id),
+    );
+  }
+
   async find(records: Records, id: string): Promise<T | undefined> {
-    return (await this.read(records, [this.prefix + id]))[0];
+    return (await this.findAll(records, [id]))[0];
   }
 
   async write(records: Records, items: T[]): Promise<void> {

@@ -1,127 +1,137 @@
 import { allEnded, createQueue } from '../lib/async';
-import { messageOf } from '../lib/errors';
-import { isWholeJpeg } from '../lib/JpegScanner';
 import { logError } from '../lib/log';
-import { batchesOf, parseJson } from '../lib/records';
-import {
-  albumTable,
-  EDITS_PREFIX,
-  finishDeleting,
-  photoTable,
-  putFile,
-  temporaryFor,
-  type Disk,
-} from './disk';
+import { batchesOf } from '../lib/records';
+import { albumTable, finishDeleting, photoTable, putFile, savingKey, type Disk } from './disk';
 import type { Album } from './model/album';
-import { originalPath, type FlatPicture, type Photo } from './model/photo';
-import { recover, type Contents, type Newest } from './recovery';
+import {
+  filesOf,
+  originalPath,
+  type FlatPicture,
+  type Photo,
+  type PhotoLabel,
+} from './model/photo';
+import { open, type Contents, type Newest } from './opening';
+import { editsRecords, removeOriginals } from './originals';
+import { Repairs, settle } from './Repairs';
 
-/** The picture is safe on disk but has no record yet. */
-export class UnlistedPhotoError extends Error {}
+export class PhotoDeletedError extends Error {
+  message = 'The photo has been deleted.';
+}
+
+/** What a save stores. The edits are kept if there is an original for them. */
+export interface Content extends FlatPicture {
+  edits: object;
+  annotated: boolean;
+}
+
+/** The record of a photo that has this content, and the records of its edits. */
+function recordsFor(before: PhotoLabel & Partial<Photo>, content: Content) {
+  const { width, height, jpeg, annotated, original } = content;
+  const originalBytes = original?.length ?? before.originalBytes;
+  const edits = originalBytes ? editsRecords(before, content.edits) : {};
+  const editParts = Object.keys(edits).length;
+  const photo: Photo = {
+    ...before,
+    ...{ width, height, sizeBytes: jpeg.length, annotated, originalBytes },
+    ...(editParts > 1 && { editParts }),
+  };
+  return { photo, edits };
+}
 
 /**
  * The photos and albums on disk. Each change is ordered so that the app may die at any step and
  * `open` still finds every photo whole or not at all. Changes run one at a time. Opening takes
- * seconds in a large library: new photos and albums go ahead meanwhile, and other changes wait.
+ * seconds in a large library: saves and albums' changes go ahead meanwhile, and the others wait.
  */
 export class Library {
   private readonly inTurn = createQueue();
   private readonly afterOpening = createQueue();
-  /** While it is opening, the files of new photos, which would pass for leftovers. */
-  private arriving: Set<string> | null = null;
 
-  /** The opening's checks pause until `saved` resolves, so that they do not slow a capture. */
+  /** Checks pause until `saved` resolves, so that they do not slow a save. */
   constructor(
     private readonly disk: Disk,
-    private readonly saved: () => Promise<unknown> = async () => {},
+    private readonly saved: () => Promise<unknown>,
   ) {}
 
   open(onNewest: (newest: Newest) => void): Promise<Contents> {
-    const { format, records } = this.disk;
-    const arriving = new Set<string>();
-    return this.afterOpening(async () => {
-      try {
-        await format.checkOpenable();
-        // Photos read the same in every format so far, so a full disk does not keep them from view.
-        await format.upgraded().catch(logError);
-        const keys = await this.inTurn(() => {
-          this.arriving = arriving;
-          return records.getAllKeys();
-        });
-        return await recover(this.disk, { keys, arriving, giveWay: this.saved }, onNewest);
-      } finally {
-        this.arriving = null;
-      }
-    });
+    return this.afterOpening(() => open(this.disk, this.repairs(), onNewest));
   }
 
-  /**
-   * Once the picture is there the photo cannot be lost: a launch can make all else from it. So an
-   * original goes before it, and before that its edits, whose key tells a launch what to clear away.
-   */
-  add(photo: Photo, { jpeg, thumbnail, original }: FlatPicture, edits?: object): Promise<void> {
+  repairs(): Repairs {
+    return new Repairs(this.disk, this.inTurn, this.saved);
+  }
+
+  /** Once the picture is there the photo cannot be lost, so its edits and its original go first. */
+  add(label: PhotoLabel, content: Content): Promise<Photo> {
     const { files, format, records } = this.disk;
+    const { photo, edits } = recordsFor(label, content);
     return this.inTurn(async () => {
       await format.checkWritable();
-      for (const path of [photo.fileUri, photo.thumbUri, originalPath(photo.id)]) {
-        this.arriving?.add(path).add(temporaryFor(path));
-      }
-      if (original && edits) {
-        await records.setItem(EDITS_PREFIX + photo.id, JSON.stringify(edits));
-        await putFile(files, originalPath(photo.id), original);
-      }
-      const pictured = putFile(files, photo.fileUri, jpeg);
-      try {
-        await allEnded([pictured, putFile(files, photo.thumbUri, thumbnail)]);
+      return this.settling(photo, async () => {
+        const noting = records.setMany({ [savingKey(photo)]: JSON.stringify(photo), ...edits });
+        if (content.original) {
+          await noting;
+          await putFile(files, originalPath(photo.id), content.original);
+        }
+        await allEnded([noting, this.putPictures(photo, content)]);
         await photoTable.write(records, [photo]);
-      } catch (error) {
-        await pictured;
-        throw new UnlistedPhotoError(messageOf(error));
-      }
+      });
     });
   }
 
-  /** The camera's own frame, and the edits that made the photo of it. Null unless both are whole. */
-  async readOriginal(photo: Photo): Promise<{ jpeg: Uint8Array; edits: unknown } | null> {
-    if (!photo.originalBytes) {
-      return null;
-    }
-    const [jpeg, text] = await Promise.all([
-      this.disk.files.read(originalPath(photo.id)).catch(logError),
-      this.disk.records.getItem(EDITS_PREFIX + photo.id).catch(logError),
-    ]);
-    const edits = text ? parseJson(text) : undefined;
-    return jpeg && isWholeJpeg(jpeg) && edits ? { jpeg, edits } : null;
+  /** Saves a page in place. Its new files have new names, so until its record is written nothing has changed. */
+  revise(id: string, content: Content): Promise<Photo> {
+    const { clock, files, records } = this.disk;
+    return this.inTurn(async () => {
+      const stored = await this.find(id);
+      const revision = (stored.revision ?? 0) + 1;
+      const revisedAt = new Date(clock.now()).toISOString();
+      const { photo, edits } = recordsFor(
+        { ...stored, ...filesOf(id, revision), revision, revisedAt, damaged: undefined },
+        content,
+      );
+      return this.settling(photo, async () => {
+        await records.setItem(savingKey(photo), JSON.stringify(photo));
+        if (content.original) {
+          // Any edits that are there belong to an original that was damaged.
+          await removeOriginals(this.disk, [stored]);
+          await putFile(files, originalPath(id), content.original);
+        }
+        await this.putPictures(photo, content);
+        await records.setMany({ [photoTable.prefix + id]: JSON.stringify(photo), ...edits });
+      });
+    });
   }
 
-  /** Starts from what is stored, since the photo may have been deleted while this waited. */
   rename(id: string, title: string): Promise<void> {
-    const { records } = this.disk;
-    return this.alter(async () => {
-      const stored = await photoTable.find(records, id);
-      if (!stored || stored.deleted) {
-        throw new Error('The photo has been deleted.');
-      }
-      await photoTable.write(records, [{ ...stored, title }]);
-    });
+    return this.alter(async () =>
+      photoTable.write(this.disk.records, [{ ...(await this.find(id)), title, titled: true }]),
+    );
   }
 
   /**
    * Calls `onGone` as soon as the photos are marked, from when they cannot come back. Only the
    * marking takes turns, a batch at a time, so a long delete holds up no capture.
    */
-  async remove(photos: Photo[], onGone: (gone: Photo[]) => void): Promise<void> {
-    const gone: Photo[] = [];
+  async remove(ids: string[], onGone: (ids: string[]) => void): Promise<void> {
+    const { records } = this.disk;
+    const [gone, marked]: [string[], Photo[]] = [[], []];
     try {
-      for (const batch of batchesOf(photos)) {
-        const marked = batch.map(photo => ({ ...photo, deleted: true as const }));
-        await this.alter(() => photoTable.write(this.disk.records, marked));
+      for (const batch of batchesOf(ids)) {
+        await this.alter(async () => {
+          const stored = await photoTable.findAll(records, batch);
+          await photoTable.write(
+            records,
+            stored.map(photo => ({ ...photo, deleted: true })),
+          );
+          marked.push(...stored);
+        });
         gone.push(...batch);
       }
     } finally {
       onGone(gone);
     }
-    await finishDeleting(this.disk, photos);
+    await finishDeleting(this.disk, marked);
   }
 
   /**
@@ -143,5 +153,33 @@ export class Library {
 
   private alter(change: () => Promise<void>): Promise<void> {
     return this.afterOpening(() => this.inTurn(change));
+  }
+
+  /** A change starts from what is stored, since the photo may have changed while it waited. */
+  private async find(id: string): Promise<Photo> {
+    const stored = await photoTable.find(this.disk.records, id);
+    if (!stored || stored.deleted) {
+      throw new PhotoDeletedError();
+    }
+    return stored;
+  }
+
+  private putPictures({ fileUri, thumbUri }: Photo, { jpeg, thumbnail }: FlatPicture) {
+    const { files } = this.disk;
+    return allEnded([putFile(files, fileUri, jpeg), putFile(files, thumbUri, thumbnail)]);
+  }
+
+  /** Clears up after `write`. A write that failed late may turn out to have saved the photo. */
+  private async settling(photo: Photo, write: () => Promise<void>): Promise<Photo> {
+    try {
+      await write();
+    } catch (error) {
+      const stored = await settle(this.disk, photo).catch(logError);
+      if (stored?.fileUri !== photo.fileUri || stored.sizeBytes !== photo.sizeBytes) {
+        throw error;
+      }
+    }
+    this.inTurn(() => settle(this.disk, photo)).catch(logError);
+    return photo;
   }
 }

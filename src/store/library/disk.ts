@@ -1,8 +1,10 @@
+import { allEnded } from '../lib/async';
 import { batchesOf, Table } from '../lib/records';
 import type { Services } from '../types';
 import type { Files } from './model/adapters';
 import { AlbumSchema } from './model/album';
-import { originalPath, PhotoSchema, type Photo } from './model/photo';
+import { PhotoSchema, type Photo, type PhotoFiles } from './model/photo';
+import { removeOriginals } from './originals';
 
 export const TEMPORARY_FOLDER = 'tmp';
 
@@ -12,34 +14,29 @@ export const photoTable = new Table('photo/', PhotoSchema);
 
 export const albumTable = new Table('album/', AlbumSchema);
 
-export const EDITS_PREFIX = 'edits/';
+/** While a save is under way, the record that it is about to write. */
+export const SAVING_PREFIX = 'saving/';
 
-export const temporaryFor = (path: string) => `${TEMPORARY_FOLDER}/${path.replace('/', '-')}`;
+export const savingKey = ({ id, revision = 0 }: Photo) => `${SAVING_PREFIX}${id}/${revision}`;
 
 /** The file is whole under its name, or not there. */
 export async function putFile(files: Files, path: string, bytes: Uint8Array): Promise<void> {
-  await files.write(temporaryFor(path), bytes);
-  await files.move(temporaryFor(path), path);
+  const temporary = `${TEMPORARY_FOLDER}/${path.replace('/', '-')}`;
+  await allEnded([files.write(temporary, bytes), files.remove(path)]);
+  await files.move(temporary, path);
 }
 
-/** The edits go last, since it is by their key that a launch finds an original. */
-export async function removeOriginals({ files, records }: Disk, ids: string[]): Promise<void> {
-  for (const batch of batchesOf(ids)) {
-    await Promise.all(batch.map(id => files.remove(originalPath(id))));
-    await records.removeMany(batch.map(id => EDITS_PREFIX + id));
-  }
-}
+export const removePictures = (files: Files, { fileUri, thumbUri }: PhotoFiles) =>
+  allEnded([files.remove(fileUri), files.remove(thumbUri)]);
 
 /** For photos whose records are marked. */
 export async function finishDeleting(disk: Disk, photos: Photo[]): Promise<void> {
-  const { files, records } = disk;
   for (const batch of batchesOf(photos)) {
-    const paths = batch.flatMap(photo => [photo.fileUri, photo.thumbUri]);
-    await Promise.all(paths.map(path => files.remove(path)));
+    await Promise.all(batch.map(photo => removePictures(disk.files, photo)));
     await removeOriginals(
       disk,
-      batch.filter(photo => photo.originalBytes).map(({ id }) => id),
+      batch.filter(photo => photo.originalBytes),
     );
-    await photoTable.remove(records, batch);
+    await photoTable.remove(disk.records, batch);
   }
 }

@@ -6,9 +6,9 @@ import {
   weakMapMemoize,
   type PayloadAction,
 } from '@reduxjs/toolkit';
-import { isSet, isTimeLapse, type Album } from './model/album';
+import { isSet, isTimeLapse, renamed, type Album } from './model/album';
 import { withItem, withItems, type Photo } from './model/photo';
-import type { Contents, Newest } from './recovery';
+import type { Contents, Newest } from './opening';
 
 export interface LibraryState extends Newest {
   /** While it is opening, only the newest photos are listed, and only new albums. */
@@ -72,7 +72,7 @@ function photosOfAlbum(state: LibraryState, albumId: string): Photo[] {
     : (shotsByAlbum(state).get(albumId) ?? NO_SHOTS);
 }
 
-function takenSinceLaunch({ photos, unchecked }: LibraryState): Photo[] {
+function savedSinceLaunch({ photos, unchecked }: LibraryState): Photo[] {
   const earlier = new Set(unchecked);
   return photos.filter(({ id }) => !earlier.has(id));
 }
@@ -84,12 +84,12 @@ export const librarySlice = createSlice({
   initialState,
   reducers: {
     newestListed(state, { payload }: PayloadAction<Newest>) {
-      state.photos = freeze(withItems(payload.photos, takenSinceLaunch(original(state))));
+      state.photos = freeze(withItems(payload.photos, savedSinceLaunch(original(state))));
       state.unchecked = payload.photos.map(({ id }) => id);
       state.uncheckedAlbums = payload.albums;
     },
     libraryOpened(state, { payload }: PayloadAction<Contents>) {
-      state.photos = freeze(withItems(payload.photos, takenSinceLaunch(original(state))));
+      state.photos = freeze(withItems(payload.photos, savedSinceLaunch(original(state))));
       state.albums = withItems(payload.albums, original(state).albums);
       state.unchecked = [];
       state.uncheckedAlbums = [];
@@ -101,10 +101,13 @@ export const librarySlice = createSlice({
     },
     photoStored(state, { payload }: PayloadAction<Photo>) {
       state.photos = freeze(withItem(original(state).photos, payload));
+      state.unchecked = original(state).unchecked.filter(id => id !== payload.id);
     },
     photoRenamed(state, { payload: { id, title } }: PayloadAction<Pick<Photo, 'id' | 'title'>>) {
       const { photos } = original(state);
-      state.photos = freeze(photos.map(photo => (photo.id === id ? { ...photo, title } : photo)));
+      state.photos = freeze(
+        photos.map(photo => (photo.id === id ? { ...photo, title, titled: true } : photo)),
+      );
     },
     photosDeleted(state, { payload }: PayloadAction<string[]>) {
       const gone = new Set(payload);
@@ -115,7 +118,7 @@ export const librarySlice = createSlice({
     },
     albumRenamed(state, { payload: { id, title } }: PayloadAction<Pick<Album, 'id' | 'title'>>) {
       const { albums } = original(state);
-      state.albums = albums.map(album => (album.id === id ? { ...album, title } : album));
+      state.albums = albums.map(album => (album.id === id ? renamed(album, title) : album));
     },
     albumDeleted(state, { payload: id }: PayloadAction<string>) {
       state.albums = state.albums.filter(album => album.id !== id);
@@ -132,6 +135,11 @@ export const librarySlice = createSlice({
       (state: LibraryState) => state.albums,
       albums => albums.filter(isSet),
     ),
+    /** A page is a photo that is in a set. */
+    selectIsPage: (state, id: string) =>
+      state.albums
+        .concat(state.uncheckedAlbums)
+        .some(album => isSet(album) && album.photoIds.includes(id)),
     selectAlbum: findAlbum,
     selectTimeLapse(state, id: string | null | undefined) {
       const album = findAlbum(state, id);
@@ -139,18 +147,6 @@ export const librarySlice = createSlice({
     },
     selectAlbumPhotos: photosOfAlbum,
     selectShotsByAlbum: shotsByAlbum,
-    /** How many of an album's photos another album has too. */
-    selectCountInOtherAlbums: createSelector(
-      (state: LibraryState) => state.albums,
-      photosOfAlbum,
-      (_state: LibraryState, albumId: string) => albumId,
-      (albums, photos, albumId) => {
-        const others = albums.filter(({ id }) => id !== albumId);
-        const theirs = new Set(others.flatMap(album => (isSet(album) ? album.photoIds : album.id)));
-        return photos.filter(photo => theirs.has(photo.id) || theirs.has(photo.albumId ?? ''))
-          .length;
-      },
-    ),
     selectBytesUsed: createSelector(
       (state: LibraryState) => state.photos,
       photos =>
@@ -176,8 +172,8 @@ export const {
   selectAlbumPhotos,
   selectAlbums,
   selectBytesUsed,
-  selectCountInOtherAlbums,
   selectIsOpen,
+  selectIsPage,
   selectPhoto,
   selectPhotos,
   selectPhotosNamed,

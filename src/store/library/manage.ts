@@ -1,4 +1,6 @@
+import { createAction } from '@reduxjs/toolkit';
 import { messageOf } from '../lib/errors';
+import { logError } from '../lib/log';
 import { problemArose, problemEnded, selectHasNotice } from '../notices/noticesSlice';
 import type { AppThunk } from '../types';
 import { isStorageFull, STORAGE_FULL, storageFreed } from './freeSpace';
@@ -10,24 +12,58 @@ import {
   newestListed,
   photoRenamed,
   photosDeleted,
+  photoStored,
   selectAlbum,
   selectAlbumPhotos,
+  selectAlbums,
+  selectPhoto,
+  selectPhotos,
 } from './librarySlice';
-import type { Album } from './model/album';
+import { renamed, type Album } from './model/album';
 import type { Photo } from './model/photo';
+import type { Repairs } from './Repairs';
 import { takeOutOfAllSets } from './sets';
+
+/** These pages' finished pictures are to be made again from their originals. */
+export const redrawNeeded = createAction<Photo[]>('library/redrawNeeded');
+
+const report =
+  ({ damaged, toRedraw }: Pick<Repairs, 'damaged' | 'toRedraw'>): AppThunk =>
+  dispatch => {
+    dispatch(redrawNeeded(toRedraw));
+    for (const { id, title } of damaged) {
+      const detail = `The file of "${title}" is cut short, so it is no longer in Gallery.`;
+      dispatch(problemArose({ code: 'damaged', title: 'A photo is damaged', detail, subject: id }));
+    }
+  };
+
+const audit =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { library, saveOpenPages }) => {
+    await dispatch(saveOpenPages());
+    const repairs = library.repairs();
+    await repairs.audit(selectPhotos(getState()), selectAlbums(getState()));
+    for (const photo of repairs.claimed) {
+      if ((photo.revision ?? 0) > (selectPhoto(getState(), photo.id)?.revision ?? -1)) {
+        dispatch(photoStored(photo));
+      }
+    }
+    dispatch(report(repairs));
+  };
 
 export const openLibrary =
   (): AppThunk<Promise<void>> =>
-  async (dispatch, _getState, { library }) => {
+  async (dispatch, _getState, { library, system }) => {
     try {
       const contents = await library.open(newest => dispatch(newestListed(newest)));
       dispatch(libraryOpened(contents));
-      for (const { id, title } of contents.damaged) {
-        const detail = `The file of "${title}" is cut short, so it is no longer in Gallery.`;
-        dispatch(
-          problemArose({ code: 'damaged', title: 'A photo is damaged', detail, subject: id }),
-        );
+      dispatch(report(contents));
+      if (!contents.isAudited) {
+        // Nobody is capturing then.
+        const unlisten = system.onLeave(() => {
+          unlisten();
+          dispatch(audit()).catch(logError);
+        });
       }
     } catch (error) {
       dispatch(libraryFailed(messageOf(error)));
@@ -46,7 +82,7 @@ export const renamePhoto =
 export const renameAlbum =
   (id: string, title: string): AppThunk<Promise<void>> =>
   async (dispatch, _getState, { library }) => {
-    if (!(await library.changeAlbum(id, stored => stored && { ...stored, title }))) {
+    if (!(await library.changeAlbum(id, stored => stored && renamed(stored, title)))) {
       throw new Error('The album is no longer stored.');
     }
     dispatch(albumRenamed({ id, title }));
@@ -57,13 +93,14 @@ export const deletePhotos =
   (photos: Photo[], album?: Album): AppThunk<Promise<void>> =>
   async (dispatch, getState, { files, library }) => {
     const subject = `delete/${(album ?? photos[0])?.id}`;
+    const ids = photos.map(({ id }) => id);
     try {
-      await library.remove(photos, gone => dispatch(photosDeleted(gone.map(({ id }) => id))));
+      await library.remove(ids, gone => dispatch(photosDeleted(gone)));
       if (album) {
         await library.removeAlbum(album);
         dispatch(albumDeleted(album.id));
       }
-      await dispatch(takeOutOfAllSets(photos.map(({ id }) => id)));
+      await dispatch(takeOutOfAllSets(ids));
       dispatch(problemEnded(subject));
     } catch (error) {
       dispatch(

@@ -4,7 +4,7 @@ import { problemArose, problemEnded } from '../notices/noticesSlice';
 import type { AppThunk } from '../types';
 import { albumChanged, selectAlbumPhotos, selectSets } from './librarySlice';
 import { isSet, type PageSet } from './model/album';
-import { withPageInstead, withPages, withPagesMoved, type Direction } from './model/pages';
+import { withPages, withPagesMoved, type Direction } from './model/pages';
 
 /**
  * Appends to the set as it now is, and stores and lists it if it is new. The photos need not be saved
@@ -57,10 +57,6 @@ const without = (gone: ReadonlySet<string>) => (ids: string[]) => ids.filter(id 
 /** The photos stay in the library. A failure raises a notice. */
 export const takeOutOfSet = (setId: string, photoIds: string[]) =>
   arrange(setId, without(new Set(photoIds)));
-
-/** The old photo stays in the library. A failure raises a notice. */
-export const replaceInSet = (setId: string, oldId: string, newId: string) =>
-  arrange(setId, ids => withPageInstead(ids, oldId, newId));
 
 /** Moves the pages by one place. A failure raises a notice. */
 export const moveInSet =

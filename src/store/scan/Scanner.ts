@@ -1,17 +1,17 @@
 import type { SkImage } from '@shopify/react-native-skia';
+import { newTarget, saveFrame } from '../board/save';
+import { selectLook } from '../board/selectors';
 import { selectConnection } from '../camera/connectionSlice';
 import type { Held } from '../lib/Slot';
-import type { PageSet } from '../library/model/album';
 import type { LitPaper } from '../paper/model/survey';
-import type { AppDispatch, Task } from '../types';
-import { saveFrame, type Details } from '../board/capture';
-import { selectLook } from '../board/looks';
+import { selectTeaching } from '../teaching/teachingSlice';
+import type { Task } from '../types';
 import { SheetSpotter } from './model/SheetSpotter';
-import { scanWaited, sheetDropped, sheetSaved } from './scanSlice';
+import { scanWaited, selectDropped } from './scanSlice';
 
 /** During a scan, saves each sheet that is laid under the camera. */
 export class Scanner {
-  private spotter = new SheetSpotter();
+  spotter = new SheetSpotter();
   /** Other corners make the sheet that lies there look like a new one. */
   private wasTakenBeforePause = false;
 
@@ -20,16 +20,16 @@ export class Scanner {
     this.wasTakenBeforePause = false;
   }
 
-  async see(task: Task, frame: Held<SkImage>, page: LitPaper | null): Promise<void> {
+  async see(task: Task, frame: Held<SkImage>, paper: LitPaper | null): Promise<void> {
     const { dispatch, getState, extra, signal } = task;
-    const { set, paused, waiting, dropped } = getState().scan;
-    if (!set || paused) {
-      this.wasTakenBeforePause = paused && waiting === 'taken' && !dropped;
+    const { scan: set, panel } = selectTeaching(getState());
+    if (!set || panel === 'corners') {
+      this.wasTakenBeforePause = getState().scan.waiting === 'taken' && !selectDropped(getState());
       return;
     }
     const time = extra.clock.elapsed();
-    const seen = page && (await extra.readSheet(frame.value, page));
-    if (signal.aborted || getState().scan.set !== set) {
+    const seen = paper && (await extra.readSheet(frame.value, paper));
+    if (signal.aborted || selectTeaching(getState()).scan !== set) {
       return;
     }
     const verdict = this.spotter.see(seen, time);
@@ -39,37 +39,12 @@ export class Scanner {
       return;
     }
     dispatch(scanWaited(verdict === 'take' ? 'taken' : verdict));
-    if (verdict === 'take' && page) {
+    if (verdict === 'take' && paper) {
       // Without Live View's marks, which were not made on this sheet.
-      const look = { ...selectLook(getState(), 'live'), corners: page.corners };
+      const look = { ...selectLook(getState(), 'live'), corners: paper.corners };
       const sourceCameraId = selectConnection(getState()).camera?.id;
-      void dispatch(
-        saveFrame(
-          frame.again(),
-          { marks: [], look },
-          { sourceCameraId, ...this.into(set, dispatch) },
-        ),
-      );
+      const target = dispatch(newTarget({ sourceCameraId }, { set }));
+      void dispatch(saveFrame(frame.again(), { marks: [], look }, { target }));
     }
-  }
-
-  /** How Capture is to save the sheet in sight, which is then not taken again. */
-  takeByHand(set: PageSet, dispatch: AppDispatch): Details {
-    this.spotter.noteTaken();
-    return this.into(set, dispatch);
-  }
-
-  /** That sheet is taken again once it has been touched. */
-  drop(why: 'retaken' | 'failed', dispatch: AppDispatch): void {
-    this.spotter.forgetLast();
-    dispatch(sheetDropped(why));
-  }
-
-  private into(set: PageSet, dispatch: AppDispatch): Details {
-    return {
-      set,
-      onSaved: ({ id }) => dispatch(sheetSaved(id)),
-      onFailed: () => this.drop('failed', dispatch),
-    };
   }
 }

@@ -1,64 +1,81 @@
-import { selectConnection } from '../camera/connectionSlice';
-import { albumDeleted, selectAlbum, selectAlbumPhotos } from '../library/librarySlice';
-import { deleteAlbum, deletePhotos } from '../library/manage';
+import { cleanSwitched, saveBegan, saveEnded, typingEnded } from '../board/boardSlice';
+import { albumDeleted, selectPhoto } from '../library/librarySlice';
+import { deletePhotos } from '../library/manage';
 import { newSet } from '../library/model/album';
-import type { Photo } from '../library/model/photo';
 import { scanTitle } from '../library/model/titles';
-import { typingEnded } from '../marks/marksSlice';
-import { cleanSwitched } from '../paper/pageSlice';
+import { closeSet } from '../teaching/lessons';
+import { cameraGone, scanChanged, selectTeaching } from '../teaching/teachingSlice';
 import type { AppThunk, RootState, StartListening } from '../types';
-import { scanEnded, scanStarted } from './scanSlice';
+import { selectLastTakeId, takeChanged } from './scanSlice';
 
 export const startScan =
   (): AppThunk =>
   (dispatch, getState, { clock, scanner }) => {
-    if (!getState().scan.set) {
+    if (!selectTeaching(getState()).scan) {
       scanner.startOver();
       dispatch(typingEnded({ board: 'live' }));
-      dispatch(scanStarted(newSet(scanTitle(clock.now()), clock.now())));
+      dispatch(scanChanged(newSet(scanTitle(clock.now()), clock.now())));
       dispatch(cleanSwitched({ board: 'live', clean: true }));
     }
   };
 
-/** What Retake would delete: nothing after a sheet that failed, which the teacher would mean. */
-export function selectLastTake(state: RootState): Photo | undefined {
-  const { set, takenIds, dropped } = state.scan;
-  const pages = set && dropped !== 'failed' ? selectAlbumPhotos(state, set.id) : [];
-  const byId = new Map(pages.map(page => [page.id, page]));
-  return byId.get(takenIds.filter(id => byId.has(id)).at(-1) ?? '');
-}
+/** What Retake shows, and would delete. */
+export const selectLastTake = (state: RootState) =>
+  selectPhoto(state, selectLastTakeId(state) ?? '');
 
+/** That sheet is taken again once it has been touched. */
+const dropTake =
+  (dropped: 'retaken' | 'failed'): AppThunk =>
+  (dispatch, _getState, { scanner }) => {
+    scanner.spotter.forgetLast();
+    dispatch(takeChanged({ dropped }));
+  };
+
+/** Deletes the photo that was shown, unless another sheet has been taken since. */
 export const retake =
-  (): AppThunk<Promise<void>> =>
-  async (dispatch, getState, { saves, scanner }) => {
-    await saves.idle();
+  (id: string): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
     const last = selectLastTake(getState());
-    if (last) {
-      scanner.drop('retaken', dispatch);
+    if (last?.id === id) {
+      dispatch(dropTake('retaken'));
       await dispatch(deletePhotos([last]));
     }
   };
 
 /** Resolves, once its pages are saved, with the set's id. A set that has no page is dropped. */
-export const finishScan =
-  (): AppThunk<Promise<string | null>> =>
-  async (dispatch, getState, { saves }) => {
-    const { set } = getState().scan;
-    dispatch(scanEnded());
-    await saves.idle();
-    if (set && selectAlbumPhotos(getState(), set.id).length > 0) {
-      return set.id;
-    }
-    if (set && selectAlbum(getState(), set.id)) {
-      await dispatch(deleteAlbum(set.id, false));
-    }
-    return null;
-  };
+export const finishScan = (): AppThunk<Promise<string | null>> => async (dispatch, getState) => {
+  const set = selectTeaching(getState()).scan;
+  dispatch(scanChanged(null));
+  return set && (await dispatch(closeSet(set))) > 0 ? set.id : null;
+};
 
 export function listenToScan(startListening: StartListening): void {
+  // A take by hand, with Capture or Next page, counts as Scan's own do.
   startListening({
-    predicate: (_action, now, before) =>
-      !selectConnection(now).camera && selectConnection(before).camera !== null,
+    actionCreator: saveBegan,
+    effect({ payload: { board, target } }, { dispatch, getState, extra }) {
+      const { id } = target.label;
+      const { scan } = selectTeaching(getState());
+      if (scan && target.set?.id === scan.id && !selectPhoto(getState(), id)) {
+        if (board === 'live') {
+          extra.scanner.spotter.noteTaken();
+        }
+        dispatch(takeChanged({ id }));
+      }
+    },
+  });
+
+  startListening({
+    actionCreator: saveEnded,
+    effect({ payload: { target } }, { dispatch, getState }) {
+      if (target.label.id === selectLastTakeId(getState()) && !selectLastTake(getState())) {
+        dispatch(dropTake('failed'));
+      }
+    },
+  });
+
+  startListening({
+    actionCreator: cameraGone,
     async effect(_action, { dispatch }) {
       await dispatch(finishScan());
     },
@@ -68,8 +85,8 @@ export function listenToScan(startListening: StartListening): void {
   startListening({
     actionCreator: albumDeleted,
     effect({ payload: id }, { dispatch, getState }) {
-      if (getState().scan.set?.id === id) {
-        dispatch(scanEnded());
+      if (selectTeaching(getState()).scan?.id === id) {
+        dispatch(scanChanged(null));
       }
     },
   });

@@ -1,48 +1,33 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { PageSet } from '../library/model/album';
+import { scanChanged } from '../teaching/teachingSlice';
 import type { Waiting } from './model/SheetSpotter';
 
 export interface ScanState {
-  /** Null unless a scan is on. The set is stored with its first page. */
-  set: PageSet | null;
   waiting: Waiting;
-  /** The photos that this scan has made. Its set may hold others too. */
-  takenIds: string[];
-  /** Why the last sheet is not in the set, if it is not. */
-  dropped: 'retaken' | 'failed' | null;
-  /** While the teacher places the corners. */
-  paused: boolean;
+  /** The sheet that was taken last: its photo, or why it has none. */
+  last: { id: string } | { dropped: 'retaken' | 'failed' } | null;
 }
 
-const initialState: ScanState = {
-  set: null,
-  waiting: 'no-page',
-  takenIds: [],
-  dropped: null,
-  paused: false,
-};
+const initialState: ScanState = { waiting: 'no-page', last: null };
 
 export const scanSlice = createSlice({
   name: 'scan',
   initialState,
   reducers: {
-    scanStarted: (_state, { payload: set }: PayloadAction<PageSet>) => ({ ...initialState, set }),
     scanWaited(state, { payload }: PayloadAction<Waiting>) {
       state.waiting = payload;
     },
-    sheetSaved(state, { payload: id }: PayloadAction<string>) {
-      state.takenIds.push(id);
-      state.dropped = null;
+    takeChanged(state, { payload }: PayloadAction<ScanState['last']>) {
+      state.last = payload;
     },
-    sheetDropped(state, { payload }: PayloadAction<'retaken' | 'failed'>) {
-      state.dropped = payload;
-    },
-    scanPaused(state, { payload }: PayloadAction<boolean>) {
-      state.paused = payload;
-    },
-    scanEnded: () => initialState,
+  },
+  extraReducers: builder => builder.addCase(scanChanged, () => initialState),
+  selectors: {
+    selectLastTakeId: ({ last }) => (last && 'id' in last ? last.id : undefined),
+    selectDropped: ({ last }) => (last && 'dropped' in last ? last.dropped : undefined),
   },
 });
 
-export const { scanEnded, scanPaused, scanStarted, scanWaited, sheetDropped, sheetSaved } =
-  scanSlice.actions;
+export const { scanWaited, takeChanged } = scanSlice.actions;
+
+export const { selectDropped, selectLastTakeId } = scanSlice.selectors;

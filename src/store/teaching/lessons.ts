@@ -1,41 +1,63 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import * as v from 'valibot';
+import { selectPhotoId } from '../board/selectors';
+import { savePage } from '../board/save';
 import { until } from '../lib/async';
 import { logError } from '../lib/log';
 import { parseJson } from '../lib/records';
-import type { AppThunk, StartListening } from '../types';
-import { lessonBegan, lessonEnded, selectLesson } from '../library/lessonSlice';
-import { albumDeleted, libraryOpened, selectAlbum } from '../library/librarySlice';
+import {
+  albumDeleted,
+  libraryOpened,
+  selectAlbum,
+  selectAlbumPhotos,
+  selectIsOpen,
+} from '../library/librarySlice';
 import { deleteAlbum } from '../library/manage';
 import { atMidnight, midnightAfter } from '../library/midnight';
-import { isSet, newSet, PageSetSchema, type PageSet } from '../library/model/album';
+import { newSet, PageSetSchema, type PageSet } from '../library/model/album';
 import { putInSet } from '../library/sets';
+import type { AppThunk, StartListening } from '../types';
+import { lessonBegan, pagesEmptied, selectLesson, selectTeaching } from './teachingSlice';
 
 const KEY = 'lesson';
 
-/** Its album stays, unless it is empty. */
-export const endLesson =
-  (): AppThunk<Promise<void>> =>
-  async (dispatch, getState, { records, saves }) => {
-    const set = selectLesson(getState());
-    dispatch(lessonEnded());
-    await records.removeMany([KEY]).catch(logError);
+/** Resolves, once its pages are saved, with how many a set has. One that has none is dropped. */
+export const closeSet =
+  ({ id }: PageSet): AppThunk<Promise<number>> =>
+  async (dispatch, getState, { saves }) => {
     await saves.idle();
-    const album = selectAlbum(getState(), set?.id);
-    if (album && isSet(album) && album.photoIds.length === 0) {
-      await dispatch(deleteAlbum(album.id, false));
+    const { length } = selectAlbumPhotos(getState(), id);
+    if (length === 0 && selectIsOpen(getState()) && selectAlbum(getState(), id)) {
+      await dispatch(deleteAlbum(id, false));
     }
+    return length;
   };
 
-/** Rejects on failure, so that the dialog can keep what was typed. */
+/** Resolves with how many pages it made. */
+export const closeLesson =
+  (set: PageSet): AppThunk<Promise<number>> =>
+  async (dispatch, _getState, { records }) => {
+    dispatch(pagesEmptied());
+    await records.removeMany([KEY]).catch(logError);
+    return dispatch(closeSet(set));
+  };
+
+/** The photo on the screen is its first page. Rejects on failure, so that the dialog can keep what was typed. */
 export const beginLesson =
   (title: string): AppThunk<Promise<void>> =>
-  async (dispatch, _getState, { clock, records }) => {
-    const set = newSet(title, clock.now());
-    await dispatch(putInSet(set, []));
-    await records.setItem(KEY, JSON.stringify(set));
-    dispatch(lessonBegan(set));
-  };
+  (dispatch, getState, { clock, pageTurns, records, saves }) =>
+    pageTurns(async () => {
+      const { showing } = selectTeaching(getState());
+      if (!(await dispatch(savePage(showing)))) {
+        throw new Error('The page on the screen could not be saved.');
+      }
+      await saves.idle();
+      const shownId = selectPhotoId(getState(), showing);
+      const set = newSet(title, clock.now());
+      await dispatch(putInSet(set, shownId ? [shownId] : []));
+      await records.setItem(KEY, JSON.stringify(set));
+      dispatch(lessonBegan(set));
+    });
 
 /** The lesson that a capture goes to now. Yesterday's is ended. */
 export const currentLesson =
@@ -43,7 +65,7 @@ export const currentLesson =
   (dispatch, getState, { clock }) => {
     const set = selectLesson(getState());
     if (set && clock.now() >= midnightAfter(set.createdAt)) {
-      void dispatch(endLesson());
+      void dispatch(closeLesson(set));
     }
     return selectLesson(getState());
   };
@@ -74,7 +96,7 @@ export function listenToLessons(startListening: StartListening): void {
     async effect(_action, { dispatch, getState }) {
       const set = selectLesson(getState());
       if (set && !selectAlbum(getState(), set.id)) {
-        await dispatch(endLesson());
+        await dispatch(closeLesson(set));
       }
     },
   });

@@ -1,13 +1,18 @@
 import { selectConnection } from '../camera/connectionSlice';
-import { storePicture } from '../board/capture';
-import { foundAgain, selectLook } from '../board/looks';
+import { selectLook, selectPaper } from '../board/selectors';
+import { foundAgain, storePicture } from '../board/storePicture';
 import { createQueue } from '../lib/async';
 import { logError } from '../lib/log';
 import { StorageFullError } from '../library/freeSpace';
-import { UnlistedPhotoError } from '../library/Library';
 import { albumChanged, selectAlbum } from '../library/librarySlice';
-import { labelShot, type Album, type Ending, type TimeLapse } from '../library/model/album';
-import { selectIsFinding } from '../paper/pageSlice';
+import {
+  isTimeLapse,
+  labelShot,
+  type Album,
+  type Ending,
+  type TimeLapse,
+} from '../library/model/album';
+import { isFinding } from '../paper/model/cleaning';
 import type { Task } from '../types';
 import { runInterrupted } from './timeLapseSlice';
 
@@ -15,10 +20,10 @@ import { runInterrupted } from './timeLapseSlice';
 const MAX_UNSAVED = 3;
 
 /** The teacher may rename an album while it runs. Its shots all keep the title that it began with. */
-const titledAs = (current: Album | undefined, album: TimeLapse) => ({
-  ...album,
-  title: (current ?? album).title,
-});
+const titledAs = (current: Album | undefined, album: TimeLapse) =>
+  current && isTimeLapse(current) && current.titled
+    ? { ...album, title: current.title, titled: current.titled }
+    : album;
 
 /** Takes one album's shots, saves them in order, and counts each as saved or skipped. */
 export class Shooter {
@@ -47,9 +52,9 @@ export class Shooter {
     this.lastFrame = extra.frames.offered;
     this.unsaved++;
     const holding = extra.frames.holdNewest();
-    const [shown, isFinding] = [
+    const [shown, finds] = [
       selectLook(getState(), 'live'),
-      selectIsFinding(getState(), 'live'),
+      isFinding(selectPaper(getState(), 'live')),
     ];
     void this.inOrder(async () => {
       const picture = await holding;
@@ -58,8 +63,8 @@ export class Shooter {
         if (picture && !this.failed) {
           const shotCount = this.album.shotCount + 1;
           const label = { ...labelShot(this.album, shotCount, time), sourceCameraId: camera?.id };
-          const look = isFinding ? await dispatch(foundAgain(picture.value, shown)) : shown;
-          await dispatch(storePicture(picture.value, { marks: [], look }, label));
+          const look = finds ? await dispatch(foundAgain(picture.value, shown)) : shown;
+          await dispatch(storePicture(picture.value, { marks: [], look }, { label }));
           this.change({ shotCount });
           this.record().catch(logError);
         } else {
@@ -67,8 +72,7 @@ export class Shooter {
         }
       } catch (error) {
         this.fail(error);
-        // An unlisted shot is on the disk, and the next launch counts it as saved.
-        this.skip(error instanceof UnlistedPhotoError ? 0 : 1);
+        this.skip(1);
       } finally {
         picture?.release();
         this.unsaved--;

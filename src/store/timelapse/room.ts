@@ -1,5 +1,5 @@
-import { selectLook } from '../board/looks';
-import { storedEdits } from '../board/model/edits';
+import { selectLook } from '../board/selectors';
+import { hidesAny } from '../board/model/edits';
 import { logError } from '../lib/log';
 import { usableBytes } from '../library/freeSpace';
 import { selectSettings } from '../settings/settingsSlice';
@@ -25,7 +25,7 @@ export const measureRoom =
       const { jpeg, thumbnail, original } = await flatten(frame.value, {
         ...edits,
         quality: selectSettings(getState()).jpegQuality,
-        keepFrame: storedEdits(edits) !== undefined,
+        keepFrame: hidesAny(edits),
       });
       const shotBytes = jpeg.length + thumbnail.length + (original?.length ?? 0);
       const usable = await usableBytes(files).catch(() => Infinity);

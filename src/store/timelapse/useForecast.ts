@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { selectConnection } from '../camera/connectionSlice';
-import { selectLook } from '../board/looks';
+import { selectLook } from '../board/selectors';
 import { useAppDispatch, useAppSelector, useViewServices } from '../hooks';
 import { measureRoom, type Room } from './room';
 

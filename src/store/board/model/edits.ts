@@ -1,7 +1,9 @@
 import * as v from 'valibot';
 import { OrientationSchema } from '../../lib/orientation';
+import { sameMarks } from '../../marks/model/mark';
 import { StoredMarkSchema, storedMark } from '../../marks/model/storedMarks';
-import { CornersSchema } from '../../paper/model/placing';
+import { PLAIN } from '../../paper/model/look';
+import { CornersSchema, sameCorners } from '../../paper/model/placing';
 
 /** What was done to the camera's frame to make a photo. */
 export const EditsSchema = v.object({
@@ -11,12 +13,15 @@ export const EditsSchema = v.object({
 
 export type Edits = v.InferOutput<typeof EditsSchema>;
 
-/** Android cannot read back a record of over 2 MB. This is about 180,000 points of ink. */
-const MAX_STORED_LENGTH = 1_800_000;
+export const UNEDITED: Edits = { look: PLAIN, marks: [] };
 
-/** Undefined if the finished picture hides nothing of the frame, or the edits are too large to keep. */
-export function storedEdits({ look, marks }: Edits): object | undefined {
-  const stored = { look, marks: marks.map(storedMark) };
-  const isEdited = look.corners !== null || marks.length > 0;
-  return isEdited && JSON.stringify(stored).length <= MAX_STORED_LENGTH ? stored : undefined;
-}
+export const storedEdits = ({ look, marks }: Edits) => ({ look, marks: marks.map(storedMark) });
+
+/** Only then is the frame worth keeping beside a new photo. */
+export const hidesAny = ({ look, marks }: Edits) => look.corners !== null || marks.length > 0;
+
+export const sameEdits = (a: Edits, b: Edits) =>
+  sameMarks(a.marks, b.marks) &&
+  sameCorners(a.look.corners, b.look.corners) &&
+  a.look.orientation.turns === b.look.orientation.turns &&
+  a.look.orientation.mirrored === b.look.orientation.mirrored;

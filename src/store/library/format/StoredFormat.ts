@@ -1,6 +1,7 @@
 import type { Records } from '../../lib/records';
 import type { Device } from '../../types';
 import { migrateToFormat2 } from './toFormat2';
+import { migrateToFormat4 } from './toFormat4';
 
 const KEY = 'format';
 
@@ -11,6 +12,7 @@ const MIGRATIONS: { to: number; migrate?(device: Storage): Promise<void> }[] = [
   { to: 2, migrate: migrateToFormat2 },
   // Format 3 only adds. Its number keeps out the releases that would leave originals behind.
   { to: 3 },
+  { to: 4, migrate: migrateToFormat4 },
 ];
 
 export const FORMAT_VERSION = MIGRATIONS.at(-1)!.to;

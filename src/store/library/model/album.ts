@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { newId } from '../../lib/ids';
-import { labelPhoto, type PhotoLabel } from './photo';
+import { labelPhoto, type Photo, type PhotoLabel } from './photo';
 import { shotId } from './shotIds';
 import { albumTitle, shotTitle } from './titles';
 
@@ -33,6 +33,8 @@ const TimeLapseSchema = v.intersect([
     id: v.string(),
     kind: v.literal('timelapse'),
     title: v.string(),
+    /** Absent while the title is the default one. */
+    titled: v.optional(v.literal(true)),
     createdAt: v.string(),
     state: v.picklist(['running', 'stopped', 'completed', 'interrupted']),
     interruption: v.optional(InterruptionSchema),
@@ -62,6 +64,16 @@ export type Album = TimeLapse | PageSet;
 export const isTimeLapse = (album: Album) => album.kind === 'timelapse';
 
 export const isSet = (album: Album) => album.kind === 'set';
+
+export const renamed = (album: Album, title: string): Album =>
+  isSet(album) ? { ...album, title } : { ...album, title, titled: true };
+
+/** How many of these photos are in an album other than those that the teacher is deleting them from. */
+export function countInOtherAlbums(photos: Photo[], albums: Album[], ownIds: string[]): number {
+  const others = albums.filter(({ id }) => !ownIds.includes(id));
+  const theirs = new Set(others.flatMap(album => (isSet(album) ? album.photoIds : album.id)));
+  return photos.filter(photo => theirs.has(photo.id) || theirs.has(photo.albumId ?? '')).length;
+}
 
 export const newSet = (title: string, time: number): PageSet => ({
   id: newId(time),

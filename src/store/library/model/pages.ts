@@ -15,14 +15,6 @@ export function withPages(ids: string[], added: string[]): string[] {
   return all;
 }
 
-/** At the end, if the old page is not there. */
-export function withPageInstead(ids: string[], oldId: string | undefined, newId: string): string[] {
-  const others = ids.filter(id => id !== newId);
-  return others.some(id => id === oldId)
-    ? others.map(id => (id === oldId ? newId : id))
-    : [...others, newId];
-}
-
 export type Direction = 'earlier' | 'later';
 
 /** Each chosen page passes one that is shown and not chosen, if there is one that way. */

@@ -18,8 +18,15 @@ export const PhotoSchema = v.object({
   sizeBytes: v.number(),
   /** The size of the camera's own frame, if that is kept with the edits that made this of it. */
   originalBytes: v.optional(v.number()),
+  /** How many records hold those edits, if more than one. */
+  editParts: v.optional(v.number()),
+  /** How many times a page has been saved in place, and when it last was. */
+  revision: v.optional(v.number()),
+  revisedAt: v.optional(v.string()),
   createdAt: v.string(),
   title: v.string(),
+  /** Absent while the title is the default one. */
+  titled: v.optional(v.literal(true)),
   annotated: v.boolean(),
   sourceCameraId: v.optional(v.string()),
   /** Stays when the album is deleted and its photos are kept. */
@@ -53,10 +60,22 @@ export const fileOf = ({ fileUri, title, sizeBytes }: Photo): OutgoingFile => ({
   size: sizeBytes,
 });
 
+export type PhotoFiles = Pick<Photo, 'fileUri' | 'thumbUri'>;
+
+/** Each revision has its own, so no cache can show an earlier one. */
+export function filesOf(id: string, revision?: number): PhotoFiles {
+  const name = revision ? `${id}.${revision}.jpg` : `${id}.jpg`;
+  return { fileUri: `${PHOTO_FOLDER}/${name}`, thumbUri: `${THUMBNAIL_FOLDER}/${name}` };
+}
+
+export function parseFileName(name: string) {
+  const [, id, revision] = /^(.+?)(?:\.([1-9]\d*))?\.jpg$/.exec(name) ?? [];
+  return id ? { id, revision: revision ? Number(revision) : undefined } : null;
+}
+
 export const labelPhoto = (id: string, time: number): PhotoLabel => ({
   id,
-  fileUri: `${PHOTO_FOLDER}/${id}.jpg`,
-  thumbUri: `${THUMBNAIL_FOLDER}/${id}.jpg`,
+  ...filesOf(id),
   createdAt: new Date(time).toISOString(),
   title: defaultTitle(time),
 });
@@ -73,10 +92,10 @@ export function withItem<T extends Dated>(items: T[], item: T): T[] {
   return items.slice(0, at).concat(item, items.slice(items[at]?.id === item.id ? at + 1 : at));
 }
 
-/** As `withItem`, for many. */
+/** As `withItem`, for many. Of several with one id, the last counts. */
 export function withItems<T extends Dated>(items: T[], others: T[]): T[] {
-  const ids = new Set(others.map(({ id }) => id));
-  return ids.size === 0
+  const byId = new Map(others.map(item => [item.id, item]));
+  return byId.size === 0
     ? items
-    : others.concat(items.filter(({ id }) => !ids.has(id))).sort(newestFirst);
+    : [...byId.values(), ...items.filter(({ id }) => !byId.has(id))].sort(newestFirst);
 }

@@ -3,9 +3,7 @@ import type { Parsed } from '../../lib/parsed';
 
 const MAX_NAME_LENGTH = 60;
 
-const stamp = (time: number) => moment(time).format('YYYY-MM-DD HH:mm:ss');
-
-const STAMP = '\\d{4}-\\d\\d-\\d\\d \\d\\d:\\d\\d:\\d\\d';
+const stamp = (time: number | string) => moment(time).format('YYYY-MM-DD HH:mm:ss');
 
 export const timeOfDay = (time: number) => moment(time).format('HH:mm:ss');
 
@@ -25,6 +23,7 @@ export const shotTitle = (album: string, number: number) => `${album} ${shotNumb
 
 interface Titled {
   title: string;
+  titled?: true;
   sequenceIndex?: number;
 }
 
@@ -40,12 +39,12 @@ export const photoCaption = (photo: Titled) =>
 export const captionOn = (day: string, caption: string) => caption.replace(` ${day} `, ' ');
 
 /** For a tile among other time lapses, where the date is what tells the unnamed ones apart. */
-export const albumCaption = ({ title }: { title: string }) =>
-  title.replace(new RegExp(`^Time lapse (${STAMP})$`), '$1');
+export const timeLapseCaption = ({ title, titled, createdAt }: Titled & { createdAt: string }) =>
+  titled ? title : stamp(createdAt);
 
 /** A page is known by its number, and by its title only if the teacher gave it one. */
-export const pageCaption = ({ title }: { title: string }, number: number) =>
-  new RegExp(`^IMG ${STAMP}$`).test(title) ? `Page ${number}` : `${number}. ${title}`;
+export const pageCaption = ({ title, titled }: Titled, number: number) =>
+  titled ? `${number}. ${title}` : `Page ${number}`;
 
 const COPY = ' (copy)';
 

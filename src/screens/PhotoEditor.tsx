@@ -1,53 +1,51 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import { Badge } from '../component/Badge';
 import { NoticeLayer } from '../component/Notice';
 import { BackButton, Screen, ScreenTitle } from '../component/Screen';
 import { ToolButton } from '../component/ToolButton';
 import { useAndroidBack } from '../component/useAndroidBack';
 import type { ScreenProps } from '../navigation/routes';
-import { openCopy, saveCopy } from '../store/board/copy';
-import { useCopy } from '../store/board/useCopy';
+import { cleanSwitched } from '../store/board/boardSlice';
+import { copyTarget, openInGallery } from '../store/board/open';
+import { selectIsMarking } from '../store/board/selectors';
+import { useOpening } from '../store/board/useOpening';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { selectPhoto, selectSets } from '../store/library/librarySlice';
+import { selectPhoto } from '../store/library/librarySlice';
 import type { Photo } from '../store/library/model/photo';
-import { selectIsMarking } from '../store/marks/marksSlice';
-import { cleanSwitched } from '../store/paper/pageSlice';
 import { MarkedStage, TextEntry, useIsTyping } from './shared/annotation';
 import { CleanSwitch, CornersStage } from './shared/cleaning';
 import { Notices } from './shared/Notices';
 import { SavedCard } from './shared/SavedCard';
 import { UnreadablePhoto } from './shared/UnreadablePhoto';
-import { useCopySaving } from './shared/useCopySaving';
+import { useGalleryBoard } from './shared/useGalleryBoard';
 
-export function PhotoCopy({ navigation, route }: ScreenProps<'PhotoCopy'>) {
-  const { photoId, albumId, foundIds, toDo } = route.params;
+/** Marks and cleans a page in place, or a copy of a photo. */
+export function PhotoEditor({ navigation, route }: ScreenProps<'PhotoEditor'>) {
+  const { photoId, albumId, foundIds, toDo, inPlace } = route.params;
   const dispatch = useAppDispatch();
   const photo = useAppSelector(state => selectPhoto(state, photoId));
-  const set = useAppSelector(state => selectSets(state).find(({ id }) => id === albumId));
-  const typing = useIsTyping('copy');
+  const { opened, error } = useOpening(photoId, signal => openInGallery(photoId, inPlace, signal));
+  const board = opened ?? 'gallery';
+  const typing = useIsTyping(board);
   const [mode, setMode] = useState(toDo);
-  const { unsaved, saving, saved: copy, save, question } = useCopySaving('copy');
+  const { dirty, saving, saved: copy, saveAs, question } = useGalleryBoard(board, 'copy');
 
   useAndroidBack(mode === 'corners', () => setMode('clean'));
 
-  const begin = (next: typeof toDo) => {
-    if (next !== 'annotate') {
-      dispatch(cleanSwitched({ board: 'copy', clean: true }));
+  useEffect(() => {
+    if (opened && toDo !== 'annotate') {
+      dispatch(cleanSwitched({ board: opened, clean: true }));
     }
-    setMode(next);
-  };
-  const { opened, error } = useCopy(photoId, photo && (signal => openCopy(photo, signal)), () =>
-    begin(toDo),
-  );
+  }, [dispatch, opened, toDo]);
 
   // Marks that were made during the save are not in the copy, so the screen stays open with them.
   const finish = useEffectEvent(({ id }: Photo) => {
-    if (!unsaved && !dispatch((_dispatch, getState) => selectIsMarking(getState(), 'copy'))) {
-      const isOutside = albumId && !set;
+    if (!dirty && !dispatch((_dispatch, getState) => selectIsMarking(getState(), board))) {
       navigation.popTo(
         'PhotoViewer',
-        isOutside
+        albumId
           ? { photoId, albumId, copyId: id }
-          : { photoId: id, albumId, foundIds: foundIds && [id, ...foundIds] },
+          : { photoId: id, foundIds: foundIds && [id, ...foundIds] },
       );
     }
   });
@@ -57,6 +55,7 @@ export function PhotoCopy({ navigation, route }: ScreenProps<'PhotoCopy'>) {
     }
   }, [copy]);
 
+  const stage = { board, name: inPlace ? 'Page' : 'Photo copy' };
   const overlays = (
     <>
       {copy && <SavedCard key={copy.id} photo={copy} />}
@@ -71,18 +70,19 @@ export function PhotoCopy({ navigation, route }: ScreenProps<'PhotoCopy'>) {
     <Screen
       header={
         typing ? (
-          <TextEntry board="copy" />
+          <TextEntry board={board} />
         ) : (
           <>
             <BackButton onPress={navigation.goBack} />
-            <ScreenTitle>{`Copy of ${photo?.title ?? ''}`}</ScreenTitle>
+            <ScreenTitle>{`${inPlace ? '' : 'Copy of '}${photo?.title ?? ''}`}</ScreenTitle>
+            {inPlace && opened && !dirty && <Badge icon="check-bold" label="Saved" />}
           </>
         )
       }
       actions={
         !typing && (
           <CleanSwitch
-            board="copy"
+            board={board}
             disabled={!opened}
             onPress={() => mode === 'corners' && setMode('clean')}
           />
@@ -104,24 +104,31 @@ export function PhotoCopy({ navigation, route }: ScreenProps<'PhotoCopy'>) {
             lit={mode === 'corners'}
             aria-expanded={mode === 'corners'}
             disabled={!opened || typing}
-            onPress={() => begin(mode === 'corners' ? 'clean' : 'corners')}
+            onPress={() => {
+              dispatch(cleanSwitched({ board, clean: true }));
+              setMode(mode === 'corners' ? 'clean' : 'corners');
+            }}
           />
-          <ToolButton
-            main
-            label="Save copy"
-            icon="content-save"
-            disabled={!unsaved || saving}
-            onPress={() => photo && save(saveCopy(photo, set, copy ?? photo))}
-          />
+          {inPlace ? (
+            <ToolButton main label="Close" icon="check-bold" onPress={navigation.goBack} />
+          ) : (
+            <ToolButton
+              main
+              label="Save copy"
+              icon="content-save"
+              disabled={!dirty || saving}
+              onPress={() => photo && saveAs(copyTarget(photo))}
+            />
+          )}
         </>
       }
     >
       {mode === 'corners' ? (
-        <CornersStage board="copy" name="Photo copy" onDone={() => setMode('clean')}>
+        <CornersStage {...stage} onDone={() => setMode('clean')}>
           {overlays}
         </CornersStage>
       ) : (
-        <MarkedStage board="copy" name="Photo copy" annotating={mode === 'annotate'}>
+        <MarkedStage {...stage} annotating={mode === 'annotate'}>
           {overlays}
         </MarkedStage>
       )}

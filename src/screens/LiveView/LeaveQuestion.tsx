@@ -1,15 +1,12 @@
 import { Dialog } from '../../component/Dialog';
-import type { Question } from './useLivePage';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { goAhead } from '../../store/teaching/leaving';
+import { questionChanged, type Question } from '../../store/teaching/teachingSlice';
 
-interface Props extends Question {
-  shooting: boolean;
-  onConfirm(): void;
-  onCancel(): void;
-}
-
-export function PageQuestion({ before, unsaved, shooting, onConfirm, onCancel }: Props) {
+export function LeaveQuestion({ before, unsaved }: Question) {
+  const dispatch = useAppDispatch();
   const label = before === 'unfreezing' ? 'Unfreeze' : 'Leave';
-  const stops = shooting && before === 'leaving';
+  const stops = useAppSelector(state => state.timeLapse.running) && before === 'leaving';
   const message = [
     stops && 'Its shots so far are kept.',
     unsaved && 'This page, as it is now, is not in Gallery.',
@@ -25,8 +22,8 @@ export function PageQuestion({ before, unsaved, shooting, onConfirm, onCancel }:
             : 'Leave this camera?'
       }
       message={message.filter(Boolean).join(' ')}
-      confirm={{ label, tone: 'danger', onPress: onConfirm }}
-      onCancel={onCancel}
+      confirm={{ label, tone: 'danger', onPress: () => dispatch(goAhead(before)) }}
+      onCancel={() => dispatch(questionChanged(null))}
     />
   );
 }

@@ -1,0 +1,80 @@
+import { isAnyOf, weakMapMemoize } from '@reduxjs/toolkit';
+import { pictureTurned } from '../camera/orientationSlice';
+import type { BoardName } from '../lib/boards';
+import type { PictureChange } from '../lib/geometry';
+import { sizeOf } from '../lib/images';
+import { clamp } from '../lib/numbers';
+import { kindOf } from '../marks/model/kinds';
+import type { Mark } from '../marks/model/mark';
+import { lookChange, type Look } from '../paper/model/look';
+import type { AppThunk, RootState, StartListening } from '../types';
+import {
+  boardTurned,
+  cleanSwitched,
+  cornersPlaced,
+  coverSet,
+  marksMoved,
+  paperSeen,
+} from './boardSlice';
+import { selectBoard, selectCover, selectHistory, selectLook, selectPaper } from './selectors';
+
+/** Moves every step of the history with the picture, so that Undo and Redo stay true as well. */
+export const moveMarks =
+  (board: BoardName, change: PictureChange): AppThunk =>
+  (dispatch, getState, { fonts }) => {
+    // Once for each mark: the steps share their marks, and are compared by identity.
+    const moveOne = weakMapMemoize((mark: Mark) => kindOf(mark).transform(mark, change, fonts));
+    const moveAll = (marks: Mark[]) => marks.map(mark => moveOne(mark));
+    const { past, present, future } = selectHistory(getState(), board);
+    const { saved } = selectBoard(getState(), board);
+    dispatch(
+      marksMoved({
+        board,
+        saved: { ...saved, marks: moveAll(saved.marks) },
+        history: {
+          past: past.map(moveAll),
+          present: moveAll(present),
+          future: future.map(moveAll),
+        },
+      }),
+    );
+  };
+
+/** The lowest line of the changed picture under which lies all that was under `line`. */
+function movedLine(line: number, { move }: PictureChange): number {
+  const heights = [0, 1].flatMap(x => [line, 1].map(y => move({ x, y }).y));
+  return clamp(Math.min(...heights), 0, 1);
+}
+
+/**
+ * The look that the marks go to. They follow the frame when the teacher changes the look, but the
+ * paper when it moves: also when it has been out of sight, and turns up somewhere else.
+ */
+function lookForMarks(before: RootState, now: RootState, board: BoardName): Look {
+  const look = selectLook(now, board);
+  const [was, is] = [selectPaper(before, board), selectPaper(now, board)];
+  const lastSeen = was.found ?? was.lost;
+  return is.found && lastSeen && !is.placed ? { ...look, corners: lastSeen } : look;
+}
+
+/** The marks and the Cover go on hiding what they hid. */
+export function moveMarksWithLook(startListening: StartListening, board: BoardName): void {
+  startListening({
+    matcher: isAnyOf(pictureTurned, boardTurned, cleanSwitched, cornersPlaced, paperSeen),
+    effect(_action, { dispatch, getState, getOriginalState, extra: { slots } }) {
+      const from = selectLook(getOriginalState(), board);
+      const to = lookForMarks(getOriginalState(), getState(), board);
+      const hasChanged = from.corners !== to.corners || from.orientation !== to.orientation;
+      const frame = hasChanged && slots[board].hold();
+      if (frame) {
+        const change = lookChange(sizeOf(frame.value), from, to);
+        frame.release();
+        dispatch(moveMarks(board, change));
+        const line = selectCover(getState(), board);
+        if (line) {
+          dispatch(coverSet({ board, line: movedLine(line, change) }));
+        }
+      }
+    },
+  });
+}

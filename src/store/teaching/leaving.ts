@@ -1,0 +1,83 @@
+// Leaving a page, a frozen frame, a lesson or the camera, with a question first where that would lose anything.
+import { boardWiped, coverSet } from '../board/boardSlice';
+import { finishMarking, saveOpenPages } from '../board/save';
+import { selectIsDirty } from '../board/selectors';
+import { cameraLeft, freezeToggled, selectConnection } from '../camera/connectionSlice';
+import { selectAlbum } from '../library/librarySlice';
+import type { AppThunk } from '../types';
+import { turnOver } from './capture';
+import { closeLesson } from './lessons';
+import { dropPage, goLive, putAway } from './pages';
+import {
+  endingChanged,
+  questionChanged,
+  selectLesson,
+  selectTeaching,
+  type Question,
+} from './teachingSlice';
+
+export const goAhead =
+  (step: Question['before']): AppThunk =>
+  (dispatch, getState) => {
+    const { frozen, status } = selectConnection(getState());
+    dispatch(questionChanged(null));
+    if (step === 'going-live') {
+      dispatch(dropPage());
+    } else if (step === 'leaving' || status === 'lost') {
+      // With the camera lost, there is no live picture to go back to.
+      dispatch(boardWiped({ board: 'live' }));
+      dispatch(coverSet({ board: 'live' }));
+      dispatch(cameraLeft());
+    } else if (frozen) {
+      dispatch(freezeToggled());
+    }
+  };
+
+export const requestLeave =
+  (before: Question['before']): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    let unsaved = !(await dispatch(goLive()));
+    if (!unsaved && before === 'going-live') {
+      return;
+    }
+    if (!unsaved) {
+      await dispatch(saveOpenPages());
+      unsaved = selectIsDirty(getState(), 'live');
+    }
+    // Saves were waited for, and by now the teacher may have gone on to something else.
+    if (selectTeaching(getState()).inView) {
+      const asks = unsaved || (before === 'leaving' && getState().timeLapse.running);
+      dispatch(asks ? questionChanged({ before, unsaved }) : goAhead(before));
+    }
+  };
+
+export const toggleFreeze = (): AppThunk => (dispatch, getState) => {
+  const { frozen, status } = selectConnection(getState());
+  // While the camera is away, the frozen frame may be the last there is of it.
+  if (frozen && status !== 'connected') {
+    void dispatch(requestLeave(status === 'lost' ? 'leaving' : 'unfreezing'));
+  } else {
+    dispatch(freezeToggled());
+  }
+};
+
+/** Work on the screen belongs to the lesson, which goes on if that cannot be saved. */
+export const endLesson =
+  (): AppThunk<Promise<void>> =>
+  (dispatch, getState, { pageTurns, saves }) =>
+    pageTurns(async () => {
+      // Marks that were out of sight on the running picture are of no known sheet.
+      const keepsCamera =
+        selectTeaching(getState()).showing === 'live' || selectConnection(getState()).frozen;
+      if (!(await dispatch(putAway()))) {
+        return;
+      }
+      await saves.idle();
+      dispatch(finishMarking('live'));
+      const isKept = !keepsCamera || (await dispatch(turnOver(selectIsDirty(getState(), 'live'))));
+      const set = selectLesson(getState());
+      if (isKept && set) {
+        const { id: albumId, title } = selectAlbum(getState(), set.id) ?? set;
+        dispatch(endingChanged({ albumId, title, count: await dispatch(closeLesson(set)) }));
+      }
+    });

@@ -1,0 +1,132 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+import { frameHeld, pageLinked, savedChanged } from '../board/boardSlice';
+import { finishMarking, saveOpenPages, selectPageDue } from '../board/save';
+import { selectBoard, selectEdits, selectPhotoId } from '../board/selectors';
+import {
+  cameraLeft,
+  connected,
+  freezeToggled,
+  retriesRanOut,
+  selectConnection,
+} from '../camera/connectionSlice';
+import { albumChanged, photosDeleted, selectPhoto } from '../library/librarySlice';
+import { isSet } from '../library/model/album';
+import { problemEnded } from '../notices/noticesSlice';
+import type { StartListening } from '../types';
+import { NO_PICTURE } from './capture';
+import { dropPage, saveBehind } from './pages';
+import {
+  cameraGone,
+  pagesEmptied,
+  selectLesson,
+  selectTeaching,
+  viewChanged,
+} from './teachingSlice';
+
+/** A camera that is back within this time is still before the same class. */
+const SHORT_OUTAGE_MS = 15 * 60_000;
+
+function followCamera(startListening: StartListening): void {
+  let outage: { cameraId: string; since: number } | undefined;
+  startListening({
+    predicate: (_action, now, before) =>
+      !selectConnection(now).camera !== !selectConnection(before).camera,
+    effect(_action, { dispatch, getState, getOriginalState, extra: { clock } }) {
+      const { camera, problem } = selectConnection(getState());
+      if (!camera) {
+        const cameraId = selectConnection(getOriginalState()).camera!.id;
+        outage = problem ? { cameraId, since: clock.now() } : undefined;
+        dispatch(dropPage());
+        dispatch(cameraGone());
+        return;
+      }
+      const isBack = outage?.cameraId === camera.id && clock.now() - outage.since < SHORT_OUTAGE_MS;
+      if (!isBack && !selectLesson(getState())) {
+        dispatch(pagesEmptied());
+      }
+    },
+  });
+
+  // A frozen frame or a page that is up keeps Live View open.
+  startListening({
+    actionCreator: retriesRanOut,
+    effect(_action, { dispatch, getState }) {
+      const { frozen, status } = selectConnection(getState());
+      if (status === 'lost' && !frozen && selectTeaching(getState()).showing === 'live') {
+        dispatch(cameraLeft());
+      }
+    },
+  });
+
+  startListening({
+    predicate: (_action, now, before) =>
+      selectConnection(now).frozen !== selectConnection(before).frozen,
+    async effect(_action, { dispatch, getState, extra: { frames, pageTurns } }) {
+      // The slot has not moved on yet, so a page that was frozen can still be saved.
+      const page = selectPageDue(getState(), 'live');
+      const finish = page && dispatch(saveBehind(page));
+      const frame = selectConnection(getState()).frozen ? (frames.shownNumber ?? null) : null;
+      dispatch(frameHeld({ board: 'live', frame }));
+      await (finish && pageTurns(finish));
+    },
+  });
+
+  // After each of these, waiting for the camera or freezing is no longer the advice.
+  startListening({
+    matcher: isAnyOf(connected, freezeToggled, retriesRanOut, cameraLeft),
+    effect(_action, { dispatch }) {
+      dispatch(problemEnded(NO_PICTURE.subject));
+    },
+  });
+}
+
+function followLibrary(startListening: StartListening): void {
+  // A loose photo on the screen that joins a set is a page from then on.
+  startListening({
+    actionCreator: albumChanged,
+    effect({ payload: album }, { dispatch, getState }) {
+      for (const board of isSet(album) ? (['live', 'page'] as const) : []) {
+        const id = selectPhotoId(getState(), board);
+        const { page } = selectBoard(getState(), board);
+        const label =
+          id && isSet(album) && album.photoIds.includes(id) && selectPhoto(getState(), id);
+        if (label && (!page || (page.copyOf === id && page.label.id !== id))) {
+          dispatch(pageLinked({ board, page: { label, subject: id } }));
+        }
+      }
+    },
+  });
+
+  startListening({
+    actionCreator: photosDeleted,
+    effect({ payload: ids }, { dispatch, getState }) {
+      const isGone = (id: string | undefined) => id !== undefined && ids.includes(id);
+      const { page } = selectBoard(getState(), 'page');
+      if (isGone(selectPhotoId(getState(), 'page')) || isGone(page?.label.id)) {
+        dispatch(dropPage());
+      }
+      // The frozen frame stays, but only Capture or a further change keeps it again.
+      const { frame, page: frozenPage } = selectBoard(getState(), 'live');
+      if (isGone(frozenPage?.label.id)) {
+        dispatch(pageLinked({ board: 'live', page: null }));
+        const saved = { ...selectEdits(getState(), 'live'), frame };
+        dispatch(savedChanged({ board: 'live', saved }));
+      }
+    },
+  });
+}
+
+export function listenToTeaching(startListening: StartListening): void {
+  followCamera(startListening);
+  followLibrary(startListening);
+
+  startListening({
+    matcher: isAnyOf(viewChanged, retriesRanOut),
+    async effect(action, { dispatch, getState }) {
+      if (viewChanged.match(action)) {
+        dispatch(finishMarking(selectTeaching(getState()).showing));
+      }
+      await dispatch(saveOpenPages());
+    },
+  });
+}

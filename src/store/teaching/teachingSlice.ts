@@ -1,0 +1,153 @@
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { saveEnded } from '../board/boardSlice';
+import { selectPhotoId } from '../board/selectors';
+import { selectAlbumPhotos, selectPhotosNamed } from '../library/librarySlice';
+import type { PageSet } from '../library/model/album';
+import type { Photo } from '../library/model/photo';
+import type { RootState } from '../types';
+
+/** What Pages shows, and where captures go unless a scan is on. */
+type Pages =
+  /** `set` is the album as it was when the lesson began. */
+  | { kind: 'lesson'; set: PageSet }
+  /** The captures since the camera was connected. Those that are `copyIds` are saved in place. */
+  | { kind: 'loose'; ids: string[]; copyIds: string[] };
+
+export type Panel = 'view' | 'more' | 'corners' | 'pages';
+
+export interface Question {
+  before: 'leaving' | 'unfreezing' | 'going-live';
+  /** The picture would be lost. If not, the question is about the time lapse. */
+  unsaved: boolean;
+}
+
+export interface Ending {
+  albumId: string;
+  title: string;
+  count: number;
+}
+
+/** How Live View is set up. It starts over with each camera. */
+const FRESH_VIEW = {
+  /** The board on the stage: the camera's, or a page that is up. */
+  showing: 'live' as 'live' | 'page',
+  panel: null as Panel | null,
+  question: null as Question | null,
+  presenting: false,
+  annotating: false,
+  /** What End lesson made, until that is dismissed. */
+  ended: null as Ending | null,
+};
+
+const NO_PAGES = {
+  pages: { kind: 'loose', ids: [], copyIds: [] } as Pages,
+  pinnedId: null as string | null,
+  /** Counted, since one page can be captured again. */
+  lastCapture: null as { id: string; count: number } | null,
+};
+
+const initialState = {
+  ...FRESH_VIEW,
+  ...NO_PAGES,
+  /** The set that a scan is filling. It is stored with its first page. */
+  scan: null as PageSet | null,
+  /** No other screen is on top of Live View. */
+  inView: true,
+};
+
+type State = typeof initialState;
+
+/** A reducer that sets one field. */
+const setting =
+  <Key extends keyof State>(key: Key) =>
+  (state: State, { payload }: PayloadAction<State[Key]>) => {
+    state[key] = payload;
+  };
+
+export const teachingSlice = createSlice({
+  name: 'teaching',
+  initialState,
+  reducers: {
+    boardShown: setting('showing'),
+    panelChosen: setting('panel'),
+    questionChanged: setting('question'),
+    presentingChanged: setting('presenting'),
+    annotatingChanged: setting('annotating'),
+    endingChanged: setting('ended'),
+    pagePinned: setting('pinnedId'),
+    scanChanged: setting('scan'),
+    viewChanged(state, { payload: inView }: PayloadAction<boolean>) {
+      Object.assign(state, { inView, panel: null, question: null });
+    },
+    cameraGone: state => ({ ...state, ...FRESH_VIEW }),
+    lessonBegan: (state, { payload: set }: PayloadAction<PageSet>) => ({
+      ...state,
+      ...NO_PAGES,
+      pages: { kind: 'lesson', set } as Pages,
+      ended: null,
+    }),
+    /** The lesson has ended or, without one, another class may be watching now. */
+    pagesEmptied: state => ({ ...state, ...NO_PAGES }),
+    captured(state, { payload: id }: PayloadAction<string>) {
+      state.lastCapture = { id, count: (state.lastCapture?.count ?? 0) + 1 };
+    },
+  },
+  extraReducers: builder =>
+    builder.addCase(saveEnded, (state, { payload: { board, target, saved } }) => {
+      const { pages } = state;
+      const { label, set, copyOf } = target;
+      const isLoose = saved && (board === 'live' || board === 'page') && set === null;
+      if (!isLoose || pages.kind !== 'loose' || pages.ids.includes(label.id)) {
+        return;
+      }
+      if (copyOf) {
+        pages.ids = pages.ids.map(id => (id === copyOf ? label.id : id));
+        pages.copyIds.push(label.id);
+        state.pinnedId = state.pinnedId === copyOf ? label.id : state.pinnedId;
+      } else {
+        pages.ids.push(label.id);
+      }
+    }),
+  selectors: {
+    selectLesson: ({ pages }) => (pages.kind === 'lesson' ? pages.set : null),
+  },
+});
+
+export const {
+  annotatingChanged,
+  boardShown,
+  cameraGone,
+  captured,
+  endingChanged,
+  lessonBegan,
+  pagePinned,
+  pagesEmptied,
+  panelChosen,
+  presentingChanged,
+  questionChanged,
+  scanChanged,
+  viewChanged,
+} = teachingSlice.actions;
+
+export const { selectSlice: selectTeaching } = teachingSlice;
+
+export const { selectLesson } = teachingSlice.selectors;
+
+export function selectPages(state: RootState): Photo[] {
+  const { pages } = state.teaching;
+  return pages.kind === 'lesson'
+    ? selectAlbumPhotos(state, pages.set.id)
+    : selectPhotosNamed(state, pages.ids);
+}
+
+/** Zero unless one of them is up. */
+export function selectPageNumber(state: RootState): number {
+  const id = selectPhotoId(state, 'page');
+  return id ? selectPages(state).findIndex(page => page.id === id) + 1 : 0;
+}
+
+export const selectPinnedPage = createSelector(
+  selectPages,
+  (state: RootState) => state.teaching.pinnedId,
+  (pages, id) => pages.find(page => page.id === id),
+);
