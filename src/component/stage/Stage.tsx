@@ -1,6 +1,6 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import { useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 import type { Size } from '../../store/lib/geometry';
@@ -24,7 +24,7 @@ const NO_MARKS: Mark[] = [];
 
 export interface StageProps extends Omit<
   Scene,
-  'layout' | 'marks' | 'orientation' | 'cover' | 'onZoom'
+  'layout' | 'density' | 'marks' | 'orientation' | 'cover' | 'onZoom'
 > {
   name: string;
   picture: SharedValue<SkImage | null>;
@@ -79,6 +79,7 @@ function SizedStage(props: StageProps & { stageSize: Size; frameSize: Size }) {
       controller.update({
         ...props,
         layout: { stage: stageSize, picture: size },
+        density: PixelRatio.get(),
         orientation: look.orientation,
         marks,
         cover: cover && { ...cover, handle },

@@ -46,15 +46,16 @@ const newMark = (ink: Ink, target: Target, points: number) => ({
   size: points / target.size.width,
 });
 
+/** Its edits share one growing list of points, so only the newest of them may be used. */
 function freehand(tool: 'pen' | 'highlighter', base: MarkBase, target: Target): ToolStroke {
-  let points: InkPoint[] = [];
+  const points: InkPoint[] = [];
   let last: Point | null = null;
   let edit: MarkEdit | null = null;
   return point => {
     if (last ? distance(last, point) >= MIN_PEN_STEP : isOn(target, point)) {
       last = point;
       const pressure = tool === 'pen' ? point.pressure : undefined;
-      points = points.concat(asStored(onPicture(target, point), pressure));
+      points.push(asStored(onPicture(target, point), pressure));
       edit = { kind: 'put', mark: { ...base, tool, points } };
     }
     return edit;

@@ -29,6 +29,8 @@ const DOUBLE_TAP = { ms: 350, reach: 40 };
 
 export interface Scene {
   layout: Layout;
+  /** The screen's pixels to a point. */
+  density?: number;
   /** The zoom starts over when this changes. */
   pictureKey?: string;
   orientation?: Orientation;
@@ -111,13 +113,20 @@ export class StageController {
 
   private setView(view: Viewport, slide = 0): void {
     this.view = view;
-    const { layout } = this.scene;
+    const { layout, density = 1 } = this.scene;
     const rect = place(view, layout);
-    const placed = [rect.x + slide, rect.y, rect.width, rect.height].join();
+    const screen = {
+      width: Math.ceil(layout.stage.width * density),
+      height: Math.ceil(layout.stage.height * density),
+    };
+    const scale = (rect.width * density) / layout.picture.width;
+    const placed = JSON.stringify([rect, slide, screen, scale]);
     // Setting the place, even to where it was, has every canvas drawn again.
     if (placed !== this.placed) {
       this.placed = placed;
       this.output.place.set({ ...rect, x: rect.x + slide });
+      const toScreen = [scale, 0, rect.x * density, 0, scale, rect.y * density, 0, 0, 1];
+      this.output.overlay.fit(screen, toScreen);
     }
     this.output.cover.follow(rect, layout.stage);
     this.output.trail.fit(layout.picture, rect.width);
