@@ -30,6 +30,7 @@ export async function failEachStep<Given, Outcome>(
     const fault = faulty(device, { ...how, target });
     const app = await launch({ device: fault.device });
     const given = await prepare(app);
+    await settled();
     fault.armed = true;
     await act(app, given);
     await settled();

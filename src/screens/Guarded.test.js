@@ -2,7 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import { openLive, press } from '../../testing/screens';
 import { savePhoto } from '../../testing/tablet';
 import { eventually } from '../../testing/time';
-import { edited, selectMarks } from '../store/marks/marksSlice';
+import { edited } from '../store/board/boardSlice';
+import { selectMarks } from '../store/board/selectors';
 import { startTimeLapse } from '../store/timelapse/run';
 
 const mockFault = { on: false };
@@ -48,10 +49,10 @@ test("a copy's marks outlast its screen's failure, and go when they are discarde
   const { app } = await openLive();
   const photo = await act(() => savePhoto(app, 1));
   await press('Gallery', photo.title, 'Annotate');
-  await breakBy(app, 'copy');
+  await breakBy(app, 'gallery');
   await press('Back', 'Annotate');
-  expect(selectMarks(app.getState(), 'copy')).toEqual([dot]);
+  expect(selectMarks(app.getState(), 'gallery')).toEqual([dot]);
 
   await press('Back', 'Discard');
-  expect(selectMarks(app.getState(), 'copy')).toEqual([]);
+  expect(selectMarks(app.getState(), 'gallery')).toEqual([]);
 });

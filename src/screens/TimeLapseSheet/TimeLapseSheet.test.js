@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { tabletDisk } from '../../../testing/doubles/fs';
 import { openLive, PATIENT, press } from '../../../testing/screens';
 import { eventually } from '../../../testing/time';
-import { cleanSwitched, cornersPlaced } from '../../store/paper/pageSlice';
+import { cleanSwitched, cornersPlaced } from '../../store/board/boardSlice';
 import { measureRoom } from '../../store/timelapse/room';
 import { startTimeLapse } from '../../store/timelapse/run';
 

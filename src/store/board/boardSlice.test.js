@@ -1,17 +1,9 @@
 import { configureStore } from '@reduxjs/toolkit';
 import fc from 'fast-check';
-import {
-  cleared,
-  edited,
-  inkChosen,
-  marksSlice,
-  redone,
-  selectMarks,
-  textTyped,
-  typingEnded,
-  undone,
-} from './marksSlice';
-import { INK_COLORS } from './model/mark';
+import { inkChosen, inkSlice } from '../marks/inkSlice';
+import { INK_COLORS } from '../marks/model/mark';
+import { boardSlice, cleared, edited, redone, textTyped, typingEnded, undone } from './boardSlice';
+import { selectMarks } from './selectors';
 
 const board = 'live';
 const put = id => edited({ board, edit: { kind: 'put', mark: { id, tool: 'pen' } } });
@@ -21,7 +13,7 @@ const type = (id, text = '', width = 4) =>
 const typed = text => textTyped({ board, text });
 
 function after(actions, name = board) {
-  const store = configureStore({ reducer: { marks: marksSlice.reducer }, middleware: () => [] });
+  const store = configureStore({ reducer: { boards: boardSlice.reducer }, middleware: () => [] });
   actions.forEach(store.dispatch);
   return selectMarks(store.getState(), name);
 }
@@ -63,7 +55,7 @@ test('a reopened text is sized from its own width, not from what the pen last ha
 });
 
 test("Live View's marks are not on a photo's copy", () => {
-  expect(after([put('a')], 'copy')).toEqual([]);
+  expect(after([put('a')], 'gallery')).toEqual([]);
 });
 
 test('any run of edits, undos and redos matches a plain list of states', () => {
@@ -111,8 +103,8 @@ test('the highlighter starts yellow, and keeps its colour apart from that of the
   ];
   let state;
   const colors = changes.map(change => {
-    state = marksSlice.reducer(state, inkChosen(change));
-    return state.ink.color;
+    state = inkSlice.reducer(state, inkChosen(change));
+    return state.inHand.color;
   });
   const { Blue, Yellow, Green } = INK_COLORS;
   expect(colors).toEqual([Blue, Yellow, Green, Blue, Blue, Green, Green]);

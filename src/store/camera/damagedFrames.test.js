@@ -4,7 +4,7 @@ import { jpegOf, numberedJpeg, PAPER } from '../../../testing/pixels';
 import { STREAM_HEAD } from '../../../testing/rawServer';
 import { launch, server, wirelessCamera } from '../../../testing/tablet';
 import { eventually } from '../../../testing/time';
-import { capture } from '../board/capture';
+import { capture } from '../teaching/capture';
 import { codec } from '../device/codec';
 import { connectRequested, freezeToggled } from './connectionSlice';
 import { decodeFrame } from './model/decodeFrame';

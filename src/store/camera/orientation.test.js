@@ -3,13 +3,16 @@ import { mjpegPart } from '../../../preview/mjpegServer';
 import { BLUE, GREEN, jpegOf, PAPER, RED } from '../../../testing/pixels';
 import { fonts, launch, pixelsOf, wirelessCamera } from '../../../testing/tablet';
 import { eventually } from '../../../testing/time';
-import { capture, saveBoard } from '../board/capture';
+import { edited, undone } from '../board/boardSlice';
+import { copyTarget, openPhoto } from '../board/open';
+import { saveBoard } from '../board/save';
+import { selectMarks } from '../board/selectors';
 import { AS_SENT, turned, turnPoint } from '../lib/orientation';
-import { edited, selectMarks, undone } from '../marks/marksSlice';
 import { kindOf } from '../marks/model/kinds';
 import { INK_COLORS } from '../marks/model/mark';
 import { textBox } from '../marks/model/textLayout';
 import { lookChange } from '../paper/model/look';
+import { capture } from '../teaching/capture';
 import { cameraLeft } from './connectionSlice';
 import { pictureTurned, selectOrientation } from './orientationSlice';
 
@@ -130,8 +133,11 @@ test('a turn is no undo step, and what Undo brings back is turned too', async ()
 
 test('it is remembered for each camera, and not applied to a copy of a photo', async () => {
   const app = await live();
+  const photo = await app.dispatch(capture());
   app.turn('rotate');
-  expect(await app.dispatch(saveBoard(app.frames.hold(), 'copy'))).toMatchObject({ width: 320 });
+  await app.dispatch(openPhoto('gallery', photo.id, false, new AbortController().signal));
+  const copy = await app.dispatch(saveBoard('gallery', app.dispatch(copyTarget(photo))));
+  expect(copy).toMatchObject({ width: 320 });
   app.dispatch(cameraLeft());
 
   const next = await launch(app);

@@ -4,7 +4,7 @@ import { usb } from '../../../testing/doubles/visionCamera';
 import { RNZeroconf } from '../../../testing/doubles/zeroconf';
 import { allRecords, launch, testController, wirelessCamera } from '../../../testing/tablet';
 import { eventually } from '../../../testing/time';
-import { capture } from '../board/capture';
+import { capture } from '../teaching/capture';
 import { selectWirelessCameras } from './cameraListSlice';
 import { cameraLeft } from './connectionSlice';
 import { pictureTurned } from './orientationSlice';

@@ -6,7 +6,7 @@ import { numberedJpeg } from '../../../testing/pixels';
 import { STREAM_HEAD } from '../../../testing/rawServer';
 import { launch, server, setAppState, wirelessCamera } from '../../../testing/tablet';
 import { eventually } from '../../../testing/time';
-import { capture } from '../board/capture';
+import { capture } from '../teaching/capture';
 import { cameraLeft, connectRequested, freezeToggled, retryRequested } from './connectionSlice';
 
 async function live() {

@@ -19,7 +19,10 @@ function save(app, n) {
 /** Restarts an app, whose checks stop at the listing of its folders until `goOn`. */
 async function restartSlowly({ device }) {
   const { promise, resolve } = Promise.withResolvers();
-  const list = folder => promise.then(() => device.files.list(folder));
+  const list = async folder => {
+    await (folder === 'photos' && promise);
+    return device.files.list(folder);
+  };
   const app = await launch({
     device: { ...device, files: { ...device.files, list } },
     opened: false,
@@ -57,7 +60,7 @@ test('a time lapse has its tile at once, and takes no room from the photos benea
   const { getState } = await restartSlowly(before);
   expect(selectDaysFound(getState(), '', '').flatMap(day => day.items)).toMatchObject([
     { id: album.id, count: 600 },
-    photo,
+    { id: photo.id },
   ]);
   expect(getState().library.albums).toEqual([]);
 });
@@ -87,7 +90,7 @@ test('a rename and a delete wait for the checks, and are not undone by them', as
   const changes = [app.dispatch(renamePhoto(first, 'Leaf')), app.dispatch(deletePhotos([second]))];
   await settled();
   await Promise.all([app.goOn(), ...changes]);
-  expect(app.photos()).toEqual([{ ...first, title: 'Leaf' }]);
+  expect(app.photos()).toEqual([{ ...first, title: 'Leaf', titled: true }]);
   expect((await launch(before)).photos()).toEqual(app.photos());
 });
 
@@ -156,7 +159,7 @@ test('the checks list no folder while a capture is being saved', async () => {
   read.resolve();
   await eventually(() => expect(app.photos()).toEqual([old]));
   await settled();
-  expect(list).not.toHaveBeenCalledWith('tmp');
+  expect(list).not.toHaveBeenCalledWith('photos');
 
   flattened.resolve();
   await app.opened();

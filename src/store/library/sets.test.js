@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { launch, savePhoto } from '../../../testing/tablet';
-import { selectAlbumPhotos, selectAlbums, selectCountInOtherAlbums } from './librarySlice';
+import { selectAlbumPhotos, selectAlbums } from './librarySlice';
 import { deleteAlbum, deletePhotos, renameAlbum } from './manage';
-import { newSet } from './model/album';
+import { countInOtherAlbums, newSet } from './model/album';
 import { MAX_PAGES, withPagesMoved } from './model/pages';
 import { moveInSet, putInSet, takeOutOfSet } from './sets';
 
@@ -95,7 +95,10 @@ test.each([
 ])('deleting a set (with its photos: %s) is final', async (withPhotos, left, inOther) => {
   const other = newSet('Best work', app.clock.now());
   await app.dispatch(putInSet(other, [ids[3], ids[0]]));
-  expect(selectCountInOtherAlbums(app.getState(), set.id)).toBe(1);
+  const state = app.getState();
+  expect(countInOtherAlbums(selectAlbumPhotos(state, set.id), selectAlbums(state), [set.id])).toBe(
+    1,
+  );
   await app.dispatch(deleteAlbum(set.id, withPhotos));
   await app.dispatch(takeOutOfSet(set.id, [ids[0]]));
   expect([app.photos().length, await pages(other)]).toEqual([left, inOther]);

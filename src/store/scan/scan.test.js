@@ -5,17 +5,20 @@ import { tabletDisk } from '../../../testing/doubles/fs';
 import { faulty } from '../../../testing/faults';
 import { BLUE } from '../../../testing/pixels';
 import { launch, newDevice, wirelessCamera } from '../../../testing/tablet';
+import { asTeacher } from '../../../testing/teaching';
 import { eventually } from '../../../testing/time';
+import { cleanSwitched, cornersPlaced, edited } from '../board/boardSlice';
+import { readSource } from '../board/open';
+import { selectLook } from '../board/selectors';
 import { cameraLeft, freezeToggled } from '../camera/connectionSlice';
 import { selectAlbumPhotos, selectSets } from '../library/librarySlice';
 import { deleteAlbum } from '../library/manage';
-import { edited, markingChanged } from '../marks/marksSlice';
-import { cleanSwitched, cornersPlaced, selectCorners } from '../paper/pageSlice';
+import { markingChanged } from '../marks/inkSlice';
+import { capture } from '../teaching/capture';
+import { closePanel, placeCorners } from '../teaching/panels';
 import { startTimeLapse } from '../timelapse/run';
-import { capture } from '../board/capture';
-import { finishScan, retake, startScan } from './scan';
-import { scanPaused } from './scanSlice';
-import { readSource } from '../board/sources';
+import { finishScan, retake, selectLastTake, startScan } from './scan';
+import { selectDropped } from './scanSlice';
 
 let film;
 
@@ -28,11 +31,10 @@ const dot = { id: 'dot', tool: 'pen', color: '#000000', size: 0.05, points: [{ x
 async function overDesk(device = newDevice()) {
   const [app, camera] = await Promise.all([launch({ device }), wirelessCamera()]);
   await app.connect(camera.target);
-  return Object.assign(app, {
+  return Object.assign(asTeacher(app), {
     camera,
-    services: app.dispatch((_dispatch, _getState, services) => services),
-    corners: () => selectCorners(app.getState(), 'live'),
-    pages: () => selectSets(app.getState()).map(({ id }) => selectAlbumPhotos(app.getState(), id)),
+    corners: () => selectLook(app.getState(), 'live').corners,
+    retake: () => app.dispatch(retake(selectLastTake(app.getState())?.id)),
     clean: () => app.dispatch(cleanSwitched({ board: 'live', clean: true })),
     /** The camera sends this picture five times a second. */
     async watch(jpeg, ms = 1000) {
@@ -101,26 +103,26 @@ test("a scan leaves Live View's marks out, goes on after a lost camera, and ends
   await app.watch(film.still(0));
   await app.watch(film.still(1), 1400);
   await eventually(() =>
-    expect(app.pages()).toMatchObject([[{ annotated: false }, { annotated: false }]]),
+    expect(app.albums()).toMatchObject([[{ annotated: false }, { annotated: false }]]),
   );
 
   app.dispatch(cameraLeft());
-  expect(app.getState().scan.set).toBeNull();
+  expect(app.getState().teaching.scan).toBeNull();
 });
 
 test('a scan with no page left, or whose album is deleted, leaves no album', async () => {
   const app = await overDesk();
   app.dispatch(startScan());
   await app.watch(film.still(0), 1400);
-  await app.dispatch(retake());
-  expect([await app.dispatch(finishScan()), app.pages(), app.photos()]).toEqual([null, [], []]);
+  await app.retake();
+  expect([await app.dispatch(finishScan()), app.albums(), app.photos()]).toEqual([null, [], []]);
 
   app.dispatch(startScan());
   await app.watch(film.still(0), 1400);
   await eventually(() => expect(app.photos()).toHaveLength(1));
-  await app.dispatch(deleteAlbum(app.getState().scan.set.id, false));
+  await app.dispatch(deleteAlbum(app.getState().teaching.scan.id, false));
   await app.watch(film.still(1), 1400);
-  expect([app.pages(), app.photos().length]).toEqual([[], 1]);
+  expect([app.albums(), app.photos().length]).toEqual([[], 1]);
 });
 
 test.each(['before', 'after'])(
@@ -163,24 +165,24 @@ test('after a sheet that could not be saved, Retake deletes no other, and the sh
   const room = tabletDisk.freeSpace;
   tabletDisk.freeSpace = 0;
   await app.watch(film.still(1), 1400);
-  await app.dispatch(retake());
-  expect([app.photos().length, app.getState().scan.dropped]).toEqual([1, 'failed']);
+  await app.dispatch(retake(app.photos()[0].id));
+  expect([app.photos().length, selectDropped(app.getState())]).toEqual([1, 'failed']);
 
   tabletDisk.freeSpace = room;
   await app.watch(film.laying(1), 600);
   await app.watch(film.still(1), 1400);
-  await eventually(() => expect(app.pages()[0]).toHaveLength(2));
+  await eventually(() => expect(app.albums()[0]).toHaveLength(2));
 });
 
 test('placing the corners during a scan takes the sheet no second time', async () => {
   const app = await overDesk();
   app.dispatch(startScan());
   await app.watch(film.still(0), 1400);
-  app.dispatch(scanPaused(true));
+  app.dispatch(placeCorners());
   const placed = [film.inFrame(0, { x: 0.15, y: 0.15 }), ...film.corners(0).slice(1)];
   app.dispatch(cornersPlaced({ board: 'live', placed }));
   await app.watch(film.still(0));
-  app.dispatch(scanPaused(false));
+  app.dispatch(closePanel());
   await app.watch(film.still(0), 3400);
   expect(app.photos()).toHaveLength(1);
 });
@@ -190,8 +192,8 @@ test('a capture straight after the page has moved is cut to where it is now', as
   app.clean();
   await app.watch(film.still(0), 1400);
   await app.watch(film.still(1), 200);
-  const { look } = await readSource(await app.dispatch(capture()), app.services);
-  expect(look.corners[0].y).toBeCloseTo(film.corners(1)[0].y, 1.6);
+  const { edits } = await readSource(await app.dispatch(capture()), app.services);
+  expect(edits.look.corners[0].y).toBeCloseTo(film.corners(1)[0].y, 1.6);
 });
 
 test('text on the desk is cropped away with it, and comes back', async () => {
@@ -213,4 +215,27 @@ test('text on the desk is cropped away with it, and comes back', async () => {
   expect(await blue()).toBe(0);
   app.dispatch(cleanSwitched({ board: 'live', clean: false }));
   expect(await blue()).toBeGreaterThan(50);
+});
+
+describe('Retake drops the last take alone, once, when that', () => {
+  test.each([
+    ['was edited in Gallery', app => app.editInGallery(app.photos()[0], on => app.draw('x', on))],
+    ['missed its album', () => {}, true],
+  ])('%s', async (_name, afterwards, missesAlbum) => {
+    const app = await overDesk();
+    const shown = () => selectLastTake(app.getState());
+    app.dispatch(startScan());
+    await app.watch(film.still(0), 1400);
+    const first = shown();
+    if (missesAlbum) {
+      jest.spyOn(app.services.library, 'changeAlbum').mockRejectedValueOnce(new Error('Locked'));
+    }
+    await app.watch(film.still(1), 1400);
+    await afterwards(app);
+    expect([app.photos().length, shown()]).toEqual([2, app.photos()[0]]);
+    const { id } = shown();
+    await Promise.all([retake(first.id), retake(id), retake(id)].map(app.dispatch));
+    await app.retake();
+    expect([app.photos(), app.albums()]).toEqual([[first], [[first]]]);
+  });
 });
