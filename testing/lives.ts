@@ -2,6 +2,7 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import { standInHosts, type StandIn } from '../preview/cloud/standIn';
+import { cameraLeft } from '../src/store/camera/connectionSlice';
 import { createCloud } from '../src/store/device/cloud';
 import type { Records } from '../src/store/lib/records';
 import { faulty, type FaultPlan } from './faults';
@@ -58,6 +59,7 @@ export async function startLife(cloud: StandIn, records: Records, time: number, 
     async kill() {
       Object.assign(how, { target: 0, dies: true });
       line.cut();
+      app.dispatch(cameraLeft());
       await eventually(() => expect(sending).toBe(0));
       await fault.idle();
     },

@@ -34,7 +34,7 @@ async function overDesk(device = newDevice()) {
   return Object.assign(asTeacher(app), {
     camera,
     corners: () => selectLook(app.getState(), 'live').corners,
-    retake: () => app.dispatch(retake(selectLastTake(app.getState())?.id)),
+    retake: () => app.dispatch(retake(selectLastTake(app.getState())?.id ?? '')),
     clean: () => app.dispatch(cleanSwitched({ board: 'live', clean: true })),
     /** The camera sends this picture five times a second. */
     async watch(jpeg, ms = 1000) {

@@ -83,7 +83,7 @@ export const teachingSlice = createSlice({
     lessonBegan: (state, { payload: set }: PayloadAction<PageSet>) => ({
       ...state,
       ...NO_PAGES,
-      pages: { kind: 'lesson', set } as Pages,
+      pages: { kind: 'lesson', set },
       ended: null,
     }),
     /** The lesson has ended or, without one, another class may be watching now. */

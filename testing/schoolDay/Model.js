@@ -1,0 +1,77 @@
+// What the teacher was shown, as plain data. A photo is known by its pixels alone.
+import { selectAlbumPhotos, selectSets } from '../../src/store/library/librarySlice';
+import { selectLesson } from '../../src/store/teaching/teachingSlice';
+import { RED } from '../pixels';
+
+/** Each letter is a dot with a place of its own. Only a copy has the last. */
+export const LETTERS = 'abcdefghz';
+
+export function placeOf(letter) {
+  const n = LETTERS.indexOf(letter);
+  return { x: 0.2 + (n % 3) * 0.3, y: 0.3 + Math.floor(n / 3) * 0.25 };
+}
+
+/** The `key` is the sheet's number, and for a copy of it also "z". */
+export function formOf(pixels) {
+  const isThere = letter => pixels.is(RED, placeOf(letter).x, placeOf(letter).y);
+  const marks = [...LETTERS].filter(isThere).join('');
+  return { key: pixels.number + (marks.includes('z') ? 'z' : ''), marks };
+}
+
+export class Model {
+  /** Each photo's marks by its key, each album's keys by its id, and the lesson's id. */
+  now = { photos: {}, albums: {}, lesson: undefined };
+  /** The states since she last saw all saved. After a kill, each photo and album is as in one of them. */
+  unsure = [];
+  /** The states in which a file that is arriving somewhere may have left. */
+  recent = [];
+
+  change(edit) {
+    this.unsure.push(structuredClone(this.now));
+    this.recent.push(structuredClone(this.now));
+    edit(this.now);
+  }
+
+  /** No kill may leave a new page outside its album. */
+  addPhoto(key, marks, albumId) {
+    this.change(({ photos }) => (photos[key] = marks));
+    for (const { albums } of albumId ? [...this.unsure, this.now] : []) {
+      albums[albumId] = [...(albums[albumId] ?? []), key];
+    }
+  }
+
+  pagesOf = id => (this.now.albums[id] ?? []).filter(key => key in this.now.photos);
+
+  isPage = key => Object.values(this.now.albums).some(keys => keys.includes(key));
+
+  mayLeave = ({ key, marks }) =>
+    [this.now, ...this.recent].some(({ photos }) => photos[key] === marks);
+
+  /** Holds the app against the model. Returns the app's photos by their keys. */
+  async check(app) {
+    const state = app.getState();
+    const found = { photos: {}, albums: {}, lesson: selectLesson(state)?.id };
+    const [byKey, keys] = [{}, new Map()];
+    for (const photo of app.photos()) {
+      const { key, marks } = formOf(await app.read(photo.fileUri));
+      expect({ doubled: byKey[key] && key }).toEqual({});
+      [byKey[key], found.photos[key]] = [photo, marks];
+      keys.set(photo, key);
+    }
+    for (const { id } of selectSets(state)) {
+      found.albums[id] = selectAlbumPhotos(state, id).map(photo => keys.get(photo));
+    }
+
+    const states = [this.now, ...this.unsure];
+    const expectOneOf = (read, name) =>
+      expect(states.map(one => [name, read(one)])).toContainEqual([name, read(found)]);
+    const all = part => new Set([found, ...states].flatMap(one => Object.keys(one[part])));
+    for (const key of all('photos')) {
+      expectOneOf(({ photos }) => photos[key], `photo ${key}`);
+    }
+    for (const id of all('albums')) {
+      expectOneOf(({ albums }) => (albums[id] ?? []).filter(key => byKey[key]), `album ${id}`);
+    }
+    return { found, byKey };
+  }
+}

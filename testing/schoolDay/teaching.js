@@ -1,0 +1,198 @@
+// What a teacher does with pages. Each action takes the day and a random number.
+import { cleanSwitched, cleared } from '../../src/store/board/boardSlice';
+import { closeBoard, copyTarget, openInGallery } from '../../src/store/board/open';
+import { saveBoard, saveOpenPages } from '../../src/store/board/save';
+import { connectRequested, freezeToggled } from '../../src/store/camera/connectionSlice';
+import { deleteAlbum, deletePhotos, renamePhoto } from '../../src/store/library/manage';
+import { newSet } from '../../src/store/library/model/album';
+import { putInSet, takeOutOfSet } from '../../src/store/library/sets';
+import { finishScan, retake, selectLastTake, startScan } from '../../src/store/scan/scan';
+import { capture, nextPage } from '../../src/store/teaching/capture';
+import { endLesson } from '../../src/store/teaching/leaving';
+import { beginLesson } from '../../src/store/teaching/lessons';
+import { bringUp, goLive } from '../../src/store/teaching/pages';
+import { selectLesson, viewChanged } from '../../src/store/teaching/teachingSlice';
+import { setAppState } from '../tablet';
+import { dot, put } from '../teaching';
+import { LETTERS, placeOf } from './Model';
+
+export const pick = (items, n) => items[n % items.length];
+
+/** Draws a letter, erases it if it is there, or now and then clears. Returns the marks that she then sees. */
+function mark({ app }, board, marks, n, letter = pick(LETTERS.slice(0, -1), n)) {
+  if (marks.includes(letter)) {
+    app.erase(letter, board);
+    return marks.replace(letter, '');
+  }
+  if (n % 11 === 10 && !marks.includes('z')) {
+    app.dispatch(cleared({ board }));
+    return '';
+  }
+  app.dispatch(put(board, dot(letter, placeOf(letter))));
+  return [...marks, letter].sort().join('');
+}
+
+const remark = (day, board, key, n) =>
+  day.model.change(({ photos }) => (photos[key] = mark(day, board, photos[key], n)));
+
+/** Leaves her at a running picture. */
+async function toCamera(day) {
+  const { app, camera } = day;
+  await day.insist(() => app.dispatch(goLive()));
+  day.hasUnsaved = false;
+  if (!app.connection().camera) {
+    app.dispatch(connectRequested(camera.target));
+  }
+  do {
+    await app.clock.advance(app.connection().status === 'connected' ? 1 : 500);
+  } while (app.connection().status !== 'connected' && !app.hasDied());
+}
+
+/** A new sheet is marked and kept, in one of the ways there are. */
+async function keepSheet(day, n, set, finish = nextPage) {
+  const { app, camera, model } = day;
+  const key = String(++day.sheets);
+  camera.send(day.sheets);
+  await app.shows(day.sheets);
+  const isFrozen = n % 2 === 1 || finish === endLesson;
+  if (isFrozen) {
+    app.dispatch(freezeToggled());
+  }
+  model.addPhoto(key, n % 3 > 0 ? mark(day, 'live', '', n) : '', set);
+  if (n % 5 < 2) {
+    await day.insist(() => app.dispatch(capture()));
+    if (isFrozen && set) {
+      remark(day, 'live', key, n % 4 === 1 ? n : n + 1);
+    }
+  }
+  await day.insist(() => Promise.all([1, 2].slice(n % 2).map(() => app.dispatch(finish()))));
+  return key;
+}
+
+/** Gallery opens at once, whether or not the page that is up has been saved by then. */
+export const inGallery = act => async (day, n) => {
+  const { app } = day;
+  app.dispatch(viewChanged(false));
+  await act(day, n);
+  await day.recover();
+  app.dispatch(viewChanged(true));
+  day.hasUnsaved = false;
+};
+
+const withPhoto = act =>
+  inGallery(async (day, n) => {
+    const key = pick(Object.keys(day.byKey), n);
+    await (key && act(day, n, key, day.byKey[key]));
+  });
+
+const withAlbum = act =>
+  inGallery(async (day, n) => {
+    const album = pick(day.app.getState().library.albums, n);
+    await (album && act(day, n, album));
+  });
+
+const WAYS_TO_LEAVE = [
+  app => app.dispatch(goLive()),
+  app => app.dispatch(nextPage()),
+  app => app.clock.advance(2000),
+  app => ['background', 'active'].forEach(setAppState) ?? app.clock.advance(0),
+];
+
+export const TEACHING = {
+  async teach(day, n) {
+    await toCamera(day);
+    await keepSheet(day, n, day.model.now.lesson);
+  },
+
+  async lesson(day, n) {
+    const { app, model } = day;
+    await toCamera(day);
+    if (!model.now.lesson) {
+      await day.insist(() => app.dispatch(beginLesson('Fractions')));
+    } else if (n % 3 === 0) {
+      await keepSheet(day, n, model.now.lesson, endLesson);
+    } else {
+      return TEACHING.teach(day, n);
+    }
+    model.change(now => (now.lesson = now.lesson ? undefined : selectLesson(app.getState()).id));
+  },
+
+  /** Half the time she leaves it up, with its last mark not yet saved. */
+  async markPage(day, n) {
+    const { app, model } = day;
+    const key = pick(model.pagesOf(model.now.lesson), n);
+    if (!key) {
+      return TEACHING.lesson(day, n);
+    }
+    await (app.connection().camera || toCamera(day));
+    await day.insist(() => app.dispatch(bringUp(day.byKey[key].id)));
+    expect([...app.shown()].sort().join('')).toBe(model.now.photos[key]);
+    remark(day, 'page', key, n);
+    const leave = WAYS_TO_LEAVE[Math.floor(n / 12)];
+    day.hasUnsaved = !leave;
+    await app.clock.advance(0);
+    await leave?.(app);
+  },
+
+  async scan(day, n) {
+    const { app, model } = day;
+    await toCamera(day);
+    app.dispatch(startScan());
+    for (const take of [n, n + 1, n + 2].slice(n % 2)) {
+      const key = await keepSheet(day, take, app.getState().teaching.scan.id);
+      if (take % 3 === 0) {
+        const photo = selectLastTake(app.getState());
+        model.change(({ photos }) => delete photos[key]);
+        await Promise.all([1, 2].map(() => app.dispatch(retake(photo.id))));
+        await day.recover(() => app.dispatch(deletePhotos([photo])));
+      }
+    }
+    await app.dispatch(finishScan());
+    app.dispatch(cleanSwitched({ board: 'live', clean: false }));
+  },
+
+  annotate: withPhoto(async (day, n, key, photo) => {
+    const { app, model } = day;
+    if (model.isPage(key) && n % 4 > 0) {
+      const board = await app.dispatch(openInGallery(photo.id, true, new AbortController().signal));
+      remark(day, board, key, n);
+      await day.insist(() => app.dispatch(saveOpenPages()));
+    } else if (!key.endsWith('z') && !day.copied.has(key)) {
+      day.copied.add(key);
+      await day.recover();
+      await app.dispatch(openInGallery(photo.id, false, new AbortController().signal));
+      model.addPhoto(`${key}z`, mark(day, 'gallery', model.now.photos[key], 0, 'z'));
+      const target = app.dispatch(copyTarget(photo));
+      await day.insist(() => app.dispatch(saveBoard('gallery', target)));
+    }
+    app.dispatch(closeBoard('gallery'));
+  }),
+
+  rename: withPhoto((day, n, _key, photo) =>
+    day.insist(() => day.app.dispatch(renamePhoto(photo, pick(['Frog', 'frog', 'Leaf: 1'], n)))),
+  ),
+
+  toAlbum: withPhoto(async (day, n, key, { id }) => {
+    const { app, model } = day;
+    const set = pick([...app.getState().library.albums, newSet('Best work', app.clock.now())], n);
+    const isIn = model.pagesOf(set.id).includes(key);
+    const others = model.pagesOf(set.id).filter(other => other !== key);
+    model.change(({ albums }) => (albums[set.id] = isIn ? others : [...others, key]));
+    await day.insist(() => app.dispatch(isIn ? takeOutOfSet(set.id, [id]) : putInSet(set, [id])));
+  }),
+
+  remove: withPhoto(async (day, _n, key, photo) => {
+    day.model.change(({ photos }) => delete photos[key]);
+    await day.insist(() => day.app.dispatch(deletePhotos([photo])));
+  }),
+
+  removeAlbum: withAlbum(async ({ app, model, insist }, n, { id }) => {
+    const keys = n % 2 === 0 ? model.pagesOf(id) : [];
+    model.change(now => {
+      keys.forEach(key => delete now.photos[key]);
+      delete now.albums[id];
+      now.lesson = now.lesson === id ? undefined : now.lesson;
+    });
+    await insist(() => app.dispatch(deleteAlbum(id, n % 2 === 0)));
+  }),
+};
