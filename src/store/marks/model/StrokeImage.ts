@@ -1,6 +1,5 @@
-import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
+import { Skia, type SkCanvas, type SkImage, type SkSurface } from '@shopify/react-native-skia';
 import type { Size } from '../../lib/geometry';
-import { render } from '../../lib/images';
 import { inverse, type Matrix } from '../../lib/matrix';
 
 /**
@@ -10,6 +9,7 @@ import { inverse, type Matrix } from '../../lib/matrix';
 export class StrokeImage {
   /** How many pieces it holds. */
   count = 0;
+  private surface: SkSurface | null = null;
   private image: SkImage | null = null;
 
   constructor(
@@ -19,16 +19,18 @@ export class StrokeImage {
 
   /** `paint` paints the pieces that bring it up to `count`. */
   add(count: number, paint: (canvas: SkCanvas) => void): void {
-    const { image } = this;
-    this.image = render(this.screen, canvas => {
-      if (image) {
-        canvas.drawImage(image, 0, 0);
-      }
+    // Without the memory for it, `count` stays, and the pieces go on being drawn one by one.
+    const surface = (this.surface ??= Skia.Surface.Make(this.screen.width, this.screen.height));
+    if (surface) {
+      const canvas = surface.getCanvas();
+      canvas.save();
       canvas.concat(this.toScreen);
       paint(canvas);
-    });
-    this.count = count;
-    image?.dispose();
+      canvas.restore();
+      this.image?.dispose();
+      this.image = surface.makeImageSnapshot();
+      this.count = count;
+    }
   }
 
   draw(canvas: SkCanvas): void {
@@ -42,7 +44,8 @@ export class StrokeImage {
 
   clear(): void {
     this.image?.dispose();
-    this.image = null;
+    this.surface?.dispose();
+    this.image = this.surface = null;
     this.count = 0;
   }
 }
