@@ -6,7 +6,7 @@ import { cameraLeft } from '../src/store/camera/connectionSlice';
 import { createCloud } from '../src/store/device/cloud';
 import type { Records } from '../src/store/lib/records';
 import { faulty, type FaultPlan } from './faults';
-import { launch, newDevice } from './tablet';
+import { launch, newDevice, testController } from './tablet';
 import { eventually } from './time';
 
 /** A line to the stand-in that can be cut, so that a dead app sends nothing more. */
@@ -25,7 +25,7 @@ async function lineTo(cloud: StandIn) {
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
-    cut() {
+    cut: () => {
       server.close();
       sockets.forEach(socket => socket.destroy());
     },
@@ -35,6 +35,7 @@ async function lineTo(cloud: StandIn) {
 /** Starts the app on what `records` and the disk hold. `plan` says which of its steps fails, and how. */
 export async function startLife(cloud: StandIn, records: Records, time: number, plan: FaultPlan) {
   const line = await lineTo(cloud);
+  testController().signal.addEventListener('abort', line.cut);
   const base = newDevice({ records });
   base.clock.moveDate(time);
   const how = { ...plan };

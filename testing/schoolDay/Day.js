@@ -22,7 +22,8 @@ export class Day {
   model = new Model();
   /** The app's photos by their keys, as of the last step. */
   byKey = {};
-  sheets = 0;
+  /** The last sheet's number. The camera shows sheet 1 by itself. */
+  sheets = 1;
   lives = 0;
   /** She has marked the page that is up, and nothing that should save it has happened since. */
   hasUnsaved = false;

@@ -14,6 +14,7 @@ import { bringUp, goLive } from '../../src/store/teaching/pages';
 import { selectLesson, viewChanged } from '../../src/store/teaching/teachingSlice';
 import { setAppState } from '../tablet';
 import { dot, put } from '../teaching';
+import { eventually } from '../time';
 import { LETTERS, placeOf } from './Model';
 
 export const pick = (items, n) => items[n % items.length];
@@ -43,9 +44,10 @@ async function toCamera(day) {
   if (!app.connection().camera) {
     app.dispatch(connectRequested(camera.target));
   }
-  do {
+  await eventually(async () => {
     await app.clock.advance(app.connection().status === 'connected' ? 1 : 500);
-  } while (app.connection().status !== 'connected' && !app.hasDied());
+    expect(app.hasDied() ? 'connected' : app.connection().status).toBe('connected');
+  });
 }
 
 /** A new sheet is marked and kept, in one of the ways there are. */
