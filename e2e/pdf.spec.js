@@ -62,6 +62,23 @@ test('a selection is one PDF, oldest first, by Share and by Upload', async ({
   expect(downloads).toHaveLength(1);
 });
 
+test('the next selection starts empty, and its PDF has another name', async ({ teacher, page }) => {
+  const downloads = [];
+  page.on('download', download => downloads.push(download));
+  await teacher.doubleTap(inSheet(teacher, 'Share'));
+  await expect.poll(() => downloads.length).toBe(1);
+  await teacher.press('Close', 'Select');
+  await expect(page.getByText('0 selected')).toBeVisible();
+  await page.getByRole('checkbox').nth(-2).check();
+  await page.getByRole('checkbox').last().check();
+  await teacher.press('PDF');
+  await teacher.confirm('Share');
+  await expect.poll(() => downloads.length).toBe(2);
+  const second = pdfPages(readFileSync(await downloads[1].path()));
+  expect(second.map(({ number }) => number)).toEqual([1, 2]);
+  expect(downloads[1].suggestedFilename()).not.toBe(downloads[0].suggestedFilename());
+});
+
 test('Cancel, Close and a failure leave no file, and the sheet fits small windows', async ({
   teacher,
   page,
@@ -87,7 +104,7 @@ test('Cancel, Close and a failure leave no file, and the sheet fits small window
   await teacher.press('Close');
   await keepsNothing(teacher);
 
-  await teacher.press('PDF');
+  await teacher.press('Select', 'Select all', 'PDF');
   await teacher.failWrites();
   await teacher.confirm('Share');
   await expect(page.getByRole('alert')).toHaveText(/The PDF was not made.*Disk error/);

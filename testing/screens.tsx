@@ -5,7 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider } from 'react-redux';
 import { RootNavigator } from '../src/navigation/RootNavigator';
 import { ViewServicesContext } from '../src/store/hooks';
-import { launch, wirelessCamera } from './tablet';
+import { launch, wirelessCamera, type TestDevice } from './tablet';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -14,8 +14,8 @@ jest.mock(
 
 export const PATIENT = { timeout: 10_000 };
 
-export async function open() {
-  const app = await launch();
+export async function open(device?: TestDevice) {
+  const app = await launch({ device });
   await render(
     <GestureHandlerRootView>
       <Provider store={app}>

@@ -7,6 +7,8 @@ export interface StoredFile {
   folder: string;
   name: string;
   bytes: Buffer;
+  /** Dropbox's `client_modified`. */
+  modified?: string;
 }
 
 export interface ProviderStandIn {

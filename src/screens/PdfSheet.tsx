@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { Label } from '../component/Label';
 import type { ScreenProps } from '../navigation/routes';
 import { datedPdfName, pdfRefusal } from '../store/export/model/pdfRules';
@@ -14,11 +15,12 @@ export function PdfSheet({ route: { params: subject } }: ScreenProps<'PdfSheet'>
   const album = useAppSelector(state =>
     selectAlbum(state, 'albumId' in subject ? subject.albumId : null),
   );
+  const dated = useMemo(() => datedPdfName(photos), [photos]);
   return (
     <FileSheet
       kind="PDF"
       title="PDF"
-      suggestedName={album?.title ?? datedPdfName(photos[0]?.createdAt)}
+      suggestedName={album?.title ?? dated}
       refusal={pdfRefusal(photos.map(fileOf))}
       progressSteps={20}
       make={making => makePdf(photos, making)}

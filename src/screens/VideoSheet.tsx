@@ -43,7 +43,7 @@ export function VideoSheet({ route: { params } }: ScreenProps<'VideoSheet'>) {
       progressSteps={100}
       make={making => {
         setFilmed(latest);
-        return makeVideo(latest, fps, making);
+        return makeVideo(params.albumId, fps, making);
       }}
     >
       {isMaking => (

@@ -9,6 +9,8 @@ import { listenToCamera } from './camera/listeners';
 import { USUAL_PLACES } from './camera/model/places';
 import { orientationSlice } from './camera/orientationSlice';
 import { WirelessStreams } from './camera/WirelessStreams';
+import { listenToCopies } from './export/copies';
+import { makePdf } from './export/pdf';
 import { createQueue } from './lib/async';
 import { StoredFormat } from './library/format/StoredFormat';
 import { Library } from './library/Library';
@@ -55,6 +57,7 @@ export function createStore(device: Device, screen: Screen, places = USUAL_PLACE
     ...screen,
     frames: screen.slots.live,
     library: new Library(guarded, () => saves.idle()),
+    makePdf,
     pageTurns: createQueue(),
     saveOpenPages,
     saves,
@@ -64,6 +67,7 @@ export function createStore(device: Device, screen: Screen, places = USUAL_PLACE
   const listeners = createListenerMiddleware<RootState, AppDispatch, Services>({ extra: services });
   listenToCamera(listeners.startListening);
   listenToBoards(listeners.startListening);
+  listenToCopies(listeners.startListening);
   listenToLessons(listeners.startListening);
   listenToScan(listeners.startListening);
   listenToTeaching(listeners.startListening);

@@ -12,6 +12,7 @@ import type { SaveQueue } from './board/SaveQueue';
 import type { Scanner } from './scan/Scanner';
 import type { reducer } from './createStore';
 import type { Sharing, VideoMaker } from './export/model/adapters';
+import type { Making } from './export/model/making';
 import type { createQueue } from './lib/async';
 import type { Clock } from './lib/clock';
 import type { Codec } from './lib/codec';
@@ -22,6 +23,8 @@ import type { System } from './lib/system';
 import type { StoredFormat } from './library/format/StoredFormat';
 import type { Library } from './library/Library';
 import type { Files } from './library/model/adapters';
+import type { MadeFile } from './library/model/madeFile';
+import type { Photo } from './library/model/photo';
 import type { Presentation } from './marks/model/stage/Presentation';
 import type { MarkFonts } from './marks/model/textLayout';
 import type { Surveyor } from './paper/model/adapters';
@@ -57,6 +60,8 @@ export interface Services extends Device {
   frames: FrameSlot;
   slots: Slots;
   library: Library;
+  /** For the upload queue, which may not import `export/`. */
+  makePdf(photos: Photo[], making: Making): AppThunk<Promise<MadeFile | null>>;
   /** Changes of the page that Live View shows, one at a time. */
   pageTurns: ReturnType<typeof createQueue>;
   /** What Live View's stage shows besides the picture and its marks. */

@@ -5,12 +5,14 @@ import { Label } from '../../component/Label';
 import { ProgressRing } from '../../component/ProgressRing';
 import { useAppSelector, useViewServices } from '../../store/hooks';
 import { canRetry, fileNameOf, type UploadJob } from '../../store/uploads/model/job';
+import { selectStampOf } from '../../store/uploads/summaries';
 import { space } from '../../theme';
 
 const LOOKS = {
   queued: { word: 'Queued', icon: 'clock-outline', color: 'quietText' },
   uploading: { word: 'Uploading', icon: 'arrow-up-bold', color: 'action' },
   done: { word: 'Done', icon: 'check-bold', color: 'good' },
+  earlier: { word: 'Changed since its upload', icon: 'history', color: 'quietText' },
   cancelled: { word: 'Cancelled', icon: 'close', color: 'quietText' },
   failed: { word: 'Failed', icon: 'exclamation-thick', color: 'danger' },
 } as const;
@@ -25,8 +27,11 @@ export const JobRow = memo(function OneJob({ job, onRetry }: Props) {
   const progress = useAppSelector(({ uploads: { sending } }) =>
     sending?.id === job.id ? sending.progress : null,
   );
+  const state = useAppSelector(now =>
+    job.state === 'done' && job.stamp !== selectStampOf(now, job) ? 'earlier' : job.state,
+  );
   const { word, icon, color } =
-    LOOKS[job.state === 'queued' && progress !== null ? 'uploading' : job.state];
+    LOOKS[state === 'queued' && progress !== null ? 'uploading' : state];
   // A photo that is renamed after it was sent keeps its one file, under the old name.
   const otherName = job.state === 'done' && job.remoteName !== fileNameOf(job) && job.remoteName;
   const place = `${name}, ${job.folder}${otherName ? `, as "${otherName}"` : ''}`;

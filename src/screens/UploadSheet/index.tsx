@@ -8,6 +8,7 @@ import type { RootState } from '../../store/types';
 import { destination, uploadMadeFile, uploadPhotos } from '../../store/uploads/jobs';
 import type { CloudAccount } from '../../store/uploads/model/account';
 import { selectUnfinishedJobs } from '../../store/uploads/uploadsSlice';
+import { selectionSent } from '../shared/useSelection';
 import { useSubjectPhotos } from '../shared/useSubjectPhotos';
 import { counted } from '../shared/words';
 import { JobList } from './JobList';
@@ -36,6 +37,7 @@ export function UploadSheet({ navigation, route: { params } }: ScreenProps<'Uplo
       ? dispatch(uploadMadeFile(file, account.id, folder))
       : dispatch(uploadPhotos(photos, account.id, folder));
     queueing.catch(setFailure);
+    dispatch(selectionSent());
     const sent = file ? [file] : photos;
     setJobIds(sent.map(one => destination(account, folder, one).id));
   };

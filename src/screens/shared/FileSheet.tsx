@@ -17,6 +17,7 @@ import { parseTitle } from '../../store/library/model/titles';
 import type { Problem } from '../../store/notices/noticesSlice';
 import type { AppThunk } from '../../store/types';
 import { space } from '../../theme';
+import { selectionSent } from './useSelection';
 
 interface Props {
   /** What is made, as a noun in the sheet's sentences. */
@@ -63,6 +64,7 @@ export function FileSheet(props: Props) {
     );
     setProgress(null);
     if (file) {
+      dispatch(selectionSent());
       await send(file);
     }
     work.current = null;

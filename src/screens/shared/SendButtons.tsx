@@ -4,6 +4,7 @@ import type { UploadSubject } from '../../navigation/routes';
 import { sharePhotos } from '../../store/export/share';
 import { useAppDispatch } from '../../store/hooks';
 import type { Photo } from '../../store/library/model/photo';
+import { selectionSent } from './useSelection';
 
 interface Props {
   /** In the order that a PDF is to have. */
@@ -34,7 +35,7 @@ export function SendButtons({ photos, albumId, main }: Props) {
         label="Share"
         icon="share-variant"
         disabled={disabled}
-        onPress={() => dispatch(sharePhotos(photos))}
+        onPress={async () => (await dispatch(sharePhotos(photos))) && dispatch(selectionSent())}
       />
       <ToolButton
         label="Upload"

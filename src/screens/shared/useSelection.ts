@@ -1,11 +1,18 @@
-import { useCallback, useMemo, useState } from 'react';
+import { addListener, createAction, type Dispatch } from '@reduxjs/toolkit';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useDispatch } from 'react-redux';
 import type { Section } from '../../store/lib/GridLayout';
 
 export type Ticks = ReadonlySet<string>;
 
+type Listen = (action: ReturnType<typeof addListener>) => () => void;
+
 type Items = readonly { id: string }[];
 
 export const hasAll = (ticks: Ticks, items: Items) => items.every(({ id }) => ticks.has(id));
+
+/** Ends the selection, also from a sheet above it, so that the next one to be sent starts empty. */
+export const selectionSent = createAction('selection/sent');
 
 /** Which tiles are selected. A new `subject` ends the selection, so that no tick is ever out of sight. */
 export function useSelection<Item extends { id: string }>(
@@ -19,6 +26,11 @@ export function useSelection<Item extends { id: string }>(
     setLastSubject(subject);
     setTicks(null);
   }
+  const dispatch = useDispatch<Listen & Dispatch>();
+  useEffect(
+    () => dispatch(addListener({ actionCreator: selectionSent, effect: () => setTicks(null) })),
+    [dispatch],
+  );
   const selected = useMemo(
     () => (ticks ? sections.flatMap(({ items }) => items.filter(({ id }) => ticks.has(id))) : []),
     [sections, ticks],

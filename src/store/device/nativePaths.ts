@@ -1,4 +1,12 @@
-import { DocumentDirectoryPath, exists, unlink } from '@dr.pogodin/react-native-fs';
+import {
+  CachesDirectoryPath,
+  DocumentDirectoryPath,
+  exists,
+  unlink,
+} from '@dr.pogodin/react-native-fs';
+
+/** For copies on their way out, until the next launch. Android's file provider covers only the cache. */
+export const SHARED = `${CachesDirectoryPath}/shared`;
 
 export const absolutePath = (path: string) => `${DocumentDirectoryPath}/${path}`;
 

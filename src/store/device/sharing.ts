@@ -1,18 +1,14 @@
-import { CachesDirectoryPath, copyFile, mkdir, moveFile } from '@dr.pogodin/react-native-fs';
+import { copyFile, mkdir, moveFile } from '@dr.pogodin/react-native-fs';
 import { nanoid } from '@reduxjs/toolkit';
 import Share from 'react-native-share';
 import type { Sharing } from '../export/model/adapters';
 import { allEnded } from '../lib/async';
 import { logError } from '../lib/log';
 import { underOwnSheet } from './appState';
-import { absolutePath, fileUrl, removeIfPresent } from './nativePaths';
-
-/** Android's file provider covers the cache but not the app's documents. */
-const SHARED = `${CachesDirectoryPath}/shared`;
+import { absolutePath, fileUrl, removeIfPresent, SHARED } from './nativePaths';
 
 export const sharing: Sharing = {
-  async share(files, options) {
-    // A folder of its own, kept until the next launch: the receiving app may read it much later.
+  async copy(files, options) {
     const folder = `${SHARED}/${nanoid()}`;
     await mkdir(folder);
     const place = options?.givenUp ? moveFile : copyFile;
@@ -22,10 +18,16 @@ export const sharing: Sharing = {
       await removeIfPresent(folder).catch(logError);
       throw error;
     });
-    const urls = files.map(({ name }) => fileUrl(`${folder}/${name}`));
-    const type = files.map(file => file.type).reduce((a, b) => (a === b ? a : '*/*'));
+    return files.map(file => ({ ...file, path: `${folder}/${file.name}` }));
+  },
+
+  async open(copies) {
+    const urls = copies.map(({ path }) => fileUrl(path));
+    const type = copies.map(file => file.type).reduce((a, b) => (a === b ? a : '*/*'));
     await underOwnSheet(() => Share.open({ urls, type, failOnCancel: false }));
   },
+
+  remove: ({ path }) => removeIfPresent(path),
 
   sweep: () => removeIfPresent(SHARED),
 };

@@ -18,8 +18,11 @@ async function download(file: File): Promise<void> {
   URL.revokeObjectURL(link.href);
 }
 
+/** A browser's share needs no copies on the disk. */
 export const sharing: Sharing = {
-  async share(shared) {
+  copy: async files => files,
+
+  async open(shared) {
     const files = await Promise.all(
       shared.map(async ({ path, name, type }) => new File([await blobAt(path)], name, { type })),
     );
@@ -37,6 +40,6 @@ export const sharing: Sharing = {
     });
   },
 
-  /** A browser's share leaves no copies behind. */
+  async remove() {},
   async sweep() {},
 };

@@ -6,6 +6,7 @@ import { pdfInfo, pdfPages } from '../../../testing/pdf';
 import { numberedJpeg } from '../../../testing/pixels';
 import { launch, savePhoto } from '../../../testing/tablet';
 import { eventually } from '../../../testing/time';
+import { photoStored } from '../library/librarySlice';
 import { labelPhoto } from '../library/model/photo';
 import { MAX_PDF_PAGES, paperFor } from './model/pdfRules';
 import { makePdf } from './pdf';
@@ -38,6 +39,7 @@ test('the pages come in the order given, each in its own shape, with its JPEG as
   const jpeg = numberedJpeg(9, 210, 297);
   const upright = { ...labelPhoto('upright', 0), sizeBytes: jpeg.length };
   await app.device.files.write(upright.fileUri, jpeg);
+  app.dispatch(photoStored(upright));
   const pages = [photos[2], upright, photos[0]];
   const onProgress = jest.fn();
   const file = await make(pages, { onProgress });
@@ -91,9 +93,8 @@ test('the most pages are taken, and one more is refused before anything is read'
   expect(pdfPages(await bytesOf(await make(many)), 4)).toHaveLength(500);
   const read = jest.spyOn(app.device.files, 'read');
   await expect(make([...many, photos[1]])).rejects.toThrow('500 pages; this would have 501');
-  await expect(make([{ ...photos[0], sizeBytes: 150_000_001 }])).rejects.toThrow(
-    'at most 150 MB; these pages come to 151 MB',
-  );
+  app.dispatch(photoStored({ ...photos[0], sizeBytes: 150_000_001 }));
+  await expect(make([photos[0]])).rejects.toThrow('at most 150 MB; these pages come to 151 MB');
   await expect(make([])).rejects.toThrow('no pages');
   expect(read).not.toHaveBeenCalled();
 });
@@ -140,7 +141,7 @@ test('a launch removes what a kill left half made, and spares what is made meanw
   const device = { ...app.device, records: Object.create(records) };
   device.records.getAllKeys = () => held;
   app = await launch({ device, opened: false });
-  const { path } = await make(photos);
+  const { path } = await make([await savePhoto(app, 4)]);
   letOpen();
   await app.opened();
   await eventually(async () => expect(await left()).toEqual([path.split('/')[1]]));

@@ -7,17 +7,18 @@ import { isStorageFull } from '../library/freeSpace';
 import type { Files } from '../library/model/adapters';
 import type { MadeFile } from '../library/model/madeFile';
 import { fileOf, type Photo } from '../library/model/photo';
+import { sourceOf } from '../library/model/source';
 import type { AppThunk } from '../types';
 import type { Making } from './model/making';
 import { bytesIn, pdfRefusal } from './model/pdfRules';
-import { writeMadeFile } from './writeMadeFile';
+import { makeFile, writeMadeFile } from './writeMadeFile';
 
 /** So many are read while as many are written. */
 const PAGES_AT_ONCE = 4;
 
 async function readPage(files: Files, photo: Photo, number: number): Promise<Uint8Array> {
   const page = `Page ${number}, "${photo.title}",`;
-  const jpeg = await files.read(fileOf(photo).path).catch(error => {
+  const jpeg = await files.read(photo.fileUri).catch(error => {
     throw new Error(`${page} could not be read. ${messageOf(error)}`);
   });
   if (!isWholeJpeg(jpeg)) {
@@ -33,11 +34,8 @@ const readPages = (files: Files, photos: Photo[], first: number) =>
       .map((photo, n) => readPage(files, photo, first + n + 1)),
   );
 
-/**
- * Resolves with the file, which the caller is to discard or hand on, or with null if it was cancelled.
- * Rejects with the cause. Only a few pages are in memory at a time.
- */
-export const makePdf =
+/** Only a few pages are in memory at a time. */
+const writePdf =
   (photos: Photo[], making: Making): AppThunk<Promise<MadeFile | null>> =>
   async (dispatch, _getState, { files }) => {
     const { onProgress, signal } = making;
@@ -79,12 +77,15 @@ export const makePdf =
       return null;
     }
     return {
-      // A photo's picture never changes, so its id stands for its bytes.
       id: idFor([name, photos.map(({ id }) => id)]),
       photoId: photos[0]!.id,
+      source: sourceOf(photos),
       path,
       name: `${name}.pdf`,
       type: 'application/pdf',
       size: pdf.size,
     };
   };
+
+export const makePdf = (photos: Photo[], making: Making) =>
+  makeFile(photos, current => writePdf(current, making));

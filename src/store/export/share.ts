@@ -1,12 +1,15 @@
 import { messageOf } from '../lib/errors';
-import { MIN_FREE_BYTES } from '../library/freeSpace';
 import { megabytes } from '../lib/numbers';
+import { fromCurrentPhotos, selectIsCurrent } from '../library/current';
+import { MIN_FREE_BYTES } from '../library/freeSpace';
 import { discardFile } from '../library/madeFiles';
 import type { Files, OutgoingFile } from '../library/model/adapters';
-import type { MadeFile } from '../library/model/madeFile';
+import { OUTDATED, type MadeFile } from '../library/model/madeFile';
 import { fileOf, type Photo } from '../library/model/photo';
-import { problemArose, problemEnded, type Problem } from '../notices/noticesSlice';
+import { sourceOf } from '../library/model/source';
+import { problemArose, problemEnded } from '../notices/noticesSlice';
 import type { AppThunk } from '../types';
+import { copiesShared, type Copy } from './copies';
 import { safeFileNames } from './model/fileNames';
 
 function withSafeNames(files: OutgoingFile[]): OutgoingFile[] {
@@ -17,49 +20,75 @@ function withSafeNames(files: OutgoingFile[]): OutgoingFile[] {
 /** Android passes every file's address in one message, which must stay under 1 MB. */
 const MAX_SHARED_FILES = 1000;
 
-/** Why these cannot be shared, if so. */
-async function refusalOf(files: OutgoingFile[], disk: Files): Promise<Problem | undefined> {
+class Refusal extends Error {
+  constructor(
+    readonly title: string,
+    detail: string,
+  ) {
+    super(detail);
+  }
+}
+
+async function checkLimits(files: OutgoingFile[], disk: Files): Promise<void> {
   if (files.length > MAX_SHARED_FILES) {
-    return {
-      title: 'Too many to share',
-      detail: `Share takes at most ${MAX_SHARED_FILES} photos at a time, and these are ${files.length}. Select fewer, use Upload, or send a time lapse as a Video.`,
-    };
+    throw new Refusal(
+      'Too many to share',
+      `Share takes at most ${MAX_SHARED_FILES} photos at a time, and these are ${files.length}. Select fewer, use Upload, or send a time lapse as a Video.`,
+    );
   }
   const bytes = files.reduce((sum, file) => sum + file.size, 0);
   // The copies must leave room for Capture, but a few photos can still be rescued from a full disk.
   const needed = bytes + Math.min(bytes, MIN_FREE_BYTES);
   if (needed > (await disk.freeBytes())) {
-    return {
-      title: 'Not enough room to share',
-      detail: `Share makes copies, and needs ${megabytes(needed)} MB free for these. Select fewer, or use Upload, which makes none.`,
-    };
+    throw new Refusal(
+      'Not enough room to share',
+      `Share makes copies, and needs ${megabytes(needed)} MB free for these. Select fewer, or use Upload, which makes none.`,
+    );
   }
-  return undefined;
 }
 
-const shareFiles =
-  (files: OutgoingFile[]): AppThunk<Promise<void>> =>
-  async (dispatch, _getState, { files: disk, sharing }) => {
-    const [code, subject] = ['not-shared', 'share'];
-    try {
-      const refusal = await refusalOf(files, disk);
-      if (refusal) {
-        dispatch(problemArose({ ...refusal, code, subject }));
-        return;
+/** Shares the photos as they now are. False if that failed, which a notice then tells. */
+export const sharePhotos =
+  (photos: Photo[]): AppThunk<Promise<boolean>> =>
+  async (dispatch, _getState, { files, sharing }) => {
+    const subject = 'share';
+    async function copy(current: Photo[]): Promise<Copy[]> {
+      if (current.length === 0) {
+        throw new Error('What was chosen has been deleted.');
       }
-      await sharing.share(withSafeNames(files));
+      await checkLimits(current.map(fileOf), files);
+      const copies = await sharing.copy(withSafeNames(current.map(fileOf)));
+      return copies.map((one, i) => ({ ...one, source: sourceOf([current[i]!]) }));
+    }
+    try {
+      const copies = await dispatch(
+        fromCurrentPhotos(photos, copy, stale => Promise.all(stale.map(sharing.remove))),
+      );
+      dispatch(copiesShared(copies));
+      await sharing.open(copies);
       dispatch(problemEnded(subject));
+      return true;
     } catch (error) {
-      dispatch(problemArose({ code, title: 'Sharing failed', detail: messageOf(error), subject }));
+      const title = error instanceof Refusal ? error.title : 'Sharing failed';
+      dispatch(problemArose({ code: 'not-shared', title, detail: messageOf(error), subject }));
+      return false;
     }
   };
-
-export const sharePhotos = (photos: Photo[]) => shareFiles(photos.map(fileOf));
 
 /** The file is discarded afterwards. Rejects on failure, for the sheet that made it to say why. */
 export const shareMadeFile =
   (file: MadeFile): AppThunk<Promise<void>> =>
-  (dispatch, _getState, { sharing }) =>
-    sharing
-      .share(withSafeNames([file]), { givenUp: true })
-      .finally(() => dispatch(discardFile(file)));
+  async (dispatch, getState, { sharing }) => {
+    try {
+      const [moved] = await sharing.copy(withSafeNames([file]), { givenUp: true });
+      const copy = { ...moved!, source: file.source };
+      if (!selectIsCurrent(getState(), file.source)) {
+        await sharing.remove(copy);
+        throw new Error(OUTDATED);
+      }
+      dispatch(copiesShared([copy]));
+      await sharing.open([copy]);
+    } finally {
+      await dispatch(discardFile(file));
+    }
+  };

@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import * as fs from '../../../testing/doubles/fs';
 import { shareSheet } from '../../../testing/doubles/share';
+import { saveShots, videoOf } from '../../../testing/sending';
 import { launch, savePhoto } from '../../../testing/tablet';
 import { shareMadeFile, sharePhotos } from './share';
 
@@ -39,8 +40,7 @@ test('copies that would fill the disk are refused, but a few can leave a disk th
 });
 
 test('a made file is shared from a disk with no room for a copy', async () => {
-  const file = { path: 'documents/made.mp4', name: 'Cress.mp4', type: 'video/mp4', size: 4 };
-  await app.device.files.write(file.path, Buffer.from('film'));
+  const file = await videoOf(app, (await saveShots(app, 1)).albumId);
   jest.spyOn(fs, 'copyFile').mockRejectedValue(new Error('No space left on device'));
   await app.dispatch(shareMadeFile(file));
   expect(readFileSync(new URL(shareSheet.opened.at(-1).urls[0]), 'utf8')).toBe('film');

@@ -3,23 +3,26 @@ import * as fs from '../../../testing/doubles/fs';
 import { display } from '../../../testing/doubles/keepAwake';
 import { settled } from '../../../testing/inFlight';
 import { Pixels } from '../../../testing/pixels';
-import { launch, newDevice, savePhoto, setAppState } from '../../../testing/tablet';
+import { saveShots } from '../../../testing/sending';
+import { launch, newDevice, setAppState } from '../../../testing/tablet';
 import { eventually } from '../../../testing/time';
 import { MAX_AHEAD, pageEncoder, PATIENCE_SECONDS } from '../device/codecPage/video/pageEncoder';
+import { photoStored } from '../library/librarySlice';
+import { deletePhotos } from '../library/manage';
 import { makeVideo } from './video';
 
 const COUNT = MAX_AHEAD + 3;
 
-let app, shots, pages;
+let app, albumId, shots, pages;
 
 const left = () => app.device.files.list('documents');
 const piece = (position, text) => `piece ${position} ${Buffer.from(text).toString('base64')}`;
 
 /** `outcome` is the file, null, or the message of the failure. */
-async function begin({ from = shots, fps = 10, name = 'Cress' } = {}) {
+async function begin({ fps = 10, name = 'Cress' } = {}) {
   const [stopping, onProgress, known] = [new AbortController(), jest.fn(), pages.length];
   const outcome = app
-    .dispatch(makeVideo(from, fps, { name, onProgress, signal: stopping.signal }))
+    .dispatch(makeVideo(albumId, fps, { name, onProgress, signal: stopping.signal }))
     .catch(error => error.message);
   await eventually(() => expect(pages.length).toBe(known + 1));
   const page = pages.at(-1);
@@ -53,11 +56,7 @@ beforeEach(async () => {
   app = await launch({
     device: { ...device, encodeVideo: pageEncoder(async () => open, device.clock) },
   });
-  for (let n = 1; n <= COUNT; n++) {
-    await savePhoto(app, n);
-    await app.clock.advance(1000);
-  }
-  shots = [...app.photos()].reverse();
+  ({ albumId, shots } = await saveShots(app, COUNT));
 });
 
 afterEach(() => jest.restoreAllMocks());
@@ -82,8 +81,8 @@ test('shots go in order, a few ahead, and each piece is written in its place', a
 });
 
 test('fewer shots are sent ahead when they are large', async () => {
-  const from = shots.map(shot => ({ ...shot, width: 4160, height: 3120 }));
-  const { say, numbers, cancel, outcome } = await begin({ from });
+  shots.forEach(shot => app.dispatch(photoStored({ ...shot, width: 4160, height: 3120 })));
+  const { say, numbers, cancel, outcome } = await begin();
   await say('ready');
   expect(numbers()).toEqual([1, 2]);
   cancel();
@@ -97,11 +96,28 @@ test('only the same shots at the same speed under the same name are the same fil
     return (await outcome).id;
   };
   const ids = [];
-  for (const options of [{}, { fps: 5 }, { name: 'Beans' }, { from: shots.toSpliced(3, 1) }]) {
+  for (const options of [{}, { fps: 5 }, { name: 'Beans' }]) {
     ids.push(await idOf(options));
   }
-  expect(new Set(ids).size).toBe(4);
   expect(await idOf({ name: 'Cress.MP4' })).toBe(ids[0]);
+  await app.dispatch(deletePhotos([shots[3]]));
+  expect(new Set([...ids, await idOf()]).size).toBe(4);
+});
+
+test('it starts again without a shot that is deleted meanwhile, and its record stays small', async () => {
+  const { say, outcome } = await begin();
+  await say('ready', piece(0, 'old'));
+  await app.dispatch(deletePhotos([shots[0]]));
+  await say('done');
+  await eventually(() => expect(pages).toHaveLength(2));
+  for (const message of ['ready', piece(0, 'newer'), 'done']) {
+    pages[1].onMessage(message);
+    await settled();
+  }
+  const file = await outcome;
+  expect(JSON.parse(pages[1].heard[0].slice(6)).count).toBe(COUNT - 1);
+  expect([file.size, await left()]).toEqual([5, [file.path.split('/')[1]]]);
+  expect(JSON.stringify(file)).not.toContain(shots[2].id);
 });
 
 test.each([
@@ -110,7 +126,7 @@ test.each([
   ['goes silent', () => app.clock.advance(PATIENCE_SECONDS * 1000), /stopped answering/],
   ['has no encoder', ({ say }) => say('unsupported'), /cannot make H\.264/],
   ['fails', ({ say }) => say('failed Out of memory.'), /^The encoder failed\. Out of memory\.$/],
-  ['cannot decode a shot', ({ say }) => say('damaged 2'), /The shot "IMG .*09" is damaged/],
+  ['cannot decode a shot', ({ say }) => say('damaged 2'), /The shot ".*#0003" is damaged/],
   [
     'fails in the background',
     ({ say }) => ['background', 'active'].forEach(setAppState) ?? say('failed Reclaimed.'),
@@ -162,9 +178,9 @@ test.each([
 
 test('no shots, or too little room, is refused before a page opens', async () => {
   const making = { name: 'Cress', onProgress() {}, signal: new AbortController().signal };
-  await expect(app.dispatch(makeVideo([], 10, making))).rejects.toThrow('no shots');
+  await expect(app.dispatch(makeVideo('empty', 10, making))).rejects.toThrow('no shots');
   fs.tabletDisk.freeSpace = 50 * 2 ** 20 + 1000;
-  await expect(app.dispatch(makeVideo(shots, 10, making))).rejects.toThrow('needs about 1 MB');
+  await expect(app.dispatch(makeVideo(albumId, 10, making))).rejects.toThrow('needs about 1 MB');
   expect(pages).toEqual([]);
 });
 

@@ -3,14 +3,16 @@ import { idFor } from '../lib/ids';
 import { isWholeJpeg } from '../lib/JpegScanner';
 import { megabytes } from '../lib/numbers';
 import { isStorageFull, StorageFullError } from '../library/freeSpace';
+import { selectAlbumPhotos } from '../library/librarySlice';
 import type { Append, Files } from '../library/model/adapters';
 import type { MadeFile } from '../library/model/madeFile';
 import type { Photo } from '../library/model/photo';
+import { stampOf } from '../library/model/source';
 import type { AppThunk } from '../types';
 import { DamagedShotError, type WritePiece } from './model/adapters';
 import type { Making } from './model/making';
 import { expectedBytes, planVideo, videoRefusal } from './model/videoRules';
-import { writeMadeFile } from './writeMadeFile';
+import { makeFile, writeMadeFile } from './writeMadeFile';
 
 const BYTES_BETWEEN_CHECKS = 8e6;
 
@@ -46,21 +48,14 @@ function mindingRoom(files: Files, append: Append): WritePiece {
   };
 }
 
-/** The same list of ids in a few characters: hashing a day's shots as a UUID would stall Hermes. */
-function digestOf(shots: Photo[]): number[] {
-  let [a, b] = [1, 1];
-  for (const { id } of shots) {
-    for (let i = 0; i < id.length; i++) {
-      a = (a * 16807 + id.charCodeAt(i)) % 2147483629;
-      b = (b * 48271 + id.charCodeAt(i)) % 2147483647;
-    }
-  }
-  return [shots.length, a, b];
-}
-
-/** As `makePdf`. Only a few shots are in memory at a time, however many there are. */
-export const makeVideo =
-  (shots: Photo[], fps: number, making: Making): AppThunk<Promise<MadeFile | null>> =>
+/** Only a few shots are in memory at a time, however many there are. */
+const writeVideo =
+  (
+    albumId: string,
+    shots: Photo[],
+    fps: number,
+    making: Making,
+  ): AppThunk<Promise<MadeFile | null>> =>
   async (dispatch, _getState, { encodeVideo, files, system }) => {
     const { onProgress, signal } = making;
     const name = making.name.replace(/(.)\.mp4$/i, '$1');
@@ -99,14 +94,26 @@ export const makeVideo =
       })
       .finally(() => holds.forEach(release => release()));
 
+    const until = shots.at(-1)!.createdAt;
     return path === null
       ? null
       : {
-          id: idFor([name, fps, digestOf(shots)]),
+          id: idFor([name, fps, albumId, until, shots.length]),
           photoId: shots[0]!.id,
+          source: { stamp: stampOf(shots), albumId, until },
           path,
           name: `${name}.mp4`,
           type: 'video/mp4',
           size,
         };
   };
+
+/** Of the shots that a time lapse has so far. */
+export const makeVideo =
+  (albumId: string, fps: number, making: Making): AppThunk<Promise<MadeFile | null>> =>
+  (dispatch, getState) =>
+    dispatch(
+      makeFile(selectAlbumPhotos(getState(), albumId), shots =>
+        writeVideo(albumId, shots, fps, making),
+      ),
+    );

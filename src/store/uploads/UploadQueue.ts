@@ -8,7 +8,7 @@ import { PROVIDERS, type Provider } from './model/account';
 import { CloudError, signedOut, type Uploader } from './model/adapters';
 import type { UploadJob } from './model/job';
 import { sendJob } from './sendJob';
-import { nextJob, queuedJob } from './summaries';
+import { nextJob, queuedJob, selectStampOf } from './summaries';
 import { holdupChanged, holdupOf } from './uploadsSlice';
 
 const FIRST_BACKOFF_MS = 5000;
@@ -28,7 +28,7 @@ const outcomeOf = (error: unknown): Outcome =>
 export class UploadQueue {
   /** While it runs. Aborting it ends the wait that is under way, or the next. */
   private alarm: AbortController | null = null;
-  private current: { id: string; sending: AbortController } | null = null;
+  private current: { id: string; stamp: string; sending: AbortController } | null = null;
 
   /** Runs until no job is queued. If it is running already, that run is woken. */
   async run(task: Task): Promise<void> {
@@ -52,13 +52,14 @@ export class UploadQueue {
     subscriptions.forEach(unsubscribe => unsubscribe());
   }
 
-  /** Stops the upload that is under way, if its job has been cancelled or its account has gone. */
+  /** Stops the upload that is under way, if its job has ended, its account has gone, or its photos have changed. */
   review(state: RootState): void {
     if (!nextJob(state)) {
       this.alarm?.abort();
     }
-    if (this.current && !queuedJob(state, this.current.id)) {
-      this.current.sending.abort();
+    const job = this.current && queuedJob(state, this.current.id);
+    if (!job || selectStampOf(state, job) !== this.current?.stamp) {
+      this.current?.sending.abort();
     }
   }
 
@@ -89,12 +90,13 @@ export class UploadQueue {
     }
   }
 
-  /** Null if it was stopped. */
+  /** Null if it was stopped. A job that is still queued then goes again. */
   private async send(task: Task, job: UploadJob, uploader: Uploader): Promise<Outcome | null> {
     const sending = new AbortController();
-    this.current = { id: job.id, sending };
+    const stamp = selectStampOf(task.getState(), job);
+    this.current = { id: job.id, stamp, sending };
     const outcome = await sendJob({ ...task, signal: sending.signal }, job, uploader).then(
-      (file): Outcome => ({ state: 'done', ...file }),
+      (file): Outcome => ({ state: 'done', stamp, ...file }),
       outcomeOf,
     );
     this.current = null;

@@ -6,7 +6,7 @@ import type { Photo } from '../library/model/photo';
 import { problemArose, problemEnded } from '../notices/noticesSlice';
 import type { AppThunk, RootState } from '../types';
 import type { CloudAccount, Provider } from './model/account';
-import { canRetry, isUnfinished, jobId, nameAt, UNKNOWN_OWNER, type UploadJob } from './model/job';
+import { canRetry, jobId, keepsFile, nameAt, UNKNOWN_OWNER, type UploadJob } from './model/job';
 import { itemWithId } from './model/trackedList';
 import { accountTable, jobTable } from './tables';
 import {
@@ -42,6 +42,15 @@ function stillUnfinished(state: RootState, jobs: UploadJob[]): UploadJob[] {
   return selectUnfinishedJobs(state).filter(job => ids.has(job.id));
 }
 
+/** Removes the made files that these jobs had, and no longer need. */
+const discardSpent =
+  (before: UploadJob[], after: UploadJob[] = []): AppThunk<Promise<unknown>> =>
+  dispatch => {
+    const needed = new Set(after.filter(keepsFile).map(job => job.made?.path));
+    const spent = before.filter(job => keepsFile(job) && !needed.has(job.made?.path));
+    return Promise.all(spent.map(job => dispatch(discardFile(job.made!))));
+  };
+
 // Each of these changes the state at once, and rejects if the change could not be stored.
 
 const queue =
@@ -67,8 +76,7 @@ export const changeJobs =
     dispatch(jobsChanged(changed));
     // Until a job's end is stored, the next launch would repeat it, and need its file.
     await storing;
-    const spent = changed.flatMap(job => (job.made && !isUnfinished(job) ? job.made : []));
-    await Promise.all(spent.map(file => dispatch(discardFile(file))));
+    await dispatch(discardSpent(jobs, changed));
   };
 
 /** The provider's account, which the Upload sheet will offer next time with this folder. */
@@ -114,13 +122,12 @@ export const uploadMadeFile =
     const earlier = itemWithId(getState().uploads.jobs, job.id);
     // A queued job's own file may be going out just now. A failed job's may be what was wrong.
     const [made, spare] =
-      earlier?.state === 'queued' ? [earlier.made, file] : [file, earlier?.made];
-    await dispatch(
-      queue([
-        { ...earlier, ...job, folder: earlier?.folder ?? job.folder, made, title: file.name },
-      ]),
-    );
-    if (spare) {
+      earlier?.state === 'queued' && keepsFile(earlier)
+        ? [earlier.made, file]
+        : [file, earlier?.made];
+    const sent = { made, outdated: undefined, title: file.name };
+    await dispatch(queue([{ ...earlier, ...job, folder: earlier?.folder ?? job.folder, ...sent }]));
+    if (spare && spare.path !== made?.path) {
       await dispatch(discardFile(spare));
     }
   };
@@ -133,9 +140,9 @@ export const retryJobs =
 
 export const removeJobs =
   (jobs: UploadJob[]): AppThunk<Promise<void>> =>
-  (dispatch, _getState, { records }) => {
+  async (dispatch, _getState, { records }) => {
     dispatch(jobsRemoved(jobs.map(job => job.id)));
-    return jobTable.remove(records, jobs);
+    await Promise.all([jobTable.remove(records, jobs), dispatch(discardSpent(jobs))]);
   };
 
 /** They are kept, unseen: one may have arrived already, and only its job knows as which file. */

@@ -1,9 +1,10 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { logError } from '../lib/log';
+import { altersPhotos } from '../library/current';
 import { libraryOpened, photosDeleted } from '../library/librarySlice';
 import { discardFile } from '../library/madeFiles';
 import type { StartListening } from '../types';
-import { removeJobs } from './jobs';
+import { removeJobsOfNoPhoto, removeOutdatedFiles } from './followPhotos';
 import { keepsFile } from './model/job';
 import { leftoversFound, recallUploads } from './recall';
 import { UploadQueue } from './UploadQueue';
@@ -39,25 +40,24 @@ export function listenToUploads(startListening: StartListening): void {
     },
   });
 
+  // These two come before the queue's, so that it never finds what they remove.
+  startListening({
+    matcher: isAnyOf(uploadsRecalled, photosDeleted),
+    effect: (_action, { dispatch }) => dispatch(removeJobsOfNoPhoto()).catch(logError),
+  });
+
+  startListening({
+    matcher: isAnyOf(uploadsRecalled, jobsQueued, altersPhotos),
+    effect: (_action, { dispatch }) => void dispatch(removeOutdatedFiles()).catch(logError),
+  });
+
   startListening({
     matcher: isAnyOf(uploadsRecalled, accountChanged, jobsQueued),
     effect: (_action, task) => queue.run(task),
   });
 
   startListening({
-    matcher: isAnyOf(accountChanged, accountRemoved, jobsChanged, jobsRemoved),
+    matcher: isAnyOf(accountChanged, accountRemoved, jobsChanged, jobsRemoved, altersPhotos),
     effect: (_action, { getState }) => queue.review(getState()),
-  });
-
-  startListening({
-    actionCreator: photosDeleted,
-    effect: ({ payload }, { dispatch, getState }) => {
-      const gone = new Set(payload);
-      const jobs = selectAllJobs(getState()).filter(
-        job => gone.has(job.photoId) && !keepsFile(job),
-      );
-      // If their records stay, the next launch removes them.
-      return dispatch(removeJobs(jobs)).catch(logError);
-    },
   });
 }

@@ -1,13 +1,14 @@
 import { sleep } from '../lib/async';
 import { messageOf } from '../lib/errors';
-import { selectPhoto } from '../library/librarySlice';
+import { currentPhotos } from '../library/current';
+import { discardFile } from '../library/madeFiles';
 import type { Files, OutgoingFile } from '../library/model/adapters';
 import { fileOf } from '../library/model/photo';
 import type { Task } from '../types';
 import { changeJobs } from './jobs';
 import { CloudError, type Upload, type Uploader } from './model/adapters';
 import { contentOf, fileNameOf, type RemoteFile, type UploadJob } from './model/job';
-import { isAnothersFile, queuedJob } from './summaries';
+import { isAnothersFile, queuedJob, selectPhotosOf, selectStampOf } from './summaries';
 import { holdupChanged, holdupOf, progressed } from './uploadsSlice';
 
 const ATTEMPTS = 2;
@@ -28,14 +29,39 @@ async function measured(file: OutgoingFile, noun: string, files: Files) {
   return { ...file, size };
 }
 
-async function uploadFor({ dispatch, getState, extra, signal }: Task, job: UploadJob) {
-  const source = job.made ?? fileOf(selectPhoto(getState(), job.photoId)!);
+/** What the job is to send. If this saves a page, the queue aborts the signal and starts afresh. */
+async function currentFile({ dispatch, getState, extra, signal }: Task, job: UploadJob) {
+  const photos = await dispatch(currentPhotos(selectPhotosOf(getState(), job).map(({ id }) => id)));
+  if (signal.aborted || photos.length === 0) {
+    throw new Error('It has been deleted.');
+  }
+  if (!job.made || !job.outdated) {
+    return job.made ?? fileOf(photos[0]!);
+  }
+  const file = await dispatch(
+    extra.makePdf(photos, { name: job.made.name, onProgress() {}, signal }),
+  );
+  if (!file || signal.aborted) {
+    await (file && dispatch(discardFile(file)));
+    throw new Error('It was stopped.');
+  }
+  // Under the same id, it replaces whatever of the earlier file has arrived.
+  const made = { ...file, id: job.made.id };
+  const change = { made, photoId: made.photoId, outdated: undefined };
+  await dispatch(changeJobs([queuedJob(getState(), job.id)!], change));
+  return made;
+}
+
+async function uploadFor(task: Task, job: UploadJob) {
+  const { dispatch, getState, extra, signal } = task;
+  const source = await currentFile(task, job);
   const noun = job.made ? 'upload' : 'photo';
   const file = await measured({ ...source, name: fileNameOf(job) }, noun, extra.files);
   const upload: Upload = {
     ...job,
     contentId: contentOf(job),
     file,
+    isUnchanged: job.stamp === selectStampOf(getState(), job),
     signal,
     onProgress: progress => dispatch(progressed({ id: job.id, progress })),
     isAnothers: remoteId => isAnothersFile(getState(), job, remoteId),

@@ -72,7 +72,7 @@ test('every summary agrees with a pass over the jobs, whatever happens to them a
             .filter(isUnfinished)
             .map(job => job.photoId),
         );
-        expect(selectUnsent(state)).toBe(unsent.has('a') + unsent.has('b'));
+        expect(selectUnsent(state).count).toBe(unsent.has('a') + unsent.has('b'));
 
         const shown = ids.flatMap(wanted => own.find(job => job.id === wanted) ?? []);
         const batch = selectBatch(state);

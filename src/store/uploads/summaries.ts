@@ -1,10 +1,21 @@
 // What the queue and the screens read at every change of a job. None of it passes over all the jobs.
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { selectSourcePhotos } from '../library/current';
+import { selectPhoto } from '../library/librarySlice';
 import type { Photo } from '../library/model/photo';
+import { stampOf } from '../library/model/source';
 import type { RootState } from '../types';
 import { PROVIDERS, type Provider } from './model/account';
 import { grouper, picker } from './model/following';
-import { canRetry, contentOf, isUnfinished, keepsFile, type UploadJob } from './model/job';
+import {
+  canRemake,
+  canRetry,
+  contentOf,
+  isSendable,
+  isUnfinished,
+  keepsFile,
+  type UploadJob,
+} from './model/job';
 import { Counter, itemAt, itemsOf, itemWithId, type TrackedList } from './model/trackedList';
 import { selectIsOwn } from './uploadsSlice';
 
@@ -51,6 +62,13 @@ export function queuedJob(state: RootState, id: string): UploadJob | undefined {
   return job?.state === 'queued' && selectIsOwn(state)(job) ? job : undefined;
 }
 
+/** What is left of the photos that a job sends. */
+export const selectPhotosOf = (state: RootState, { made, photoId }: UploadJob) =>
+  made ? selectSourcePhotos(state, made.source) : [selectPhoto(state, photoId) ?? []].flat();
+
+export const selectStampOf = (state: RootState, job: UploadJob) =>
+  stampOf(selectPhotosOf(state, job));
+
 const byRemoteId = grouper<UploadJob>(job => job.remoteId);
 
 /** Whether a job that sends something else has that remote file. */
@@ -96,13 +114,31 @@ export function batchSelector(ids: string[]) {
 
 export type Batch = ReturnType<ReturnType<typeof batchSelector>>;
 
-/** Makes a selector of how many of these photos some account, connected or not, is still to get. */
+const waitingFiles = grouper<UploadJob>(job =>
+  job.made && isUnfinished(job) && isSendable(job) ? 'made' : undefined,
+);
+
+/** The jobs of made files that some account, connected or not, is still to get. */
+export const selectWaitingFiles = (state: RootState) =>
+  waitingFiles(selectList(state)).get('made') ?? [];
+
+/**
+ * Makes a selector of how many of these photos some account, connected or not, is still to get, by
+ * themselves or in a made file, and of whether that file is one that cannot go without them.
+ */
 export function unsentCounter(photos: Photo[]) {
   const ids = new Set(photos.map(({ id }) => id));
   const byPhoto = grouper<UploadJob>(job =>
     isUnfinished(job) && !job.made && ids.has(job.photoId) ? job.photoId : undefined,
   );
-  return (state: RootState) => byPhoto(selectList(state)).size;
+  const heldAmong = weakMapMemoize((held: Photo[]) => held.filter(({ id }) => ids.has(id)));
+  return (state: RootState) => {
+    const alone = byPhoto(selectList(state));
+    const heldBy = (job: UploadJob) => heldAmong(selectPhotosOf(state, job));
+    const files = selectWaitingFiles(state).filter(job => heldBy(job).length > 0);
+    const others = new Set(files.flatMap(heldBy).filter(({ id }) => !alone.has(id)));
+    return { count: alone.size + others.size, inVideo: !files.every(canRemake) };
+  };
 }
 
 const keptFiles = new Counter<UploadJob>(keepsFile);

@@ -1,16 +1,10 @@
-import {
-  appendFile,
-  CachesDirectoryPath,
-  mkdir,
-  readFile,
-  writeFile,
-} from '@dr.pogodin/react-native-fs';
+import { appendFile, mkdir, readFile, writeFile } from '@dr.pogodin/react-native-fs';
 import { logError } from '../../lib/log';
-import { absolutePath, fileUrl, removeIfPresent } from '../nativePaths';
+import { absolutePath, fileUrl, removeIfPresent, SHARED } from '../nativePaths';
 import type { StageBody } from './Api';
 
 /** One name will do, as uploads run one at a time. */
-const STAGED = `${CachesDirectoryPath}/upload`;
+const STAGED = `${SHARED}/upload`;
 
 /** As a file: given bytes, React Native would encode them in JavaScript and stall Live View. */
 export const stageBody: StageBody = async ({ file, wrapping }) => {
@@ -18,7 +12,7 @@ export const stageBody: StageBody = async ({ file, wrapping }) => {
   if (!wrapping) {
     return { data: { uri: fileUrl(path) }, async release() {} };
   }
-  await mkdir(CachesDirectoryPath);
+  await mkdir(SHARED);
   await writeFile(STAGED, wrapping.head, 'utf8');
   await appendFile(STAGED, await readFile(path, 'base64'), 'base64');
   await appendFile(STAGED, wrapping.tail, 'utf8');

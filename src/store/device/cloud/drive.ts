@@ -103,8 +103,12 @@ function createUploader(home: string, api: Api, credentials: Credentials): Uploa
     return spareIds.pop()!;
   }
 
-  async function transfer(metadata: object, { file, onProgress, signal }: Upload) {
-    const upload = { method: 'POST', url: `${home}/upload/drive/v3/files` };
+  /** Makes a file, or with an id replaces that file's content. */
+  async function transfer(metadata: object, { file, onProgress, signal }: Upload, id?: string) {
+    const url = `${home}/upload/drive/v3/files`;
+    const upload = id
+      ? { method: 'PATCH', url: `${url}/${encodeURIComponent(id)}` }
+      : { method: 'POST', url };
     if (file.size <= MAX_MULTIPART_BYTES) {
       const params = { uploadType: 'multipart', fields };
       return send({ ...upload, params, ...multipart(metadata, file), onProgress }, signal);
@@ -133,6 +137,9 @@ function createUploader(home: string, api: Api, credentials: Credentials): Uploa
       // The id is taken, so an earlier try got through.
       const url = `${files}/${encodeURIComponent(id)}`;
       response = await send({ url, params: { fields } }, upload.signal);
+      if (!upload.isUnchanged && succeeded(response) && !api.bodyOf(response, DriveFile).trashed) {
+        response = await transfer({}, upload, id);
+      }
     }
     const isSpent =
       knownId && response.status === 400 && SPENT_ID.includes(errorOf(response).reason);

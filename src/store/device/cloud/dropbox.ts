@@ -12,13 +12,19 @@ import { Api, onlyOf, uncancelled, type Credentials } from './Api';
 import type { CloudHosts, OAuthApp } from './hosts';
 import { callWithoutArguments, oauthCredentials } from './oauth';
 
-/** The second is to know whose account it is. */
-const SCOPES = ['files.content.write', 'account_info.read'];
+/** The second is to know our own file when Dropbox's answer was lost, and the third whose account it is. */
+const SCOPES = ['files.content.write', 'files.metadata.read', 'account_info.read'];
 
+const TRIES_REMEMBERED = 20;
 const NAMES_TO_TRY = 3;
 
 const Account = v.object({ email: v.string() });
 const DropboxFile = v.object({ id: v.string(), name: v.string(), rev: v.string() });
+const Metadata = v.object({
+  ...DropboxFile.entries,
+  client_modified: v.string(),
+  size: v.number(),
+});
 
 /** A header is ASCII. */
 const headerJson = (value: object) =>
@@ -72,17 +78,32 @@ export function createDropbox(
     return bodyOf(await api.sendAs(credentials, request, signal), Account).email;
   }
 
-  /** Null if another file has the name. */
-  async function add(own: Credentials, name: string, upload: Upload) {
+  /** The revision of the file at this path, if an earlier try or an earlier release put it there. */
+  async function ownRevision(own: Credentials, path: string, upload: Upload) {
+    const request = { method: 'POST', url: `${host.api}/2/files/get_metadata`, data: { path } };
+    const response = await api.sendAs(own, request, upload.signal);
+    const file = response.status === 409 ? null : bodyOf(response, v.object({}));
+    const isOurs =
+      v.is(Metadata, file) &&
+      !upload.isAnothers(file.id) &&
+      (upload.tries?.includes(`${file.client_modified} ${file.size}`) ||
+        (!upload.remoteRev && file.id === upload.remoteId));
+    return isOurs ? file.rev : undefined;
+  }
+
+  /** Writes over that revision and no other. Null if another file has the name. */
+  async function put(own: Credentials, name: string, upload: Upload, rev = upload.remoteRev) {
     const path = `/${upload.folder}/${name}`;
-    // A video that is made again has other bytes, which `add` would take for another file's.
-    const mode = upload.remoteRev ? { '.tag': 'update', update: upload.remoteRev } : 'add';
+    const mode = rev ? { '.tag': 'update', update: rev } : 'add';
+    const client_modified = new Date(clock.now()).toISOString().replace(/\.\d+/, '');
+    const tries = [...(upload.tries ?? []), `${client_modified} ${upload.file.size}`];
+    await upload.keep({ remoteName: name, tries: tries.slice(-TRIES_REMEMBERED) });
     const request = {
       method: 'POST',
       url: `${host.content}/2/files/upload`,
       headers: {
         'Content-Type': 'application/octet-stream',
-        'Dropbox-API-Arg': headerJson({ path, mode, autorename: false }),
+        'Dropbox-API-Arg': headerJson({ path, mode, autorename: false, client_modified }),
       },
       body: { file: upload.file },
       onProgress: upload.onProgress,
@@ -112,16 +133,19 @@ export function createDropbox(
     const mayBeThere = upload.remoteName !== undefined;
     let name = upload.remoteName ?? upload.file.name;
     for (let tries = 0; tries < NAMES_TO_TRY; tries++) {
-      await upload.keep({ remoteName: name });
-      const file = await add(own, name, upload).catch(async error => {
+      let file = await put(own, name, upload).catch(async error => {
         // Nothing has arrived, so the next try is free to take a new title.
         if (!mayBeThere && error instanceof CloudError && error.trouble === 'refused') {
           await upload.keep({ remoteName: undefined });
         }
         throw error;
       });
+      if (!file && mayBeThere && tries === 0) {
+        const rev = await ownRevision(own, `/${upload.folder}/${name}`, upload);
+        file = rev ? await put(own, name, upload, rev) : null;
+      }
       if (file) {
-        return { remoteId: file.id, remoteName: file.name, remoteRev: upload.made && file.rev };
+        return { remoteId: file.id, remoteName: file.name, remoteRev: file.rev, tries: undefined };
       }
       name = name.replace(/\.\w+$/, ` (${upload.contentId.slice(-8)})$&`);
     }

@@ -3,10 +3,13 @@ import type { VideoPlan } from './videoRules';
 
 export interface Sharing {
   /**
-   * Resolves when the sheet closes, also if it was cancelled; the files may then be removed. The names
-   * must be safe and distinct. Files that are `givenUp` may be moved, which takes no room.
+   * Makes the copies that other apps may read. The names must be safe and distinct. Files that are
+   * `givenUp` may be moved, which takes no room.
    */
-  share(files: OutgoingFile[], options?: { givenUp: boolean }): Promise<void>;
+  copy(files: OutgoingFile[], options?: { givenUp: boolean }): Promise<OutgoingFile[]>;
+  /** Resolves when the sheet closes, also if it was cancelled. The copies may be read much later. */
+  open(copies: OutgoingFile[]): Promise<void>;
+  remove(copy: OutgoingFile): Promise<void>;
   /** Removes whatever earlier shares left behind. */
   sweep(): Promise<void>;
 }

@@ -1,7 +1,9 @@
 import moment from 'moment';
 import type { Size } from '../../lib/geometry';
+import { idFor } from '../../lib/ids';
 import { megabytes } from '../../lib/numbers';
 import type { OutgoingFile } from '../../library/model/adapters';
+import type { Photo } from '../../library/model/photo';
 
 export const MAX_PDF_PAGES = 500;
 
@@ -34,6 +36,8 @@ export function paperFor({ width, height }: Size): Size {
   return { width: points(width), height: points(height) };
 }
 
-/** After the first page's time and not today's, so that the same pages make the same file. */
-export const datedPdfName = (createdAt: string | undefined) =>
-  `Pages ${moment(createdAt).format('YYYY-MM-DD HH.mm')}`;
+/** The same pages always get the same name, and so make the same file. Others get another code. */
+export function datedPdfName(pages: Pick<Photo, 'id' | 'createdAt'>[]): string {
+  const code = idFor(pages.slice(0, MAX_PDF_PAGES).map(({ id }) => id)).slice(0, 8);
+  return `Pages ${moment(pages[0]?.createdAt).format('YYYY-MM-DD HH.mm')} ${code}`;
+}

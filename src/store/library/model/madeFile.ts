@@ -1,16 +1,21 @@
 import * as v from 'valibot';
+import { SourceSchema } from './source';
 
 export const MADE_FOLDER = 'documents';
+
+export const OUTDATED = 'Its photos may have changed since it was made. Make it again.';
 
 /**
  * An `OutgoingFile` that was made from photos, and is kept only until it has gone out. Each has a path
  * of its own and one keeper, which removes it: first the sheet that made it, then perhaps an upload.
  */
 export const MadeFileSchema = v.object({
-  /** The same whenever the same file is made again. */
+  /** The same whenever the same photos are made into the same file, also after an edit. */
   id: v.string(),
   /** One of the photos that it was made from. Without that, the same file cannot be made again. */
   photoId: v.string(),
+  /** Absent if an earlier release made it, and did not say of what. */
+  source: v.optional(SourceSchema),
   path: v.string(),
   name: v.string(),
   type: v.string(),

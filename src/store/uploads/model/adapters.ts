@@ -28,11 +28,13 @@ export const MAX_DROPBOX_BYTES = 150 * 2 ** 20;
 
 export const signedOut = () => new CloudError('signed-out', RECONNECT);
 
-export interface Upload extends RemoteFile, Pick<UploadJob, 'folder' | 'made' | 'remoteRev'> {
+export interface Upload extends RemoteFile, Pick<UploadJob, 'folder'> {
   /** Of the photo or the made file. */
   contentId: string;
   /** Its name is one that the provider takes. */
   file: OutgoingFile;
+  /** The photos have not changed since they last arrived. */
+  isUnchanged: boolean;
   /** Stores where the file is about to go. A repeat is given the same, so it finds the file there. */
   keep(file: RemoteFile): Promise<void>;
   /** Whether that file is already some other photo's or made file's. */
@@ -41,10 +43,8 @@ export interface Upload extends RemoteFile, Pick<UploadJob, 'folder' | 'made' | 
   signal: AbortSignal;
 }
 
-/** Resolves with the file as the provider has it. Repeating an upload never makes a second file. */
-export type Uploader = (
-  upload: Upload,
-) => Promise<Required<RemoteFile> & Pick<UploadJob, 'remoteRev'>>;
+/** Resolves with the file as the provider has it. A repeat replaces the earlier one, and makes no second. */
+export type Uploader = (upload: Upload) => Promise<RemoteFile>;
 
 export interface CloudClient {
   name: string;

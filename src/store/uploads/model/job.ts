@@ -18,6 +18,10 @@ export const JobSchema = v.object({
   photoId: v.string(),
   /** What is sent in place of the photo. It is on the disk until the job is done or cancelled. */
   made: v.optional(MadeFileSchema),
+  /** A photo in `made` has been revised or deleted, so that file has been removed. */
+  outdated: v.optional(v.literal(true)),
+  /** The `stampOf` the photos that last arrived. */
+  stamp: v.optional(v.string()),
   /** As the provider names it. */
   folder: v.string(),
   /** The photo's when it was last queued, or the made file's name. */
@@ -30,24 +34,33 @@ export const JobSchema = v.object({
   error: v.optional(v.string()),
   remoteId: v.optional(v.string()),
   remoteName: v.optional(v.string()),
-  /** Dropbox's revision of a made file that has arrived. A repeat may replace only that one. */
+  /** Dropbox's revision of the file that last arrived. A repeat may replace that one. */
   remoteRev: v.optional(v.string()),
+  /** The time and size of each file that has gone to Dropbox since. One may have arrived unanswered. */
+  tries: v.optional(v.array(v.string())),
 });
 
 export type UploadJob = v.InferOutput<typeof JobSchema>;
 
 /** Where the file is at the provider, or will be if it gets there. */
-export type RemoteFile = Pick<UploadJob, 'remoteId' | 'remoteName'>;
+export type RemoteFile = Pick<UploadJob, 'remoteId' | 'remoteName' | 'remoteRev' | 'tries'>;
 
 export const isUnfinished = ({ state }: UploadJob) => state === 'queued' || state === 'failed';
 
-export const canRetry = (job: UploadJob) => job.state === 'failed' && job.owner !== UNKNOWN_OWNER;
+/** Whether it is a PDF, which the queue can make again by itself. A video would take minutes. */
+export const canRemake = ({ made }: UploadJob) => !!made?.source && 'photoIds' in made.source;
+
+/** Whether it has anything left to send. */
+export const isSendable = (job: UploadJob) => !job.outdated || canRemake(job);
+
+export const canRetry = (job: UploadJob) =>
+  job.state === 'failed' && job.owner !== UNKNOWN_OWNER && isSendable(job);
 
 /** The id of what the job sends. */
 export const contentOf = (job: Pick<UploadJob, 'photoId' | 'made'>) => job.made?.id ?? job.photoId;
 
-/** Whether it has a file of its own still to send, and so goes on without its photo. */
-export const keepsFile = (job: UploadJob) => job.made !== undefined && isUnfinished(job);
+/** Whether it has a file of its own on the disk. */
+export const keepsFile = (job: UploadJob) => !!job.made && isUnfinished(job) && !job.outdated;
 
 /** Dropbox has refused emoji, drops a last space or dot, and cannot sync some signs to Windows. */
 const dropboxName = (text: string) =>
