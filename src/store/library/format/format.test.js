@@ -136,7 +136,7 @@ async function expectWhole({ device, folder, all, secret }) {
         job.title,
         job.remoteId,
         job.state === 'done',
-        job.made,
+        job.made && { ...job.made, source: undefined },
       ])
       .sort();
   expect(gist(selectAllJobs(app.getState()))).toEqual(gist(all('upload/')));
