@@ -1,3 +1,4 @@
+import { BLUE } from '../testing/pixels';
 import { findCutOff } from './support/cutOff';
 import { colorsIn, expect, FRAME_ASPECT, seeCleanPage, test } from './support/desk';
 
@@ -80,4 +81,32 @@ test('a cleaned page changes colours and black ink shows, but a capture and Gall
   await teacher.press('Gallery');
   await teacher.photos.first().click();
   await teacher.expectToSee(isNatural).toBe(true);
+});
+
+test('the colours outlast a restart, spare the marks of a pinned page, and apply to Compare', async ({
+  teacher,
+  desk,
+  page,
+}) => {
+  const seesYellowOnBlack = one =>
+    one.expectToSee(seen => seen.count(YELLOW) > 100 && seen.count(BLACK) > 10_000).toBe(true);
+  await choose(teacher, 'Yellow on black');
+  await page.reload();
+  await teacher.connect(desk);
+  await seesYellowOnBlack(teacher);
+
+  await teacher.press('Annotate');
+  await teacher.choose('Blue', '8 pt');
+  await teacher.drag([0.3, 0.5], [0.7, 0.5]);
+  await teacher.press('Next page', 'Annotate');
+  await expect(teacher.get('button', 'Pages')).toContainText('Pages: 1');
+  await teacher.capture();
+  await teacher.press('Pages');
+  await teacher.get('switch', 'Pin page 1').click();
+  const pinned = teacher.lookingAt('Pinned page');
+  await seesYellowOnBlack(pinned);
+  await pinned.expectToSee(seen => seen.is(BLUE, 0.5, 0.5)).toBe(true);
+
+  await teacher.press('Gallery', 'Select', 'Select all', 'Compare');
+  await seesYellowOnBlack(teacher);
 });

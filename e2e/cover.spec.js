@@ -118,6 +118,28 @@ test('on a cleaned, turned and zoomed page, no shot or capture shows either', as
   }
 });
 
+test('Corners shows nothing that the cover and the ink hide, and the cover is there afterwards', async ({
+  teacher,
+  camera,
+}) => {
+  await teacher.connect(camera);
+  await teacher.press('Annotate');
+  await teacher.choose('8 pt');
+  await teacher.drag([0.3, 0.3], [0.6, 0.3]);
+  await cover(teacher).tap();
+  await teacher.touch([[0.5, 0.1]], [[0.5, 0.4]], [[0.5, 0.7]]);
+  await seeEdgeAt(teacher, 0.6);
+
+  await teacher.press('View', 'Corners');
+  await expect(cover(teacher)).toBeHidden();
+  await teacher
+    .expectToSee(shown => [shown.count(RED) > 500, isShade(shown.at(0.5, 0.75))])
+    .toEqual([true, true]);
+  await teacher.press('Done');
+  await expect(cover(teacher)).toBeChecked();
+  await seeEdgeAt(teacher, 0.6);
+});
+
 test('on a phone the strip has two rows, the inks fold away, and the cover works', async ({
   teacher,
   camera,

@@ -205,6 +205,13 @@ test('nothing is cut off in a lesson', async ({ teacher, camera, look }) => {
   await look('lesson');
   await teacher.press('Present');
   await look('presenting');
+  await teacher.press('Exit', 'Pages', 'End lesson');
+  await look('lesson ended');
+  await teacher.press('Open');
+  await teacher.photos.first().click();
+  await look("a page's viewer");
+  await teacher.press('Annotate');
+  await look("a page's editor");
 });
 
 test("nothing is cut off in a camera's dialogs", async ({ teacher, camera, page, look }) => {

@@ -96,6 +96,7 @@ test('a cleaned, turned page comes back as it was, and stays when the camera is 
   await teacher.expectToSee(picture => picture.is(BLUE, 0.45, 0.55)).toBe(true);
   await expect(teacher.get('status', 'Disconnected')).toBeVisible({ timeout: 30_000 });
   await teacher.failWrites();
+  await teacher.drag(...DOWN);
   await teacher.press('Live');
   await expect(page.getByRole('dialog')).toContainText('Leave without capturing?');
   await teacher.confirm('Cancel');

@@ -65,7 +65,7 @@ test('Retake drops a page, Capture adds one, and the set outlasts a restart', as
   await teacher.photos.nth(1).click();
   await teacher.press('Annotate');
   await teacher.drag([0.45, 0.5], [0.55, 0.5]);
-  await teacher.press('Save copy');
-  await expect(page.getByRole('heading', { name: /^IMG.*\(copy\)$/ })).toBeVisible();
+  await teacher.press('Close');
   await expect(page.getByText('2 of 3')).toBeVisible();
+  expect((await teacher.records()).map(({ annotated }) => annotated)).toEqual([false, true, false]);
 });

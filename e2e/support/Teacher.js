@@ -233,9 +233,10 @@ export class Teacher {
         new Promise(resolve => (request.onsuccess = () => resolve(request.result)));
       const database = await done(indexedDB.open('doccam'));
       const [table] = database.objectStoreNames;
-      const values = await done(database.transaction(table).objectStore(table).getAll());
+      const photos = window.IDBKeyRange.bound('photo/', 'photo0');
+      const values = await done(database.transaction(table).objectStore(table).getAll(photos));
       database.close();
-      return values.map(value => JSON.parse(value)).filter(value => value.fileUri);
+      return values.map(value => JSON.parse(value));
     });
   }
 }

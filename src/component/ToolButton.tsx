@@ -14,12 +14,14 @@ interface Props extends Pick<PressableProps, 'role' | 'aria-checked' | 'aria-exp
   /** The screen's main action. */
   main?: boolean;
   small?: boolean;
+  /** Its words take two lines. */
+  wraps?: boolean;
   disabled?: boolean;
   repeats?: boolean;
 }
 
 /** A pictogram over its word, for strips. */
-export function ToolButton({ label, icon, lit, main, small, ...touchable }: Props) {
+export function ToolButton({ label, icon, lit, main, small, wraps, ...touchable }: Props) {
   const colors = useColors();
   const { compact, landscape } = useRoom();
   const large = !compact ? styles.large : landscape ? styles.stacked : styles.third;
@@ -37,9 +39,10 @@ export function ToolButton({ label, icon, lit, main, small, ...touchable }: Prop
     >
       <Icon name={icon} color={ink} size={small || compact ? 'medium' : 'large'} />
       <Label
-        kind={small && compact ? 'fine' : 'caption'}
+        kind={(small || wraps) && compact ? 'fine' : 'caption'}
         color={ink}
-        numberOfLines={1}
+        numberOfLines={wraps ? 2 : 1}
+        style={styles.words}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={STRIP_TEXT_SCALE}
       >
@@ -51,6 +54,7 @@ export function ToolButton({ label, icon, lit, main, small, ...touchable }: Prop
 
 const styles = StyleSheet.create({
   tool: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.key },
+  words: { textAlign: 'center' },
   large: { flexShrink: 1, width: size.toolWidth, height: size.toolHeight, gap: space.hair },
   /** Six fit down a phone's side. */
   stacked: { width: size.toolWidth, height: size.field },

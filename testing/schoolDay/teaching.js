@@ -67,7 +67,7 @@ async function keepSheet(day, n, set, finish = nextPage) {
       remark(day, 'live', key, n % 4 === 1 ? n : n + 1);
     }
   }
-  await day.insist(() => Promise.all([1, 2].slice(n % 2).map(() => app.dispatch(finish()))));
+  await day.insist(() => app.dispatch(finish()));
   return key;
 }
 

@@ -155,6 +155,7 @@ function Viewer({ navigation, route, photos, index, photo }: ViewerProps) {
           />
           {isPage && (
             <ToolButton
+              wraps
               label="Annotate a copy"
               icon="content-copy"
               disabled={unreadable}

@@ -9,7 +9,7 @@ import { Dialog } from '../../component/Dialog';
 import { typingEnded } from '../../store/board/boardSlice';
 import type { Target } from '../../store/board/model/board';
 import { closeBoard } from '../../store/board/open';
-import { saveBoard, savePage } from '../../store/board/save';
+import { saveBoard } from '../../store/board/save';
 import { selectBoard, selectIsDirty, selectIsSaving } from '../../store/board/selectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import type { BoardName } from '../../store/lib/boards';
@@ -26,13 +26,15 @@ export function useGalleryBoard(board: BoardName, noun: string) {
   const route = useRoute();
   const dirty = useAppSelector(state => selectIsDirty(state, board));
   const saving = useAppSelector(state => selectIsSaving(state, board));
-  const isPage = useAppSelector(state => selectBoard(state, board).page !== null);
+  const page = useAppSelector(state => selectBoard(state, board).page);
   const [saved, setSaved] = useState<Photo | null>(null);
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
 
   const leave = async (action: NavigationAction) =>
-    isPage && (await dispatch(savePage(board))) ? navigation.dispatch(action) : setLeaving(action);
-  usePreventRemove(dirty || (isPage && saving), ({ data }) => void leave(data.action));
+    page && (await dispatch(saveBoard(board, page)))
+      ? navigation.dispatch(action)
+      : setLeaving(action);
+  usePreventRemove(dirty || (page !== null && saving), ({ data }) => void leave(data.action));
 
   useEffect(
     () => () => {
@@ -53,7 +55,7 @@ export function useGalleryBoard(board: BoardName, noun: string) {
     <Dialog
       title="Discard your changes?"
       message={
-        isPage
+        page
           ? 'The last ones could not be saved.'
           : saved
             ? `Those made since the last save are in no ${noun}.`

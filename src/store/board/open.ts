@@ -98,7 +98,8 @@ export const openInGallery =
   (id: string, inPlace: boolean, signal: AbortSignal): AppThunk<Promise<BoardName>> =>
   async (dispatch, getState) => {
     const shared = inPlace && selectBoardOf(getState(), id);
-    if (!shared && selectBoard(getState(), 'gallery').sourceId !== id) {
+    const { sourceId, page } = selectBoard(getState(), 'gallery');
+    if (!shared && (inPlace || page || sourceId !== id)) {
       await dispatch(openPhoto('gallery', id, inPlace, signal));
     }
     return shared || 'gallery';
