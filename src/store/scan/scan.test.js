@@ -219,7 +219,11 @@ test('text on the desk is cropped away with it, and comes back', async () => {
 
 describe('Retake drops the last take alone, once, when that', () => {
   test.each([
-    ['was edited in Gallery', app => app.editInGallery(app.photos()[0], on => app.draw('x', on))],
+    [
+      'was edited in Gallery',
+      app => app.editInGallery(app.photos()[0], on => app.draw('x', on)),
+      false,
+    ],
     ['missed its album', () => {}, true],
   ])('%s', async (_name, afterwards, missesAlbum) => {
     const app = await overDesk();

@@ -29,7 +29,7 @@ import { FORMAT_VERSION } from './StoredFormat';
 const LIBRARIES = `${__dirname}/../../../../testing/libraries`;
 
 /** To open a library of each format. */
-const LEAST_WRITES = { 1: 7, 2: 3, 3: 2 };
+const LEAST_WRITES = { 1: 7, 2: 3, 3: 2, 4: 0 };
 
 /** Waiting uploads stay as they are on it. */
 function offlineDevice() {

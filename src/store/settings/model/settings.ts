@@ -16,8 +16,6 @@ export const SettingsSchema = v.object({
 
 export type Settings = v.InferOutput<typeof SettingsSchema>;
 
-export type StopCondition = Settings['defaultStop'];
-
 export const DEFAULTS: Settings = v.getFallbacks(SettingsSchema);
 
 export const settingsFrom = (stored: unknown) =>
