@@ -71,7 +71,9 @@ function SizedStage(props: StageProps & { stageSize: Size; frameSize: Size }) {
   const { controller, overlay, trail, place } = presentation;
   const [zoomLimit, setZoomLimit] = useState<ZoomLimit>('whole');
   const handle = useHandleSize();
-  const size = useMemo(() => pictureSize(frameSize, look), [frameSize, look]);
+  const { width, height } = pictureSize(frameSize, look);
+  // A new object would have the marks' canvases drawn once more.
+  const size = useMemo(() => ({ width, height }), [width, height]);
   const gesture = useTouches(controller.fingers);
 
   useLayoutEffect(
