@@ -23,6 +23,8 @@ export interface Newest {
 
 export interface Contents extends Newest, Pick<Repairs, 'damaged' | 'toRedraw'> {
   isAudited: boolean;
+  /** Those of every record. Listing them again would hold up a save. */
+  allKeys: readonly string[];
 }
 
 /** Listing more files than this would hold up a save, so a larger library is audited later. */
@@ -125,5 +127,5 @@ export async function open(
   const photos = withItems(listed.sort(newestFirst), [...claimed, ...toRedraw]).filter(
     ({ id }) => !lost.has(id),
   );
-  return { photos, albums: recoverAlbums(albums, photos), damaged, toRedraw, isAudited };
+  return { photos, albums: recoverAlbums(albums, photos), damaged, toRedraw, isAudited, allKeys };
 }

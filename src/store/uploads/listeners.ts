@@ -23,7 +23,7 @@ export function listenToUploads(startListening: StartListening): void {
 
   startListening({
     actionCreator: libraryOpened,
-    effect: (_action, { dispatch }) => dispatch(recallUploads()),
+    effect: ({ payload }, { dispatch }) => dispatch(recallUploads(payload.allKeys)),
   });
 
   startListening({

@@ -10,11 +10,10 @@ import { recallFailed, uploadsRecalled } from './uploadsSlice';
 
 /** After the library has opened, since the job of a photo that is gone must not run. */
 export const recallUploads =
-  (): AppThunk<Promise<void>> =>
+  (keys: readonly string[]): AppThunk<Promise<void>> =>
   async (dispatch, _getState, { format, records }) => {
     try {
       await format.upgraded();
-      const keys = await records.getAllKeys();
       const accounts = await accountTable.read(records, keys);
       const jobs = (await jobTable.read(records, keys)).sort(inSendingOrder);
       dispatch(uploadsRecalled({ accounts, jobs }));
