@@ -13,7 +13,15 @@ const NO_FAULT = { target: Infinity };
 
 const ACTIONS = { ...TEACHING, ...SENDING };
 
-const WEIGHTS = { teach: 2, markPage: 5, annotate: 3, upload: 4, uploadPdf: 2, share: 2, network: 2 };
+const WEIGHTS = {
+  teach: 2,
+  markPage: 5,
+  annotate: 3,
+  upload: 4,
+  uploadPdf: 2,
+  share: 2,
+  network: 2,
+};
 
 const life = fc.record({
   fault: fc.record({
@@ -107,6 +115,8 @@ test.each([
       }),
       {
         numRuns: Number(process.env.DAYS ?? 20),
+        // Each case has days of its own.
+        seed: fc.readConfigureGlobal().seed + `${provider} ${os}`.length,
         unbiased: true,
         endOnFailure: true,
       },
