@@ -155,5 +155,9 @@ module.exports = [
     },
   },
   { files: ['*.js', 'scripts/*.js', ...TESTS], languageOptions: { globals: globals.node } },
+  {
+    files: ['testing/**/*.js'],
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+  },
   { files: ['e2e/**'], languageOptions: { globals: { ...globals.node, ...globals.browser } } },
 ];

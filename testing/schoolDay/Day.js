@@ -113,7 +113,9 @@ export class Day {
     await this.app?.kill();
     await settled();
     this.checkArrivals();
-    this.app = asTeacher(await startLife(this.cloud, this.records, ++this.lives * 3_600_000, fault));
+    this.app = asTeacher(
+      await startLife(this.cloud, this.records, ++this.lives * 3_600_000, fault),
+    );
     if (!this.app.hasDied()) {
       const found = await this.check();
       if (model.now.lesson && model.unsure.length === 0) {

@@ -33,7 +33,11 @@ const withSome = act =>
 
 const pdfOf = ({ app }, photos, n) =>
   app.dispatch(
-    makePdf(photos, { name: `Test ${n % 2}`, onProgress() {}, signal: new AbortController().signal }),
+    makePdf(photos, {
+      name: `Test ${n % 2}`,
+      onProgress() {},
+      signal: new AbortController().signal,
+    }),
   );
 
 /** Notes who may now receive these photos. Returns the folder. */
@@ -65,7 +69,8 @@ export const SENDING = {
   }),
 
   // Given every job there is, as by a screen that is out of date.
-  retry: ({ app, mayFail }) => app.dispatch(retryJobs(selectAllJobs(app.getState()))).catch(mayFail),
+  retry: ({ app, mayFail }) =>
+    app.dispatch(retryJobs(selectAllJobs(app.getState()))).catch(mayFail),
 
   cancel: ({ app }) => app.dispatch(cancelJobs(selectAllJobs(app.getState()))),
 
