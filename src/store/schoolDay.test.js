@@ -88,6 +88,7 @@ test.each([
   '%s on %s: each page is there once, in order, as last saved, and only that form leaves',
   async (provider, os) => {
     jest.replaceProperty(Platform, 'OS', os);
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(36);
     jest.spyOn(console, 'warn').mockImplementation(() => {});
     const reached = new Set();
     await fc.assert(
