@@ -15,12 +15,12 @@ export function PdfSheet({ route: { params: subject } }: ScreenProps<'PdfSheet'>
   const album = useAppSelector(state =>
     selectAlbum(state, 'albumId' in subject ? subject.albumId : null),
   );
-  const dated = useMemo(() => datedPdfName(photos), [photos]);
+  const name = useMemo(() => album?.title ?? datedPdfName(photos), [album, photos]);
   return (
     <FileSheet
       kind="PDF"
       title="PDF"
-      suggestedName={album?.title ?? dated}
+      suggestedName={name}
       refusal={pdfRefusal(photos.map(fileOf))}
       progressSteps={20}
       make={making => makePdf(photos, making)}

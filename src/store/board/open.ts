@@ -82,7 +82,7 @@ export const closeBoard =
   };
 
 /** The board that has a page. There is at most one, so that no edit can undo another. */
-export const selectBoardOf = (state: RootState, pageId: string) =>
+const selectBoardOf = (state: RootState, pageId: string) =>
   BOARDS.find(board => selectBoard(state, board).page?.label.id === pageId);
 
 /** Shows a photo on a board, unless `signal` aborts first. */
@@ -99,7 +99,8 @@ export const openInGallery =
   async (dispatch, getState) => {
     const shared = inPlace && selectBoardOf(getState(), id);
     const { sourceId, page } = selectBoard(getState(), 'gallery');
-    if (!shared && (inPlace || page || sourceId !== id)) {
+    const hasItsCopy = !inPlace && !page && sourceId === id;
+    if (!shared && !hasItsCopy) {
       await dispatch(openPhoto('gallery', id, inPlace, signal));
     }
     return shared || 'gallery';

@@ -56,8 +56,9 @@ export const sharePhotos =
       if (current.length === 0) {
         throw new Error('What was chosen has been deleted.');
       }
-      await checkLimits(current.map(fileOf), files);
-      const copies = await sharing.copy(withSafeNames(current.map(fileOf)));
+      const outgoing = current.map(fileOf);
+      await checkLimits(outgoing, files);
+      const copies = await sharing.copy(withSafeNames(outgoing));
       return copies.map((one, i) => ({ ...one, source: sourceOf([current[i]!]) }));
     }
     try {

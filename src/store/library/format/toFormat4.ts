@@ -1,12 +1,12 @@
 // Until format 4, only its wording told a default title from one that the teacher had given,
 // and a waiting PDF did not list its pages.
-import * as v from 'valibot';
 import { idFor } from '../../lib/ids';
-import { batchesOf, Table } from '../../lib/records';
+import { batchesOf } from '../../lib/records';
 import type { Device } from '../../types';
+import type { UploadJob } from '../../uploads/model/job';
+import { jobTable } from '../../uploads/tables';
 import { albumTable, photoTable } from '../disk';
 import { isSet, isTimeLapse, type PageSet } from '../model/album';
-import { MadeFileSchema } from '../model/madeFile';
 import { sourceOf } from '../model/source';
 import { isNumbered } from '../model/titles';
 
@@ -17,17 +17,17 @@ const flagged = <T extends { title: string }>(items: T[]) =>
     .filter(item => !DEFAULT_TITLE.test(item.title) && !isNumbered(item))
     .map(item => ({ ...item, titled: true as const }));
 
-const MadeJobSchema = v.object({ id: v.string(), made: MadeFileSchema });
-const madeJobTable = new Table('upload/', MadeJobSchema);
-
-/** A PDF's id tells whether it is of an album as that is now. */
-function withSource(job: v.InferOutput<typeof MadeJobSchema>, sets: PageSet[]) {
-  const name = job.made.name.replace(/\.pdf$/, '');
+/** A PDF's id tells whether it is of an album as that is now. Any other job is left out. */
+function withSource({ made, ...job }: UploadJob, sets: PageSet[]): UploadJob[] {
+  if (!made) {
+    return [];
+  }
+  const name = made.name.replace(/\.pdf$/, '');
   const set = sets.find(
-    ({ photoIds }) => photoIds[0] === job.made.photoId && idFor([name, photoIds]) === job.made.id,
+    ({ photoIds }) => photoIds[0] === made.photoId && idFor([name, photoIds]) === made.id,
   );
   const source = set && sourceOf(set.photoIds.map(id => ({ id })));
-  return source ? { ...job, made: { ...job.made, source } } : [];
+  return source ? [{ ...job, made: { ...made, source } }] : [];
 }
 
 export async function migrateToFormat4({ records }: Pick<Device, 'records'>) {
@@ -37,9 +37,10 @@ export async function migrateToFormat4({ records }: Pick<Device, 'records'>) {
   }
   const albums = await albumTable.read(records, keys);
   await albumTable.write(records, flagged(albums.filter(isTimeLapse)));
-  const jobs = await madeJobTable.read(records, keys);
-  await madeJobTable.write(
+  const sets = albums.filter(isSet);
+  const jobs = await jobTable.read(records, keys);
+  await jobTable.write(
     records,
-    jobs.flatMap(job => withSource(job, albums.filter(isSet))),
+    jobs.flatMap(job => withSource(job, sets)),
   );
 }
