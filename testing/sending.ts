@@ -65,7 +65,8 @@ export async function inkAndSave(...what: Parameters<typeof ink>) {
 
 const making = (name: string) => ({ name, onProgress() {}, signal: testController().signal });
 
-export const pdfOf = (app: App, pages: Photo[]) => app.dispatch(makePdf(pages, making('Tests')));
+export const pdfOf = (app: App, pages: Photo[], name = 'Tests') =>
+  app.dispatch(makePdf(pages, making(name)));
 
 /** Only a web view can encode, so the file holds this text, or zeros up to this size. */
 export function videoOf(app: App, albumId: string, content: string | number = 'film') {

@@ -2,7 +2,6 @@
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { TEACHER } from '../../preview/cloud/SignIns';
-import { makePdf } from '../../src/store/export/pdf';
 import { shareMadeFile, sharePhotos } from '../../src/store/export/share';
 import { connectAccount, disconnectAccount } from '../../src/store/uploads/accounts';
 import { cancelJobs, retryJobs, uploadMadeFile, uploadPhotos } from '../../src/store/uploads/jobs';
@@ -11,6 +10,7 @@ import { shareSheet } from '../doubles/share';
 import { signInSheet } from '../doubles/signIn';
 import { pdfPages } from '../pdf';
 import { Pixels } from '../pixels';
+import { pdfOf } from '../sending';
 import { OTHER } from '../uploading';
 import { formOf } from './Model';
 import { inGallery, pick } from './teaching';
@@ -31,15 +31,6 @@ const withSome = act =>
     await (keys.length > 0 && act(day, n, photos, keys).catch(day.mayFail));
   });
 
-const pdfOf = ({ app }, photos, n) =>
-  app.dispatch(
-    makePdf(photos, {
-      name: `Test ${n % 2}`,
-      onProgress() {},
-      signal: new AbortController().signal,
-    }),
-  );
-
 /** Notes who may now receive these photos. Returns the folder. */
 function askFor({ app, asked, provider }, keys, n) {
   const account = app.getState().uploads.accounts[provider];
@@ -52,7 +43,7 @@ export const SENDING = {
   share: withSome(async (day, n, photos, keys) => {
     const { app, model } = day;
     shareSheet.opened.length = 0;
-    await app.dispatch(n % 2 ? sharePhotos(photos) : shareMadeFile(await pdfOf(day, photos, n)));
+    await app.dispatch(n % 2 ? sharePhotos(photos) : shareMadeFile(await pdfOf(app, photos)));
     for (const { urls } of shareSheet.opened) {
       const forms = urls.flatMap(url => formsIn(url, readFileSync(fileURLToPath(url))));
       expect(forms).toEqual(keys.map(key => ({ key, marks: model.now.photos[key] })));
@@ -64,7 +55,7 @@ export const SENDING = {
   ),
 
   uploadPdf: withSome(async (day, n, photos, keys) => {
-    const file = await pdfOf(day, photos, n);
+    const file = await pdfOf(day.app, photos, `Test ${n % 2}`);
     await day.app.dispatch(uploadMadeFile(file, day.provider, askFor(day, keys, n)));
   }),
 

@@ -5,8 +5,8 @@ import { tabletDisk } from '../../../testing/doubles/fs';
 import { shareSheet } from '../../../testing/doubles/share';
 import { RED } from '../../../testing/pixels';
 import { launch, wirelessCamera } from '../../../testing/tablet';
+import { dot, put } from '../../../testing/teaching';
 import { eventually } from '../../../testing/time';
-import { edited } from '../board/boardSlice';
 import { copyTarget, openPhoto } from '../board/open';
 import { saveBoard } from '../board/save';
 import { SaveQueue } from '../board/SaveQueue';
@@ -15,17 +15,13 @@ import { freezeToggled, retriesRanOut, streamDropped } from '../camera/connectio
 import { pictureTurned } from '../camera/orientationSlice';
 import { sharePhotos } from '../export/share';
 import { renamePhoto } from '../library/manage';
-import { INK_COLORS } from '../marks/model/mark';
 import { noticeDismissed } from '../notices/noticesSlice';
 import { capture } from './capture';
 
 let app;
 let camera;
 
-function putDot(id = 'dot') {
-  const mark = { id, tool: 'pen', color: INK_COLORS.Red, size: 0.1, points: [{ x: 0.5, y: 0.5 }] };
-  app.dispatch(edited({ board: 'live', edit: { kind: 'put', mark } }));
-}
+const putDot = (id = 'dot') => app.dispatch(put('live', dot(id)));
 
 beforeEach(async () => {
   [app, camera] = await Promise.all([launch(), wirelessCamera()]);
