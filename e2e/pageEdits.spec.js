@@ -96,6 +96,16 @@ test('End lesson opens its album, and Annotate a copy leaves a page alone', asyn
   expect(await sharePdf(teacher)).toEqual(['1:', '2:']);
 });
 
+test('a frozen page that is cleared in Gallery is saved without its marks', async ({ teacher }) => {
+  await teacher.press('Freeze');
+  await ink(teacher, 1);
+  expect(formOf(await teacher.capture())).toBe('2:1');
+  await teacher.press('Gallery');
+  await teacher.photos.first().click();
+  await teacher.press('Annotate', 'Clear', 'Close');
+  await expect.poll(async () => (await teacher.records())[2].annotated).toBe(false);
+});
+
 test('a page that cannot be saved is not left without a question', async ({ teacher, page }) => {
   await teacher.press('Gallery');
   await teacher.photos.first().click();

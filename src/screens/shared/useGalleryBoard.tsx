@@ -30,6 +30,7 @@ export function useGalleryBoard(board: BoardName, noun: string) {
   const [saved, setSaved] = useState<Photo | null>(null);
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
 
+  // Not `savePage`, which would pass over a frozen page whose marks have all been wiped.
   const leave = async (action: NavigationAction) =>
     page && (await dispatch(saveBoard(board, page)))
       ? navigation.dispatch(action)
